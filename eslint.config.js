@@ -1,0 +1,58 @@
+import js from '@eslint/js';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import { importX } from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import tseslint from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/test/**'];
+const app = (folder) => `./apps/mobile/src/${folder}`;
+
+/** Imports run one way: `target` may not import `from`. */
+const ONE_WAY_IMPORTS = [
+  { target: ['./apps', './packages'], from: ['./dev', './test', './bench'] },
+  { target: './packages', from: './apps' },
+  { target: app('features'), from: app('app') },
+  { target: ['components', 'api', 'device', 'theme'].map(app), from: ['app', 'features'].map(app) },
+  { target: app('theme'), from: app('components') },
+];
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '.data/', '**/expo-env.d.ts']),
+  js.configs.recommended,
+  tseslint.configs.strictTypeChecked,
+  {
+    languageOptions: { parserOptions: { projectService: true } },
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/resolver-next': [
+        createTypeScriptImportResolver({ project: 'apps/mobile/tsconfig.json' }),
+      ],
+    },
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-extraneous-class': ['error', { allowWithDecorator: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': ['error', { zones: ONE_WAY_IMPORTS }],
+    },
+  },
+  {
+    files: ['apps/mobile/**', 'dev/preview/**'].map((dir) => `${dir}/*.{ts,tsx}`),
+    ...reactHooks.configs.flat.recommended,
+  },
+  {
+    // Tests and tool settings carry no types, so they get the rules that need none.
+    files: [...TESTS, '**/*.js'],
+    extends: [tseslint.configs.disableTypeChecked],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': 'off',
+      'import-x/no-restricted-paths': 'off',
+    },
+  },
+);

@@ -1,0 +1,80 @@
+import { z } from 'zod';
+
+import { daySchema } from './calendar';
+import { failureReasonSchema, scoreSchema } from './report';
+import { characterCount } from './text';
+import { weightKgSchema, type WeightRange } from './weight-input';
+
+export const LIFT_WEIGHT_RANGE: WeightRange = { minKg: 0, maxKg: 600 };
+export const MAX_REPS = 20;
+export const MAX_NOTE_CHARACTERS = 500;
+export const MAX_LIFTS_PER_ACCOUNT = 20_000;
+
+const REPS_MESSAGE = `Enter 1 to ${MAX_REPS} reps.`;
+export const repsSchema = z.int(REPS_MESSAGE).min(1, REPS_MESSAGE).max(MAX_REPS, REPS_MESSAGE);
+
+/** NUL and half a surrogate pair are the two things that PostgreSQL's text cannot hold. */
+const UNSTORABLE = /[\0\p{Cs}]/u;
+
+export const noteSchema = z
+  .string('A note is text.')
+  .refine(
+    (note) => characterCount(note) <= MAX_NOTE_CHARACTERS,
+    `Keep the note to ${MAX_NOTE_CHARACTERS} characters.`,
+  )
+  .refine((note) => !UNSTORABLE.test(note), 'The note holds a character that cannot be saved.');
+
+export const liftIdSchema = z.uuid('A lift id is a UUID.');
+
+/** What a lifter writes. Any other key is dropped, so that no client sets a computed field. */
+export const liftFieldsSchema = z.object({
+  performedAt: daySchema,
+  weightKg: weightKgSchema(LIFT_WEIGHT_RANGE),
+  reps: repsSchema,
+  note: noteSchema.nullable(),
+});
+export type LiftFields = z.infer<typeof liftFieldsSchema>;
+
+export const newLiftSchema = liftFieldsSchema.partial({ note: true }).extend({
+  id: liftIdSchema,
+  createdAt: z.iso.datetime({ offset: true }).optional(),
+});
+export type NewLift = z.infer<typeof newLiftSchema>;
+
+export const liftEditSchema = liftFieldsSchema.partial();
+export type LiftEdit = z.infer<typeof liftEditSchema>;
+
+/** `pending_upload` and `uploading` are known only to the phone. */
+export const liftStatusSchema = z.enum([
+  'logged',
+  'pending_upload',
+  'uploading',
+  'analysing',
+  'analysed',
+  'failed',
+]);
+export type LiftStatus = z.infer<typeof liftStatusSchema>;
+
+export const liftSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  performedAt: z.iso.date(),
+  weightKg: z.number(),
+  reps: z.int(),
+  est1rmKg: z.number(),
+  volumeKg: z.number(),
+  note: z.string().nullable(),
+  videoKey: z.string().nullable(),
+  status: liftStatusSchema,
+  isPrWeight: z.boolean(),
+  isPrE1rm: z.boolean(),
+  verified: z.boolean(),
+  weightRaised: z.boolean().describe('Raised since the video arrived, so never verified.'),
+  analysisId: z.string().nullable(),
+  formScore: scoreSchema.nullable(),
+  partlySeen: z.boolean().describe('The form score is capped by what the camera could see.'),
+  errorReason: failureReasonSchema.nullable(),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+});
+export type Lift = z.infer<typeof liftSchema>;

@@ -1,0 +1,129 @@
+import { z } from 'zod';
+
+export const scoreSchema = z.int().min(0).max(100);
+
+export const scoreNameSchema = z.enum([
+  'overall',
+  'form',
+  'rangeOfMotion',
+  'movementPattern',
+  'injuryRisk',
+]);
+export type ScoreName = z.infer<typeof scoreNameSchema>;
+
+/** The most that a score can be where the back or hips could not be judged. */
+export const PARTLY_SEEN_CAP = 70;
+
+export const failureReasonSchema = z.enum([
+  'no lifter detected',
+  'not a deadlift',
+  'video too dark',
+  'service busy',
+]);
+export type FailureReason = z.infer<typeof failureReasonSchema>;
+
+/** A check's id, such as `rounded-back`. It is open text, so that an older app shows a new check. */
+const checkIdSchema = z.string();
+
+/** One fault on one rep, with its evidence. */
+export const findingSchema = z.object({
+  check: checkIdSchema,
+  title: z.string().describe('Such as "Rounded back".'),
+  measured: z.string().describe('Such as "12% bulge".'),
+  expected: z.string().describe('Such as "under 8%".'),
+  atSeconds: z.number().describe('The moment that shows it best.'),
+  part: z.enum(['back', 'trunk', 'legs', 'arms', 'bar']).describe('What the replay marks.'),
+  pointsLost: z.number().describe("From the rep's score."),
+});
+export type Finding = z.infer<typeof findingSchema>;
+
+export const repFeedbackSchema = z.object({
+  repIndex: z.int().describe('From 1, missed attempts included.'),
+  completed: z.boolean(),
+  score: scoreSchema,
+  startSeconds: z.number(),
+  lockoutSeconds: z.number().describe('For a missed attempt, its highest point.'),
+  endSeconds: z.number(),
+  meanSpeedMps: z.number().nullable(),
+  faults: z.array(checkIdSchema),
+  findings: z.array(findingSchema),
+  strengths: z.array(z.string()),
+  improvements: z.array(z.string()),
+  safetyNotes: z.array(z.string()),
+});
+export type RepFeedback = z.infer<typeof repFeedbackSchema>;
+
+/** One check over the whole set, in a form that can be held against another set. */
+export const setCheckSchema = z.object({
+  check: checkIdSchema,
+  name: z.string().describe('What is measured, such as "Back rounding".'),
+  value: z.number().nullable().describe('Typical of the set. Higher is worse. Null if not seen.'),
+  unit: z.string().describe('Written straight after a value, such as "°" or " cm".'),
+  error: z.number().describe('A smaller change than this is measurement error.'),
+  howToFilm: z.string().nullable().describe('Given where the check was not seen.'),
+});
+export type SetCheck = z.infer<typeof setCheckSchema>;
+
+export const scoredReportSchema = z.object({
+  errorReason: z.null(),
+  overall: scoreSchema,
+  form: scoreSchema,
+  rangeOfMotion: scoreSchema,
+  movementPattern: scoreSchema,
+  injuryRisk: scoreSchema.describe('Higher is safer.'),
+  partlySeen: z.array(scoreNameSchema).describe('The scores that the camera angle capped.'),
+  view: z.enum(['side', 'angled', 'front']),
+  verdict: z.string(),
+  detectedReps: z.int(),
+  reps: z.array(repFeedbackSchema),
+  checks: z.array(setCheckSchema),
+  speedLossPercent: z.number().nullable().describe('From the fastest rep to the last.'),
+  tips: z.array(z.string()),
+  focus: z.object({ check: checkIdSchema, cue: z.string() }).nullable().describe('The top cue.'),
+});
+export type ScoredReport = z.infer<typeof scoredReportSchema>;
+
+export const failedReportSchema = z.object({
+  errorReason: failureReasonSchema,
+  overall: z.null(),
+  form: z.null(),
+  rangeOfMotion: z.null(),
+  movementPattern: z.null(),
+  injuryRisk: z.null(),
+  detectedReps: z.literal(0),
+  reps: z.array(repFeedbackSchema).max(0),
+  tips: z.array(z.string()).max(0),
+});
+export type FailedReport = z.infer<typeof failedReportSchema>;
+
+export const reportSchema = z.union([scoredReportSchema, failedReportSchema]);
+export type Report = z.infer<typeof reportSchema>;
+
+export function failedReport(errorReason: FailureReason): FailedReport {
+  return {
+    errorReason,
+    overall: null,
+    form: null,
+    rangeOfMotion: null,
+    movementPattern: null,
+    injuryRisk: null,
+    detectedReps: 0,
+    reps: [],
+    tips: [],
+  };
+}
+
+const storedFields = {
+  id: z.string(),
+  liftId: z.string(),
+  userId: z.string(),
+  createdAt: z.iso.datetime(),
+};
+
+/** A report as the server keeps it for a lift. */
+export const analysisSchema = z.union([
+  scoredReportSchema.extend(storedFields),
+  failedReportSchema.extend(storedFields),
+]);
+export type Analysis = z.infer<typeof analysisSchema>;
+export type ScoredAnalysis = Extract<Analysis, { errorReason: null }>;

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+export const unitSchema = z.enum(['kg', 'lb'], 'Choose kg or lb.');
+export type Unit = z.infer<typeof unitSchema>;
+
+const LB_PER_KG = 2.20462;
+
+/** Just under 0.01 kg: a smaller gap comes from another app's rounding, not from a plate. */
+const SAME_WEIGHT_KG = 0.009;
+
+export function toKg(value: number, unit: Unit): number {
+  return unit === 'kg' ? value : value / LB_PER_KG;
+}
+
+export function fromKg(kg: number, unit: Unit): number {
+  return unit === 'kg' ? kg : kg * LB_PER_KG;
+}
+
+export function isHeavier(kg: number, thanKg: number): boolean {
+  return kg - thanKg > SAME_WEIGHT_KG;
+}
+
+export function isSameWeight(aKg: number, bKg: number): boolean {
+  return !isHeavier(aKg, bKg) && !isHeavier(bKg, aKg);
+}
+
+/** A load or a bodyweight as the lifter reads it: two decimals at most. */
+export function shownWeight(kg: number, unit: Unit): number {
+  return Math.round(fromKg(kg, unit) * 100) / 100;
+}
+
+/** A computed weight, such as volume. Fractions of a pound would only be conversion noise. */
+export function shownTotal(kg: number, unit: Unit): number {
+  return unit === 'lb' ? Math.round(fromKg(kg, unit)) : shownWeight(kg, unit);
+}
+
+/** A single's estimate is the load itself, so it reads exactly as the load does. */
+export function shownEstimate(lift: { est1rmKg: number; reps: number }, unit: Unit): number {
+  return lift.reps === 1 ? shownWeight(lift.est1rmKg, unit) : shownTotal(lift.est1rmKg, unit);
+}
+
+const figureFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 2 });
+
+export function formatFigure(value: number): string {
+  return figureFormat.format(value);
+}
+
+export function formatWeight(kg: number, unit: Unit): string {
+  return `${formatFigure(shownWeight(kg, unit))} ${unit}`;
+}
+
+export function formatTotal(kg: number, unit: Unit): string {
+  return `${formatFigure(shownTotal(kg, unit))} ${unit}`;
+}
+
+export function formatEstimate(lift: { est1rmKg: number; reps: number }, unit: Unit): string {
+  return `${formatFigure(shownEstimate(lift, unit))} ${unit}`;
+}
+
+export function formatSet(lift: { weightKg: number; reps: number }, unit: Unit): string {
+  return `${formatWeight(lift.weightKg, unit)} × ${lift.reps}`;
+}

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+import { fromKg, toKg, type Unit } from './units';
+
+export interface WeightRange {
+  minKg: number;
+  maxKg: number;
+}
+
+/** A weight in kilograms, whose messages give the limits in the lifter's unit. */
+export function weightKgSchema(range: WeightRange, unit: Unit = 'kg'): z.ZodNumber {
+  // Rounded inwards, so that typing the stated limit is accepted.
+  const min = Math.ceil(fromKg(range.minKg, unit) * 100) / 100;
+  const max = Math.floor(fromKg(range.maxKg, unit) * 100) / 100;
+  return z
+    .number('Enter a weight.')
+    .positive({ error: 'Enter a weight above 0.', abort: true })
+    .min(range.minKg, `Enter at least ${min} ${unit}.`)
+    .max(range.maxKg, `Enter at most ${max} ${unit}.`);
+}
+
+const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
+const THOUSANDS_OR_DECIMAL = /^[1-9][.,]\d{3}$/;
+
+/** A number as it is typed. Some keypads offer only a comma, so either mark is the decimal one. */
+export const typedNumberSchema = z
+  .string()
+  .trim()
+  .min(1, { error: 'Enter a weight.', abort: true })
+  .regex(DECIMAL, { error: 'Enter a number, such as 102.5.', abort: true })
+  .refine((text) => !THOUSANDS_OR_DECIMAL.test(text), {
+    error: ({ input }) => ambiguityMessage(String(input)),
+  })
+  .transform(readDecimal);
+
+/** Text typed in the lifter's unit, read as kilograms. */
+export function typedWeightSchema(range: WeightRange, unit: Unit): z.ZodType<number, string> {
+  return typedNumberSchema
+    .transform((value) => toKg(value, unit))
+    .pipe(weightKgSchema(range, unit));
+}
+
+function readDecimal(text: string): number {
+  return Number(text.replace(',', '.'));
+}
+
+function ambiguityMessage(text: string): string {
+  return `${text} could mean ${readDecimal(text)} or ${text.replace(/[.,]/, '')}. Leave out the thousands mark, or use two decimals at most.`;
+}
