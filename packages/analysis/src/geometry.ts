@@ -1,0 +1,42 @@
+/** In pixels from the top left of the upright picture, so `y` grows downwards. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Circle extends Point {
+  radius: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export function distance(a: Point, b: Point): number {
+  return Math.hypot(a.x - b.x, a.y - b.y);
+}
+
+/** The value that lies `share` of the way from `from` to `to`. */
+export function lerp(from: number, to: number, share: number): number {
+  return from + (to - from) * share;
+}
+
+export function pointBetween(from: Point, to: Point, share: number): Point {
+  return { x: lerp(from.x, to.x, share), y: lerp(from.y, to.y, share) };
+}
+
+export function midpoint(a: Point, b: Point): Point {
+  return pointBetween(a, b, 0.5);
+}
+
+export function toDegrees(radians: number): number {
+  return (radians * 180) / Math.PI;
+}
+
+/** The angle at `corner` in degrees: 180 where the three points are in line. */
+export function angleAt(corner: Point, a: Point, b: Point): number {
+  const [ax, ay] = [a.x - corner.x, a.y - corner.y];
+  const [bx, by] = [b.x - corner.x, b.y - corner.y];
+  return toDegrees(Math.atan2(Math.abs(ax * by - ay * bx), ax * bx + ay * by));
+}

@@ -1,0 +1,82 @@
+import type { Circle, Point, Size } from './geometry';
+
+/** In the order that MoveNet gives them. */
+export const JOINT_NAMES = [
+  'nose',
+  'leftEye',
+  'rightEye',
+  'leftEar',
+  'rightEar',
+  'leftShoulder',
+  'rightShoulder',
+  'leftElbow',
+  'rightElbow',
+  'leftWrist',
+  'rightWrist',
+  'leftHip',
+  'rightHip',
+  'leftKnee',
+  'rightKnee',
+  'leftAnkle',
+  'rightAnkle',
+] as const;
+export type JointName = (typeof JOINT_NAMES)[number];
+
+export interface Joint extends Point {
+  /** From 0 to 1. A hidden joint still has a position: the model's guess. */
+  confidence: number;
+}
+
+export type Pose = Record<JointName, Joint>;
+
+export interface PoseFrame {
+  /** On the player's clock. */
+  seconds: number;
+  pose: Pose;
+}
+
+export interface CloseFrame extends PoseFrame {
+  /** The back's outline from hips to shoulders. Null where it was not traced. */
+  back: Point[] | null;
+}
+
+export interface PlateFrame extends Circle {
+  seconds: number;
+}
+
+/** The way the lifter faces along `x`: 1 is to the right of the picture. */
+export type Facing = 1 | -1;
+
+/** How surely a point of the picture lies on the lifter, from 0 to 1. */
+export type BodyMask = (point: Point) => number;
+
+export interface PullTiming {
+  /** False for an attempt that left the floor and never reached standing. */
+  completed: boolean;
+  /** Lift-off. */
+  startSeconds: number;
+  /** Arrival at the top. For a missed attempt, its highest point. */
+  lockoutSeconds: number;
+  /** When the bar is down again, or the clip ends. */
+  endSeconds: number;
+}
+
+export interface ObservedPull extends PullTiming {
+  /** The close look: a handful of unevenly spaced frames from lift-off into the hold at the top. */
+  frames: CloseFrame[];
+  /**
+   * The near plate in every kept frame from just before lift-off to just after lockout. Empty where
+   * no plate was followed. Its size is as seen: it may not be a full-size plate.
+   */
+  plate: PlateFrame[];
+}
+
+/** All that was seen of one set, with nothing judged yet. */
+export interface ObservedSet {
+  picture: Size;
+  facing: Facing;
+  /** The quick look: the lifter through the whole clip, a few times a second, less exactly. */
+  frames: PoseFrame[];
+  /** At least one, in time order. */
+  pulls: ObservedPull[];
+}
