@@ -1,0 +1,55 @@
+import { blend, type Posture } from './skeleton';
+
+/** The four postures that a pull passes through. */
+export type Stage = 'floor' | 'shin' | 'knee' | 'top';
+
+const FLAT = { elbowBend: 0, humpCm: 0 };
+
+export const CLEAN_PULL: Record<Stage, Posture> = {
+  floor: { shin: 14, thigh: 66, trunk: 61, reachCm: 5, ...FLAT },
+  shin: { shin: 8, thigh: 51, trunk: 59, reachCm: 5, ...FLAT },
+  knee: { shin: 2, thigh: 33, trunk: 50, reachCm: 5, ...FLAT },
+  top: { shin: 2, thigh: -2, trunk: 0, reachCm: 5, ...FLAT },
+};
+
+/** What each fault changes when it is marked. A hitch is in the timing: see `pull.ts`. */
+const FAULTS = {
+  'rounded-back': { floor: { humpCm: 8 }, shin: { humpCm: 8 }, knee: { humpCm: 8 } },
+  'early-hip-rise': {
+    shin: { shin: -4, thigh: 29, trunk: 81 },
+    knee: { shin: -4, thigh: 22, trunk: 63 },
+  },
+  'squatted-start': {
+    floor: { shin: 34, trunk: 34 },
+    shin: { shin: 26, thigh: 70, trunk: 34 },
+    knee: { shin: 14, thigh: 47, trunk: 32 },
+  },
+  'bar-drift': { shin: { reachCm: 12 }, knee: { reachCm: 24 }, top: { reachCm: 12 } },
+  'soft-lockout': { top: { shin: 10, thigh: 19, trunk: 20 } },
+  'lean-back': { top: { shin: 6, thigh: -7, trunk: -23 } },
+  hitch: {},
+  'bent-arms': {
+    floor: { elbowBend: 25 },
+    shin: { elbowBend: 55 },
+    knee: { elbowBend: 60 },
+    top: { elbowBend: 55 },
+  },
+  'partial-range': {
+    floor: { shin: 2, thigh: 33, trunk: 52 },
+    shin: { shin: 2, thigh: 28, trunk: 45 },
+    knee: { shin: 2, thigh: 20, trunk: 33 },
+  },
+} satisfies Record<string, Partial<Record<Stage, Partial<Posture>>>>;
+
+export type DrawnFault = keyof typeof FAULTS;
+export const DRAWN_FAULTS = Object.keys(FAULTS) as DrawnFault[];
+
+/** From 0, absent, to 1, marked. */
+export type FaultDegrees = Partial<Record<DrawnFault, number>>;
+
+export function postureAt(stage: Stage, degrees: FaultDegrees): Posture {
+  return DRAWN_FAULTS.reduce((posture, fault) => {
+    const changes: Partial<Record<Stage, Partial<Posture>>> = FAULTS[fault];
+    return blend(posture, { ...posture, ...changes[stage] }, degrees[fault] ?? 0);
+  }, CLEAN_PULL[stage]);
+}

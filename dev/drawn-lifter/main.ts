@@ -1,0 +1,31 @@
+import { parseArgs } from 'node:util';
+import { z } from 'zod';
+import { drawLifterVideo, DRAWN_FAULTS } from './index';
+
+const USAGE = `Usage: npm run draw -- OUT.mp4 [--reps N] [--fault ID]...
+Faults: ${DRAWN_FAULTS.join(', ')}`;
+
+const argumentsSchema = z.object({
+  path: z.string('Name the video to write.').endsWith('.mp4', 'The name must end in .mp4.'),
+  reps: z.coerce.number().int().min(1).max(15).default(3),
+  fault: z.array(z.enum(DRAWN_FAULTS)).default([]),
+});
+
+async function main(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { reps: { type: 'string' }, fault: { type: 'string', multiple: true } },
+  });
+  const parsed = argumentsSchema.safeParse({ ...values, path: positionals[0] });
+  if (!parsed.success) throw new Error(z.prettifyError(parsed.error));
+
+  const { path, reps, fault } = parsed.data;
+  const faults = Object.fromEntries(fault.map((id) => [id, 1]));
+  const { seconds } = await drawLifterVideo(path, { reps, faults, speedLossPercent: 15 });
+  console.log(`Wrote ${path} (${seconds.toFixed(1)} s).`);
+}
+
+await main().catch((error: unknown) => {
+  console.error(`${error instanceof Error ? error.message : String(error)}\n\n${USAGE}`);
+  process.exitCode = 1;
+});
