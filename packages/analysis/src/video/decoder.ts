@@ -1,0 +1,86 @@
+import { execa } from 'execa';
+import type { Size } from '../geometry';
+import { isRefusal, safeInputArguments } from './ffmpeg';
+import { uprightFilters } from './orientation';
+import type { VideoInfo } from './probe';
+import { UnreadableVideoError } from './unreadable';
+
+/** Enough to time a fast pull, and it divides a camera's 30 or 60 evenly. */
+export const KEPT_FRAMES_PER_SECOND = 15;
+
+/** Every clip is scaled to this area. It leaves a lifter about as tall as the models' input. */
+const KEPT_PIXELS = 768 * 432;
+
+export interface Decoder {
+  /** The time of the next frame, once it is in the file. Null after the last. */
+  nextFrame(): Promise<number | null>;
+  stop(): Promise<void>;
+}
+
+export function keptSize({ width, height }: Size): Size {
+  const scale = Math.sqrt(KEPT_PIXELS / (width * height));
+  const toEven = (side: number): number => 2 * Math.max(1, Math.round((side * scale) / 2));
+  return { width: toEven(width), height: toEven(height) };
+}
+
+/**
+ * ffmpeg writes each frame to the file and then its time to us. So it never waits while a model has
+ * this thread, and if this process dies, the broken pipe ends it.
+ */
+export function decodeInto(
+  fileDescriptor: number,
+  path: string,
+  video: VideoInfo,
+  signal?: AbortSignal,
+): Decoder {
+  const ffmpeg = execa('ffmpeg', decodingArguments(path, video), {
+    stdio: ['ignore', 'pipe', 'pipe', fileDescriptor],
+    cancelSignal: signal,
+    killSignal: 'SIGKILL',
+  });
+  const ended = Promise.allSettled([ffmpeg]);
+  const lines = ffmpeg.iterable();
+
+  async function nextFrame(): Promise<number | null> {
+    const line = await lines.next().catch((error: unknown) => {
+      signal?.throwIfAborted();
+      throw isRefusal(error) ? new UnreadableVideoError('damaged', { cause: error }) : error;
+    });
+    if (line.done) return null;
+    return line.value.startsWith('#') ? nextFrame() : Number(line.value) / 1000;
+  }
+
+  async function stop(): Promise<void> {
+    ffmpeg.kill();
+    await ended;
+  }
+
+  return { nextFrame, stop };
+}
+
+function decodingArguments(path: string, video: VideoInfo): string[] {
+  const frames = '[f=rawvideo:flush_packets=1]pipe:3';
+  const milliseconds = '[f=mkvtimestamp_v2:flush_packets=1]pipe:1';
+  return [
+    ...['-v', 'error', '-threads', '2', '-filter_threads', '1'],
+    // Turning a frame costs far less once it has been chosen and made small.
+    '-noautorotate',
+    ...safeInputArguments(path),
+    ...['-map', '0:V:0', '-vf', filtersFor(video).join(',')],
+    ...['-fps_mode', 'passthrough', '-enc_time_base', '1:1000', '-c:v', 'rawvideo'],
+    ...['-f', 'tee', `${frames}|${milliseconds}`],
+  ];
+}
+
+function filtersFor(video: VideoInfo): string[] {
+  const { width, height } = keptSize(video);
+  const storedSize = video.orientation.swapsAxes ? `${height}:${width}` : `${width}:${height}`;
+  // The fifth keeps a slot's edge clear of the moments at which a camera's frames fall.
+  const slotOf = (time: string): string => `floor(${time}*${KEPT_FRAMES_PER_SECOND}+0.2)`;
+  return [
+    `select='isnan(prev_selected_t)+gt(${slotOf('t')},${slotOf('prev_selected_t')})'`,
+    `scale=${storedSize}:flags=bilinear:out_range=tv`,
+    'format=yuv420p',
+    ...uprightFilters(video.orientation),
+  ];
+}

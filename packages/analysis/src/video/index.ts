@@ -1,0 +1,3 @@
+export { safeInputArguments } from './ffmpeg';
+export { probeVideo, type VideoInfo } from './probe';
+export { UnreadableVideoError } from './unreadable';

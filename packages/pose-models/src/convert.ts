@@ -1,0 +1,45 @@
+import { INPUT_NAME, type PoseModel } from './index';
+import { OnnxWriter } from './onnx-writer';
+import { OPERATIONS } from './operations';
+import { readTfjsGraph, type Weight } from './tfjs-graph';
+
+/** Walks back from the model's outputs to its input, writing each node once. */
+export async function convertToOnnx(model: PoseModel): Promise<Uint8Array> {
+  const { nodes, weights } = await readTfjsGraph(model.name);
+  const onnx = new OnnxWriter();
+  const image = onnx.input(INPUT_NAME, [1, 3, model.inputSize, model.inputSize]);
+  const written = new Map([[model.inputNode, image]]);
+
+  function valueOf(name: string): string {
+    const value = written.get(name) ?? write(name);
+    written.set(name, value);
+    return value;
+  }
+
+  function write(name: string): string {
+    const node = required(nodes.get(name), `node ${name}`);
+    if (node.op === 'Const') return onnx.weight(weightCalled(name));
+    const inputName = (index: number): string => required(node.input?.[index], `input of ${name}`);
+    const operation = required(OPERATIONS[node.op], `operation ${node.op}`);
+    return operation({
+      node,
+      onnx,
+      input: (index) => valueOf(inputName(index)),
+      weight: (index) => weightCalled(inputName(index)),
+    });
+  }
+
+  function weightCalled(name: string): Weight {
+    return required(weights.get(name), `weight ${name}`);
+  }
+
+  for (const [output, node] of Object.entries(model.outputNodes)) {
+    onnx.output(output, valueOf(node));
+  }
+  return onnx.encode(model.name);
+}
+
+function required<Value>(value: Value | undefined, what: string): Value {
+  if (value === undefined) throw new Error(`The model cannot be converted: unknown ${what}.`);
+  return value;
+}

@@ -1,0 +1,4 @@
+import { defaultModelsDir } from './index';
+import { writeModels } from './write-models';
+
+await writeModels(defaultModelsDir());

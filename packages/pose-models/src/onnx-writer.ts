@@ -1,0 +1,75 @@
+import proto from 'onnx-proto';
+import type { onnx as Onnx } from 'onnx-proto';
+import type { Weight } from './tfjs-graph';
+
+const { AttributeProto, ModelProto, TensorProto } = proto.onnx;
+const { FLOAT, FLOAT16, INT32, INT64 } = TensorProto.DataType;
+const DATA_TYPES = { float16: FLOAT16, float32: FLOAT, int32: INT32 };
+
+/** Operator set 13 and the file format that was released with it. */
+const VERSIONS = { irVersion: 7, opsetImport: [{ version: 13 }] };
+
+type Attributes = Record<string, number | number[] | string>;
+
+/** Collects an ONNX graph. Each method that adds a value returns that value's name. */
+export class OnnxWriter {
+  private readonly nodes: Onnx.INodeProto[] = [];
+  private readonly constants: Onnx.ITensorProto[] = [];
+  private readonly inputs: Onnx.IValueInfoProto[] = [];
+  private readonly outputs: Onnx.IValueInfoProto[] = [];
+
+  input(name: string, sizes: number[]): string {
+    const shape = { dim: sizes.map((dimValue) => ({ dimValue })) };
+    this.inputs.push({ name, type: { tensorType: { elemType: FLOAT, shape } } });
+    return name;
+  }
+
+  output(name: string, value: string): void {
+    this.nodes.push({ opType: 'Identity', input: [value], output: [name] });
+    this.outputs.push({ name, type: { tensorType: { elemType: FLOAT } } });
+  }
+
+  node(opType: string, input: string[], attributes: Attributes = {}): string {
+    const name = `${opType}_${this.nodes.length}`;
+    const attribute = Object.entries(attributes).map(([key, value]) => toAttribute(key, value));
+    this.nodes.push({ opType, input, output: [name], attribute });
+    return name;
+  }
+
+  /** The bytes are kept as published. The runtime widens them once, as it loads the file. */
+  weight({ shape, type, bytes }: Weight): string {
+    const stored = this.constant({ dims: shape, dataType: DATA_TYPES[type], rawData: bytes });
+    return this.node('Cast', [stored], { to: FLOAT });
+  }
+
+  integers(values: number[]): string {
+    return this.constant({ dims: [values.length], dataType: INT64, int64Data: values });
+  }
+
+  floats(values: number[]): string {
+    return this.constant({ dims: [values.length], dataType: FLOAT, floatData: values });
+  }
+
+  scalar(value: number): string {
+    return this.constant({ dims: [], dataType: FLOAT, floatData: [value] });
+  }
+
+  encode(name: string): Uint8Array {
+    const { nodes, constants, inputs, outputs } = this;
+    const graph = { name, node: nodes, initializer: constants, input: inputs, output: outputs };
+    return ModelProto.encode({ ...VERSIONS, graph }).finish();
+  }
+
+  private constant(tensor: Onnx.ITensorProto): string {
+    const name = `constant_${this.constants.length}`;
+    this.constants.push({ ...tensor, name });
+    return name;
+  }
+}
+
+function toAttribute(name: string, value: Attributes[string]): Onnx.IAttributeProto {
+  const { INT, INTS, STRING } = AttributeProto.AttributeType;
+  if (typeof value === 'string') return { name, type: STRING, s: Buffer.from(value) };
+  if (typeof value === 'number') return { name, type: INT, i: value };
+  return { name, type: INTS, ints: value };
+}
