@@ -1,0 +1,21 @@
+import { refusalSchema, type Refusal } from '@chalkline/shared';
+import { isAxiosError } from 'axios';
+
+/** The HTTP status of a failed call, or null where no answer came. */
+export function statusOf(error: unknown): number | null {
+  return isAxiosError(error) ? (error.response?.status ?? null) : null;
+}
+
+/** The server's own reason for a failed call, where it gave one. */
+export function refusalOf(error: unknown): Refusal | null {
+  if (!isAxiosError(error)) return null;
+  return refusalSchema.safeParse(error.response?.data).data ?? null;
+}
+
+/** One sentence on a failed call, fit to show a lifter. */
+export function explainError(error: unknown): string {
+  if (isAxiosError(error) && !error.response) {
+    return 'Chalkline could not be reached. Check your connection.';
+  }
+  return refusalOf(error)?.message ?? 'Something went wrong. Try again in a moment.';
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import { SignInProvider } from '@/features/auth/sign-in-state';
+import { AppFrame } from '@/features/shell/app-frame';
+import { RootStack } from '@/features/shell/root-stack';
+
+export default function RootLayout(): ReactNode {
+  return (
+    <AppFrame>
+      <SignInProvider>
+        <RootStack />
+      </SignInProvider>
+    </AppFrame>
+  );
+}

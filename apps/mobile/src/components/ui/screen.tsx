@@ -1,0 +1,72 @@
+import { HeaderHeightContext } from 'expo-router/react-navigation';
+import { use, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HAIRLINE, space, usePalette } from '@/theme';
+
+import { Text } from './text';
+
+interface ScreenProps {
+  /** The main actions, held under the thumb and above the keyboard. */
+  footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+}
+
+/** A scrolling screen of the stack, with or without a header. */
+export function Screen({ footer, scrollRef, children }: PropsWithChildren<ScreenProps>): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const headerHeight = use(HeaderHeightContext) ?? 0;
+  const safeArea = { paddingTop: headerHeight > 0 ? 0 : insets.top, paddingBottom: insets.bottom };
+
+  return (
+    <View style={[styles.fill, safeArea, { backgroundColor: palette.canvas }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={headerHeight}
+        style={styles.fill}
+      >
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={[styles.footer, { borderColor: palette.divider }]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** A tab: its large title, then a list or scroll view of its own. */
+export function TabScreen({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.fill, { paddingTop: insets.top, backgroundColor: palette.canvas }]}>
+      <Text variant="title" role="heading" style={styles.title}>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: space.xl, padding: space.lg },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: HAIRLINE,
+  },
+  title: {
+    flexShrink: 0,
+    paddingHorizontal: space.lg,
+    paddingTop: space.lg,
+    paddingBottom: space.sm,
+  },
+});

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import { corner, HAIRLINE, space, TOUCH_TARGET, usePalette } from '@/theme';
+
+import { Button } from './button';
+import { Notice, type NoticeProps } from './notice';
+
+interface ToastContent extends NoticeProps {
+  action?: { label: string; onPress: () => void };
+}
+
+const READING_MS = 4000;
+const READING_AND_ACTING_MS = 8000;
+
+export function showToast(content: ToastContent): void {
+  const visibilityTime = content.action ? READING_AND_ACTING_MS : READING_MS;
+  Toast.show({ type: 'notice', props: content, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(`${content.title}. ${content.detail ?? ''}`);
+}
+
+/** Mounted once, above every screen. */
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return <Toast config={{ notice: renderToast }} topOffset={insets.top + space.sm} />;
+}
+
+function renderToast({ props, isVisible }: ToastConfigParams<ToastContent>): ReactNode {
+  // The library only slides a toast off the screen, where a screen reader would still find it.
+  return isVisible && <ToastCard {...props} />;
+}
+
+function ToastCard({ action, ...notice }: ToastContent): ReactNode {
+  const palette = usePalette();
+  return (
+    <Pressable
+      accessible={false}
+      onPress={() => Toast.hide()}
+      style={[styles.toast, { borderColor: palette.outline }]}
+    >
+      <Notice {...notice}>
+        {action && (
+          <Button
+            label={action.label}
+            style={styles.action}
+            onPress={() => {
+              Toast.hide();
+              action.onPress();
+            }}
+          />
+        )}
+      </Notice>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    alignSelf: 'stretch',
+    marginHorizontal: space.lg,
+    borderWidth: HAIRLINE,
+    borderRadius: corner.card,
+  },
+  action: { minHeight: TOUCH_TARGET, borderRadius: corner.small },
+});

@@ -1,0 +1,41 @@
+import { Stack, type NativeStackNavigationOptions } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { explainError } from '@/api/errors';
+import { ErrorState, LoadingState } from '@/components/ui';
+import { useProfileQuery } from '@/features/profile/use-profile';
+import { typeface } from '@/theme';
+
+const HEADER: NativeStackNavigationOptions = {
+  headerTitleAlign: 'center',
+  headerTitleStyle: { fontFamily: typeface.semibold, fontSize: 18 },
+  headerBackButtonDisplayMode: 'minimal',
+  headerShadowVisible: false,
+};
+
+/** Setup until there is a profile, then the tabs and the screens that open above them. */
+export function AccountStack(): ReactNode {
+  const { data: profile, error, refetch } = useProfileQuery();
+
+  if (profile === undefined) {
+    if (!error) return <LoadingState label="Loading your account" />;
+    return (
+      <ErrorState
+        title="Your account did not load"
+        detail={explainError(error)}
+        onRetry={() => void refetch()}
+      />
+    );
+  }
+
+  return (
+    <Stack screenOptions={HEADER}>
+      <Stack.Protected guard={profile !== null}>
+        <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Chalkline' }} />
+      </Stack.Protected>
+      <Stack.Protected guard={profile === null}>
+        <Stack.Screen name="setup" options={{ headerShown: false }} />
+      </Stack.Protected>
+    </Stack>
+  );
+}
