@@ -1,0 +1,51 @@
+import type { ScoredReport, ScoreName, SetCheck } from '@chalkline/shared';
+import { CHECKS } from '../checks';
+import type { Check } from '../checks/check';
+import { measureSet } from '../measure/measure-set';
+import type { ObservedSet } from '../observation';
+import { judgeRep } from './judge';
+import { howToFilm } from './phrases';
+import { repFeedback } from './rep-feedback';
+import { partlySeenScores, scoreOf } from './scores';
+import { summarise, type SetSummary } from './summary';
+import { tipsOf } from './tips';
+import { verdictOf } from './verdict';
+
+function setCheckOf(check: Check, { seen, view }: SetSummary): SetCheck {
+  const judgement = seen.find((candidate) => candidate.check === check);
+  return {
+    check: check.id,
+    name: check.name,
+    value: judgement ? Math.round(judgement.typicalValue) : null,
+    unit: check.unit,
+    error: check.error,
+    howToFilm: judgement ? null : howToFilm(check, view),
+  };
+}
+
+/** Measures, judges and words one set. The same observation always gives the same report. */
+export function buildReport(set: ObservedSet): ScoredReport {
+  const { view, pulls } = measureSet(set);
+  const reps = pulls.map((pull, index) => judgeRep(pull, index + 1));
+  const summary = summarise(reps, view);
+  const partlySeen = partlySeenScores(summary.seen.map(({ check }) => check));
+  const score = (name: ScoreName): number => scoreOf(name, summary.seen, partlySeen);
+  const focus = summary.faulted[0]?.check;
+  return {
+    errorReason: null,
+    overall: score('overall'),
+    form: score('form'),
+    rangeOfMotion: score('rangeOfMotion'),
+    movementPattern: score('movementPattern'),
+    injuryRisk: score('injuryRisk'),
+    partlySeen,
+    view,
+    verdict: verdictOf(summary, score('overall')),
+    detectedReps: reps.length - summary.missedAttempts,
+    reps: reps.map((rep) => repFeedback(rep, partlySeen)),
+    checks: CHECKS.map((check) => setCheckOf(check, summary)),
+    speedLossPercent: summary.speedLossPercent,
+    tips: tipsOf(summary),
+    focus: focus ? { check: focus.id, cue: focus.words.cue } : null,
+  };
+}

@@ -1,0 +1,69 @@
+import { clamp, mean, median } from '@chalkline/shared';
+import { CHECKS } from '../checks';
+import type { Check } from '../checks/check';
+import type { MeasuredPull } from '../measure/measure-set';
+import type { Reading } from '../measure/reading';
+
+/** What one check took away: from a rep, or from a set's average rep. */
+export interface Loss {
+  check: Check;
+  pointsLost: number;
+}
+
+/** One check on one rep. `borderline` is short of the limit by less than the measuring error. */
+export interface Judgement extends Loss, Reading {
+  outcome: 'clean' | 'borderline' | 'fault';
+}
+
+export interface JudgedRep {
+  repIndex: number;
+  pull: MeasuredPull;
+  /** The checks that were seen, the costliest first. */
+  judgements: Judgement[];
+}
+
+/** One check over the reps that showed it. */
+export interface SetJudgement extends Loss {
+  typicalValue: number;
+  faults: { repIndex: number; value: number }[];
+}
+
+/** A fault can be worse than marked, but no single reading may wipe out a score. */
+const MAX_SEVERITY = 1.2;
+
+export function judge(check: Check, reading: Reading): Judgement {
+  const cleanUpTo = check.limit - check.error;
+  const severity = clamp((reading.value - cleanUpTo) / (check.marked - cleanUpTo), 0, MAX_SEVERITY);
+  const pointsLost = Math.round(check.cost * severity);
+  const shortOfFault = pointsLost > 0 ? 'borderline' : 'clean';
+  // The lifter is shown whole figures, and the outcome must agree with what they read.
+  const outcome = Math.round(reading.value) >= check.limit ? 'fault' : shortOfFault;
+  return { check, ...reading, pointsLost, outcome };
+}
+
+const costliestFirst = (a: Loss, b: Loss): number => b.pointsLost - a.pointsLost;
+
+export function judgeRep(pull: MeasuredPull, repIndex: number): JudgedRep {
+  const judgements = CHECKS.flatMap((check) => {
+    const reading = check.views.includes(pull.view) ? check.measure(pull) : null;
+    return reading ? [judge(check, reading)] : [];
+  });
+  return { repIndex, pull, judgements: judgements.toSorted(costliestFirst) };
+}
+
+/** The checks that were seen on any of these reps, the costliest first. */
+export function judgeSet(reps: readonly JudgedRep[]): SetJudgement[] {
+  const all = reps.flatMap(({ repIndex, judgements }) =>
+    judgements.map((judgement) => ({ ...judgement, repIndex })),
+  );
+  return CHECKS.flatMap((check) => {
+    const seen = all.filter((judgement) => judgement.check === check);
+    if (seen.length === 0) return [];
+    return {
+      check,
+      pointsLost: mean(seen.map(({ pointsLost }) => pointsLost)),
+      typicalValue: median(seen.map(({ value }) => value)),
+      faults: seen.filter(({ outcome }) => outcome === 'fault'),
+    };
+  }).toSorted(costliestFirst);
+}
