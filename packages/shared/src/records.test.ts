@@ -1,0 +1,108 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { markRecords, standingRecords } from './records';
+import { estimatedMaxKg } from './strength';
+import { toKg } from './units';
+
+let saved = 0;
+
+/** Each lift is saved a second after the one built before it. */
+function aLift({ weightKg, reps = 1, performedAt = '2026-05-04' }) {
+  saved += 1;
+  const createdAt = new Date(saved * 1000).toISOString();
+  return {
+    id: `lift-${saved}`,
+    performedAt,
+    createdAt,
+    weightKg,
+    est1rmKg: estimatedMaxKg(weightKg, reps),
+  };
+}
+
+const anyLog = fc.array(
+  fc
+    .record({
+      weightKg: fc.integer({ min: 100, max: 120 }),
+      reps: fc.integer({ min: 1, max: 5 }),
+      performedAt: fc.constantFrom('2026-05-04', '2026-05-05', '2026-06-01'),
+    })
+    .map(aLift),
+);
+
+test('a first lift is a record', () => {
+  expect(markRecords([aLift({ weightKg: 60 })])).toMatchObject([
+    { isPrWeight: true, isPrE1rm: true },
+  ]);
+});
+
+test('225 lb twice is one record', () => {
+  const [, second] = markRecords([
+    aLift({ weightKg: 102.05828325 }),
+    aLift({ weightKg: toKg(225, 'lb') }),
+  ]);
+
+  expect(second).toMatchObject({ isPrWeight: false, isPrE1rm: false });
+});
+
+test('145 kg after 310 lb is a record', () => {
+  const [, second] = markRecords([
+    aLift({ weightKg: toKg(310, 'lb'), reps: 5 }),
+    aLift({ weightKg: 145, reps: 5 }),
+  ]);
+
+  expect(second.isPrWeight).toBe(true);
+});
+
+test('more reps at the same weight is an estimate record only', () => {
+  const [, second] = markRecords([aLift({ weightKg: 140 }), aLift({ weightKg: 140, reps: 3 })]);
+
+  expect(second).toMatchObject({ isPrWeight: false, isPrE1rm: true });
+});
+
+test('a beaten record keeps its flag', () => {
+  const [first] = markRecords([aLift({ weightKg: 140 }), aLift({ weightKg: 145 })]);
+
+  expect(first.isPrWeight).toBe(true);
+});
+
+test('a heavier back-dated lift takes the flag from a later one', () => {
+  const [, later] = markRecords([
+    aLift({ weightKg: 140 }),
+    aLift({ weightKg: 150, performedAt: '2026-01-01' }),
+  ]);
+
+  expect(later).toMatchObject({ weightKg: 140, isPrWeight: false });
+});
+
+test('the weight and estimate records can stand on different lifts', () => {
+  const log = markRecords([aLift({ weightKg: 140, reps: 5 }), aLift({ weightKg: 145 })]);
+
+  expect(standingRecords(log)).toMatchObject({
+    weight: { weightKg: 145 },
+    estimate: { weightKg: 140 },
+  });
+});
+
+test('a lift is a weight record exactly when it beats every earlier one', () => {
+  fc.assert(
+    fc.property(anyLog, (log) => {
+      markRecords(log).forEach((lift, index, marked) => {
+        const beatsAll = marked
+          .slice(0, index)
+          .every((earlier) => lift.weightKg > earlier.weightKg);
+        expect(lift.isPrWeight).toBe(beatsAll);
+      });
+    }),
+    { seed: 1 },
+  );
+});
+
+test('the order in which lifts arrive changes no flag', () => {
+  fc.assert(
+    fc.property(anyLog, (log) => {
+      expect(markRecords(log.toReversed())).toEqual(markRecords(log));
+    }),
+    { seed: 1 },
+  );
+});

@@ -1,0 +1,65 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { estimatedMaxKg } from './strength';
+import {
+  formatEstimate,
+  formatTotal,
+  formatWeight,
+  isHeavier,
+  isSameWeight,
+  shownWeight,
+  toKg,
+} from './units';
+
+const EXACT_KG_PER_LB = 0.45359237;
+
+const poundSet = (pounds, reps) => ({ est1rmKg: estimatedMaxKg(toKg(pounds, 'lb'), reps), reps });
+
+test.each([
+  [233, 'lb'],
+  [151, 'lb'],
+  [13.75, 'kg'],
+])('%d %s reads back as typed', (value, unit) => {
+  expect(formatWeight(toKg(value, unit), unit)).toBe(`${value} ${unit}`);
+});
+
+test('any weight with two decimals reads back as typed', () => {
+  const weights = fc.integer({ min: 1, max: 132_000 }).map((hundredths) => hundredths / 100);
+  fc.assert(
+    fc.property(weights, fc.constantFrom('kg', 'lb'), (weight, unit) => {
+      expect(shownWeight(toKg(weight, unit), unit)).toBe(weight);
+    }),
+    { seed: 1 },
+  );
+});
+
+test('25 lb shows as 11.34 kg', () => {
+  expect(formatWeight(toKg(25, 'lb'), 'kg')).toBe('11.34 kg');
+});
+
+test.each([405, 402.5])('the estimate of a %d lb single is that weight', (pounds) => {
+  expect(formatEstimate(poundSet(pounds, 1), 'lb')).toBe(`${pounds} lb`);
+});
+
+test('the estimate of 225 lb × 10 is 300 lb', () => {
+  expect(formatEstimate(poundSet(225, 10), 'lb')).toBe('300 lb');
+});
+
+test('volume shows in whole pounds', () => {
+  expect(formatTotal(700, 'lb')).toBe('1,543 lb');
+});
+
+test('pounds typed here equal the same pounds converted and rounded by another app', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 1322 }), (pounds) => {
+      const importedKg = Number((pounds * EXACT_KG_PER_LB).toFixed(2));
+      expect(isSameWeight(toKg(pounds, 'lb'), importedKg)).toBe(true);
+    }),
+    { seed: 1, examples: [[225]] },
+  );
+});
+
+test('0.01 kg more is heavier', () => {
+  expect(isHeavier(140.01, 140)).toBe(true);
+});
