@@ -1,0 +1,46 @@
+import { StandardSchemaValidationPipe } from '@nestjs/common';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import compression from 'compression';
+import helmet from 'helmet';
+import type { Logger } from 'pino';
+
+import { logRequests } from '../logging';
+import type { Settings } from '../settings';
+import { serveOpenApi } from './open-api';
+import { RefusalFilter } from './refusal.filter';
+import { invalidFields } from './refusals';
+
+/** Twice the largest honest body, which is one that holds Apple's identity token. */
+const MAX_JSON_BYTES = 16 * 1024;
+
+/** Time for the largest video over a gym's 1 Mbit/s. Node's own limit is five minutes. */
+const REQUEST_TIMEOUT_MS = 30 * 60 * 1000;
+/** A phone that loses its signal never says goodbye. */
+const SILENCE_TIMEOUT_MS = 2 * 60 * 1000;
+
+const validation = new StandardSchemaValidationPipe({
+  exceptionFactory(issues) {
+    const fields: Record<string, string> = {};
+    for (const { path, message } of issues) {
+      const name = path?.[0];
+      fields[typeof name === 'string' ? name : 'body'] ??= message;
+    }
+    return invalidFields(fields);
+  },
+});
+
+/** What every request passes through, whatever its feature. */
+export function configureHttp(
+  app: NestExpressApplication,
+  settings: Settings,
+  logger: Logger,
+): void {
+  app.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
+  app.getHttpServer().timeout = SILENCE_TIMEOUT_MS;
+  app.set('trust proxy', settings.TRUST_PROXY);
+  app.use(logRequests(logger), helmet(), compression());
+  app.useBodyParser('json', { limit: MAX_JSON_BYTES });
+  app.useGlobalPipes(validation);
+  app.useGlobalFilters(new RefusalFilter());
+  serveOpenApi(app);
+}

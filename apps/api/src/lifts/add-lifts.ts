@@ -1,0 +1,40 @@
+import { formatFigure, MAX_LIFTS_PER_ACCOUNT, type NewLift } from '@chalkline/shared';
+import { eq } from 'drizzle-orm';
+
+import type { Transaction } from '../db/database';
+import { invalidFields } from '../http/refusals';
+import { figuresOf, refreshRecords } from './computed-fields';
+import { lifts } from './lifts.tables';
+
+/** Few enough that building one statement does not hold up other requests. */
+const ROWS_PER_INSERT = 250;
+
+/** Adds any number of lifts, and recomputes the records once. `tx` comes from `LifterChanges`. */
+export async function addLifts(
+  tx: Transaction,
+  userId: string,
+  newLifts: readonly NewLift[],
+  now: Date,
+): Promise<void> {
+  const [earliestDay] = newLifts.map((lift) => lift.performedAt).sort();
+  if (!earliestDay) return;
+
+  const held = await tx.$count(lifts, eq(lifts.userId, userId));
+  if (held + newLifts.length > MAX_LIFTS_PER_ACCOUNT) {
+    throw invalidFields({
+      id: `A log holds ${formatFigure(MAX_LIFTS_PER_ACCOUNT)} sets at most. Delete some to make room.`,
+    });
+  }
+
+  const rows = newLifts.map((lift) => ({
+    ...lift,
+    ...figuresOf(lift),
+    userId,
+    createdAt: lift.createdAt ? new Date(lift.createdAt) : now,
+    updatedAt: now,
+  }));
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    await tx.insert(lifts).values(rows.slice(start, start + ROWS_PER_INSERT));
+  }
+  await refreshRecords(tx, userId, earliestDay);
+}

@@ -1,0 +1,53 @@
+import {
+  liftEditSchema,
+  liftSchema,
+  newLiftSchema,
+  type Lift,
+  type LiftEdit,
+  type NewLift,
+} from '@chalkline/shared';
+import { Body, Controller, Delete, Get, HttpStatus, Patch, Post } from '@nestjs/common';
+
+import { UserId } from '../auth/auth.guard';
+import { Answers } from '../http/open-api';
+import { LiftId } from './lift-id';
+import { LiftsService } from './lifts.service';
+
+@Controller('lifts')
+export class LiftsController {
+  constructor(private readonly lifts: LiftsService) {}
+
+  @Get()
+  @Answers(HttpStatus.OK, 'The whole log, newest first.', liftSchema.array())
+  list(@UserId() userId: string): Promise<Lift[]> {
+    return this.lifts.list(userId);
+  }
+
+  @Post()
+  @Answers(HttpStatus.CREATED, 'The lift. One that has been deleted is a 410.', liftSchema)
+  create(@UserId() userId: string, @Body({ schema: newLiftSchema }) lift: NewLift): Promise<Lift> {
+    return this.lifts.create(userId, lift);
+  }
+
+  @Get(':id')
+  @Answers(HttpStatus.OK, 'The lift.', liftSchema)
+  get(@UserId() userId: string, @LiftId() id: string): Promise<Lift> {
+    return this.lifts.get(userId, id);
+  }
+
+  @Patch(':id')
+  @Answers(HttpStatus.OK, 'The lift as it now stands.', liftSchema)
+  edit(
+    @UserId() userId: string,
+    @LiftId() id: string,
+    @Body({ schema: liftEditSchema }) edit: LiftEdit,
+  ): Promise<Lift> {
+    return this.lifts.edit(userId, id, edit);
+  }
+
+  @Delete(':id')
+  @Answers(HttpStatus.NO_CONTENT, 'The lift, its video and its analysis are gone.')
+  delete(@UserId() userId: string, @LiftId() id: string): Promise<void> {
+    return this.lifts.delete(userId, id);
+  }
+}

@@ -1,0 +1,69 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { users } from '../auth/auth.tables';
+import { moment } from '../db/columns';
+
+export const lifts = pgTable(
+  'lifts',
+  {
+    id: uuid().primaryKey(),
+    userId: text()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    performedAt: date().notNull(),
+    weightKg: doublePrecision().notNull(),
+    reps: integer().notNull(),
+    est1rmKg: doublePrecision('est_1rm_kg').notNull(),
+    volumeKg: doublePrecision().notNull(),
+    note: text(),
+    videoKey: text(),
+    /** How far the video's playback copy has come. */
+    playback: text({ enum: ['pending', 'ready', 'failed'] }),
+    status: text({ enum: ['logged', 'analysing', 'analysed', 'failed'] })
+      .notNull()
+      .default('logged'),
+    isPrWeight: boolean().notNull().default(false),
+    isPrE1rm: boolean('is_pr_e1rm').notNull().default(false),
+    verified: boolean().notNull().default(false),
+    weightRaised: boolean().notNull().default(false),
+    createdAt: moment(),
+    updatedAt: moment(),
+  },
+  (table) => [
+    index().on(table.userId, table.performedAt),
+    index('lifts_records_index')
+      .on(table.userId)
+      .where(sql`${table.isPrWeight} or ${table.isPrE1rm}`),
+    index('lifts_analysing_index')
+      .on(table.status)
+      .where(sql`${table.status} = 'analysing'`),
+    uniqueIndex()
+      .on(table.videoKey)
+      .where(sql`${table.videoKey} is not null`),
+  ],
+);
+export type LiftRow = typeof lifts.$inferSelect;
+
+/** Remembered, so that a create which arrives late cannot bring a lift back. */
+export const deletedLifts = pgTable(
+  'deleted_lifts',
+  {
+    userId: text()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    id: uuid().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.id] })],
+);

@@ -1,0 +1,37 @@
+import {
+  profileEditSchema,
+  userProfileSchema,
+  type ProfileEdit,
+  type UserProfile,
+} from '@chalkline/shared';
+import { Body, Controller, Delete, Get, HttpStatus, Patch } from '@nestjs/common';
+
+import { UserId } from '../auth/auth.guard';
+import { Answers } from '../http/open-api';
+import { ProfileService } from './profile.service';
+
+@Controller('me')
+export class ProfileController {
+  constructor(private readonly profile: ProfileService) {}
+
+  @Get()
+  @Answers(HttpStatus.OK, 'The profile. Before Setup there is none: 404.', userProfileSchema)
+  get(@UserId() userId: string): Promise<UserProfile> {
+    return this.profile.get(userId);
+  }
+
+  @Patch()
+  @Answers(HttpStatus.OK, 'The profile. The first call completes Setup.', userProfileSchema)
+  edit(
+    @UserId() userId: string,
+    @Body({ schema: profileEditSchema }) edit: ProfileEdit,
+  ): Promise<UserProfile> {
+    return this.profile.edit(userId, edit);
+  }
+
+  @Delete()
+  @Answers(HttpStatus.NO_CONTENT, 'The account and all that it held are gone.')
+  deleteAccount(@UserId() userId: string): Promise<void> {
+    return this.profile.deleteAccount(userId);
+  }
+}

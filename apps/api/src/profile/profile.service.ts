@@ -1,0 +1,66 @@
+import type { ProfileEdit, UserProfile } from '@chalkline/shared';
+import { Injectable, NotFoundException } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+
+import { users, verifications } from '../auth/auth.tables';
+import { Database, type Orm } from '../db/database';
+import { invalidFields } from '../http/refusals';
+import { LifterChanges, lockLifter } from '../lifters/lifter-changes';
+import { lifts } from '../lifts/lifts.tables';
+import { MediaStore } from '../media/media-store';
+import { Clock } from '../parts';
+import { profiles } from './profile.tables';
+
+@Injectable()
+export class ProfileService {
+  constructor(
+    private readonly database: Database,
+    private readonly changes: LifterChanges,
+    private readonly media: MediaStore,
+    private readonly clock: Clock,
+  ) {}
+
+  get(userId: string): Promise<UserProfile> {
+    return readProfile(this.database.orm, userId);
+  }
+
+  /** The first edit completes Setup, for which only the name has no default. */
+  edit(userId: string, edit: ProfileEdit): Promise<UserProfile> {
+    return this.changes.apply({ userId, kind: 'profile' }, async (tx) => {
+      const [before] = await tx.select().from(profiles).where(eq(profiles.userId, userId));
+      const displayName = edit.displayName ?? before?.displayName;
+      if (!displayName) throw invalidFields({ displayName: 'Enter a name.' });
+      const fields = { ...edit, displayName };
+      await tx
+        .insert(profiles)
+        .values({ ...fields, userId, createdAt: this.clock.now() })
+        .onConflictDoUpdate({ target: profiles.userId, set: fields });
+      return readProfile(tx, userId);
+    });
+  }
+
+  /** Files go before the commit: after it, nothing would say whose they were. */
+  deleteAccount(userId: string): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      await lockLifter(tx, userId);
+      const videos = await tx
+        .selectDistinct({ key: lifts.videoKey })
+        .from(lifts)
+        .where(eq(lifts.userId, userId));
+      const [user] = await tx.delete(users).where(eq(users.id, userId)).returning();
+      if (!user) return;
+      // better-auth files an unused code under the address, with no link to the user.
+      await tx
+        .delete(verifications)
+        .where(eq(verifications.identifier, `sign-in-otp-${user.email}`));
+      for (const { key } of videos) if (key) await this.media.removeVideo(key);
+    });
+  }
+}
+
+async function readProfile(orm: Orm, userId: string): Promise<UserProfile> {
+  const [row] = await orm.select().from(profiles).where(eq(profiles.userId, userId));
+  if (!row) throw new NotFoundException('This account has not been set up yet.');
+  const { userId: id, createdAt, ...fields } = row;
+  return { id, ...fields, createdAt: createdAt.toISOString() };
+}

@@ -1,0 +1,57 @@
+import 'reflect-metadata';
+
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+
+import { AppModule } from './app.module';
+import { configureHttp } from './http/configure-http';
+import { JobQueue } from './jobs/job-queue';
+import { migrateDatabase } from './migrate';
+import { PartsModule, type ServerParts } from './parts';
+import type { Settings } from './settings';
+
+/** A paused player can hold its request open for ever, so closing waits only this long. */
+const CLOSE_GRACE_MS = 8000;
+
+export interface Server {
+  /** Takes further middleware until `listen` or `work` is called. */
+  app: NestExpressApplication;
+  /** Starts answering requests, and gives the address. */
+  listen(): Promise<string>;
+  /** Starts taking jobs from the queue. */
+  work(): Promise<void>;
+  /** Finishes the requests in hand, and hands unfinished jobs back. */
+  close(): Promise<void>;
+}
+
+/** Migrates the database and builds a server on it, which does nothing until it is told to. */
+export async function createServer(settings: Settings, parts: ServerParts): Promise<Server> {
+  await migrateDatabase(settings.DATABASE_URL);
+  const app = await NestFactory.create<NestExpressApplication>(
+    { module: AppModule, imports: [PartsModule.of(settings, parts)] },
+    {
+      logger: false,
+      abortOnError: false,
+      bodyParser: false,
+      routeResolutionStrategy: 'specificity',
+    },
+  );
+  configureHttp(app, settings, parts.logger);
+
+  return {
+    app,
+    async listen() {
+      await app.listen(settings.PORT, settings.HOST);
+      return app.getUrl();
+    },
+    async work() {
+      await app.init();
+      app.get(JobQueue).startWorking();
+    },
+    async close() {
+      const cutOff = setTimeout(() => app.getHttpServer().closeAllConnections(), CLOSE_GRACE_MS);
+      await app.close();
+      clearTimeout(cutOff);
+    },
+  };
+}

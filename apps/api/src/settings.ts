@@ -1,0 +1,55 @@
+import { availableParallelism } from 'node:os';
+import { resolve } from 'node:path';
+
+import { z } from 'zod';
+
+/** One analysis keeps about two cores busy: one decoding, one finding the lifter. */
+const DEFAULT_ANALYSERS = Math.max(1, Math.floor(availableParallelism() / 2));
+
+const required = z.string('is not set');
+const count = z.coerce.number('must be a number').int('must be whole').min(1, 'must be 1 or more');
+
+function address(protocol: RegExp, example: string): z.ZodType<string> {
+  return required.pipe(z.url({ protocol, error: `must look like ${example}` }));
+}
+
+const environmentSchema = z.object({
+  DATABASE_URL: required.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  AUTH_SECRET: required.min(32, 'must have at least 32 characters'),
+  SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
+  MAIL_FROM: required,
+  MEDIA_DIR: required.transform((folder) => resolve(folder)),
+  PUBLIC_URL: address(/^https?$/, 'https://api.example.com').transform((url) =>
+    url.replace(/\/$/, ''),
+  ),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
+  APPLE_BUNDLE_ID: z.string().optional(),
+  // Express takes a count of proxies, or their addresses. "true" would believe any caller.
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (value) => !/^(true|false)$/i.test(value),
+      'must be a count of proxies, or a list of their addresses',
+    )
+    .transform((value) => (/^\d+$/.test(value) ? Number(value) : value))
+    .default(0),
+  DATABASE_POOL_SIZE: count.default(10),
+  ANALYSERS: count.default(DEFAULT_ANALYSERS),
+  ANALYSIS_TIMEOUT_SECONDS: count.default(120),
+  ANALYSIS_QUEUE_DEPTH: count.default(200),
+});
+
+export type Settings = z.infer<typeof environmentSchema>;
+
+/** Its message names every setting that is missing or wrong, one a line. */
+export class SettingsError extends Error {}
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  // `NAME=` in an env file means that the setting was left out.
+  const given = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = environmentSchema.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  const problems = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}.`);
+  throw new SettingsError(problems.join('\n'));
+}

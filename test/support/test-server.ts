@@ -1,0 +1,69 @@
+import { createLogger } from '../../apps/api/src/logging';
+import type { ServerParts } from '../../apps/api/src/parts';
+import { createServer } from '../../apps/api/src/server';
+import { readSettings, type Settings } from '../../apps/api/src/settings';
+import { allowBrowsers } from '../../dev/allow-browsers';
+import { createAppleStandIn } from '../stand-ins/apple';
+import { createFixedAnalyser } from '../stand-ins/fixed-analyser';
+import { KeptMail } from '../stand-ins/kept-mail';
+import { SettableClock } from '../stand-ins/settable-clock';
+import { httpClient } from './http-client';
+import { signUp, type SignUpOptions } from './lifter';
+import { createTestSite } from './test-site';
+
+export interface TestServerOptions extends Partial<
+  Pick<ServerParts, 'analyser' | 'mailer' | 'appleKeys'>
+> {
+  settings?: Partial<Settings>;
+  /** Answers the browser preview, which has another origin. */
+  cors?: boolean;
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** The real API and worker in this process, on a database and a port of their own. */
+export async function startTestServer({
+  settings: changes,
+  cors,
+  ...parts
+}: TestServerOptions = {}) {
+  const [site, apple] = await Promise.all([createTestSite(), createAppleStandIn()]);
+  const settings = { ...readSettings(site.environment), ...changes };
+  const mail = new KeptMail();
+  const clock = new SettableClock();
+  const analyser = parts.analyser ?? createFixedAnalyser(site.databaseUrl);
+  const logLines: string[] = [];
+  const logger = createLogger('info', { write: (line) => logLines.push(line) });
+
+  const server = await createServer(settings, {
+    mailer: mail,
+    analyser,
+    clock,
+    appleKeys: apple.keys,
+    logger,
+    ...parts,
+  });
+  if (cors) allowBrowsers(server);
+  const url = await server.listen();
+  // The port is known only now.
+  settings.PUBLIC_URL = url;
+  await server.work();
+
+  return {
+    ...site,
+    url,
+    app: server.app,
+    mail,
+    clock,
+    analyser,
+    apple,
+    logLines,
+    /** A client with no token. */
+    visitor: httpClient(url),
+    signUp: (options?: SignUpOptions) => signUp(url, mail, options),
+    async close() {
+      await server.close();
+      await site.remove();
+    },
+  };
+}
