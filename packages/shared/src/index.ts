@@ -1,6 +1,7 @@
 export * from './calendar';
 export * from './lift';
 export * from './profile';
+export * from './progress';
 export * from './records';
 export * from './refusal';
 export * from './report';
