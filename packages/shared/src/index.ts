@@ -1,4 +1,7 @@
 export * from './calendar';
+export * from './focus';
+export * from './import';
+export * from './leaderboard';
 export * from './lift';
 export * from './profile';
 export * from './progress';
