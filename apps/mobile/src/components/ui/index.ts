@@ -10,6 +10,7 @@ export * from './notice';
 export * from './rows';
 export * from './screen';
 export * from './section';
+export * from './sheet';
 export * from './states';
 export * from './text';
 export * from './text-field';
