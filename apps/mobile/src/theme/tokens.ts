@@ -27,6 +27,7 @@ export const textStyles = {
   body: { fontFamily: typeface.regular, fontSize: 17, lineHeight: 24 },
   small: { fontFamily: typeface.medium, fontSize: 14, lineHeight: 20 },
   smallStrong: { fontFamily: typeface.semibold, fontSize: 14, lineHeight: 20 },
+  caption: { fontFamily: typeface.medium, fontSize: 12, lineHeight: 16 },
   label: {
     fontFamily: typeface.semibold,
     fontSize: 12,
