@@ -1,0 +1,79 @@
+import {
+  IMPORT_TOO_BIG_MESSAGE,
+  importQuerySchema,
+  importResultSchema,
+  MAX_IMPORT_BYTES,
+  type ImportQuery,
+  type ImportResult,
+} from '@chalkline/shared';
+import {
+  Controller,
+  Get,
+  Header,
+  HttpStatus,
+  PayloadTooLargeException,
+  Post,
+  Query,
+  Req,
+  UnsupportedMediaTypeException,
+} from '@nestjs/common';
+import { ApiBody, ApiConsumes, ApiProduces } from '@nestjs/swagger';
+import type { Request } from 'express';
+import readBody from 'raw-body';
+
+import { UserId } from '../auth/auth.guard';
+import { Answers } from '../http/open-api';
+import type { Limit } from '../limits/limits';
+import { RateLimiter } from '../limits/rate-limiter';
+import { ExportService } from './export.service';
+import { ImportService } from './import.service';
+
+/** One import is up to four requests, and the largest file costs the server a few seconds. */
+const IMPORTS_PER_LIFTER: Limit = {
+  name: 'imports',
+  uses: 240,
+  hours: 1,
+  problem: 'Too many files have been sent.',
+};
+
+@Controller('lifts')
+export class ImportController {
+  constructor(
+    private readonly importer: ImportService,
+    private readonly exporter: ExportService,
+    private readonly limiter: RateLimiter,
+  ) {}
+
+  @Post('import')
+  @ApiConsumes('text/csv')
+  @ApiBody({ type: String })
+  @Answers(HttpStatus.OK, 'The sets that are new, and what was left out.', importResultSchema)
+  async import(
+    @UserId() userId: string,
+    @Query({ schema: importQuerySchema }) query: ImportQuery,
+    @Req() request: Request,
+  ): Promise<ImportResult> {
+    await this.limiter.spend(IMPORTS_PER_LIFTER, userId);
+    return this.importer.import(userId, await readCsvBody(request), query);
+  }
+
+  @Get('export')
+  @Header('Content-Type', 'text/csv; charset=utf-8')
+  @Header('Content-Disposition', 'attachment; filename="chalkline.csv"')
+  @ApiProduces('text/csv')
+  @Answers(HttpStatus.OK, 'The whole log with its scores, which the import reads back.')
+  export(@UserId() userId: string): Promise<string> {
+    return this.exporter.export(userId);
+  }
+}
+
+/** Read here and not in middleware, so that only a signed-in lifter's file is held in memory. */
+function readCsvBody(request: Request): Promise<Buffer> {
+  if (request.is('text/csv') === false) {
+    throw new UnsupportedMediaTypeException('Send the file as text/csv.');
+  }
+  if (Number(request.get('content-length')) > MAX_IMPORT_BYTES) {
+    throw new PayloadTooLargeException(IMPORT_TOO_BIG_MESSAGE);
+  }
+  return readBody(request, { limit: MAX_IMPORT_BYTES });
+}

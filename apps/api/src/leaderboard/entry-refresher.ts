@@ -1,0 +1,76 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+import { z } from 'zod';
+
+import { Database, type Transaction } from '../db/database';
+import { JobQueue, type JobTiming } from '../jobs/job-queue';
+import { LifterChanges, lockLifter, type LifterChange } from '../lifters/lifter-changes';
+import { Clock } from '../parts';
+import { staleLifters } from './leaderboard.tables';
+import { writeEntries } from './write-entries';
+
+const REFRESH_QUEUE = 'leaderboard-refresh';
+const REFRESH_TIMING: JobTiming = { retryDelaySeconds: 30, expireInSeconds: 60 };
+const refreshJobSchema = z.object({ userId: z.string() });
+
+const EVERY_FIVE_MINUTES = '*/5 * * * *';
+
+/** Keeps the stored entries in step with each lifter's log and profile. */
+@Injectable()
+export class EntryRefresher implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly changes: LifterChanges,
+    private readonly jobs: JobQueue,
+    private readonly clock: Clock,
+  ) {}
+
+  onModuleInit(): void {
+    this.changes.subscribe((tx, change) => this.markStale(tx, change));
+    this.jobs.handle({
+      queue: REFRESH_QUEUE,
+      concurrency: 1,
+      pollMs: 500,
+      run: ({ data }) => this.refresh(refreshJobSchema.parse(data).userId),
+    });
+    this.jobs.schedule('leaderboard-cycle', EVERY_FIVE_MINUTES, ({ signal }) =>
+      this.runCycle(signal),
+    );
+  }
+
+  /** Refreshes whoever is still stale, so its cost follows the changes and not the lifters. */
+  async runCycle(signal: AbortSignal): Promise<void> {
+    const stale = await this.database.orm
+      .select()
+      .from(staleLifters)
+      .orderBy(staleLifters.changedAt);
+    for (const { userId } of stale) {
+      if (signal.aborted) return;
+      await this.refresh(userId);
+    }
+  }
+
+  private async markStale(tx: Transaction, { userId, kind }: LifterChange): Promise<void> {
+    const changedAt = this.clock.now();
+    await tx
+      .insert(staleLifters)
+      .values({ userId, changedAt })
+      .onConflictDoUpdate({ target: staleLifters.userId, set: { changedAt } });
+
+    // Saving a set does not wait for the board. Opting out and deleting must show at once.
+    if (kind === 'lifts') await this.jobs.enqueue(tx, REFRESH_QUEUE, { userId }, REFRESH_TIMING);
+    else await refreshIfStale(tx, userId);
+  }
+
+  private refresh(userId: string): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      await lockLifter(tx, userId);
+      await refreshIfStale(tx, userId);
+    });
+  }
+}
+
+async function refreshIfStale(tx: Transaction, userId: string): Promise<void> {
+  const [mark] = await tx.delete(staleLifters).where(eq(staleLifters.userId, userId)).returning();
+  if (mark) await writeEntries(tx, userId, mark.changedAt);
+}
