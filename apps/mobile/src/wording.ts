@@ -1,0 +1,16 @@
+import { dayToDate, formatFigure, type Day } from '@chalkline/shared';
+import { format } from 'date-fns';
+
+/** Such as "7 Jan 2027". */
+export function formatDay(day: Day): string {
+  return format(dayToDate(day), 'd MMM yyyy');
+}
+
+/** Such as "1 set" or "1,200 sets". */
+export function countOf(count: number, noun: string): string {
+  return `${formatFigure(count)} ${nounFor(count, noun)}`;
+}
+
+export function nounFor(count: number, noun: string): string {
+  return count === 1 ? noun : `${noun}s`;
+}
