@@ -7,7 +7,7 @@ import { readTfjsGraph, type Weight } from './tfjs-graph';
 export async function convertToOnnx(model: PoseModel): Promise<Uint8Array> {
   const { nodes, weights } = await readTfjsGraph(model.name);
   const onnx = new OnnxWriter();
-  const image = onnx.input(INPUT_NAME, [1, 3, model.inputSize, model.inputSize]);
+  const image = onnx.input(INPUT_NAME, [1, 3, 'height', 'width']);
   const written = new Map([[model.inputNode, image]]);
 
   function valueOf(name: string): string {

@@ -5,8 +5,6 @@ import { join } from 'node:path';
 export interface PoseModel<Output extends string = string> {
   /** The name of both the published files and the ONNX file. */
   name: string;
-  /** The input is a square of this many pixels a side: a red, a green and a blue plane. */
-  inputSize: number;
   /** The input's value at full brightness. */
   white: number;
   inputNode: string;
@@ -14,6 +12,7 @@ export interface PoseModel<Output extends string = string> {
   outputNodes: Record<Output, string>;
 }
 
+/** A red, a green and a blue plane. Any width and height that divide by 32 will do. */
 export const INPUT_NAME = 'image';
 
 /** MoveNet is cut at its four heads, because its own decoder cannot be told whom to follow. */
@@ -29,20 +28,16 @@ const MOVENET = {
 };
 export type MoveNetOutput = keyof typeof MOVENET.outputNodes;
 
-export const LIGHTNING = { ...MOVENET, name: 'movenet-lightning', inputSize: 192 };
-export const THUNDER = { ...MOVENET, name: 'movenet-thunder', inputSize: 256 };
+export const LIGHTNING = { ...MOVENET, name: 'movenet-lightning' };
+export const THUNDER = { ...MOVENET, name: 'movenet-thunder' };
+
+/** Only its body mask is kept: beside a plate, its joints are far worse than MoveNet's. */
 export const BLAZEPOSE = {
   name: 'blazepose-full',
-  inputSize: 256,
   white: 1,
   inputNode: 'input_1',
-  outputNodes: {
-    mask: 'StatefulPartitionedCall/model/activation_segmentation/Sigmoid',
-    landmarks: 'StatefulPartitionedCall/model/convld_3d/BiasAdd',
-    presence: 'StatefulPartitionedCall/model/activation_poseflag/Sigmoid',
-  },
+  outputNodes: { mask: 'StatefulPartitionedCall/model/activation_segmentation/Sigmoid' },
 };
-export type BlazePoseOutput = keyof typeof BLAZEPOSE.outputNodes;
 
 export const POSE_MODELS: PoseModel[] = [LIGHTNING, THUNDER, BLAZEPOSE];
 

@@ -1,4 +1,4 @@
-import { defaultModelsDir } from './index';
+import { defaultModelsDir, POSE_MODELS } from './index';
 import { writeModels } from './write-models';
 
-await writeModels(defaultModelsDir());
+await writeModels(POSE_MODELS, defaultModelsDir());

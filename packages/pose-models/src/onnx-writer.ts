@@ -18,9 +18,12 @@ export class OnnxWriter {
   private readonly inputs: Onnx.IValueInfoProto[] = [];
   private readonly outputs: Onnx.IValueInfoProto[] = [];
 
-  input(name: string, sizes: number[]): string {
-    const shape = { dim: sizes.map((dimValue) => ({ dimValue })) };
-    this.inputs.push({ name, type: { tensorType: { elemType: FLOAT, shape } } });
+  /** A size that is given as a name is left open. */
+  input(name: string, sizes: (number | string)[]): string {
+    const dim = sizes.map((size) =>
+      typeof size === 'string' ? { dimParam: size } : { dimValue: size },
+    );
+    this.inputs.push({ name, type: { tensorType: { elemType: FLOAT, shape: { dim } } } });
     return name;
   }
 

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { convertToOnnx } from './convert';
-import { modelPath, POSE_MODELS } from './index';
+import { modelPath, type PoseModel } from './index';
 
 /** Converting takes a moment, so it is also how a file is known to be current. */
-export async function writeModels(modelsDir: string): Promise<void> {
+export async function writeModels(models: PoseModel[], modelsDir: string): Promise<void> {
   await mkdir(modelsDir, { recursive: true });
-  for (const model of POSE_MODELS) {
+  for (const model of models) {
     const path = modelPath(model, modelsDir);
     const bytes = await convertToOnnx(model);
     if (existsSync(path) && (await readFile(path)).equals(bytes)) continue;

@@ -5,13 +5,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Size } from '../geometry';
 import { decodeInto, keptSize, type Decoder } from './decoder';
+import type { Picture } from './picture';
 import type { VideoInfo } from './probe';
 import { UnreadableVideoError } from './unreadable';
 
 /** An upright picture in planar YUV 4:2:0: brightness, then two half-size colour planes. */
-export interface Frame extends Size {
+export interface Frame extends Picture {
   seconds: number;
-  pixels: Uint8Array;
 }
 
 /**

@@ -1,0 +1,7 @@
+export {
+  createAnalyser,
+  type AnalyseOptions,
+  type Analyser,
+  type AnalysisResult,
+} from './analyser';
+export { UnreadableVideoError } from './video';

@@ -1,0 +1,60 @@
+import { median, sum } from '@chalkline/shared';
+import { distance, type Point, type Size } from '../geometry';
+import type { Crop } from '../pose/crop';
+import { maxBy, quantile } from '../series';
+import type { Figure } from './figure';
+
+/** Where the lifter stands to lift, and how large they look there. */
+export interface Platform {
+  feet: Point;
+  /** Ankle to shoulder when standing, in pixels. Most distances here are in these. */
+  bodyLength: number;
+}
+
+/** An empty room scores under this, and a lifter half behind a plate over it. */
+const MIN_PERSON_CONFIDENCE = 0.2;
+
+/** In body lengths: about a stride. */
+const SAME_SPOT = 0.4;
+
+/** Bystanders stand about for longer than a set lasts, but only the lifter reaches to the floor. */
+const REACHING_WEIGHT = 5;
+
+/** The spot at which someone is most often seen to reach down. Null where no one is seen. */
+export function findPlatform(figures: Figure[]): Platform | null {
+  const people = figures.filter((figure) => figure.confidence >= MIN_PERSON_CONFIDENCE);
+  const spots = people.map((person) => people.filter((other) => shareSpot(person, other)));
+  const busiest = maxBy(spots, (spot) => sum(spot.map(weightOf)));
+  return busiest ? platformUnder(busiest) : null;
+}
+
+function shareSpot(a: Figure, b: Figure): boolean {
+  return distance(a.ankle, b.ankle) <= SAME_SPOT * Math.min(a.length, b.length);
+}
+
+function weightOf({ wrist, hip, knee, confidence }: Figure): number {
+  const reachesDown = wrist.y > knee.y && knee.y > hip.y;
+  return confidence * (reachesDown ? REACHING_WEIGHT : 1);
+}
+
+/** Bending, or shins behind a plate, can only make a body look shorter, so the high end is right. */
+const HIGH_END = 0.85;
+
+export function platformUnder(figures: Figure[]): Platform {
+  const highEnd = (measure: (figure: Figure) => number): number =>
+    quantile(figures.map(measure), HIGH_END);
+  return {
+    feet: { x: median(figures.map(({ ankle }) => ankle.x)), y: highEnd(({ ankle }) => ankle.y) },
+    bodyLength: highEnd(({ length }) => length),
+  };
+}
+
+/** In body lengths: the lifter standing, head included, with a margin. */
+const CROP_HEIGHT = 1.7;
+const CROP_CENTRE = 0.57;
+
+/** One steady crop, since a crop that follows each pose can shrink onto clutter. */
+export function cropAround({ feet, bodyLength }: Platform, input: Size): Crop {
+  const centre = { x: feet.x, y: feet.y - CROP_CENTRE * bodyLength };
+  return { ...input, centre, scale: (CROP_HEIGHT * bodyLength) / input.height, turn: 0 };
+}

@@ -1,0 +1,52 @@
+import { median } from '@chalkline/shared';
+import type { Size } from '../geometry';
+import type { Crop } from '../pose/crop';
+import type { Models } from '../pose/models';
+import { evenlySpaced, quantile } from '../series';
+import type { FrameStore } from '../video/frame-store';
+import { shrink, type Picture } from '../video/picture';
+import { figureOf, type Figure } from './figure';
+
+/** A first look at the whole picture, a few times over the clip. */
+export interface Survey {
+  figures: Figure[];
+  isDark: boolean;
+}
+
+const SECONDS_APART = 2;
+const MIN_LOOKS = 8;
+
+/** About the area that Lightning was trained on. A side must be a whole number of its strides. */
+const INPUT_PIXELS = 200 * 200;
+const STRIDE = 32;
+
+/** Video's black is 16 and its white 235. The dimmest gyms have highlights of twice this. */
+const DARK_HIGHLIGHTS = 45;
+
+export async function surveyClip(frames: FrameStore, models: Models): Promise<Survey> {
+  const crop = wholePicture(frames.size);
+  const looks = Math.max(MIN_LOOKS, Math.round(frames.durationSeconds / SECONDS_APART));
+  const figures: Figure[] = [];
+  const highlights: number[] = [];
+  for (const seconds of evenlySpaced(0, frames.durationSeconds, looks)) {
+    const frame = await frames.frameAt(seconds);
+    highlights.push(highlightsOf(frame));
+    figures.push(figureOf({ seconds, pose: await models.quickPose(frame, crop) }));
+  }
+  return { figures, isDark: median(highlights) < DARK_HIGHLIGHTS };
+}
+
+export function wholePicture(picture: Size): Crop {
+  const zoom = Math.sqrt(INPUT_PIXELS / (picture.width * picture.height));
+  const toInput = (side: number): number =>
+    STRIDE * Math.max(1, Math.round((side * zoom) / STRIDE));
+  const [width, height] = [toInput(picture.width), toInput(picture.height)];
+  const centre = { x: picture.width / 2, y: picture.height / 2 };
+  const scale = Math.max(picture.width / width, picture.height / height);
+  return { width, height, centre, scale, turn: 0 };
+}
+
+/** The bright end of the picture, which black side bars do not change as they would its mean. */
+function highlightsOf(picture: Picture): number {
+  return quantile([...shrink(picture, 16).pixels], 0.95);
+}
