@@ -1,9 +1,15 @@
 import { apiUrl } from '@/device/api-url';
 import type { Device } from '@/device/device';
 
+import { appleId } from './apple-sign-in';
+import { camera } from './camera';
+import { DayPicker } from './day-picker';
+import { captureView } from './capture-view';
 import { downloadFile } from './download-file';
 import { browserStore } from './key-value-store';
 import { watchNetwork } from './network';
+import { videoFolder } from './video-files';
+import { pickVideo } from './video-library';
 
 /** What a browser can offer in place of a phone, so that the screens can be looked at. */
 export const browser: Device = {
@@ -14,5 +20,14 @@ export const browser: Device = {
   cache: browserStore('cache'),
   watchNetwork,
   confirm: ({ title, message }) => Promise.resolve(window.confirm(`${title}\n\n${message}`)),
+  captureView,
   shareFile: downloadFile,
+  appleId,
+  reportError: (error) => console.info('A phone would report this error:', error),
+  camera,
+  pickVideo,
+  videoFolder,
+  DayPicker,
+  celebrate: () => console.info('A phone would buzz here.'),
+  openSettings: () => Promise.resolve().then(() => window.alert('A phone would open Settings.')),
 };

@@ -1,11 +1,18 @@
-import { createContext } from 'react';
+import { createContext, type ComponentType } from 'react';
 
 import { useProvided } from '@/use-provided';
 
+import type { AppleId } from './apple-sign-in';
+import type { Camera } from './camera';
+import type { CaptureView } from './capture-view';
 import type { Confirm } from './confirm';
+import type { ReportError } from './crash-reports';
+import type { DayPickerProps } from './day-picker';
 import type { KeyValueStore } from './key-value-store';
 import type { WatchNetwork } from './network';
 import type { ShareFile } from './share-sheet';
+import type { OpenVideoFolder } from './video-folder';
+import type { PickVideo } from './video-library';
 
 /** What only a phone has. An entry point hands in the real thing or a stand-in. */
 export interface Device {
@@ -18,7 +25,19 @@ export interface Device {
   cache: KeyValueStore;
   watchNetwork: WatchNetwork;
   confirm: Confirm;
+  captureView: CaptureView;
   shareFile: ShareFile;
+  /** Null on Android. */
+  appleId: AppleId | null;
+  reportError: ReportError;
+  camera: Camera;
+  pickVideo: PickVideo;
+  videoFolder: OpenVideoFolder;
+  DayPicker: ComponentType<DayPickerProps>;
+  /** The haptic that marks a record. */
+  celebrate: () => void;
+  /** Opens this app's page in the system's Settings. */
+  openSettings: () => Promise<void>;
 }
 
 export const DeviceContext = createContext<Device | null>(null);

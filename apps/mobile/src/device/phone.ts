@@ -1,12 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { openSettings } from 'expo-linking';
 import SqliteStore from 'expo-sqlite/kv-store';
 
 import { apiUrl } from './api-url';
+import { appleId } from './apple-sign-in';
+import { camera } from './camera';
+import { captureView } from './capture-view';
 import { confirm } from './confirm';
+import { startCrashReports } from './crash-reports';
+import { DayPicker } from './day-picker';
 import type { Device } from './device';
+import { celebrate } from './haptics';
 import { keychain } from './keychain';
 import { watchNetwork } from './network';
 import { shareFile } from './share-sheet';
+import { videoFolder } from './video-files';
+import { pickVideo } from './video-library';
 
 export const phone: Device = {
   apiUrl,
@@ -15,5 +24,14 @@ export const phone: Device = {
   cache: SqliteStore,
   watchNetwork,
   confirm,
+  captureView,
   shareFile,
+  appleId,
+  reportError: startCrashReports(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
+  camera,
+  pickVideo,
+  videoFolder,
+  DayPicker,
+  celebrate,
+  openSettings,
 };

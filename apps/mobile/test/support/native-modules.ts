@@ -14,6 +14,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('../stand-ins/bottom-sheet'),
 }));
 
+jest.mock('expo-video', () => jest.requireActual('../stand-ins/video-player'));
+
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: jest.requireActual('node:crypto').randomUUID,

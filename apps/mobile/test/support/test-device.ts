@@ -1,8 +1,11 @@
 import type { Device } from '@/device/device';
 
+import { createVideoFolders } from '../../../../test/stand-ins/video-folders';
+import { createCamera } from '../stand-ins/camera';
+import { DayPicker } from '../stand-ins/day-picker';
 import { createMemoryStore } from '../stand-ins/key-value-store';
 import { createNetwork } from '../stand-ins/network';
-import { serverUrl } from './server';
+import { sampleVideoUri, serverUrl } from './server';
 
 export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;
 
@@ -21,7 +24,16 @@ export async function createTestDevice(changes: Partial<Device> = {}) {
     storage: createMemoryStore(),
     cache: createMemoryStore(),
     confirm: jest.fn(async () => true),
+    captureView: jest.fn(async () => 'file:///card.png'),
     shareFile: jest.fn(async () => {}),
+    appleId: null,
+    reportError: jest.fn(),
+    camera: createCamera(sampleVideoUri),
+    pickVideo: jest.fn(async () => ({ uri: sampleVideoUri, bytes: 50_000, durationSeconds: 1 })),
+    videoFolder: createVideoFolders(),
+    DayPicker,
+    celebrate: jest.fn(),
+    openSettings: jest.fn(async () => {}),
     ...changes,
   };
 }
