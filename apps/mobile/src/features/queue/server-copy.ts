@@ -1,0 +1,133 @@
+import type { Lift } from '@chalkline/shared';
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { KeyValueStore } from '../../device/key-value-store';
+import type { LiftList, LiftsApi } from './lifts-api';
+import { hasVideoOnServer } from './logged-lift';
+
+const LIFTS_KEY = ['lifts'];
+
+/** What the server last said the log holds: in react-query, and on disk for reading offline. */
+export class ServerCopy {
+  readonly query = {
+    queryKey: LIFTS_KEY,
+    queryFn: ({ signal }: { signal: AbortSignal }) => this.api.list(this.list, signal),
+    gcTime: Infinity,
+    // An unchanged log is told by its ETag, which is far cheaper than comparing every lift.
+    structuralSharing: false,
+  };
+
+  private readonly key: string;
+  private list: LiftList | undefined;
+  private lastWrite: Promise<unknown> = Promise.resolve();
+  private stopWatching: (() => void) | undefined;
+
+  constructor(
+    private readonly queries: QueryClient,
+    private readonly api: LiftsApi,
+    private readonly cache: KeyValueStore,
+    userId: string,
+  ) {
+    this.key = `log:${userId}`;
+  }
+
+  /** Undefined until this phone has fetched the log once. */
+  get lifts(): Lift[] | undefined {
+    return this.list?.lifts;
+  }
+
+  /** Whether this is a whole list from the server, so that a lift it lacks is truly gone. */
+  get isAsFetched(): boolean {
+    return Boolean(this.list?.etag);
+  }
+
+  async open(onChange: () => void): Promise<void> {
+    this.queries.getQueryCache().build(this.queries, this.query);
+    // An unreadable copy costs only a fetch.
+    this.list = await this.read().catch(() => undefined);
+    this.queries.setQueryData(LIFTS_KEY, this.list, { updatedAt: 0 });
+    this.stopWatching = this.queries.getQueryCache().subscribe(() => {
+      const list = this.queries.getQueryData<LiftList>(LIFTS_KEY);
+      if (list === undefined || list === this.list) return;
+      this.list = list;
+      this.write(list);
+      onChange();
+    });
+  }
+
+  /** Fetches afresh, since a list that is already on its way may be older than the caller knows. */
+  async refresh(): Promise<void> {
+    await this.queries.cancelQueries({ queryKey: LIFTS_KEY, exact: true });
+    await this.queries.fetchQuery({ ...this.query, staleTime: 0 });
+  }
+
+  /** Takes in the answer to a write: the lift as it now is, or null where it is gone. */
+  async settle(liftId: string, lift: Lift | null): Promise<void> {
+    await this.amend((lifts) => {
+      const others = lifts.filter(({ id }) => id !== liftId);
+      return lift ? [lift, ...others] : others;
+    });
+  }
+
+  async markAnalysing(liftId: string, videoKey: string): Promise<void> {
+    await this.amendLift(liftId, (lift) =>
+      hasVideoOnServer(lift) ? lift : { ...lift, videoKey, status: 'analysing', errorReason: null },
+    );
+  }
+
+  /** Asks the server for one lift, and takes in any news of it. */
+  async check(liftId: string): Promise<Lift | null> {
+    const seen = await this.api.get(liftId);
+    const known = this.lifts?.find(({ id }) => id === liftId);
+    if (seen === null) {
+      await this.settle(liftId, null);
+    } else if (seen.status !== known?.status) {
+      // The reply to an edit may have overtaken this one.
+      await this.amendLift(liftId, (lift) => (lift.updatedAt > seen.updatedAt ? lift : seen));
+    }
+    return seen;
+  }
+
+  async close(): Promise<void> {
+    this.stopWatching?.();
+    await this.lastWrite;
+  }
+
+  async erase(): Promise<void> {
+    await this.cache.removeItem(this.key);
+  }
+
+  private amendLift(liftId: string, change: (lift: Lift) => Lift): Promise<void> {
+    return this.amend((lifts) => lifts.map((lift) => (lift.id === liftId ? change(lift) : lift)));
+  }
+
+  /** Resolves once the copy is on disk, so that the queue may let go of the change. */
+  private async amend(change: (lifts: Lift[]) => Lift[]): Promise<void> {
+    if (!this.list) await this.refresh();
+
+    // A list that is on its way may have been read before this change, and would undo it.
+    const before = this.queries.getQueryState(LIFTS_KEY);
+    await this.queries.cancelQueries({ queryKey: LIFTS_KEY, exact: true });
+    this.queries.setQueryData<LiftList>(
+      LIFTS_KEY,
+      (list) => list && { etag: null, lifts: change(list.lifts) },
+      { updatedAt: before?.dataUpdatedAt },
+    );
+    if (before?.fetchStatus === 'fetching') {
+      void this.queries.prefetchQuery({ ...this.query, staleTime: 0 });
+    }
+    await this.lastWrite;
+  }
+
+  private async read(): Promise<LiftList | undefined> {
+    const text = await this.cache.getItem(this.key);
+    // It was checked when it came from the server. Checking again would slow every launch.
+    return text === null ? undefined : (JSON.parse(text) as LiftList);
+  }
+
+  /** A failed write is let pass: the server has all of this. */
+  private write(list: LiftList): void {
+    const write = this.lastWrite.then(() => this.cache.setItem(this.key, JSON.stringify(list)));
+    this.lastWrite = Promise.allSettled([write]);
+  }
+}

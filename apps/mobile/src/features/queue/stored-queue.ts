@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+/*
+ * The queue as it lies on disk. Every later release must read this version whole, so it checks
+ * shapes alone and borrows no rule that could tighten. Judging a value is the server's job.
+ */
+
+const fieldsSchema = z.object({
+  performedAt: z.string(),
+  weightKg: z.number(),
+  reps: z.number(),
+  note: z.string().nullable(),
+});
+
+/** The server's reason for turning something down. */
+const refusalSchema = z
+  .object({ message: z.string(), fields: z.record(z.string(), z.string()).optional() })
+  .nullable();
+
+const changeBase = z.object({ liftId: z.string(), refusal: refusalSchema });
+
+const changeSchema = z.discriminatedUnion('kind', [
+  changeBase.extend({ kind: z.literal('create'), fields: fieldsSchema, createdAt: z.string() }),
+  changeBase.extend({ kind: z.literal('edit'), fields: fieldsSchema.partial() }),
+  changeBase.extend({ kind: z.literal('delete') }),
+]);
+export type Change = z.infer<typeof changeSchema>;
+
+const queuedVideoSchema = z.object({
+  liftId: z.string(),
+  fileName: z.string(),
+  /** A sent video is kept until it is analysed, so that a failed analysis can be retried. */
+  state: z.enum(['waiting', 'sent', 'failed']),
+  attempts: z.number(),
+  nextTryAt: z.number(),
+  refusal: refusalSchema,
+});
+export type QueuedVideo = z.infer<typeof queuedVideoSchema>;
+
+const queueSchema = z.object({
+  version: z.literal(1),
+  changes: z.array(changeSchema),
+  videos: z.array(queuedVideoSchema),
+});
+export type Queue = z.infer<typeof queueSchema>;
+
+export const EMPTY_QUEUE: Queue = { version: 1, changes: [], videos: [] };
+
+/** Null where the text is damaged, or comes from a later release. */
+export function parseQueue(text: string): Queue | null {
+  try {
+    return queueSchema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}

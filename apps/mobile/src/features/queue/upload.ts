@@ -1,0 +1,96 @@
+import { statusOf } from '../../api/errors';
+import type { VideoFolder } from '../../device/video-folder';
+import type { Clock } from './clock';
+import { finalRefusal, type LiftsApi } from './lifts-api';
+import { hasVideoOnServer } from './logged-lift';
+import type { ServerCopy } from './server-copy';
+import type { QueuedVideo } from './stored-queue';
+import type { UploadOutcome } from './upload-attempts';
+
+/** An upload that has sent nothing for this long is dead. */
+const STALLED_MS = 120_000;
+
+/** Some phones never report progress, so until one does, the whole video is given time to go. */
+const UNREPORTED_MS = 600_000;
+
+const FILE_GONE = { message: 'The video is no longer on this phone.' };
+
+export interface UploadParts {
+  api: LiftsApi;
+  copy: ServerCopy;
+  videos: VideoFolder;
+  clock: Clock;
+}
+
+/** One attempt to send one video. */
+export class Upload {
+  private readonly request = new AbortController();
+  private isExcused = false;
+
+  constructor(
+    private readonly parts: UploadParts,
+    private readonly video: QueuedVideo,
+    private readonly onProgress: (share: number) => void,
+  ) {}
+
+  /** From now on a failure is put down to the phone's state, not to the upload. */
+  excuse(): void {
+    this.isExcused = true;
+  }
+
+  abort(): void {
+    this.excuse();
+    this.request.abort();
+  }
+
+  async run(): Promise<UploadOutcome> {
+    const { videos, copy } = this.parts;
+    try {
+      const form = await videos.formOf(this.video.fileName);
+      if (!form) return { kind: 'refused', refusal: FILE_GONE };
+      await copy.markAnalysing(this.video.liftId, await this.send(form));
+      return { kind: 'arrived' };
+    } catch (error) {
+      return this.diagnose(error);
+    }
+  }
+
+  /** Resolves to the video's key. */
+  private async send(form: FormData): Promise<string> {
+    const { api, clock } = this.parts;
+    const giveUp = (): void => this.request.abort();
+    let stopWatching = clock.after(UNREPORTED_MS, giveUp);
+    let isOver = false;
+    try {
+      return await api.upload(this.video.liftId, form, {
+        signal: this.request.signal,
+        onProgress: (share) => {
+          // axios throttles these, so the last one can come after the reply.
+          if (isOver) return;
+          stopWatching();
+          stopWatching = clock.after(STALLED_MS, giveUp);
+          this.onProgress(share);
+        },
+      });
+    } finally {
+      isOver = true;
+      stopWatching();
+    }
+  }
+
+  private async diagnose(error: unknown): Promise<UploadOutcome> {
+    const refusal = finalRefusal(error);
+    if (refusal) return { kind: 'refused', refusal };
+    if (statusOf(error) === 429) return { kind: 'put-off' };
+
+    // A lost reply, and a 401 sent before the body was read, both look like a dead connection.
+    // Asking for the lift tells them apart.
+    try {
+      const lift = await this.parts.copy.check(this.video.liftId);
+      if (lift && hasVideoOnServer(lift)) return { kind: 'arrived' };
+    } catch (checkError) {
+      if (statusOf(checkError) === 401) return { kind: 'put-off' };
+    }
+    return { kind: this.isExcused ? 'interrupted' : 'failed' };
+  }
+}
