@@ -79,6 +79,4 @@ export function useVideoPlayer(uri: string | null, setUp?: (player: TestPlayer) 
   return player;
 }
 
-export function VideoView() {
-  return null;
-}
+export const VideoView = jest.fn(() => null);

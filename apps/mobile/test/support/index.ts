@@ -1,4 +1,5 @@
 export * from './actions';
+export * from './analysed-lift';
 export * from './app';
 export * from './server';
 export * from './test-device';

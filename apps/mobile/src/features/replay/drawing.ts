@@ -1,0 +1,84 @@
+import type { Finding, RepFeedback } from '@chalkline/shared';
+
+import { faultsOf } from './findings';
+import type { StagePoint } from './framing';
+import { pointsAt, trailOf, type Motion } from './motion';
+import { repAt } from './rep-times';
+import { BONES, type Scene } from './scene';
+
+/** One moment of the overlay, as SVG path data for each pen. */
+export interface Drawing {
+  skeleton: string;
+  /** The back's outline and the bar's path. */
+  traces: string;
+  /** Whatever is at fault on this rep, in place of its usual pen. */
+  faults: string;
+  joints: string;
+  /** Straight up from where the bar left the floor. */
+  plumbLine: string;
+}
+
+interface Stroke {
+  part: Finding['part'];
+  path: string;
+}
+
+const JOINT_RADIUS = 3.5;
+const BAR_RADIUS = 7;
+
+// Worklets are not hoisted, so each stands above those that call it.
+
+function line(points: StagePoint[]): string {
+  'worklet';
+  if (points.length < 2) return '';
+  return `M${points.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+}
+
+function circles(centres: StagePoint[], radius: number): string {
+  'worklet';
+  const half = `a${radius} ${radius} 0 1 0`;
+  const round = `m${-radius} 0${half} ${2 * radius} 0${half} ${-2 * radius} 0`;
+  return centres.map(([x, y]) => `M${x.toFixed(1)} ${y.toFixed(1)}${round}`).join('');
+}
+
+function barPath(bar: Motion, rep: RepFeedback | undefined, seconds: number): string {
+  'worklet';
+  const trail = rep ? trailOf(bar, rep.startSeconds, Math.min(seconds, rep.lockoutSeconds)) : [];
+  return line(trail) + circles(pointsAt(bar, seconds), BAR_RADIUS);
+}
+
+function plumbLine(bar: Motion, rep: RepFeedback): string {
+  'worklet';
+  const pull = trailOf(bar, rep.startSeconds, rep.lockoutSeconds);
+  const floor = pull[0];
+  const top = pull[pull.length - 1];
+  return floor && top ? line([floor, [floor[0], top[1]]]) : '';
+}
+
+export function drawingAt(scene: Scene, reps: RepFeedback[], seconds: number): Drawing {
+  'worklet';
+  const rep = repAt(reps, seconds);
+  const joints = scene.joints.map((joint) => pointsAt(joint, seconds));
+  const bones = BONES.map(({ part, from, to }): Stroke => {
+    return { part, path: line([from, to].flatMap((joint) => joints[joint] ?? [])) };
+  });
+  const traces: Stroke[] = [
+    { part: 'back', path: line(pointsAt(scene.backLine, seconds)) },
+    { part: 'bar', path: barPath(scene.bar, rep, seconds) },
+  ];
+
+  const faults = rep ? faultsOf(rep) : [];
+  const pathOf = (strokes: Stroke[], { atFault }: { atFault: boolean }): string =>
+    strokes
+      .filter((stroke) => faults.some(({ part }) => part === stroke.part) === atFault)
+      .map(({ path }) => path)
+      .join('');
+
+  return {
+    skeleton: pathOf(bones, { atFault: false }),
+    traces: pathOf(traces, { atFault: false }),
+    faults: pathOf(bones.concat(traces), { atFault: true }),
+    joints: circles(joints.flat(), JOINT_RADIUS),
+    plumbLine: rep ? plumbLine(scene.bar, rep) : '',
+  };
+}

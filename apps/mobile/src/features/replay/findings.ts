@@ -1,0 +1,7 @@
+import type { Finding, RepFeedback } from '@chalkline/shared';
+
+/** A rep's findings, less the readings that were only near their limit. */
+export function faultsOf(rep: RepFeedback): Finding[] {
+  'worklet';
+  return rep.findings.filter(({ check }) => rep.faults.includes(check));
+}

@@ -1,0 +1,35 @@
+import type { RepFeedback } from '@chalkline/shared';
+import type { ReactNode } from 'react';
+
+import { Choices } from '@/components/ui';
+
+import type { Replay } from './use-replay';
+
+/** Reps count from 1. */
+const WHOLE_SET = 0;
+
+/** Chooses between the whole set and one rep on a loop. */
+export function RepChips({ replay, reps }: { replay: Replay; reps: RepFeedback[] }): ReactNode {
+  function choose(chosenIndex: number): void {
+    const rep = reps.find(({ repIndex }) => repIndex === chosenIndex);
+    if (rep) replay.loopRep(rep);
+    else replay.playSet();
+  }
+
+  return (
+    <Choices
+      label="What to play"
+      shape="chips"
+      value={replay.selection?.rep.repIndex ?? WHOLE_SET}
+      onChange={choose}
+      choices={[
+        { value: WHOLE_SET, label: 'Set', spoken: 'Play the whole set' },
+        ...reps.map(({ repIndex }) => ({
+          value: repIndex,
+          label: String(repIndex),
+          spoken: `Loop rep ${repIndex}`,
+        })),
+      ]}
+    />
+  );
+}

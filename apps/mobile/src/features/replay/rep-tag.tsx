@@ -1,0 +1,53 @@
+import type { RepFeedback } from '@chalkline/shared';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { Text } from '@/components/ui';
+import { corner, dark, space } from '@/theme';
+
+import { faultsOf } from './findings';
+import { repAt } from './rep-times';
+
+interface RepTagProps {
+  reps: RepFeedback[];
+  seconds: SharedValue<number>;
+}
+
+/** Names the rep on screen, and what the warning colour marks. It renders once a rep. */
+export function RepTag({ reps, seconds }: RepTagProps): ReactNode {
+  const [shownIndex, setShownIndex] = useState<number>();
+  useAnimatedReaction(
+    () => repAt(reps, seconds.get())?.repIndex,
+    (repIndex, previous) => {
+      if (repIndex !== previous) scheduleOnRN(setShownIndex, repIndex);
+    },
+  );
+
+  const rep = reps.find(({ repIndex }) => repIndex === shownIndex);
+  if (!rep) return null;
+  // The rep list says the same in text that is spoken and can grow. Here it would hide the lifter.
+  return (
+    <View aria-hidden style={styles.tag}>
+      <Text variant="smallStrong" allowFontScaling={false}>
+        Rep {rep.repIndex} of {reps.length}
+      </Text>
+      {faultsOf(rep).map(({ check, title }) => (
+        <Text key={check} variant="smallStrong" ink="poor" allowFontScaling={false}>
+          {title}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: corner.small,
+    backgroundColor: dark.card,
+    pointerEvents: 'none',
+  },
+});
