@@ -5,6 +5,7 @@ import { join } from 'node:path';
 
 import { createDatabase, dropDatabase, queryOnce } from '../../dev/database';
 import { APPLE_BUNDLE_ID } from '../stand-ins/apple';
+import { waitFor } from './wait-for';
 
 export type TestSite = Awaited<ReturnType<typeof createTestSite>>;
 
@@ -41,6 +42,12 @@ export async function createTestSite() {
         .filter((entry) => entry.isFile())
         .map((file) => join(file.parentPath, file.name));
     },
+
+    waitForVideoJobs: () =>
+      waitFor('every video to be dealt with', async () => {
+        const jobs = await queryOnce(databaseUrl, "select from pgboss.job where data ? 'videoKey'");
+        return jobs.length === 0;
+      }),
 
     async remove() {
       await dropDatabase(databaseName);

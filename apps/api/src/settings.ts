@@ -42,14 +42,12 @@ const environmentSchema = z.object({
 
 export type Settings = z.infer<typeof environmentSchema>;
 
-/** Its message names every setting that is missing or wrong, one a line. */
-export class SettingsError extends Error {}
-
+/** Throws an error that names every setting that is missing or wrong, one a line. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   // `NAME=` in an env file means that the setting was left out.
   const given = Object.entries(environment).filter(([, value]) => value !== '');
   const result = environmentSchema.safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
   const problems = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}.`);
-  throw new SettingsError(problems.join('\n'));
+  throw new Error(problems.join('\n'));
 }

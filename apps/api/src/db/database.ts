@@ -16,19 +16,22 @@ const KEEP_ALIVE_MS = 10_000;
 export type Orm = NodePgDatabase;
 export type Transaction = Orm & { $client: pg.PoolClient };
 
+export function connectionOptions(settings: Settings): pg.ClientConfig {
+  return {
+    connectionString: settings.DATABASE_URL,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
+  };
+}
+
 @Injectable()
 export class Database implements OnApplicationShutdown {
   readonly pool: pg.Pool;
   readonly orm: Orm;
 
   constructor(@Inject(SETTINGS) settings: Settings, @Inject(LOGGER) logger: Logger) {
-    this.pool = new pg.Pool({
-      connectionString: settings.DATABASE_URL,
-      max: settings.DATABASE_POOL_SIZE,
-      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
-    });
+    this.pool = new pg.Pool({ ...connectionOptions(settings), max: settings.DATABASE_POOL_SIZE });
     // A dropped connection is an `error` event, which ends the process unless it is heard.
     const warn = (err: Error): void => logger.warn({ err }, 'A database connection dropped');
     this.pool.on('error', warn);

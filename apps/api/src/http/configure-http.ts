@@ -1,6 +1,7 @@
 import { StandardSchemaValidationPipe } from '@nestjs/common';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
+import type { NextFunction, Request, Response } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 
@@ -38,9 +39,15 @@ export function configureHttp(
   app.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
   app.getHttpServer().timeout = SILENCE_TIMEOUT_MS;
   app.set('trust proxy', settings.TRUST_PROXY);
-  app.use(logRequests(logger), helmet(), compression());
+  app.use(logRequests(logger), helmet(), keepPrivate, compression());
   app.useBodyParser('json', { limit: MAX_JSON_BYTES });
   app.useGlobalPipes(validation);
   app.useGlobalFilters(new RefusalFilter());
   serveOpenApi(app);
+}
+
+/** No proxy may keep an answer, and a phone must check its own copy's ETag before using it. */
+function keepPrivate(_request: Request, response: Response, next: NextFunction): void {
+  response.setHeader('Cache-Control', 'private, no-cache');
+  next();
 }

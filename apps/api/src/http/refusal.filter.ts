@@ -1,3 +1,5 @@
+import { STATUS_CODES } from 'node:http';
+
 import { refusalSchema, type Refusal } from '@chalkline/shared';
 import {
   Catch,
@@ -13,7 +15,7 @@ import { z } from 'zod';
 import { TooManyRequestsException, unavailable } from './refusals';
 
 /** How Express's own middleware reports a caller's mistake, such as too large a body. */
-const expressRefusalSchema = z.object({ status: z.int().min(400).max(499), message: z.string() });
+const expressRefusalSchema = z.object({ status: z.int().min(400).max(499) });
 
 /** Turns whatever was thrown into a status and a `Refusal`. */
 @Catch()
@@ -39,7 +41,8 @@ function toHttpException(error: unknown): HttpException {
   if (error instanceof HttpException) return error;
   if (error instanceof DrizzleQueryError) return unavailable(error);
   const { data: refusal } = expressRefusalSchema.safeParse(error);
-  if (refusal) return new HttpException(refusal.message, refusal.status);
+  // Its own message may name a path on this machine.
+  if (refusal) return new HttpException(STATUS_CODES[refusal.status] ?? 'Refused', refusal.status);
   return new InternalServerErrorException('Something went wrong on our side.', { cause: error });
 }
 

@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import {
   Inject,
   Injectable,
@@ -10,10 +8,11 @@ import {
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 
-import type { Transaction } from '../db/database';
+import { connectionOptions, type Transaction } from '../db/database';
 import { unavailable } from '../http/refusals';
 import { LOGGER, SETTINGS } from '../parts';
 import type { Settings } from '../settings';
+import { JobWorker, type JobHandler } from './job-worker';
 
 /** pg-boss only takes and settles jobs on these, which is a millisecond's work each time. */
 const POOL_SIZE = 2;
@@ -22,27 +21,9 @@ const RETRY_LIMIT = 1_000_000;
 /** pg-boss itself looks at the schedules only twice a minute. */
 const SCHEDULE_POLL_MS = 5000;
 
-export interface Job {
-  data: unknown;
-  /** From 1. A crash, a timeout and a shutdown each use one. */
-  attempt: number;
-  /** Aborts when the server is closing. */
-  signal: AbortSignal;
-}
-
-export interface JobHandler {
-  queue: string;
-  /** How many of its jobs one server runs at once. */
-  concurrency: number;
-  /** How long an idle worker waits before it looks again. */
-  pollMs: number;
-  /** The job is tried again if this rejects. */
-  run(job: Job): Promise<void>;
-}
-
 export interface JobTiming {
   retryDelaySeconds: number;
-  /** After this long, the worker that took the job is presumed dead. */
+  /** After this long an attempt is aborted or, if its worker has died, handed to another. */
   expireInSeconds: number;
 }
 
@@ -51,15 +32,14 @@ export interface JobTiming {
 export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy, OnApplicationShutdown {
   private readonly boss: PgBoss;
   private readonly handlers: (JobHandler & { cron?: string })[] = [];
-  private readonly workers: Promise<void>[] = [];
-  private readonly closing = new AbortController();
+  private workers: JobWorker[] = [];
 
   constructor(
     @Inject(SETTINGS) settings: Settings,
     @Inject(LOGGER) private readonly logger: Logger,
   ) {
     this.boss = new PgBoss({
-      connectionString: settings.DATABASE_URL,
+      ...connectionOptions(settings),
       max: POOL_SIZE,
       // How soon an expired job is noticed.
       maintenanceIntervalSeconds: 5,
@@ -90,9 +70,12 @@ export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy, OnAppl
   }
 
   startWorking(): void {
-    for (const handler of this.handlers) {
-      this.workers.push(...Array.from({ length: handler.concurrency }, () => this.work(handler)));
-    }
+    this.workers = this.handlers.flatMap((handler) =>
+      Array.from(
+        { length: handler.concurrency },
+        () => new JobWorker(this.boss, handler, this.logger),
+      ),
+    );
   }
 
   async onApplicationBootstrap(): Promise<void> {
@@ -105,43 +88,10 @@ export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy, OnAppl
   }
 
   async onModuleDestroy(): Promise<void> {
-    this.closing.abort();
-    await Promise.all(this.workers);
+    await Promise.all(this.workers.map((worker) => worker.stop()));
   }
 
   async onApplicationShutdown(): Promise<void> {
     await this.boss.stop();
-  }
-
-  /** pg-boss's own `work` does not await a job's outcome, so a dropped connection would crash us. */
-  private async work(handler: JobHandler): Promise<void> {
-    // A signal of its own, since Node warns of a leak once ten workers listen to the same one.
-    const signal = AbortSignal.any([this.closing.signal]);
-    while (!signal.aborted) {
-      try {
-        const [job] = await this.boss.fetch(handler.queue, { includeMetadata: true });
-        if (job) await this.attempt(handler, job, signal);
-        else await sleep(handler.pollMs, undefined, { signal });
-      } catch (err) {
-        if (this.closing.signal.aborted) return;
-        this.logger.error({ err, queue: handler.queue }, 'A job was left to expire and run again');
-      }
-    }
-  }
-
-  private async attempt(
-    handler: JobHandler,
-    job: PgBoss.JobWithMetadata<unknown>,
-    signal: AbortSignal,
-  ): Promise<void> {
-    const attempt = job.retryCount + 1;
-    try {
-      await handler.run({ data: job.data, attempt, signal });
-      // Deleted rather than archived, so that no trace of a lifter outlives their account.
-      await this.boss.deleteJob(job.name, job.id);
-    } catch (err) {
-      this.logger.warn({ err, queue: job.name, attempt }, 'A job did not finish');
-      await this.boss.fail(job.name, job.id);
-    }
   }
 }

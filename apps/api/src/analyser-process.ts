@@ -1,0 +1,15 @@
+import { createAnalyser } from '@chalkline/analysis';
+
+import type { AnalysisResult } from './parts';
+
+// The entry point of each process in the AnalyserPool, which calls these exports by name.
+
+const analyser = await createAnalyser();
+
+export function isReady(): boolean {
+  return true;
+}
+
+export function analyse(path: string): Promise<AnalysisResult> {
+  return analyser.analyse(path);
+}

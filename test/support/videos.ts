@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { execa } from 'execa';
+import { afterAll } from 'vitest';
+
+const folder = await mkdtemp(join(tmpdir(), 'chalkline-videos-'));
+afterAll(() => rm(folder, { recursive: true, force: true }));
+
+/** A path that is removed once the test file has run. */
+export function scratchPath(extension = 'mp4') {
+  return join(folder, `${randomUUID()}.${extension}`);
+}
+
+/** Runs ffmpeg with these options, none of which may hold a space, and gives its output's path. */
+export async function ffmpeg(options: string, extension = 'mp4') {
+  const path = scratchPath(extension);
+  await execa('ffmpeg', ['-v', 'error', ...options.trim().split(/\s+/), path]);
+  return path;
+}
+
+/** A small real video with nobody in it. `options` are ffmpeg's. */
+export function aVideo({
+  seconds = 1,
+  size = '90x160',
+  fps = 10,
+  options = '',
+  extension = 'mp4',
+} = {}) {
+  return ffmpeg(
+    `-f lavfi -i testsrc2=size=${size}:rate=${fps}:duration=${seconds} ${options}`,
+    extension,
+  );
+}
+
+/** All that ffprobe says of a file. */
+export async function inspect(path: string) {
+  const { stdout } =
+    await execa`ffprobe -v error -of json -show_format -show_streams -show_entries frame=pts_time ${path}`;
+  return JSON.parse(stdout);
+}
