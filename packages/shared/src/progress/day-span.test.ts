@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { weekKey } from '../calendar';
-import { everyNthDay, lengthInDays, shiftDay, weekStart, withinSpan } from './day-span';
+import { everyDay, lengthInDays, shiftDay, weekStart, withinSpan } from './day-span';
 import { anyDay, TIME_ZONES, travelTo } from './test/logs';
 
 describe.each(TIME_ZONES)('in %s', (zone) => {
@@ -27,7 +27,7 @@ describe.each(TIME_ZONES)('in %s', (zone) => {
   });
 
   test('a year holds each of its days once', () => {
-    const days = everyNthDay({ from: '2026-01-01', to: '2026-12-31' }, 1);
+    const days = everyDay({ from: '2026-01-01', to: '2026-12-31' });
 
     expect([new Set(days).size, days.at(-1)]).toEqual([365, '2026-12-31']);
   });

@@ -19,6 +19,10 @@ export function shiftDay(day: Day, days: number): Day {
   return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 }
 
+export function laterDay(a: Day, b: Day): Day {
+  return a > b ? a : b;
+}
+
 /** The Monday of a day's ISO week. */
 export function weekStart(day: Day): Day {
   const daysSinceSunday = new Date(day).getUTCDay();
@@ -29,10 +33,8 @@ export function lengthInDays(span: DaySpan): number {
   return dayNumber(span.to) - dayNumber(span.from) + 1;
 }
 
-/** The span's first day, and each one `step` days on from it. */
-export function everyNthDay(span: DaySpan, step: number): Day[] {
-  const length = Math.ceil(lengthInDays(span) / step);
-  return Array.from({ length }, (_, index) => shiftDay(span.from, index * step));
+export function everyDay(span: DaySpan): Day[] {
+  return Array.from({ length: lengthInDays(span) }, (_, index) => shiftDay(span.from, index));
 }
 
 export function withinSpan<T extends { day: Day }>(items: readonly T[], span: DaySpan): T[] {

@@ -1,5 +1,5 @@
 import type { Day } from '../calendar';
-import { DAYS_IN_WEEK, everyNthDay, shiftDay, weekStart, withinSpan } from './day-span';
+import { DAYS_IN_WEEK, everyDay, shiftDay, weekStart, withinSpan } from './day-span';
 import type { TrainingDay } from './training-days';
 
 export const HEATMAP_WEEKS = 52;
@@ -17,7 +17,7 @@ export interface HeatmapDay {
 export function heatmapDays(days: readonly TrainingDay[], today: Day): HeatmapDay[] {
   const span = { from: shiftDay(weekStart(today), (1 - HEATMAP_WEEKS) * DAYS_IN_WEEK), to: today };
   const setsByDay = new Map(withinSpan(days, span).map(({ day, sets }) => [day, sets]));
-  return everyNthDay(span, 1).map((day) => {
+  return everyDay(span).map((day) => {
     const sets = setsByDay.get(day) ?? 0;
     return { day, sets, shade: Math.min(sets, DEEPEST_SHADE) };
   });

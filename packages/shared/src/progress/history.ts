@@ -11,6 +11,7 @@ export interface TrainingHistory {
   /** From the first lift to the latest. */
   logged: DaySpan;
   first: TrainingDay;
+  latest: TrainingDay;
   /** The day of the best estimated 1RM. */
   record: TrainingDay;
 }
@@ -27,7 +28,7 @@ export function trainingHistory(
   if (!first || !latest || !record) return null;
 
   const logged = { from: first.day, to: latest.day };
-  return { days, form: formTrend(inOrder), logged, first, record };
+  return { days, form: formTrend(inOrder), logged, first, latest, record };
 }
 
 /**

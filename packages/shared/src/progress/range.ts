@@ -1,7 +1,7 @@
 import { subMonths } from 'date-fns';
 
 import { dayToDate, localDay, type Day } from '../calendar';
-import { shiftDay, type DaySpan } from './day-span';
+import { laterDay, shiftDay, type DaySpan } from './day-span';
 
 export type ProgressRange = '3M' | '6M' | '1Y' | 'All';
 
@@ -13,7 +13,7 @@ const SHORTEST_SPAN_DAYS = 28;
 /** The days that a range covers. `logged` runs from the first lift to the latest. */
 export function rangeSpan(range: ProgressRange, logged: DaySpan, today: Day): DaySpan {
   // After a flight west, the latest lift can be dated tomorrow.
-  const to = logged.to > today ? logged.to : today;
+  const to = laterDay(today, logged.to);
   if (range !== 'All') return { from: localDay(subMonths(dayToDate(to), MONTHS[range])), to };
 
   const latestStart = shiftDay(to, 1 - SHORTEST_SPAN_DAYS);

@@ -40,6 +40,12 @@ test('weeks with no room of their own are averaged together', () => {
   expect(volumesOf(sets, FOUR_WEEKS, 2)).toEqual([100, 50]);
 });
 
+test('where weeks do not divide evenly, the oldest period is the short one', () => {
+  const periods = weeklyVolume([], { from: '2026-05-04', to: '2026-05-24' }, 2);
+
+  expect(periods.map(({ weeks }) => weeks)).toEqual([1, 2]);
+});
+
 test('there are never more periods than the limit', () => {
   fc.assert(
     fc.property(anyDay, anyLimit, (from, limit) => {

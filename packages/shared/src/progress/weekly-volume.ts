@@ -1,11 +1,11 @@
 import {
   dayNumber,
   DAYS_IN_WEEK,
-  everyNthDay,
+  laterDay,
+  lengthInDays,
   shiftDay,
   weekStart,
   withinSpan,
-  lengthInDays,
   type DaySpan,
 } from './day-span';
 import { trainingTotals, type TrainingDay } from './training-days';
@@ -27,24 +27,27 @@ export function weeklyVolume(
 ): VolumePeriod[] {
   const whole = wholeWeeks(span);
   const periodDays = Math.ceil(lengthInWeeks(whole) / maxPeriods) * DAYS_IN_WEEK;
-  const periods = everyNthDay(whole, periodDays).map((from) => {
-    const fullEnd = shiftDay(from, periodDays - 1);
-    const to = fullEnd < whole.to ? fullEnd : whole.to;
+  const length = Math.ceil(lengthInDays(whole) / periodDays);
+
+  // Counted back from this week, so that only the oldest period can fall short.
+  const newestFirst = Array.from({ length }, (_, periodsBack) => {
+    const to = shiftDay(whole.to, -periodsBack * periodDays);
+    const from = laterDay(shiftDay(to, 1 - periodDays), whole.from);
     return { from, to, weeks: lengthInWeeks({ from, to }), weeklyKg: 0 };
   });
 
-  const start = dayNumber(whole.from);
+  const end = dayNumber(whole.to);
   for (const { day, volumeKg } of withinSpan(days, whole)) {
-    const period = periods[Math.floor((dayNumber(day) - start) / periodDays)];
+    const period = newestFirst[Math.floor((end - dayNumber(day)) / periodDays)];
     if (period) period.weeklyKg += volumeKg / period.weeks;
   }
-  return periods;
+  return newestFirst.reverse();
 }
 
 /** The mean over the weeks that the span touches. Weeks before the first lift do not count. */
 export function meanWeeklyVolumeKg(days: readonly TrainingDay[], span: DaySpan): number {
   const firstDay = days[0]?.day ?? span.from;
-  const weeks = wholeWeeks({ from: firstDay > span.from ? firstDay : span.from, to: span.to });
+  const weeks = wholeWeeks({ from: laterDay(firstDay, span.from), to: span.to });
   return trainingTotals(withinSpan(days, weeks)).volumeKg / lengthInWeeks(weeks);
 }
 

@@ -1,0 +1,71 @@
+import { dayNumber, type DaySpan } from '@chalkline/shared';
+import type { ReactNode } from 'react';
+import { Rect } from 'react-native-svg';
+
+import { usePalette } from '@/theme';
+
+import { steppingProps, type Cursor } from './cursor';
+import { usePlot } from './plot';
+import { PlotFrame } from './plot-frame';
+
+/** Every week that a year can touch, which is also as many as a narrow phone can tell apart. */
+export const MAX_BARS = 54;
+
+/** The share of its days that a bar covers. The rest sets it apart from its neighbours. */
+const BAR_SHARE = 0.7;
+
+const CORNER = 4;
+
+/** An empty bar keeps a stub, which shows that its days were counted. */
+const STUB_HEIGHT = 2;
+
+/** Gives the axis a scale where every bar is empty. */
+const LOWEST_TOP = 100;
+
+export interface Bar extends DaySpan {
+  value: number;
+}
+
+interface BarChartProps {
+  label: string;
+  span: DaySpan;
+  /** Oldest first, and together covering the span. */
+  bars: Bar[];
+  cursor: Cursor;
+}
+
+/** Totals over time. The bar being read, or else the latest, takes the accent. */
+export function BarChart({ label, span, bars, cursor }: BarChartProps): ReactNode {
+  const palette = usePalette();
+  const plot = usePlot(span, [0, Math.max(LOWEST_TOP, ...bars.map(({ value }) => value))]);
+  const slots = bars.map(({ from, to, value }) => ({
+    left: plot.x(dayNumber(from)),
+    right: plot.x(dayNumber(to) + 1),
+    height: Math.max(STUB_HEIGHT, plot.bottom - plot.y(value)),
+  }));
+  const latest = bars.length - 1;
+
+  function read(touch: { x: number }): void {
+    const slotsPassed = slots.filter(({ right }) => right <= touch.x).length;
+    cursor.moveTo(Math.min(slotsPassed, latest));
+  }
+
+  return (
+    <PlotFrame plot={plot} onRead={read} {...steppingProps(label, cursor, bars.length)}>
+      {slots.map(({ left, right, height }, index) => {
+        const width = (right - left) * BAR_SHARE;
+        return (
+          <Rect
+            key={left}
+            x={(left + right - width) / 2}
+            y={plot.bottom - height}
+            width={width}
+            height={height}
+            rx={Math.min(CORNER, width / 2, height / 2)}
+            fill={index === (cursor.index ?? latest) ? palette.accent : palette.outline}
+          />
+        );
+      })}
+    </PlotFrame>
+  );
+}

@@ -1,0 +1,55 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+
+import { Text } from '@/components/ui';
+import { space, usePalette, type Ink } from '@/theme';
+
+import { Dot, type DotStyle } from './dot';
+
+export const SWATCH = 12;
+
+/** Explains a chart's marks to the eye. A screen reader hears each reading in words. */
+export function Legend({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View aria-hidden style={styles.legend}>
+      {children}
+    </View>
+  );
+}
+
+/** Its children draw the swatch. */
+export function LegendItem({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
+  return (
+    <View style={styles.item}>
+      <Svg width={SWATCH} height={SWATCH}>
+        {children}
+      </Svg>
+      <Text variant="caption" ink="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function LegendDot({ label, ...dot }: DotStyle & { label: string }): ReactNode {
+  return (
+    <LegendItem label={label}>
+      <Dot x={SWATCH / 2} y={SWATCH / 2} {...dot} />
+    </LegendItem>
+  );
+}
+
+export function LegendLine({ label, ink }: { label: string; ink: Ink }): ReactNode {
+  const palette = usePalette();
+  return (
+    <LegendItem label={label}>
+      <Rect y={SWATCH / 2 - 1} width={SWATCH} height={2} rx={1} fill={palette[ink]} />
+    </LegendItem>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.xs },
+  item: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

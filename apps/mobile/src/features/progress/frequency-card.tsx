@@ -1,0 +1,41 @@
+import {
+  HEATMAP_WEEKS,
+  heatmapDays,
+  weekStreak,
+  type Day,
+  type HeatmapDay,
+  type TrainingDay,
+} from '@chalkline/shared';
+import { useMemo, type ReactNode } from 'react';
+
+import { Heatmap } from '@/components/charts/heatmap';
+import { formatDay, nounFor } from '@/wording';
+
+import { ChartCard } from './chart-card';
+import { useReadout, type Reading } from './use-readout';
+
+export function FrequencyCard({ days, today }: { days: TrainingDay[]; today: Day }): ReactNode {
+  const cells = useMemo(() => heatmapDays(days, today), [days, today]);
+  const streak = useMemo(() => weekStreak(days, today), [days, today]);
+  const trained = cells.filter(({ sets }) => sets > 0).length;
+  const readout = useReadout(cells, describeCell, {
+    value: String(trained),
+    unit: `${nounFor(trained, 'day')} in ${HEATMAP_WEEKS} weeks`,
+    detail: streak > 0 ? `${streak}-week streak` : 'Lift this week to start a streak',
+  });
+
+  return (
+    <ChartCard title="Training days" readout={readout}>
+      <Heatmap
+        label="Sets on each day"
+        cells={cells}
+        shadeLabels={['0', '1', '2', '3+ sets']}
+        cursor={readout.cursor}
+      />
+    </ChartCard>
+  );
+}
+
+function describeCell({ day, sets }: HeatmapDay): Reading {
+  return { value: String(sets), unit: nounFor(sets, 'set'), detail: formatDay(day) };
+}
