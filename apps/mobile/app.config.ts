@@ -1,5 +1,23 @@
 import type { ExpoConfig } from 'expo/config';
 
+/** The server's APPLE_BUNDLE_ID must be the same. */
+const APP_ID = 'app.chalkline';
+
+/** The theme's two canvases, so that the splash gives way to the first screen with no flash. */
+const CANVAS = { dark: '#000000', light: '#F3F3F0' };
+
+const CAMERA_REASON =
+  'Chalkline films your set so that it can score your form. No sound is recorded.';
+const LIBRARY_REASON = 'Chalkline opens the video you choose so that it can score your form.';
+
+// Both systems refuse plain HTTP in a release, so such a build could never reach its server.
+if (
+  process.env.NODE_ENV === 'production' &&
+  !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')
+) {
+  throw new Error('A release build needs EXPO_PUBLIC_API_URL: the https:// address of its server.');
+}
+
 const config: ExpoConfig = {
   name: 'Chalkline',
   slug: 'chalkline',
@@ -8,7 +26,56 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  plugins: ['expo-router'],
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: '1',
+    usesAppleSignIn: true,
+    // The only encryption is the system's HTTPS and keychain.
+    config: { usesNonExemptEncryption: false },
+    // HTTPS only, but for a development server on the same network.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
+  },
+  android: {
+    package: APP_ID,
+    versionCode: 1,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: CANVAS.dark,
+    },
+    // Expo's template and libraries ask for these. The system's pickers need none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-apple-authentication',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    ['expo-image-picker', { photosPermission: LIBRARY_REASON, microphonePermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 120,
+        backgroundColor: CANVAS.light,
+        dark: { image: './assets/splash-dark.png', backgroundColor: CANVAS.dark },
+      },
+    ],
+    '@react-native-community/datetimepicker',
+  ],
 };
 
 export default config;

@@ -1,10 +1,14 @@
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
 
 import { useSignInState } from '@/features/auth/sign-in-state';
 
+/** Mounted once the fonts and the keychain have been read. */
 export function RootStack(): ReactNode {
   const { account } = useSignInState();
+  useEffect(() => SplashScreen.hide(), []);
+
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={account !== null}>
