@@ -3,6 +3,7 @@ import type { Device } from '@/device/device';
 
 import { appleId } from './apple-sign-in';
 import { camera } from './camera';
+import { csvFiles } from './csv-files';
 import { DayPicker } from './day-picker';
 import { captureView } from './capture-view';
 import { downloadFile } from './download-file';
@@ -22,6 +23,7 @@ export const browser: Device = {
   confirm: ({ title, message }) => Promise.resolve(window.confirm(`${title}\n\n${message}`)),
   captureView,
   shareFile: downloadFile,
+  csvFiles,
   appleId,
   reportError: (error) => console.info('A phone would report this error:', error),
   camera,

@@ -4,6 +4,8 @@ import { SignInProvider } from '@/features/auth/sign-in-state';
 import { AppFrame } from '@/features/shell/app-frame';
 import { RootStack } from '@/features/shell/root-stack';
 
+export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
+
 export default function RootLayout(): ReactNode {
   return (
     <AppFrame>

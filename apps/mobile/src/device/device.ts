@@ -7,6 +7,7 @@ import type { Camera } from './camera';
 import type { CaptureView } from './capture-view';
 import type { Confirm } from './confirm';
 import type { ReportError } from './crash-reports';
+import type { CsvFiles } from './csv-files';
 import type { DayPickerProps } from './day-picker';
 import type { KeyValueStore } from './key-value-store';
 import type { WatchNetwork } from './network';
@@ -27,6 +28,7 @@ export interface Device {
   confirm: Confirm;
   captureView: CaptureView;
   shareFile: ShareFile;
+  csvFiles: CsvFiles;
   /** Null on Android. */
   appleId: AppleId | null;
   reportError: ReportError;

@@ -8,6 +8,7 @@ import { camera } from './camera';
 import { captureView } from './capture-view';
 import { confirm } from './confirm';
 import { startCrashReports } from './crash-reports';
+import { csvFiles } from './csv-files';
 import { DayPicker } from './day-picker';
 import type { Device } from './device';
 import { celebrate } from './haptics';
@@ -26,6 +27,7 @@ export const phone: Device = {
   confirm,
   captureView,
   shareFile,
+  csvFiles,
   appleId,
   reportError: startCrashReports(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
   camera,

@@ -5,7 +5,7 @@ import { render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 
 import { DeviceContext } from '@/device/device';
-import { KEYCHAIN_KEY } from '@/features/auth/sign-in-state';
+import { KEYCHAIN_KEY } from '@/features/auth/sign-in-store';
 
 import type { Lifter } from './server';
 import { createTestDevice, type TestDevice } from './test-device';

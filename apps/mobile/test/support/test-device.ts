@@ -2,6 +2,7 @@ import type { Device } from '@/device/device';
 
 import { createVideoFolders } from '../../../../test/stand-ins/video-folders';
 import { createCamera } from '../stand-ins/camera';
+import { createCsvFiles } from '../stand-ins/csv-files';
 import { DayPicker } from '../stand-ins/day-picker';
 import { createMemoryStore } from '../stand-ins/key-value-store';
 import { createNetwork } from '../stand-ins/network';
@@ -26,6 +27,7 @@ export async function createTestDevice(changes: Partial<Device> = {}) {
     confirm: jest.fn(async () => true),
     captureView: jest.fn(async () => 'file:///card.png'),
     shareFile: jest.fn(async () => {}),
+    csvFiles: createCsvFiles(),
     appleId: null,
     reportError: jest.fn(),
     camera: createCamera(sampleVideoUri),

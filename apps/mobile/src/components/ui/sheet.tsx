@@ -5,10 +5,11 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MOTION_MS, space, usePalette } from '@/theme';
+import { useBackButton } from '@/use-back-button';
 
 import { IconButton } from './button';
 import { Text } from './text';
@@ -29,14 +30,8 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheetModal>(null);
 
-  useEffect(() => {
-    sheet.current?.present();
-    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheet.current?.dismiss();
-      return true;
-    });
-    return () => backButton.remove();
-  }, []);
+  useEffect(() => sheet.current?.present(), []);
+  useBackButton(() => sheet.current?.dismiss());
 
   return (
     <BottomSheetModal

@@ -21,6 +21,10 @@ export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(`${content.title}. ${content.detail ?? ''}`);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 /** Mounted once, above every screen. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();

@@ -4,6 +4,7 @@ import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { ApiContext, createApi } from '@/api/client';
 import { QueryCacheProvider } from '@/api/query-cache';
 import { useDevice } from '@/device/device';
+import { LogbookProvider } from '@/features/queue/logbook-provider';
 
 import { useSignInState } from './sign-in-state';
 
@@ -12,16 +13,25 @@ export function AccountProvider({
   account,
   children,
 }: PropsWithChildren<{ account: SignedIn }>): ReactNode {
-  const { apiUrl } = useDevice();
-  const { forget } = useSignInState();
+  const { apiUrl, reportError } = useDevice();
+  const { expire } = useSignInState();
+  const { token } = account;
   const api = useMemo(
-    () => createApi({ baseUrl: apiUrl, token: account.token, onUnauthorised: () => void forget() }),
-    [apiUrl, account.token, forget],
+    () =>
+      createApi({
+        baseUrl: apiUrl,
+        token,
+        onUnauthorised: () => void expire(token),
+        onFault: reportError,
+      }),
+    [apiUrl, token, expire, reportError],
   );
 
   return (
     <ApiContext value={api}>
-      <QueryCacheProvider userId={account.userId}>{children}</QueryCacheProvider>
+      <QueryCacheProvider userId={account.userId}>
+        <LogbookProvider userId={account.userId}>{children}</LogbookProvider>
+      </QueryCacheProvider>
     </ApiContext>
   );
 }

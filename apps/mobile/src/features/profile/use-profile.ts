@@ -1,8 +1,14 @@
-import { userProfileSchema, type UserProfile } from '@chalkline/shared';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { userProfileSchema, type ProfileEdit, type UserProfile } from '@chalkline/shared';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useApi, type Api } from '@/api/client';
-import { statusOf } from '@/api/errors';
+import { refusalOf, statusOf } from '@/api/errors';
 import { KEPT_OFFLINE } from '@/api/query-cache';
 
 export const PROFILE_KEY = ['profile'];
@@ -20,11 +26,27 @@ export function useProfile(): UserProfile {
   return data;
 }
 
+/** Sends only the fields it is given. The first save completes Setup. */
+export function useSaveProfile(): UseMutationResult<UserProfile, Error, ProfileEdit> {
+  const api = useApi();
+  const queries = useQueryClient();
+  return useMutation({
+    // One at a time, so that a slow reply never undoes a later change.
+    scope: { id: 'profile' },
+    mutationFn: async (edit) => userProfileSchema.parse((await api.patch('/me', edit)).data),
+    onSuccess: async (profile) => {
+      await queries.cancelQueries({ queryKey: PROFILE_KEY });
+      queries.setQueryData(PROFILE_KEY, profile);
+    },
+  });
+}
+
 async function fetchProfile(api: Api): Promise<UserProfile | null> {
   try {
     return userProfileSchema.parse((await api.get('/me')).data);
   } catch (error) {
-    if (statusOf(error) === 404) return null;
+    // A 404 in anyone's words but the server's, such as a proxy's, says nothing about Setup.
+    if (statusOf(error) === 404 && refusalOf(error)) return null;
     throw error;
   }
 }

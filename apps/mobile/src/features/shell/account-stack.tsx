@@ -1,10 +1,11 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { explainError } from '@/api/errors';
-import { ErrorState, LoadingState } from '@/components/ui';
+import { LoadingState } from '@/components/ui';
 import { useProfileQuery } from '@/features/profile/use-profile';
 import { typeface } from '@/theme';
+
+import { AccountError } from './account-error';
 
 const HEADER: NativeStackNavigationOptions = {
   headerTitleAlign: 'center',
@@ -19,19 +20,17 @@ export function AccountStack(): ReactNode {
 
   if (profile === undefined) {
     if (!error) return <LoadingState label="Loading your account" />;
-    return (
-      <ErrorState
-        title="Your account did not load"
-        detail={explainError(error)}
-        onRetry={() => void refetch()}
-      />
-    );
+    return <AccountError error={error} onRetry={() => void refetch()} />;
   }
 
   return (
     <Stack screenOptions={HEADER}>
       <Stack.Protected guard={profile !== null}>
         <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Chalkline' }} />
+        <Stack.Screen name="import" options={{ title: 'Import history' }} />
+        <Stack.Screen name="profile/name" options={{ title: 'Name' }} />
+        <Stack.Screen name="profile/bodyweight" options={{ title: 'Bodyweight' }} />
+        <Stack.Screen name="profile/delete" options={{ title: 'Delete account' }} />
       </Stack.Protected>
       <Stack.Protected guard={profile === null}>
         <Stack.Screen name="setup" options={{ headerShown: false }} />

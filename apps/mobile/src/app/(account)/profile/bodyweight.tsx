@@ -1,0 +1,1 @@
+export { BodyweightScreen as default } from '@/features/profile/edit-screens';

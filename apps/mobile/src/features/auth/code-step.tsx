@@ -1,0 +1,62 @@
+import { CODE_DIGITS, CODE_MINUTES } from '@chalkline/shared';
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { refusalOf } from '@/api/errors';
+import { useAttempt } from '@/api/use-attempt';
+import { Button, Intro, Screen, Text } from '@/components/ui';
+import { space, usePalette } from '@/theme';
+import { useBackButton } from '@/use-back-button';
+
+import { CodeField } from './code-field';
+import { ResendButton } from './resend-button';
+import { useSignIn } from './use-sign-in';
+
+export function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactNode {
+  const palette = usePalette();
+  const signIn = useSignIn();
+  const [code, setCode] = useState('');
+  const [refusal, setRefusal] = useState<string>();
+  useBackButton(onBack);
+
+  const { busy: checking, attempt: check } = useAttempt('The code was not checked', submit);
+
+  async function submit(typed: string): Promise<void> {
+    try {
+      await signIn.withCode({ email, code: typed });
+    } catch (error) {
+      const reason = refusalOf(error)?.fields?.code;
+      if (reason === undefined) throw error;
+      setCode('');
+      setRefusal(reason);
+    }
+  }
+
+  function change(typed: string): void {
+    if (checking) return;
+    setCode(typed);
+    setRefusal(undefined);
+    if (typed.length === CODE_DIGITS) check(typed);
+  }
+
+  const wentUnchecked = code.length === CODE_DIGITS && !checking;
+  return (
+    <Screen>
+      <Intro title="Check your e-mail">
+        Enter the code we sent to <Text variant="strong">{email}</Text>. It lasts {CODE_MINUTES}{' '}
+        minutes.
+      </Intro>
+      <CodeField code={code} error={refusal} onChange={change} />
+      {checking && <ActivityIndicator aria-label="Checking the code" color={palette.accent} />}
+      {wentUnchecked && <Button label="Sign in" onPress={() => check(code)} />}
+      <View style={styles.otherWays}>
+        <ResendButton email={email} onSent={() => change('')} />
+        <Button kind="quiet" label="Use another address" onPress={onBack} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  otherWays: { gap: space.sm },
+});

@@ -1,0 +1,75 @@
+import { CODE_DIGITS, emailStartSchema, type EmailStart } from '@chalkline/shared';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+
+import { showFieldErrors } from '@/api/field-errors';
+import { useAttempt } from '@/api/use-attempt';
+import { Button, FormField, Screen } from '@/components/ui';
+import { useDevice } from '@/device/device';
+import { space } from '@/theme';
+
+import { AppleOption } from './apple-option';
+import { SignOutNotice } from './sign-out-notice';
+import { useSignIn } from './use-sign-in';
+import { Welcome } from './welcome';
+
+interface EmailStepProps {
+  initialEmail: string;
+  onSent: (email: string) => void;
+}
+
+export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactNode {
+  const { appleId } = useDevice();
+  const signIn = useSignIn();
+  const scroll = useRef<ScrollView>(null);
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(emailStartSchema),
+    defaultValues: { email: initialEmail },
+  });
+
+  // The field comes last, so on a small phone the keyboard would push it out of sight.
+  useEffect(() => {
+    const shown = Keyboard.addListener('keyboardDidShow', () => scroll.current?.scrollToEnd());
+    return () => shown.remove();
+  }, []);
+
+  async function sendCode({ email }: EmailStart): Promise<void> {
+    try {
+      await signIn.sendCode(email);
+      onSent(email);
+    } catch (error) {
+      if (!showFieldErrors(error, setError, { email: 'email' })) throw error;
+    }
+  }
+
+  const { busy, attempt } = useAttempt('No code was sent', () => handleSubmit(sendCode)());
+
+  return (
+    <Screen scrollRef={scroll} footer={<Button label="Send code" busy={busy} onPress={attempt} />}>
+      <Welcome />
+      <SignOutNotice />
+      <View style={styles.options}>
+        {appleId && <AppleOption appleId={appleId} />}
+        <FormField
+          control={control}
+          name="email"
+          label="E-mail"
+          placeholder="you@example.com"
+          hint={`New or returning, we send you a ${CODE_DIGITS}-digit code.`}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="send"
+          onSubmitEditing={busy ? undefined : attempt}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: space.md },
+});

@@ -1,0 +1,35 @@
+import type { ProfileEdit, ProfileFields } from '@chalkline/shared';
+import { router } from 'expo-router';
+import type { ComponentType, ReactNode } from 'react';
+
+import { Button, Screen } from '@/components/ui';
+
+import { BodyweightField, NameField, type ProfileFieldProps } from './profile-fields';
+import { useProfile } from './use-profile';
+import { useProfileForm } from './use-profile-form';
+
+export function NameScreen(): ReactNode {
+  return <EditScreen Field={NameField} toEdit={({ displayName }) => ({ displayName })} />;
+}
+
+export function BodyweightScreen(): ReactNode {
+  return <EditScreen Field={BodyweightField} toEdit={({ bodyweightKg }) => ({ bodyweightKg })} />;
+}
+
+interface EditScreenProps {
+  Field: ComponentType<ProfileFieldProps>;
+  toEdit: (fields: ProfileFields) => ProfileEdit;
+}
+
+function EditScreen({ Field, toEdit }: EditScreenProps): ReactNode {
+  const close = (): void => router.back();
+  const form = useProfileForm({ initial: useProfile(), toEdit, onSaved: close });
+  // Saving untouched text would replace a stored weight with its rounded reading.
+  const finish = form.isChanged ? form.save : close;
+
+  return (
+    <Screen footer={<Button label="Save" busy={form.saving} onPress={finish} />}>
+      <Field control={form.control} autoFocus onSubmitEditing={finish} />
+    </Screen>
+  );
+}

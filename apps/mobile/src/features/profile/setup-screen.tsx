@@ -1,0 +1,45 @@
+import type { ProfileFields } from '@chalkline/shared';
+import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+
+import { Button, Intro, RowGroup, Screen } from '@/components/ui';
+import { useSignOut } from '@/features/auth/use-sign-out';
+
+import { BodyweightField, LeaderboardRow, NameField, UnitRow } from './profile-fields';
+import { useProfileForm } from './use-profile-form';
+
+const NEW_PROFILE: ProfileFields = {
+  displayName: '',
+  unit: 'kg',
+  bodyweightKg: null,
+  leaderboardOptIn: true,
+};
+
+export function SetupScreen(): ReactNode {
+  const signOut = useSignOut();
+  const { control, saving, save } = useProfileForm({
+    initial: NEW_PROFILE,
+    toEdit: (fields) => fields,
+  });
+
+  return (
+    <Screen footer={<Button label="Save" busy={saving} onPress={save} />}>
+      <Intro title="Set up your log">You can change any of this later, in Profile.</Intro>
+      <NameField control={control} />
+      <RowGroup>
+        <Controller
+          control={control}
+          name="leaderboardOptIn"
+          render={({ field }) => <LeaderboardRow value={field.value} onChange={field.onChange} />}
+        />
+        <Controller
+          control={control}
+          name="unit"
+          render={({ field }) => <UnitRow value={field.value} onChange={field.onChange} />}
+        />
+      </RowGroup>
+      <BodyweightField control={control} />
+      <Button kind="quiet" label="Sign out" onPress={() => void signOut()} />
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import {
+  BODYWEIGHT_RANGE,
+  profileFieldsSchema,
+  shownWeight,
+  typedWeightSchema,
+  type ProfileEdit,
+  type ProfileFields,
+  type Unit,
+} from '@chalkline/shared';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type Control, type Resolver } from 'react-hook-form';
+import { z } from 'zod';
+
+import { showFieldErrors } from '@/api/field-errors';
+import { useAttempt } from '@/api/use-attempt';
+
+import { useSaveProfile } from './use-profile';
+
+/** The profile as it is typed: bodyweight is text, in the lifter's unit. */
+interface TypedProfile extends Omit<ProfileFields, 'bodyweightKg'> {
+  bodyweight: string;
+}
+
+export type ProfileControl = Control<TypedProfile, unknown, ProfileFields>;
+
+interface ProfileForm {
+  control: ProfileControl;
+  isChanged: boolean;
+  saving: boolean;
+  save: () => void;
+}
+
+interface ProfileFormOptions {
+  initial: ProfileFields;
+  /** Picks what this form saves, so that a field it does not show is never written back. */
+  toEdit: (fields: ProfileFields) => ProfileEdit;
+  onSaved?: () => void;
+}
+
+const TEXT_FIELDS = { displayName: 'displayName', bodyweightKg: 'bodyweight' } as const;
+
+export function useProfileForm({ initial, toEdit, onSaved }: ProfileFormOptions): ProfileForm {
+  const { mutateAsync } = useSaveProfile();
+  const { control, formState, handleSubmit, setError } = useForm({
+    defaultValues: asTyped(initial),
+    resolver,
+  });
+
+  async function send(fields: ProfileFields): Promise<void> {
+    try {
+      // As a callback, `onSaved` is skipped if the lifter has already left the form.
+      await mutateAsync(toEdit(fields), { onSuccess: onSaved });
+    } catch (error) {
+      if (!showFieldErrors(error, setError, TEXT_FIELDS)) throw error;
+    }
+  }
+
+  const { busy, attempt } = useAttempt('Not saved', () => handleSubmit(send)());
+  return { control, isChanged: formState.isDirty, saving: busy, save: attempt };
+}
+
+function asTyped({
+  displayName,
+  unit,
+  bodyweightKg,
+  leaderboardOptIn,
+}: ProfileFields): TypedProfile {
+  const bodyweight = bodyweightKg === null ? '' : String(shownWeight(bodyweightKg, unit));
+  return { displayName, unit, bodyweight, leaderboardOptIn };
+}
+
+/** Bodyweight is read in whichever unit the form holds at that moment. */
+const resolver: Resolver<TypedProfile, unknown, ProfileFields> = (typed, ...rest) =>
+  zodResolver(typedProfileSchema(typed.unit))(typed, ...rest);
+
+function typedProfileSchema(unit: Unit): z.ZodType<ProfileFields, TypedProfile> {
+  const optionalWeight = z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(typedWeightSchema(BODYWEIGHT_RANGE, unit).nullable());
+  return profileFieldsSchema
+    .omit({ bodyweightKg: true })
+    .extend({ bodyweight: optionalWeight })
+    .transform(({ bodyweight, ...fields }) => ({ ...fields, bodyweightKg: bodyweight }));
+}
