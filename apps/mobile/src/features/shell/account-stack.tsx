@@ -27,6 +27,16 @@ export function AccountStack(): ReactNode {
     <Stack screenOptions={HEADER}>
       <Stack.Protected guard={profile !== null}>
         <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Chalkline' }} />
+        <Stack.Screen name="new-set" options={{ title: 'New Set' }} />
+        <Stack.Screen name="lifts/[id]/index" options={{ title: 'Set' }} />
+        <Stack.Screen name="lifts/[id]/edit" options={{ title: 'Edit Set' }} />
+        <Stack.Screen name="lifts/[id]/upload" options={{ title: 'Your Video' }} />
+        <Stack.Screen
+          name="lifts/[id]/analysis"
+          // From iOS 26 a swipe anywhere goes back, which would fight the replay's timeline.
+          options={{ title: 'Analysis', fullScreenGestureEnabled: false }}
+        />
+        <Stack.Screen name="lifts/[id]/share" options={{ title: 'Share Card' }} />
         <Stack.Screen name="import" options={{ title: 'Import history' }} />
         <Stack.Screen name="profile/name" options={{ title: 'Name' }} />
         <Stack.Screen name="profile/bodyweight" options={{ title: 'Bodyweight' }} />

@@ -1,0 +1,51 @@
+import { formatSet } from '@chalkline/shared';
+import type { ReactNode } from 'react';
+
+import { EmptyState, Screen, Text, type IconName } from '@/components/ui';
+import { RetryVideo } from '@/features/lifts/retry-video';
+import { useProfile } from '@/features/profile/use-profile';
+import type { Failure, LoggedLift } from '@/features/queue/logged-lift';
+
+const WHAT_TO_CHANGE: Record<Failure, { icon: IconName; advice: string }> = {
+  'no lifter detected': {
+    icon: 'body-outline',
+    advice: 'Stand the phone at hip height, about 3 m away, with all of you in the picture.',
+  },
+  'not a deadlift': {
+    icon: 'barbell-outline',
+    advice:
+      'We saw no pull from the floor to standing. Check that this is the right video, and film the whole set from the side.',
+  },
+  'video too dark': {
+    icon: 'moon-outline',
+    advice: 'Film where the light falls on you, with no window or lamp behind you.',
+  },
+  'service busy': {
+    icon: 'hourglass-outline',
+    advice: 'We could not get to your video just now. Try again in a minute.',
+  },
+  'upload failed': {
+    icon: 'cloud-offline-outline',
+    advice: 'The video did not reach us. Try again on Wi-Fi, or where the signal is stronger.',
+  },
+};
+
+export function AnalysisFailure({
+  lift,
+  reason,
+}: {
+  lift: LoggedLift;
+  reason: Failure;
+}): ReactNode {
+  const { unit } = useProfile();
+  const { icon, advice } = WHAT_TO_CHANGE[reason];
+  return (
+    <Screen footer={<RetryVideo lift={lift} />}>
+      <EmptyState icon={icon} tone="danger" title={`No score: ${reason}`} detail={advice}>
+        <Text variant="small" ink="neutral" centred>
+          Your {formatSet(lift, unit)} is still in your log.
+        </Text>
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { Redirect, router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { explainError } from '@/api/errors';
+import { Button, EmptyState, ErrorState, LoadingState, Screen } from '@/components/ui';
+import { failureOf, type LoggedLift } from '@/features/queue/logged-lift';
+
+import { AnalysisFailure } from './analysis-failure';
+import { AnalysisReport } from './analysis-report';
+import { useAnalysis } from './use-analysis';
+
+export function AnalysisScreen({ lift }: { lift: LoggedLift }): ReactNode {
+  const { data: analysis, error, refetch } = useAnalysis(lift);
+  const failure = failureOf(lift);
+
+  if (analysis) return <AnalysisReport lift={lift} analysis={analysis} />;
+  if (failure) return <AnalysisFailure lift={lift} reason={failure} />;
+  if (lift.status === 'logged') return <NoVideo liftId={lift.id} />;
+  if (lift.status !== 'analysed') return <Redirect href={`/lifts/${lift.id}/upload`} />;
+  if (!error) return <LoadingState label="Loading the analysis" />;
+  return (
+    <ErrorState
+      title="The analysis did not load"
+      detail={explainError(error)}
+      onRetry={() => void refetch()}
+    />
+  );
+}
+
+function NoVideo({ liftId }: { liftId: string }): ReactNode {
+  return (
+    <Screen>
+      <EmptyState
+        icon="videocam-outline"
+        title="This set has no video"
+        detail="Add one to get a form score and rep-by-rep coaching."
+      >
+        <Button label="Open the set" onPress={() => router.dismissTo(`/lifts/${liftId}`)} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import type { RepFeedback, ScoredAnalysis } from '@chalkline/shared';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, RowGroup, Section, Text, Touchable } from '@/components/ui';
+import { faultsOf } from '@/features/replay/findings';
+import type { Replay } from '@/features/replay/use-replay';
+import { space } from '@/theme';
+
+import { RepDetail } from './rep-detail';
+import { repTone } from './scores';
+
+interface RepListProps {
+  analysis: ScoredAnalysis;
+  replay: Replay;
+  /** Brings the video into view. */
+  onWatch: () => void;
+}
+
+export function RepList(props: RepListProps): ReactNode {
+  return (
+    <Section title="Rep by rep">
+      <RowGroup>
+        {props.analysis.reps.map((rep) => (
+          <RepRow key={rep.repIndex} rep={rep} {...props} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function RepRow({
+  rep,
+  analysis,
+  replay,
+  onWatch,
+}: RepListProps & { rep: RepFeedback }): ReactNode {
+  const [expanded, setExpanded] = useState(false);
+
+  function toggle(): void {
+    if (!expanded) replay.loopRep(rep);
+    setExpanded(!expanded);
+  }
+
+  return (
+    <View>
+      <Touchable
+        aria-label={`Rep ${rep.repIndex}, score ${rep.score}. ${headlineOf(rep)}`}
+        aria-expanded={expanded}
+        onPress={toggle}
+        style={styles.row}
+      >
+        <View style={styles.words}>
+          <Text variant="strong">Rep {rep.repIndex}</Text>
+          <Text variant="small" ink="muted">
+            {headlineOf(rep)}
+          </Text>
+        </View>
+        <Text variant="heading" ink={repTone(analysis, rep)}>
+          {rep.score}
+        </Text>
+        <Icon name={expanded ? 'chevron-up' : 'chevron-down'} ink="muted" size={18} />
+      </Touchable>
+      {expanded && <RepDetail rep={rep} replay={replay} onWatch={onWatch} />}
+    </View>
+  );
+}
+
+function headlineOf(rep: RepFeedback): string {
+  const faults = faultsOf(rep).map(({ title }) => title);
+  const points = rep.completed ? faults : ['Missed attempt', ...faults];
+  return points.length > 0 ? points.join(' · ') : 'No fault seen';
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  words: { flex: 1 },
+});

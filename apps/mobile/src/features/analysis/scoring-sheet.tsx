@@ -1,0 +1,59 @@
+import { MIN_VERIFIED_SCORE, PARTLY_SEEN_CAP } from '@chalkline/shared';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Sheet, Text, TintedIcon, type IconName } from '@/components/ui';
+import { space } from '@/theme';
+
+const TOPICS: { icon: IconName; title: string; words: string }[] = [
+  {
+    icon: 'speedometer',
+    title: 'Every rep starts at 100',
+    words:
+      'We measure your back, hips, knees, arms and bar path, and each fault costs points by its size. 80 and up is good, and below 60 needs work. Bar speed is shown, never scored.',
+  },
+  {
+    icon: 'body',
+    title: 'The drawing',
+    words:
+      'White joins your joints, lime follows your back and the bar, and red marks a fault. The dotted line is a straight bar path.',
+  },
+  {
+    icon: 'eye-off',
+    title: 'Partly seen',
+    words: `What the camera missed is neither praised nor faulted. Without your back or hips in sight, a score stops at ${PARTLY_SEEN_CAP}.`,
+  },
+  {
+    icon: 'shield-checkmark',
+    title: 'Verified',
+    words: `We counted the reps that you logged, and they scored ${MIN_VERIFIED_SCORE} or more. It does not prove the weight on the bar.`,
+  },
+  {
+    icon: 'medkit',
+    title: 'Injury risk',
+    words: 'Higher is safer. It describes what we saw and predicts nothing. Not medical advice.',
+  },
+];
+
+export function ScoringSheet({ onClose }: { onClose: () => void }): ReactNode {
+  return (
+    <Sheet title="How scoring works" onClose={onClose}>
+      {TOPICS.map(({ icon, title, words }) => (
+        <View key={title} accessible style={styles.topic}>
+          <TintedIcon name={icon} />
+          <View style={styles.words}>
+            <Text variant="strong">{title}</Text>
+            <Text variant="small" ink="neutral">
+              {words}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  topic: { flexDirection: 'row', gap: space.md },
+  words: { flex: 1 },
+});

@@ -1,0 +1,53 @@
+import type { Unit } from '@chalkline/shared';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { dark } from '@/theme';
+
+import { px } from './card-size';
+import { platesFor } from './plates';
+
+/** In the picture's pixels. Plates grow thinner where a heavy bar needs the room. */
+const FULL_PLATE = { width: 44, height: 340 };
+
+/** The bar as it was loaded, for a card that has no scores to show. */
+export function LoadedBar({ weightKg, unit }: { weightKg: number; unit: Unit }): ReactNode {
+  const end = (
+    <>
+      <View style={styles.collar} />
+      {platesFor(weightKg, unit).map((share, index) => {
+        const scale = Math.sqrt(share);
+        const size = { width: px(FULL_PLATE.width * scale), height: px(FULL_PLATE.height * scale) };
+        return <View key={index} style={[styles.plate, size]} />;
+      })}
+    </>
+  );
+
+  return (
+    <View aria-hidden style={styles.barbell}>
+      <View style={styles.shaft} />
+      <View style={[styles.end, styles.leftEnd]}>{end}</View>
+      <View style={styles.end}>{end}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  barbell: {
+    height: px(FULL_PLATE.height),
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  shaft: {
+    position: 'absolute',
+    width: '100%',
+    height: px(20),
+    borderRadius: px(6),
+    backgroundColor: dark.text,
+  },
+  end: { width: '29%', flexDirection: 'row', alignItems: 'center', gap: px(5) },
+  leftEnd: { flexDirection: 'row-reverse' },
+  collar: { width: px(18), height: px(60), borderRadius: px(6), backgroundColor: dark.text },
+  plate: { flexShrink: 1, borderRadius: px(10), backgroundColor: dark.accent },
+});

@@ -1,0 +1,15 @@
+import { toKg } from '@chalkline/shared';
+
+import { platesFor } from './plates';
+
+test('405 lb is four full plates a side', () => {
+  expect(platesFor(toKg(405, 'lb'), 'lb')).toEqual([1, 1, 1, 1]);
+});
+
+test('the heaviest plates go on first', () => {
+  expect(platesFor(130, 'kg')).toEqual([1, 1, 0.5, 0.25]);
+});
+
+test('a load lighter than the bar takes no plates', () => {
+  expect(platesFor(16, 'kg')).toEqual([]);
+});

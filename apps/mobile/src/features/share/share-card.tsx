@@ -1,0 +1,70 @@
+import type { Lift, ScoredReport, UserProfile } from '@chalkline/shared';
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Mark } from '@/components/ui';
+import { dark, FixedPalette } from '@/theme';
+import { formatDay } from '@/wording';
+
+import { CardHeadline } from './card-headline';
+import { CardPill } from './card-pill';
+import { CardScores } from './card-scores';
+import { CARD_PIXELS, px } from './card-size';
+import { CardText } from './card-text';
+import { LoadedBar } from './loaded-bar';
+
+interface ShareCardProps {
+  ref: Ref<View>;
+  lift: Lift;
+  report: ScoredReport | undefined;
+  lifter: Pick<UserProfile, 'displayName' | 'unit'>;
+}
+
+export function ShareCard({ ref, lift, report, lifter }: ShareCardProps): ReactNode {
+  return (
+    <FixedPalette value={dark}>
+      <View ref={ref} collapsable={false} style={styles.card}>
+        <View style={styles.ends}>
+          <View style={styles.brand}>
+            <Mark size={px(72)} />
+            <CardText variant="title" size={52}>
+              Chalkline
+            </CardText>
+          </View>
+          <CardText variant="small" ink="muted" size={36}>
+            {formatDay(lift.performedAt)}
+          </CardText>
+        </View>
+        <CardHeadline lift={lift} unit={lifter.unit} />
+        {report ? (
+          <CardScores report={report} />
+        ) : (
+          <LoadedBar weightKg={lift.weightKg} unit={lifter.unit} />
+        )}
+        <View style={styles.ends}>
+          <CardText variant="heading" size={48}>
+            {lifter.displayName}
+          </CardText>
+          {lift.verified && <CardPill label="Verified" icon="shield-checkmark" tone="accent" />}
+        </View>
+      </View>
+    </FixedPalette>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    width: px(CARD_PIXELS.width),
+    height: px(CARD_PIXELS.height),
+    justifyContent: 'space-between',
+    padding: px(72),
+    backgroundColor: dark.canvas,
+  },
+  ends: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: px(24),
+  },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: px(16) },
+});

@@ -1,0 +1,92 @@
+import type { Lift } from '@chalkline/shared';
+import { useMutation } from '@tanstack/react-query';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { explainError } from '@/api/errors';
+import { Button, ErrorState, LoadingState, Screen, showToast, Text } from '@/components/ui';
+import { useDevice } from '@/device/device';
+import { useAnalysis } from '@/features/analysis/use-analysis';
+import { useProfile } from '@/features/profile/use-profile';
+import { corner, dark, space, usePalette } from '@/theme';
+
+import { CARD_PIXELS, px } from './card-size';
+import { ShareCard } from './share-card';
+
+export function ShareScreen({ lift }: { lift: Lift }): ReactNode {
+  const profile = useProfile();
+  const { captureView, shareFile } = useDevice();
+  const { data: report, error, refetch } = useAnalysis(lift);
+  const card = useRef<View>(null);
+
+  const exporting = useMutation({
+    mutationFn: async () => {
+      if (card.current) await shareFile(await captureView(card.current, CARD_PIXELS), 'png');
+    },
+    onError: () =>
+      showToast({
+        icon: 'alert-circle',
+        tone: 'danger',
+        title: 'The card was not exported',
+        detail: 'Check that your phone has free space, then try again.',
+      }),
+  });
+
+  if (lift.status === 'analysed' && !report) {
+    if (!error) return <LoadingState label="Loading your scores" />;
+    return (
+      <ErrorState
+        title="Your scores did not load"
+        detail={explainError(error)}
+        onRetry={() => void refetch()}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      footer={
+        <Button
+          label="Export"
+          icon="share-outline"
+          busy={exporting.isPending}
+          onPress={() => exporting.mutate()}
+        />
+      }
+    >
+      <View style={styles.middle}>
+        <FittedToScreen>
+          <ShareCard ref={card} lift={lift} report={report} lifter={profile} />
+        </FittedToScreen>
+        <Text variant="small" ink="muted" centred>
+          Only this picture is shared, never your video or note.
+        </Text>
+      </View>
+    </Screen>
+  );
+}
+
+/** Scales the card from outside, which a capture of the card itself does not see. */
+function FittedToScreen({ children }: PropsWithChildren): ReactNode {
+  const palette = usePalette();
+  const width = useWindowDimensions().width - 2 * space.lg;
+  const scale = width / px(CARD_PIXELS.width);
+  const height = scale * px(CARD_PIXELS.height);
+  return (
+    <View style={[styles.frame, { width, height, borderColor: palette.divider }]}>
+      <View style={{ transform: [{ scale }] }}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { flexGrow: 1, justifyContent: 'center', gap: space.lg },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: corner.card,
+    backgroundColor: dark.canvas,
+  },
+});
