@@ -16,10 +16,11 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 
 jest.mock('expo-video', () => jest.requireActual('../stand-ins/video-player'));
 
-jest.mock('expo-crypto', () => ({
-  ...jest.requireActual('expo-crypto'),
-  randomUUID: jest.requireActual('node:crypto').randomUUID,
-}));
+jest.mock('expo-crypto', () => {
+  const { hash, randomUUID } = jest.requireActual('node:crypto');
+  const digestStringAsync = async (algorithm, text) => hash(algorithm, text);
+  return { ...jest.requireActual('expo-crypto'), digestStringAsync, randomUUID };
+});
 
 // The measuring half of FlashList's own jestSetup, whose other half breaks this version.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
