@@ -1,9 +1,20 @@
-import { dayToDate, formatFigure, type Day } from '@chalkline/shared';
+import { dayToDate, formatFigure, shiftDay, type Day } from '@chalkline/shared';
 import { format } from 'date-fns';
 
 /** Such as "7 Jan 2027". */
 export function formatDay(day: Day): string {
   return format(dayToDate(day), 'd MMM yyyy');
+}
+
+/** Such as "Thu 7 Jan 2027". */
+export function formatWeekday(day: Day): string {
+  return format(dayToDate(day), 'EEE d MMM yyyy');
+}
+
+/** "Today", "Yesterday", or else the day in a date-fns pattern. */
+export function formatRecentDay(day: Day, today: Day, pattern: string): string {
+  if (day === today) return 'Today';
+  return day === shiftDay(today, -1) ? 'Yesterday' : format(dayToDate(day), pattern);
 }
 
 /** Such as "1 set" or "1,200 sets". */

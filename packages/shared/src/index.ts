@@ -8,6 +8,7 @@ export * from './progress';
 export * from './records';
 export * from './refusal';
 export * from './report';
+export * from './sessions';
 export * from './sign-in';
 export * from './statistics';
 export * from './strength';

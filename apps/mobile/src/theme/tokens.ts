@@ -9,6 +9,9 @@ export const HAIRLINE = StyleSheet.hairlineWidth;
 /** The smallest target that a thumb hits reliably. */
 export const TOUCH_TARGET = 44;
 
+/** Left under a list, so that its last row can scroll clear of a floating button. */
+export const FLOATING_BUTTON_ROOM = 96;
+
 /** Short enough that no animation keeps a lifter waiting. */
 export const MOTION_MS = 180;
 
@@ -20,6 +23,7 @@ export const typeface = {
 } as const;
 
 export const textStyles = {
+  distant: { fontFamily: typeface.bold, fontSize: 128, lineHeight: 152 },
   hero: { fontFamily: typeface.bold, fontSize: 48, lineHeight: 56, letterSpacing: -1 },
   title: { fontFamily: typeface.bold, fontSize: 32, lineHeight: 40, letterSpacing: -0.5 },
   heading: { fontFamily: typeface.semibold, fontSize: 22, lineHeight: 28 },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AccountProvider } from '@/features/auth/account-provider';
 import { useSignInState } from '@/features/auth/sign-in-state';
+import { AnalysisWatcher } from '@/features/lifts/analysis-watcher';
 import { AccountStack } from '@/features/shell/account-stack';
 
 /** A screen opened by a link still has the tabs to go back to. */
@@ -13,6 +14,7 @@ export default function AccountLayout(): ReactNode {
   return (
     <AccountProvider key={account.userId} account={account}>
       <AccountStack />
+      <AnalysisWatcher />
     </AccountProvider>
   );
 }

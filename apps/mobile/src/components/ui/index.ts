@@ -1,5 +1,6 @@
 export * from './badge';
 export * from './button';
+export * from './button-row';
 export * from './card';
 export * from './choices';
 export * from './figure';

@@ -21,6 +21,10 @@ export function hasVideoOnServer(lift: Lift): boolean {
   return lift.status === 'analysing' || lift.status === 'analysed';
 }
 
+export function isAwaitingResult({ status }: Lift): boolean {
+  return status === 'pending_upload' || status === 'uploading' || status === 'analysing';
+}
+
 /** A refusal in the server's own words. A field's message says more than the general one. */
 export function reasonOf(refusal: Refusal): string {
   return Object.values(refusal.fields ?? {}).join(' ') || refusal.message;

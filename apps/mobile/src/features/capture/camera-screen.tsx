@@ -1,0 +1,118 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
+
+import { Choices, IconButton, Notice, Text, type Choice } from '@/components/ui';
+import type { Recorder, ViewfinderProps } from '@/device/camera';
+import { useDevice } from '@/device/device';
+import { FocusLine } from '@/features/analysis/focus-line';
+import { corner, dark, space, TOUCH_TARGET } from '@/theme';
+
+import { FramingGuide } from './framing-guide';
+import { Countdown, TimeLeft } from './recording-clocks';
+import { Shutter } from './shutter';
+import { useRecording } from './use-recording';
+
+const START_DELAYS: Choice<number>[] = [
+  { value: 0, label: 'No delay' },
+  { value: 10, label: '10 s', spoken: '10 seconds' },
+  { value: 30, label: '30 s', spoken: '30 seconds' },
+];
+
+/** A lifter films each set the same way, so these last for as long as the app is open. */
+const useCameraChoices = create<Pick<ViewfinderProps, 'facing'> & { delaySeconds: number }>(() => ({
+  facing: 'back',
+  delaySeconds: 0,
+}));
+
+interface CameraScreenProps {
+  onRecorded: (uri: string) => Promise<void>;
+  onFail: () => void;
+  onClose: () => void;
+}
+
+export function CameraScreen({ onRecorded, onFail, onClose }: CameraScreenProps): ReactNode {
+  const { Viewfinder } = useDevice().camera;
+  const recorder = useRef<Recorder>(null);
+  const { facing, delaySeconds } = useCameraChoices();
+  const [isReady, setReady] = useState(false);
+  const { phase, secondsLeft, start, stop } = useRecording(recorder, onRecorded);
+  const isIdle = phase === 'ready' || phase === 'interrupted';
+  const otherFacing = facing === 'back' ? 'front' : 'back';
+
+  return (
+    <View style={styles.screen}>
+      <Viewfinder ref={recorder} facing={facing} onReady={() => setReady(true)} onFail={onFail} />
+
+      <View style={styles.top}>
+        <View style={styles.topLine}>
+          {isIdle && <IconButton label="Close" icon="close" kind="secondary" onPress={onClose} />}
+          {phase === 'recording' ? (
+            <TimeLeft seconds={secondsLeft} />
+          ) : (
+            <Text variant="small" centred style={styles.hint}>
+              Film side-on, from hip height, about 3&nbsp;m away.
+            </Text>
+          )}
+          {isIdle && (
+            <IconButton
+              label={`Use the ${otherFacing} camera`}
+              icon="camera-reverse-outline"
+              kind="secondary"
+              onPress={() => useCameraChoices.setState({ facing: otherFacing })}
+            />
+          )}
+        </View>
+        <FocusLine />
+      </View>
+
+      <View style={styles.middle}>
+        {isIdle && <FramingGuide />}
+        {phase === 'counting-down' && <Countdown seconds={secondsLeft} />}
+      </View>
+
+      <View style={styles.controls}>
+        {phase === 'interrupted' && (
+          <Notice
+            icon="alert-circle"
+            tone="danger"
+            title="The recording was interrupted"
+            detail="What you typed is still there. Record again when you are ready."
+          />
+        )}
+        {isIdle && (
+          <View style={styles.delays}>
+            <Choices
+              label="Start delay"
+              shape="chips"
+              choices={START_DELAYS}
+              value={delaySeconds}
+              onChange={(seconds) => useCameraChoices.setState({ delaySeconds: seconds })}
+            />
+          </View>
+        )}
+        <Shutter
+          phase={phase}
+          disabled={!isReady}
+          onPress={isIdle ? () => start(delaySeconds) : stop}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  top: { gap: space.sm, padding: space.lg },
+  topLine: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+  },
+  hint: { flex: 1, padding: space.sm, borderRadius: corner.card, backgroundColor: dark.scrim },
+  middle: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.lg },
+  controls: { gap: space.md, padding: space.lg },
+  delays: { alignItems: 'center' },
+});

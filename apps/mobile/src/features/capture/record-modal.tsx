@@ -1,0 +1,84 @@
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactNode } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LoadingState } from '@/components/ui';
+import { useDevice } from '@/device/device';
+import { useLogbook } from '@/features/queue/logbook-provider';
+import { dark, FixedPalette } from '@/theme';
+
+import { CameraScreen } from './camera-screen';
+import { NoCamera } from './no-camera';
+import { PreviewScreen } from './preview-screen';
+import { useCameraAccess } from './use-camera-access';
+
+interface RecordModalProps {
+  onChosen: (fileName: string) => void;
+  onClose: () => void;
+}
+
+interface Take {
+  fileName: string;
+  uri: string;
+}
+
+/** Record, then Preview. */
+export function RecordModal({ onChosen, onClose }: RecordModalProps): ReactNode {
+  const { confirm } = useDevice();
+  const { videos } = useLogbook();
+  const insets = useSafeAreaInsets();
+  const access = useCameraAccess();
+  const [isBroken, setBroken] = useState(false);
+  const [take, setTake] = useState<Take | null>(null);
+
+  async function keep(recordedUri: string): Promise<void> {
+    const fileName = await videos.keep(recordedUri);
+    setTake({ fileName, uri: await videos.uriOf(fileName) });
+  }
+
+  /** A set cannot be lifted again for the camera, so a take never goes without a question. */
+  async function retake({ fileName }: Take): Promise<void> {
+    const question = { title: 'Discard this video?', message: 'You can then record another.' };
+    if (!(await confirm({ ...question, confirmLabel: 'Discard' }))) return;
+    setTake(null);
+    await videos.remove(fileName);
+  }
+
+  function step(): ReactNode {
+    if (take) {
+      return (
+        <PreviewScreen
+          uri={take.uri}
+          onRetake={() => void retake(take)}
+          onUse={() => onChosen(take.fileName)}
+        />
+      );
+    }
+    if (access === 'asking') return <LoadingState label="Opening the camera" />;
+    if (access === 'denied' || isBroken) {
+      return <NoCamera isDenied={access === 'denied'} onChosen={onChosen} onClose={onClose} />;
+    }
+    return <CameraScreen onRecorded={keep} onFail={() => setBroken(true)} onClose={onClose} />;
+  }
+
+  return (
+    <Modal
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={take ? () => void retake(take) : onClose}
+    >
+      <StatusBar style="light" />
+      <FixedPalette value={dark}>
+        <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+          {step()}
+        </View>
+      </FixedPalette>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: dark.canvas },
+});

@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Button, ButtonRow } from '@/components/ui';
+
+import { LibraryProblem } from './library-problem';
+import { RecordModal } from './record-modal';
+import { useLibrary } from './use-library';
+
+interface VideoSourcesProps {
+  /** Given a video that is now kept on this phone. */
+  onChosen: (fileName: string) => void;
+  /** Whether Record is the screen's main action. */
+  isMain?: boolean;
+}
+
+/** Record and Upload. The camera opens over the screen, so whatever was typed there stays. */
+export function VideoSources({ onChosen, isMain = false }: VideoSourcesProps): ReactNode {
+  const [isCameraOpen, setCameraOpen] = useState(false);
+  const library = useLibrary(onChosen);
+
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          label="Record"
+          icon="videocam"
+          kind={isMain ? 'main' : 'secondary'}
+          onPress={() => {
+            Keyboard.dismiss();
+            setCameraOpen(true);
+          }}
+        />
+        <Button
+          label="Upload"
+          icon="images"
+          kind="secondary"
+          busy={library.state.name === 'picking'}
+          onPress={library.pick}
+        />
+      </ButtonRow>
+      <LibraryProblem state={library.state} />
+      {isCameraOpen && (
+        <RecordModal
+          onClose={() => setCameraOpen(false)}
+          onChosen={(fileName) => {
+            setCameraOpen(false);
+            onChosen(fileName);
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { formatSet, type Unit } from '@chalkline/shared';
+import { useQueries, useQueryClient } from '@tanstack/react-query';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useOnline } from '@/api/connectivity';
+import { showToast } from '@/components/ui';
+import { useProfileQuery } from '@/features/profile/use-profile';
+import type { Log } from '@/features/queue/logbook';
+import { useLogbook } from '@/features/queue/logbook-provider';
+import { failureOf, isAwaitingResult, type LoggedLift } from '@/features/queue/logged-lift';
+import { useLog } from '@/features/queue/use-log';
+import { scoreTone } from '@/theme';
+
+const POLL_MS = 2000;
+
+/** Follows every analysis to its end, wherever the lifter is, and brings them the result. */
+export function AnalysisWatcher(): null {
+  usePolling();
+  useResultToasts();
+  useForgettingDeleted();
+  return null;
+}
+
+function usePolling(): void {
+  const { copy } = useLogbook();
+  const isOnline = useOnline();
+  const analysing = useLog().lifts.filter(({ status }) => status === 'analysing');
+  useQueries({
+    queries: analysing.map(({ id }) => ({
+      queryKey: ['lift', id],
+      queryFn: () => copy.check(id),
+      enabled: isOnline,
+      refetchInterval: POLL_MS,
+      staleTime: 0,
+    })),
+  });
+}
+
+function useResultToasts(): void {
+  const { log } = useLogbook();
+  const { data: profile } = useProfileQuery();
+  const pathname = usePathname();
+
+  const onChange = useEffectEvent((now: Log, before: Log) => {
+    for (const { id } of before.lifts.filter(isAwaitingResult)) {
+      const lift = now.lifts.find((each) => each.id === id);
+      const isWatched = pathname === `/lifts/${id}/upload`;
+      if (profile && lift && !isWatched) showResult(lift, profile.unit);
+    }
+  });
+  useEffect(() => log.subscribe((now, before) => onChange(now, before)), [log]);
+}
+
+/** A deleted lift's analysis must not stay behind in the offline cache. */
+function useForgettingDeleted(): void {
+  const queries = useQueryClient();
+  const { lifts, isComplete } = useLog();
+  useEffect(() => {
+    if (!isComplete) return;
+    const analysed = lifts.filter(({ status }) => status === 'analysed');
+    const ids = new Set<unknown>(analysed.map(({ id }) => id));
+    queries.removeQueries({
+      queryKey: ['analysis'],
+      predicate: ({ queryKey: [, liftId], state }) => state.data !== undefined && !ids.has(liftId),
+    });
+  }, [queries, lifts, isComplete]);
+}
+
+function showResult(lift: LoggedLift, unit: Unit): void {
+  const failure = failureOf(lift);
+  const about = {
+    detail: formatSet(lift, unit),
+    action: { label: 'View', onPress: () => router.push(`/lifts/${lift.id}/analysis`) },
+  };
+  if (failure !== null) {
+    showToast({ ...about, icon: 'alert-circle', tone: 'danger', title: `No score: ${failure}` });
+  } else if (lift.formScore !== null) {
+    const tone = scoreTone(lift.formScore, lift.partlySeen);
+    showToast({ ...about, icon: 'body', tone, title: `Your form scored ${lift.formScore}` });
+  }
+}

@@ -1,0 +1,49 @@
+import type { Day } from '@chalkline/shared';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { FieldError, Row, RowGroup } from '@/components/ui';
+import { useDevice } from '@/device/device';
+import { space } from '@/theme';
+import { formatRecentDay } from '@/wording';
+
+import type { SetValues } from './set-values';
+
+export function DayField({ today }: { today: Day }): ReactNode {
+  const { DayPicker } = useDevice();
+  const [isOpen, setOpen] = useState(false);
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController<SetValues>({ name: 'performedAt' });
+
+  return (
+    <View style={styles.field}>
+      <RowGroup>
+        <Row
+          icon="calendar-outline"
+          title="Date"
+          value={formatRecentDay(value, today, 'EEE d MMM yyyy')}
+          onPress={() => {
+            Keyboard.dismiss();
+            setOpen(!isOpen);
+          }}
+        />
+        {isOpen && (
+          <DayPicker
+            day={value}
+            latestDay={today}
+            onChange={onChange}
+            onClose={() => setOpen(false)}
+          />
+        )}
+      </RowGroup>
+      <FieldError message={error?.message} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.sm },
+});

@@ -1,0 +1,35 @@
+import type { LiftFields } from '@chalkline/shared';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { useProfile } from '@/features/profile/use-profile';
+import { useLogbook } from '@/features/queue/logbook-provider';
+import type { LoggedLift } from '@/features/queue/logged-lift';
+
+import { SetForm } from './set-form';
+import { editBetween, valuesOf } from './set-values';
+
+export function EditSetScreen({ lift }: { lift: LoggedLift }): ReactNode {
+  const logbook = useLogbook();
+  const { unit } = useProfile();
+  const [asOpened] = useState(lift);
+  const refusal = lift.unsent?.refusal;
+  const isFilmed = lift.videoKey !== null || lift.status === 'uploading';
+
+  async function save(fields: LiftFields): Promise<void> {
+    const edit = editBetween(asOpened, fields, unit);
+    // A refused set is sent again even unchanged, since what stood in its way may have passed.
+    if (refusal || Object.keys(edit).length > 0) await logbook.edit(lift.id, edit);
+  }
+
+  return (
+    <SetForm
+      values={valuesOf(asOpened, unit)}
+      refusal={refusal}
+      filmedKg={isFilmed && !lift.weightRaised ? lift.weightKg : undefined}
+      saveLabel="Save changes"
+      save={save}
+      onSaved={() => router.back()}
+    />
+  );
+}

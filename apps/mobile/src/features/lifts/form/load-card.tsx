@@ -1,0 +1,52 @@
+import { isHeavier, type Unit } from '@chalkline/shared';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, Notice } from '@/components/ui';
+import { space } from '@/theme';
+
+import { SetFigures } from '../set-figures';
+import { steppedReps, steppedWeight, typedSet, WEIGHT_STEP, type SetValues } from './set-values';
+import { Stepper } from './stepper';
+
+interface LoadCardProps {
+  unit: Unit;
+  /** The weight that a video was sent with, where raising it would cost the Verified mark. */
+  filmedKg?: number;
+}
+
+/** Weight and reps, with what they come to. */
+export function LoadCard({ unit, filmedKg }: LoadCardProps): ReactNode {
+  const weightText = useWatch<SetValues, 'weightKg'>({ name: 'weightKg' });
+  const repsText = useWatch<SetValues, 'reps'>({ name: 'reps' });
+  const set = typedSet(weightText, repsText, unit);
+
+  return (
+    <Card style={styles.card}>
+      <Stepper
+        name="weightKg"
+        label={`Weight (${unit})`}
+        step={`${WEIGHT_STEP[unit]} ${unit}`}
+        inputMode="decimal"
+        stepped={(text, direction) => steppedWeight(text, direction, unit)}
+      />
+      {set && filmedKg !== undefined && isHeavier(set.weightKg, filmedKg) && (
+        <Notice
+          icon="shield-outline"
+          title="This rules out Verified for good"
+          detail="A set cannot hold the mark once its weight is raised after the video."
+        />
+      )}
+      <Stepper name="reps" label="Reps" step="a rep" inputMode="numeric" stepped={steppedReps} />
+      <View style={styles.figures}>
+        <SetFigures set={set} unit={unit} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.lg },
+  figures: { alignItems: 'center' },
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, IconButton, Section, Text } from '@/components/ui';
+import { useDevice } from '@/device/device';
+import { FocusLine } from '@/features/analysis/focus-line';
+import { VideoSources } from '@/features/capture/video-sources';
+import { VideoThumbnail } from '@/features/capture/video-thumbnail';
+import { corner, space } from '@/theme';
+
+interface VideoFieldProps {
+  fileName: string | null;
+  onChosen: (fileName: string) => void;
+  onRemove: () => void;
+}
+
+export function VideoField({ fileName, onChosen, onRemove }: VideoFieldProps): ReactNode {
+  const { confirm } = useDevice();
+
+  async function askToRemove(): Promise<void> {
+    const isSure = await confirm({
+      title: 'Remove this video?',
+      message: 'One that was recorded here is not kept anywhere else.',
+      confirmLabel: 'Remove',
+    });
+    if (isSure) onRemove();
+  }
+
+  return (
+    <Section title="Video" aside={fileName === null ? 'None. Add one for a form score' : undefined}>
+      {fileName === null ? (
+        <VideoSources onChosen={onChosen} />
+      ) : (
+        <Card style={styles.chosen}>
+          <VideoThumbnail fileName={fileName} style={styles.thumbnail} />
+          <View style={styles.words}>
+            <Text variant="strong">Video added</Text>
+            <Text variant="small" ink="muted">
+              It is analysed once you save.
+            </Text>
+          </View>
+          <IconButton
+            label="Remove the video"
+            icon="close"
+            kind="secondary"
+            onPress={() => void askToRemove()}
+          />
+        </Card>
+      )}
+      <FocusLine />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  chosen: { flexDirection: 'row', alignItems: 'center', padding: space.md },
+  thumbnail: { width: 64, height: 64, borderRadius: corner.small },
+  words: { flex: 1 },
+});

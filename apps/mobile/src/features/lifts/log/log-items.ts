@@ -1,0 +1,29 @@
+import { groupSessions, monthKey, type Day, type Session } from '@chalkline/shared';
+
+import type { LoggedLift } from '../../queue/logged-lift';
+
+export interface MonthItem {
+  kind: 'month';
+  key: string;
+  /** Any day of the month. */
+  day: Day;
+  sessions: Session<LoggedLift>[];
+}
+
+export type LogItem = MonthItem | { kind: 'session'; key: string; session: Session<LoggedLift> };
+
+/** The rows of the Log: each month's heading, then its sessions. */
+export function logItems(lifts: readonly LoggedLift[]): LogItem[] {
+  const items: LogItem[] = [];
+  let month: MonthItem | undefined;
+  for (const session of groupSessions(lifts)) {
+    const key = monthKey(session.day);
+    if (month?.key !== key) {
+      month = { kind: 'month', key, day: session.day, sessions: [] };
+      items.push(month);
+    }
+    month.sessions.push(session);
+    items.push({ kind: 'session', key: session.day, session });
+  }
+  return items;
+}

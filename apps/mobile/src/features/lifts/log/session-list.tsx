@@ -1,0 +1,80 @@
+import { dayToDate, formatTotal, sum, type Unit } from '@chalkline/shared';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMutation } from '@tanstack/react-query';
+import { format } from 'date-fns';
+import { useScrollToTop } from 'expo-router';
+import { useMemo, useRef, type ReactNode } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+
+import { explainError } from '@/api/errors';
+import { Section, showToast } from '@/components/ui';
+import { useProfile } from '@/features/profile/use-profile';
+import type { LogResult } from '@/features/queue/use-log';
+import { FLOATING_BUTTON_ROOM, space, usePalette } from '@/theme';
+import { useToday } from '@/use-today';
+import { countOf } from '@/wording';
+
+import { logItems, type LogItem, type MonthItem } from './log-items';
+import { LogSummary } from './log-summary';
+import { SessionCard } from './session-card';
+
+/** Left on, the list would hold its place by pushing a new session up out of sight. */
+const KEEP_POSITION = { disabled: true };
+
+export function SessionList({ log }: { log: LogResult }): ReactNode {
+  const palette = usePalette();
+  const { unit } = useProfile();
+  const today = useToday();
+  const items = useMemo(() => logItems(log.lifts), [log.lifts]);
+  const pull = useMutation({ mutationFn: log.refresh, onError: tellOfFailedRefresh });
+  const list = useRef<FlashListRef<LogItem>>(null);
+  useScrollToTop(list);
+
+  return (
+    <FlashList
+      ref={list}
+      data={items}
+      keyExtractor={({ key }) => key}
+      getItemType={({ kind }) => kind}
+      maintainVisibleContentPosition={KEEP_POSITION}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={<LogSummary log={log} unit={unit} today={today} />}
+      refreshControl={
+        <RefreshControl
+          refreshing={pull.isPending}
+          tintColor={palette.muted}
+          onRefresh={() => pull.mutate()}
+        />
+      }
+      renderItem={({ item }) =>
+        item.kind === 'month' ? (
+          <MonthHeading month={item} unit={unit} />
+        ) : (
+          <SessionCard session={item.session} records={log.records} unit={unit} today={today} />
+        )
+      }
+    />
+  );
+}
+
+function MonthHeading({ month, unit }: { month: MonthItem; unit: Unit }): ReactNode {
+  const sets = month.sessions.flatMap((session) => session.sets);
+  const volume = formatTotal(sum(sets.map((set) => set.volumeKg)), unit);
+  return (
+    <View style={styles.month}>
+      <Section
+        title={format(dayToDate(month.day), 'MMMM yyyy')}
+        aside={`${countOf(month.sessions.length, 'session')} · ${volume}`}
+      />
+    </View>
+  );
+}
+
+function tellOfFailedRefresh(error: Error): void {
+  showToast({ icon: 'cloud-offline-outline', title: 'Not refreshed', detail: explainError(error) });
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingBottom: FLOATING_BUTTON_ROOM },
+  month: { paddingTop: space.md, paddingBottom: space.sm },
+});

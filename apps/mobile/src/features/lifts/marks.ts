@@ -1,0 +1,73 @@
+import type { Lift } from '@chalkline/shared';
+
+import type { IconName } from '@/components/ui';
+import { failureOf, type LoggedLift } from '@/features/queue/logged-lift';
+import { scoreTone, type Tone } from '@/theme';
+
+/** What a badge on a lift says. */
+export interface LiftMark {
+  label: string;
+  spoken?: string;
+  icon?: IconName;
+  tone?: Tone;
+}
+
+const STANDING_RECORD: LiftMark = {
+  label: 'PR',
+  spoken: 'Current record',
+  icon: 'trophy',
+  tone: 'record',
+};
+const BEATEN_RECORD: LiftMark = { label: 'Past PR', spoken: 'Past record' };
+export const VERIFIED: LiftMark = { label: 'Verified', icon: 'shield-checkmark', tone: 'accent' };
+
+export function marksOf(lift: LoggedLift, holdsRecord: boolean): LiftMark[] {
+  const isRecord = lift.isPrWeight || lift.isPrE1rm;
+  const marks = [
+    isRecord ? recordMark(holdsRecord) : null,
+    sendingMark(lift),
+    lift.verified ? VERIFIED : null,
+    videoMark(lift),
+  ];
+  return marks.filter((mark) => mark !== null);
+}
+
+export function recordMark(isStanding: boolean): LiftMark {
+  return isStanding ? STANDING_RECORD : BEATEN_RECORD;
+}
+
+export function scoreMark({ formScore, partlySeen }: Lift): LiftMark | null {
+  if (formScore === null) return null;
+  return {
+    label: String(formScore),
+    spoken: `Form score ${formScore}${partlySeen ? ', partly seen' : ''}`,
+    icon: partlySeen ? 'eye-off-outline' : undefined,
+    tone: scoreTone(formScore, partlySeen),
+  };
+}
+
+function sendingMark({ unsent, status }: LoggedLift): LiftMark | null {
+  if (unsent?.refusal) return { label: 'Not accepted', icon: 'alert-circle', tone: 'danger' };
+  // A waiting video's own mark already says as much.
+  if (!unsent || status === 'pending_upload') return null;
+  return { label: 'Not sent yet', icon: 'time-outline' };
+}
+
+export function videoMark(lift: LoggedLift): LiftMark | null {
+  switch (lift.status) {
+    case 'logged':
+      return null;
+    case 'pending_upload':
+      return { label: 'Waiting to upload', icon: 'time-outline' };
+    case 'uploading':
+      return { label: 'Uploading', icon: 'cloud-upload-outline' };
+    case 'analysing':
+      return { label: 'Analysing', icon: 'scan-outline' };
+    case 'analysed':
+      return scoreMark(lift);
+    case 'failed': {
+      const label = failureOf(lift) === 'upload failed' ? 'Upload failed' : 'Analysis failed';
+      return { label, icon: 'alert-circle', tone: 'danger' };
+    }
+  }
+}

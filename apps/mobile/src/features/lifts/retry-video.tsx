@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { Button, FieldError, Text } from '@/components/ui';
+import { VideoSources } from '@/features/capture/video-sources';
+import { reasonOf, type LoggedLift } from '@/features/queue/logged-lift';
+
+import { useSendVideo } from './use-send-video';
+
+interface RetryVideoProps {
+  lift: LoggedLift;
+  onQueued?: () => void;
+}
+
+/** The ways on from a failed lift: the same video again where this phone has it, or another. */
+export function RetryVideo({ lift: { id, video }, onQueued }: RetryVideoProps): ReactNode {
+  const send = useSendVideo(id, onQueued);
+  return (
+    <>
+      {video?.refusal && <FieldError message={reasonOf(video.refusal)} />}
+      {video && <Button label="Retry" icon="refresh" onPress={() => send(video.fileName)} />}
+      <Text variant="small" ink="muted" centred>
+        {video
+          ? 'Or use another video'
+          : 'To retry, choose a video. The last one is not on this phone.'}
+      </Text>
+      <VideoSources onChosen={send} isMain={!video} />
+    </>
+  );
+}

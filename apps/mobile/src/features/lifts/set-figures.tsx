@@ -1,0 +1,38 @@
+import {
+  estimatedMaxKg,
+  formatFigure,
+  shownEstimate,
+  shownTotal,
+  volumeKg,
+  type LiftFields,
+  type Unit,
+} from '@chalkline/shared';
+import type { ReactNode } from 'react';
+
+import { Figure } from '@/components/ui';
+
+import { FigureRow } from './figure-row';
+
+interface SetFiguresProps {
+  /** Null while a form does not yet hold a set. */
+  set: Pick<LiftFields, 'weightKg' | 'reps'> | null;
+  unit: Unit;
+}
+
+export function SetFigures({ set, unit }: SetFiguresProps): ReactNode {
+  const estimate = set && { reps: set.reps, est1rmKg: estimatedMaxKg(set.weightKg, set.reps) };
+  return (
+    <FigureRow>
+      <Figure
+        label="Estimated 1RM"
+        value={estimate ? formatFigure(shownEstimate(estimate, unit)) : '–'}
+        unit={unit}
+      />
+      <Figure
+        label="Volume"
+        value={set ? formatFigure(shownTotal(volumeKg(set.weightKg, set.reps), unit)) : '–'}
+        unit={unit}
+      />
+    </FigureRow>
+  );
+}

@@ -1,0 +1,58 @@
+import { formatSet } from '@chalkline/shared';
+import { Redirect, router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, Meter, RowGroup, Screen, Text } from '@/components/ui';
+import { VideoThumbnail } from '@/features/capture/video-thumbnail';
+import { useProfile } from '@/features/profile/use-profile';
+import { isAwaitingResult, type LoggedLift } from '@/features/queue/logged-lift';
+import { useUploadPercent } from '@/features/queue/use-log';
+
+import { HoldUp } from './hold-up';
+import { Step } from './step';
+
+export function UploadScreen({ lift }: { lift: LoggedLift }): ReactNode {
+  const { unit } = useProfile();
+  if (!isAwaitingResult(lift)) return <Redirect href={`/lifts/${lift.id}/analysis`} />;
+
+  const footer = (
+    <>
+      <Text variant="small" ink="muted" centred>
+        You can leave this screen. We will tell you the result.
+      </Text>
+      <Button label="Back to Log" kind="secondary" onPress={() => router.dismissTo('/')} />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <VideoThumbnail fileName={lift.video?.fileName} style={styles.thumbnail} />
+      <HoldUp lift={lift} />
+      <RowGroup>
+        <Step state="done" title="Set saved" value={formatSet(lift, unit)} />
+        <UploadStep lift={lift} />
+        {lift.status === 'analysing' ? (
+          <Step state="under-way" title="Analysing…" />
+        ) : (
+          <Step state="to-come" title="Form analysis" />
+        )}
+      </RowGroup>
+    </Screen>
+  );
+}
+
+function UploadStep({ lift }: { lift: LoggedLift }): ReactNode {
+  const percent = useUploadPercent(lift.id);
+  if (lift.status === 'pending_upload') return <Step state="to-come" title="Waiting to upload" />;
+  if (lift.status === 'analysing') return <Step state="done" title="Video uploaded" />;
+  return (
+    <Step state="under-way" title="Uploading" value={`${percent}%`}>
+      <Meter label="Upload" percent={percent} />
+    </Step>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { flexGrow: 1, minHeight: 160 },
+});

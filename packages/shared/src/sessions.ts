@@ -1,0 +1,53 @@
+import type { Day } from './calendar';
+import type { Lift } from './lift';
+import { sum } from './statistics';
+import { isHeavier, isSameWeight } from './units';
+
+type SessionSet = Pick<
+  Lift,
+  'performedAt' | 'weightKg' | 'reps' | 'est1rmKg' | 'volumeKg' | 'formScore'
+>;
+
+/** One day's sets, in the order that they were lifted. */
+export interface Session<T> {
+  day: Day;
+  sets: T[];
+}
+
+export interface SessionSummary<T> {
+  /** The heaviest, then the one with most reps. */
+  topSet: T;
+  bestEstimate: T;
+  /** Its `formScore` is null where no set was analysed. */
+  bestForm: T;
+  volumeKg: number;
+}
+
+/** Takes a log that runs newest first, and gives its sessions newest first. */
+export function groupSessions<T extends SessionSet>(lifts: readonly T[]): Session<T>[] {
+  const sessions: Session<T>[] = [];
+  let current: Session<T> | undefined;
+  for (const lift of lifts) {
+    if (current?.day !== lift.performedAt) {
+      current = { day: lift.performedAt, sets: [] };
+      sessions.push(current);
+    }
+    current.sets.unshift(lift);
+  }
+  return sessions;
+}
+
+export function summariseSession<T extends SessionSet>({ sets }: Session<T>): SessionSummary<T> {
+  const best = (beats: (set: T, other: T) => boolean): T =>
+    sets.reduce((leader, set) => (beats(set, leader) ? set : leader));
+  return {
+    topSet: best((set, other) =>
+      isSameWeight(set.weightKg, other.weightKg)
+        ? set.reps > other.reps
+        : isHeavier(set.weightKg, other.weightKg),
+    ),
+    bestEstimate: best((set, other) => isHeavier(set.est1rmKg, other.est1rmKg)),
+    bestForm: best((set, other) => (set.formScore ?? -1) > (other.formScore ?? -1)),
+    volumeKg: sum(sets.map((set) => set.volumeKg)),
+  };
+}
