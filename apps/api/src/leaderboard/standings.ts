@@ -12,7 +12,7 @@ import {
 } from '@chalkline/shared';
 import { groupBy } from 'es-toolkit';
 
-export type CountedLift = Pick<
+export type BoardLift = Pick<
   Lift,
   'performedAt' | 'weightKg' | 'est1rmKg' | 'volumeKg' | 'formScore' | 'verified'
 >;
@@ -28,7 +28,7 @@ export interface Standing extends Result {
   periodKey: string;
 }
 
-const RESULT_IN: Record<BoardCategory, (lifts: CountedLift[]) => Result | null> = {
+const RESULT_IN: Record<BoardCategory, (lifts: BoardLift[]) => Result | null> = {
   heaviest: (lifts) => best(lifts, (lift) => lift.weightKg),
   e1rm: (lifts) => best(lifts, (lift) => lift.est1rmKg),
   form: (lifts) => best(lifts, (lift) => lift.formScore),
@@ -37,7 +37,7 @@ const RESULT_IN: Record<BoardCategory, (lifts: CountedLift[]) => Result | null> 
 };
 
 /** A lifter's result in every category, for all time and each week and month that they trained in. */
-export function standingsOf(log: CountedLift[], bodyweightKg: number | null): Standing[] {
+export function standingsOf(log: BoardLift[], bodyweightKg: number | null): Standing[] {
   const counted = log.filter((lift) => lift.verified || isPlausible(lift, bodyweightKg));
   // By day first, since working out a week is slow enough to matter in a long log.
   const days = Object.entries(groupBy(counted, (lift) => lift.performedAt));
@@ -65,14 +65,14 @@ export function sortKeyOf(value: number): number {
   return -Math.round(fromKg(value, 'lb') * STEPS_PER_LB);
 }
 
-function isPlausible(lift: CountedLift, bodyweightKg: number | null): boolean {
+function isPlausible(lift: BoardLift, bodyweightKg: number | null): boolean {
   if (isHeavier(lift.weightKg, MAX_UNVERIFIED_KG)) return false;
   if (bodyweightKg === null) return true;
   return !isHeavier(lift.est1rmKg, bodyweightKg * MAX_UNVERIFIED_BODYWEIGHTS);
 }
 
 /** Where several lifts share the best value, one verified lift earns the mark. */
-function best(lifts: CountedLift[], valueOf: (lift: CountedLift) => number | null): Result | null {
+function best(lifts: BoardLift[], valueOf: (lift: BoardLift) => number | null): Result | null {
   const results = lifts.flatMap((lift) => {
     const value = valueOf(lift);
     return value === null ? [] : { value, verified: lift.verified };
@@ -84,6 +84,6 @@ function best(lifts: CountedLift[], valueOf: (lift: CountedLift) => number | nul
   return { value, verified: tied.some((result) => result.verified) };
 }
 
-function total(lifts: CountedLift[], value: number): Result {
+function total(lifts: BoardLift[], value: number): Result {
   return { value, verified: lifts.every((lift) => lift.verified) };
 }

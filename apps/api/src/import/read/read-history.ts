@@ -76,6 +76,7 @@ async function siftRows(file: Buffer): Promise<SiftedRows> {
     variations: new Set(),
   };
   for await (const row of readRows(file)) {
+    requireCellsInPlace(row);
     sift(row, sifted);
     if (sifted.rows.length > MAX_LIFTS_PER_ACCOUNT) {
       throw badFile(
@@ -86,12 +87,23 @@ async function siftRows(file: Buffer): Promise<SiftedRows> {
   return sifted;
 }
 
+/** An unquoted 142,5 shifts the cells after it, and would be read as 142 for 5 reps. */
+function requireCellsInPlace({ number, cells, header }: Row): void {
+  if (cells.length > header.width && cells.some(isDeadlift)) {
+    throw badFile(
+      `Row ${number} has more cells than there are headings. Look there for a stray comma or quotation mark.`,
+    );
+  }
+}
+
 function sift(row: Row, sifted: SiftedRows): void {
   const exercise = cellOf(row, 'exercise');
   const kind = cellOf(row, 'kind');
-  if (exercise.trim() === '' || isNoSet(kind)) return;
+  const date = cellOf(row, 'date');
+  const isBlankOrTotal = exercise.trim() === '' && !/\d/.test(date);
+  if (isBlankOrTotal || isNoSet(kind)) return;
 
-  const order = orderShownBy(cellOf(row, 'date'));
+  const order = orderShownBy(date);
   if (order) sifted.dateOrders.add(order);
 
   if (!isDeadlift(exercise)) {
@@ -105,12 +117,6 @@ function sift(row: Row, sifted: SiftedRows): void {
 }
 
 function readSet(row: Row, dateOrders: Set<DateOrder>, unit: Unit | undefined): FileSet {
-  // An unquoted 142,5 would otherwise be read as 142 for 5 reps.
-  if (row.cells.length > row.header.width) {
-    throw badFile(
-      `Row ${row.number} has more cells than there are headings. Put quotation marks around any cell that holds a comma.`,
-    );
-  }
   const { day, minuteOfDay } = readMoment(cellOf(row, 'date'), row.number, dateOrders);
   return {
     performedAt: day,

@@ -1,0 +1,63 @@
+import { fromKg, toKg, type Unit } from '@chalkline/shared';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { matchSets, type IdentifiedSet } from './match-sets';
+
+function aSet(fields: Partial<IdentifiedSet> = {}): IdentifiedSet {
+  return { liftId: '', performedAt: '2025-02-17', weightKg: 140, reps: 5, ...fields };
+}
+
+function newSets(sets: IdentifiedSet[], logged: IdentifiedSet[], imported: IdentifiedSet[] = []) {
+  return matchSets(sets, { logged, imported }).newSets;
+}
+
+test('one logged set accounts for only one of three identical rows', () => {
+  expect(newSets([aSet(), aSet(), aSet()], [aSet({ liftId: 'a' })])).toHaveLength(2);
+});
+
+test.each([{ performedAt: '2025-02-18' }, { reps: 4 }, { weightKg: 141 }])(
+  'a set with %o is another set',
+  (difference) => {
+    expect(newSets([aSet(difference)], [aSet({ liftId: 'a' })])).toHaveLength(1);
+  },
+);
+
+test('an exact weight is paired before a nearby one', () => {
+  const nearby = aSet({ weightKg: 140.25 });
+
+  expect(newSets([nearby, aSet()], [aSet({ liftId: 'a' })])).toEqual([nearby]);
+});
+
+test('a set edited to look like its neighbour still answers for its own row', () => {
+  const imported = [aSet({ liftId: 'a', weightKg: 150 }), aSet({ liftId: 'b', weightKg: 140 })];
+  const logged = [aSet({ liftId: 'a', weightKg: 150 }), aSet({ liftId: 'b', weightKg: 150 })];
+
+  expect(newSets([aSet({ weightKg: 150 }), aSet({ weightKg: 140 })], logged, imported)).toEqual([]);
+});
+
+test('a set corrected in both apps is not added again', () => {
+  const corrected = aSet({ liftId: 'a', reps: 6 });
+
+  expect(newSets([aSet({ reps: 6 })], [corrected], [aSet({ liftId: 'a' })])).toEqual([]);
+});
+
+test('rounding a day’s weights, in either unit and to any decimals, makes none of them new', () => {
+  const units = fc.constantFrom<Unit>('kg', 'lb');
+  const loads = fc.array(fc.integer({ min: 16, max: 120 }).map((steps) => steps * 2.5));
+
+  fc.assert(
+    fc.property(loads, units, units, fc.nat(3), (values, liftedIn, savedIn, decimals) => {
+      const logged = values.map((value, id) =>
+        aSet({ liftId: `${id}`, weightKg: toKg(value, liftedIn) }),
+      );
+      const rounded = logged.map(({ weightKg }) => {
+        const cell = fromKg(weightKg, savedIn).toFixed(decimals);
+        return aSet({ weightKg: toKg(Number(cell), savedIn) });
+      });
+
+      expect(newSets(rounded, logged)).toEqual([]);
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
+});

@@ -1,0 +1,235 @@
+import { shownWeight, toKg, type Unit } from '@chalkline/shared';
+import { HttpException } from '@nestjs/common';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+import { readHistory } from './read-history';
+
+const FITNOTES = 'Date,Exercise,Category,Weight (kgs),Reps,Comment';
+const STRONG = 'Date,Workout Name,Exercise Name,Set Order,Weight (kg),Reps,Notes';
+const HEVY = 'title,start_time,exercise_title,exercise_notes,set_type,weight_kg,reps';
+
+function read(file: string | string[] | Buffer, unit?: Unit) {
+  const bytes = Buffer.from(Array.isArray(file) ? file.join('\n') : file);
+  return readHistory(bytes, { unit, today: '2026-01-01' });
+}
+
+/** Each set as "day kg × reps". */
+async function setsIn(...file: Parameters<typeof read>) {
+  const { sets } = await read(...file);
+  return sets.map((set) => `${set.performedAt} ${shownWeight(set.weightKg, 'kg')} × ${set.reps}`);
+}
+
+function aRow({
+  date = '2025-02-17',
+  exercise = 'Deadlift',
+  weight = '170',
+  reps = '3',
+  note = '',
+} = {}) {
+  return `${date},${exercise},Back,${weight},${reps},${note}`;
+}
+
+describe('layouts', () => {
+  test.each([
+    ['Strong', STRONG, '2025-02-17 18:00:00,Back,Deadlift (Barbell),1,170,3,'],
+    [
+      'Strong in German',
+      'Datum,Name der Übung,Gewicht,Wiederh.',
+      '2025-02-17,Kreuzheben (Langhantel),170,3',
+    ],
+    [
+      'Strong in French',
+      'Date,Nom de l’exercice,Poids,Réps',
+      '2025-02-17,Soulevé de terre (barre),170,3',
+    ],
+    ['Hevy', HEVY, 'Back,"17 Feb 2025, 18:00",Sumo Deadlift,,normal,170,3'],
+    ['FitNotes', FITNOTES, aRow()],
+  ])('%s is read', async (_app, header, row) => {
+    expect(await setsIn([header, row], 'kg')).toEqual(['2025-02-17 170 × 3']);
+  });
+
+  test('a file that runs newest first comes out oldest first, each workout in its own order', async () => {
+    const sets = await setsIn([
+      HEVY,
+      'Evening,"17 Feb 2025, 18:00",Deadlift (Barbell),,normal,150,3',
+      'Evening,"17 Feb 2025, 18:00",Deadlift (Barbell),,normal,130,8',
+      'Morning,"17 Feb 2025, 07:00",Deadlift (Barbell),,normal,170,1',
+    ]);
+
+    expect(sets).toEqual(['2025-02-17 170 × 1', '2025-02-17 150 × 3', '2025-02-17 130 × 8']);
+  });
+});
+
+describe('units', () => {
+  test.each([
+    ['the heading', 'Weight (lbs)', '315'],
+    ['its own column', 'Weight,Weight Unit', '315,LBS'],
+    ['the cell', 'Weight', '315 lb'],
+    ['the rounder of two columns', 'Weight (kg),Weight (lbs)', '142.88,315.00'],
+  ])('a unit in %s outranks the one that the lifter gave', async (_where, headings, cells) => {
+    const file = [`Date,Exercise,Reps,${headings}`, `2025-02-17,Deadlift,3,${cells}`];
+
+    const { sets } = await read(file, 'kg');
+
+    expect(sets).toMatchObject([{ weightKg: toKg(315, 'lb') }]);
+  });
+
+  test('1,005 lb is refused, since its comma could mean two things', async () => {
+    const file = ['Date;Exercise;Reps;Weight', '2025-02-17;Deadlift;1;1,005'];
+
+    await expect(read(file, 'lb')).rejects.toThrow('could be for thousands or decimals');
+  });
+
+  test('an unknown unit is refused', async () => {
+    const file = ['Date,Exercise,Reps,Weight,Weight Unit', '2025-02-17,Deadlift,3,20,stone'];
+
+    await expect(read(file, 'kg')).rejects.toThrow('The unit in row 2, “stone”');
+  });
+});
+
+describe('what is left out', () => {
+  test.each([
+    'Romanian Deadlift (Barbell)',
+    'Stiff-Legged Deadlift',
+    'Deadlift (Trap bar)',
+    'Deadlift (Smith Machine)',
+    'Sumo Deadlift High Pull',
+  ])('%s is another lift, and is named', async (exercise) => {
+    expect(await read([FITNOTES, aRow({ exercise })])).toMatchObject({
+      sets: [],
+      skipped: { otherLifts: 1 },
+      otherDeadlifts: [exercise],
+    });
+  });
+
+  test('warm-ups are counted, and rest timers and notes are not sets at all', async () => {
+    const kinds = ['W', '1', 'D', 'F', 'Rest Timer', 'Note'];
+
+    const { sets, skipped } = await read([
+      STRONG,
+      ...kinds.map((kind) => `2025-02-17,Back,Deadlift,${kind},100,5,`),
+    ]);
+
+    expect(sets).toHaveLength(3);
+    expect(skipped).toEqual({ warmUps: 1, otherLifts: 0, outsideLimits: 0 });
+  });
+
+  test.each([
+    { reps: '21' },
+    { reps: '0' },
+    { reps: '2.5' },
+    { weight: '' },
+    { weight: '-20' },
+    { weight: '600.5' },
+    { date: '2026-01-02' },
+    { date: '1900-01-01' },
+  ])('a set with %o is outside the limits', async (cells) => {
+    expect(await read([FITNOTES, aRow(cells)])).toMatchObject({
+      sets: [],
+      skipped: { outsideLimits: 1 },
+    });
+  });
+});
+
+describe('a file saved by a spreadsheet', () => {
+  const clean = [FITNOTES, aRow({ weight: '172.5' }), aRow({ reps: '2' })].join('\n');
+  const withSemicolons = clean.replaceAll(',', ';');
+
+  test.each([
+    ['a byte-order mark', `\uFEFF${clean}`],
+    ['Windows line ends', clean.replaceAll('\n', '\r\n')],
+    ['mixed line ends', clean.replace('\n', '\r\n')],
+    ['semicolons and decimal commas', withSemicolons.replace('172.5', '172,5')],
+    ['a quoted decimal comma', clean.replace('172.5', '"172,5"')],
+    ['tabs', clean.replaceAll(',', '\t')],
+    ['tabs around an empty cell', clean.replaceAll(',', '\t').replaceAll('Back', '')],
+    ['spaces after the commas', clean.replaceAll('Back', '"Back, legs"').replaceAll(',', ', ')],
+    ['capital letters', clean.toUpperCase()],
+    ['empty rows', clean.replaceAll('\n', '\n\n,,,,,\n')],
+    ['a title', `Sam’s "big" lifts, 2025\n\n${withSemicolons}`],
+    ['a row of totals', `${clean}\nTotal,,,342.5,5,`],
+  ])('gives the same sets with %s', async (_change, file) => {
+    expect(await setsIn(file)).toEqual(['2025-02-17 172.5 × 3', '2025-02-17 170 × 2']);
+  });
+
+  test.each([
+    ['17/02/2025', '2025-02-03'],
+    ['2/17/2025', '2025-03-02'],
+  ])('a squat on %s shows that 03/02/2025 is %s', async (squatDay, day) => {
+    const rows = [aRow({ date: '03/02/2025' }), aRow({ date: squatDay, exercise: 'Squat' })];
+
+    expect(await setsIn([FITNOTES, ...rows])).toEqual([`${day} 170 × 3`]);
+  });
+});
+
+describe('notes', () => {
+  test.each([
+    ['"belt,\nthen ""straps"""', 'belt,\nthen "straps"'],
+    ['2" blocks', '2" blocks'],
+    ["'=kept as typed", "'=kept as typed"],
+    ['a\0b', 'ab'],
+    ['', null],
+  ])('the cell %j is the note %j', async (cell, note) => {
+    expect((await read([FITNOTES, aRow({ note: cell })])).sets).toMatchObject([{ note }]);
+  });
+
+  test('only a note over 500 characters is shortened', async () => {
+    const rows = [500, 501].map((length) => aRow({ note: '💪'.repeat(length) }));
+
+    expect((await read([FITNOTES, ...rows])).sets).toMatchObject([
+      { note: '💪'.repeat(500), isNoteShortened: false },
+      { note: `${'💪'.repeat(499)}…`, isNoteShortened: true },
+    ]);
+  });
+});
+
+describe('refusals', () => {
+  test.each([
+    ['is empty', ''],
+    ['is not UTF-8', Buffer.from(`${FITNOTES}\n${aRow({ note: 'Gürtel' })}`, 'latin1')],
+    ['is not UTF-8', Buffer.from(`\uFEFF${FITNOTES}`, 'utf16le')],
+    ['not a CSV export from Strong, Hevy, FitNotes or Chalkline', 'Date,Payee,Amount'],
+    ['No weight column', 'Date,Exercise,Reps'],
+  ])('a whole file can be refused with “%s”', async (cause, file) => {
+    await expect(read(file)).rejects.toThrow(cause);
+  });
+
+  test.each([
+    [{ weight: '#VALUE!' }, 'The weight in row 2, “#VALUE!”, cannot be read'],
+    [{ reps: 'five' }, 'The rep count in row 2, “five”, cannot be read'],
+    [{ date: 'Monday' }, 'The date in row 2, “Monday”, cannot be read'],
+    [{ weight: '142,5' }, 'Row 2 has more cells than there are headings'],
+    [{ note: '"cut sho' }, 'A quotation mark in row 2 is never closed'],
+  ])('a deadlift with %o stops the import', async (cells, cause) => {
+    await expect(read([FITNOTES, aRow(cells)])).rejects.toThrow(cause);
+  });
+
+  test('another lift’s unreadable cells do no harm', async () => {
+    const plank = aRow({ exercise: 'Plank', date: '?', weight: 'none' });
+
+    expect(await setsIn([FITNOTES, plank, aRow()])).toHaveLength(1);
+  });
+
+  test('rows are numbered as a spreadsheet shows them', async () => {
+    const file = ['My log', '', FITNOTES, aRow({ note: '"two\nlines"' }), '', aRow({ reps: '?' })];
+
+    await expect(read(file)).rejects.toThrow('row 6');
+  });
+
+  test('a damaged file is read or refused, and never crashes the reader', async () => {
+    const file = [FITNOTES, aRow(), aRow({ note: '"a, b"' })].join('\n');
+    const damage = fc.string({ unit: fc.constantFrom(...',;"\n\r\t\0/.-e9 é') });
+
+    await fc.assert(
+      fc.asyncProperty(fc.nat(file.length), damage, async (at, text) => {
+        const outcome = await read(file.slice(0, at) + text + file.slice(at)).catch(
+          (error) => error,
+        );
+
+        return outcome instanceof HttpException || Array.isArray(outcome.sets);
+      }),
+      { seed: 1, numRuns: 300 },
+    );
+  });
+});
