@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useOnline } from '@/api/connectivity';
+import { Button, Notice, Row, RowGroup, Screen, Section, Text, TintedIcon } from '@/components/ui';
+import { space } from '@/theme';
+
+const WHERE_TO_EXPORT = {
+  Strong: 'Profile › Settings › Export Data',
+  Hevy: 'Profile › Settings › Export & Import Data',
+  FitNotes: 'Settings › Spreadsheet Export',
+  Chalkline: 'Profile › Export log',
+};
+
+export function ImportGuide({ onChooseFile }: { onChooseFile: () => void }): ReactNode {
+  const isOnline = useOnline();
+  return (
+    <Screen
+      footer={<Button label="Choose a file" icon="document-text-outline" onPress={onChooseFile} />}
+    >
+      {!isOnline && (
+        <Notice
+          icon="cloud-offline-outline"
+          title="You are offline"
+          detail="Importing needs a connection."
+        />
+      )}
+      <View style={styles.intro}>
+        <TintedIcon name="download-outline" size={56} />
+        <Text variant="title" role="heading">
+          Bring your deadlifts
+        </Text>
+        <Text ink="muted">
+          Conventional and sumo sets come in with their notes, so your charts and records start
+          where you are. You see a preview before anything is added.
+        </Text>
+      </View>
+      <Section title="First, save a CSV from your app">
+        <RowGroup>
+          {Object.entries(WHERE_TO_EXPORT).map(([app, path]) => (
+            <Row key={app} title={app} detail={path} />
+          ))}
+        </RowGroup>
+      </Section>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { gap: space.sm },
+});

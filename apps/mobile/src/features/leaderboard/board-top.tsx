@@ -1,0 +1,91 @@
+import { format } from 'date-fns';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useOnline } from '@/api/connectivity';
+import { explainError } from '@/api/errors';
+import { Button, Card, EmptyState, ErrorState, LoadingState, Notice, Text } from '@/components/ui';
+import { useProfile } from '@/features/profile/use-profile';
+import { space } from '@/theme';
+
+import type { BoardChoice, DatedBoard } from './board-cache';
+import { CATEGORY_NAMES, describePeriod, describeWayIn } from './board-wording';
+import { Podium } from './podium';
+import type { BoardState } from './use-board';
+
+/** The top three, or the reason that there is nobody to show. */
+export function BoardTop({ state, choice }: { state: BoardState; choice: BoardChoice }): ReactNode {
+  const isOnline = useOnline();
+  const { board, error, refresh } = state;
+
+  if (!board) {
+    if (!error) return <LoadingState label="Loading the leaderboard" />;
+    return (
+      <ErrorState
+        title="This board did not load"
+        detail={explainError(error)}
+        onRetry={() => void refresh()}
+      />
+    );
+  }
+  return (
+    <>
+      {(error !== null || !isOnline) && (
+        <Notice
+          icon="cloud-offline-outline"
+          title={isOnline ? 'This board could not be refreshed' : 'You are offline'}
+          detail={`Last updated ${format(board.fetchedAt, "d MMM 'at' HH:mm")}`}
+        />
+      )}
+      {board.rows.length > 0 ? (
+        <PodiumCard board={board} choice={choice} />
+      ) : (
+        <Nobody {...choice} />
+      )}
+    </>
+  );
+}
+
+function PodiumCard({ board, choice }: { board: DatedBoard; choice: BoardChoice }): ReactNode {
+  const { unit } = useProfile();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <Text variant="label" ink="accent" role="heading">
+          {CATEGORY_NAMES[choice.category].full}
+        </Text>
+        <Text variant="small" ink="muted">
+          {describePeriod(choice.period, board.day)}
+        </Text>
+      </View>
+      <Podium board={board} measure={{ category: choice.category, unit }} />
+    </Card>
+  );
+}
+
+function Nobody({ category, period }: BoardChoice): ReactNode {
+  const router = useRouter();
+  return (
+    <EmptyState
+      icon="podium-outline"
+      title="Nobody is ranked yet"
+      detail={`${describeWayIn(category, period)} to take first place.`}
+    >
+      <Button label="New set" kind="secondary" icon="add" onPress={() => router.push('/new-set')} />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+  },
+});
