@@ -136,6 +136,16 @@ describe('editing', () => {
     expect(shownWeight(body.weightKg, unit)).toBe(typed);
   });
 
+  test('an edit is stamped later than the save, even by a server whose clock is behind', async () => {
+    const sam = await server.signUp();
+    const saved = await sam.saveLift();
+    server.clock.advanceMinutes(-5);
+
+    const { body } = await sam.patch(`/lifts/${saved.id}`, { reps: 3 });
+
+    expect(Date.parse(body.updatedAt)).toBeGreaterThan(Date.parse(saved.updatedAt));
+  });
+
   test('a lift cannot be moved into the future', async () => {
     const sam = await server.signUp();
     const { id } = await sam.saveLift();

@@ -88,7 +88,7 @@ describe('a refused video', () => {
 
   test('leaves the set as it was, and no file', async () => {
     const lift = await sam.saveLift();
-    await server.waitForVideoJobs();
+    await server.waitForJobs();
     const filesBefore = await server.mediaFiles();
 
     await sam.upload(lift.id, await aFileOf('not a video'));

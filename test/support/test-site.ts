@@ -13,7 +13,34 @@ export type TestSite = Awaited<ReturnType<typeof createTestSite>>;
 export async function createTestSite() {
   const databaseName = `chalkline_test_${randomBytes(6).toString('hex')}`;
   const databaseUrl = await createDatabase(databaseName);
-  const mediaDir = await mkdtemp(join(tmpdir(), 'chalkline-media-'));
+  // Hidden, as development's is.
+  const mediaDir = await mkdtemp(join(tmpdir(), '.chalkline-media-'));
+  const query = (text: string, values?: unknown[]) => queryOnce(databaseUrl, text, values);
+
+  /** The path of every file in the media folder. */
+  async function mediaFiles() {
+    const entries = await readdir(mediaDir, { recursive: true, withFileTypes: true });
+    return entries
+      .filter((entry) => entry.isFile())
+      .map((file) => join(file.parentPath, file.name));
+  }
+
+  /** Every row of every table, as text. */
+  async function allRows(): Promise<string[]> {
+    const tables = await query(
+      "select schemaname || '.' || tablename as name from pg_tables where schemaname in ('public', 'pgboss')",
+    );
+    const selects = tables.map(
+      ({ name }) => `select '${name} ' || whole::text as text from ${name} whole`,
+    );
+    return (await query(selects.join(' union all '))).map((row) => row.text);
+  }
+
+  /** The jobs that lifters have caused, as against scheduled ones. */
+  async function countJobs() {
+    return (await query("select from pgboss.job where data ?| array['videoKey', 'userId']")).length;
+  }
+
   return {
     databaseName,
     databaseUrl,
@@ -33,21 +60,34 @@ export async function createTestSite() {
       ANALYSERS: '1',
     },
 
-    query: (text: string, values?: unknown[]) => queryOnce(databaseUrl, text, values),
+    query,
+    mediaFiles,
 
-    /** The path of every file in the media folder. */
-    async mediaFiles() {
-      const entries = await readdir(mediaDir, { recursive: true, withFileTypes: true });
-      return entries
-        .filter((entry) => entry.isFile())
-        .map((file) => join(file.parentPath, file.name));
+    /** The rows, jobs and file names that hold any of these texts. */
+    async tracesOf(...texts: string[]) {
+      const everything = [...(await allRows()), ...(await mediaFiles())];
+      return everything.filter((trace) => texts.some((text) => trace.includes(text)));
     },
 
-    waitForVideoJobs: () =>
-      waitFor('every video to be dealt with', async () => {
-        const jobs = await queryOnce(databaseUrl, "select from pgboss.job where data ? 'videoKey'");
-        return jobs.length === 0;
-      }),
+    countJobs,
+    waitForJobs: () => waitFor('the job queue to empty', async () => (await countJobs()) === 0),
+
+    /** Makes a schedule fall due now, and waits for a worker to run it. */
+    async runSchedule(name: string) {
+      const [job] = await query(
+        'insert into pgboss.job (name) select name from pgboss.schedule where name = $1 returning id',
+        [name],
+      );
+      if (!job) throw new Error(`Nothing is scheduled as ${name}.`);
+      await waitFor(
+        name,
+        async () => (await query('select from pgboss.job where id = $1', [job.id])).length === 0,
+      );
+    },
+
+    /** Skips the wait until the jobs in hand are presumed lost. */
+    expireJobs: () =>
+      query("update pgboss.job set started_on = started_on - expire_in where state = 'active'"),
 
     async remove() {
       await dropDatabase(databaseName);

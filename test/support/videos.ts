@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -40,4 +40,15 @@ export async function inspect(path: string) {
   const { stdout } =
     await execa`ffprobe -v error -of json -show_format -show_streams -show_entries frame=pts_time ${path}`;
   return JSON.parse(stdout);
+}
+
+/** Marks an MP4 as filmed upright by a phone. ffmpeg's option for this differs between versions. */
+export async function turnedQuarter(path: string) {
+  const bytes = await readFile(path);
+  const matrixAt = bytes.lastIndexOf('tkhd') + 44;
+  const ONE = 0x10000;
+  [0, ONE, 0, -ONE, 0].forEach((cell, index) => bytes.writeInt32BE(cell, matrixAt + 4 * index));
+  const turned = scratchPath();
+  await writeFile(turned, bytes);
+  return turned;
 }

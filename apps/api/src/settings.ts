@@ -6,6 +6,8 @@ import { z } from 'zod';
 /** One analysis keeps about two cores busy: one decoding, one finding the lifter. */
 const DEFAULT_ANALYSERS = Math.max(1, Math.floor(availableParallelism() / 2));
 
+const PORT_MESSAGE = 'must be a whole number up to 65535';
+
 const required = z.string('is not set');
 const count = z.coerce.number('must be a number').int('must be whole').min(1, 'must be 1 or more');
 
@@ -23,7 +25,12 @@ const environmentSchema = z.object({
     url.replace(/\/$/, ''),
   ),
   HOST: z.string().default('0.0.0.0'),
-  PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
+  PORT: z.coerce
+    .number(PORT_MESSAGE)
+    .int(PORT_MESSAGE)
+    .min(0, PORT_MESSAGE)
+    .max(65_535, PORT_MESSAGE)
+    .default(3000),
   APPLE_BUNDLE_ID: z.string().optional(),
   // Express takes a count of proxies, or their addresses. "true" would believe any caller.
   TRUST_PROXY: z

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { Transaction } from '../db/database';
-import { refreshVerified } from '../lifts/computed-fields';
+import { nextUpdatedAt, refreshVerified } from '../lifts/computed-fields';
 import { lifts } from '../lifts/lifts.tables';
 import type { AnalysisResult } from '../parts';
 import { analyses } from './analysis.tables';
@@ -26,7 +26,7 @@ export async function storeAnalysis(
   });
   await tx
     .update(lifts)
-    .set({ status: isScored ? 'analysed' : 'failed', updatedAt: now })
+    .set({ status: isScored ? 'analysed' : 'failed', updatedAt: nextUpdatedAt(now) })
     .where(eq(lifts.id, liftId));
   await refreshVerified(tx, liftId);
 }

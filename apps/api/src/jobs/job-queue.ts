@@ -9,6 +9,7 @@ import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 
 import { connectionOptions, type Transaction } from '../db/database';
+import { withStartUpLock } from '../db/start-up-lock';
 import { unavailable } from '../http/refusals';
 import { LOGGER, SETTINGS } from '../parts';
 import type { Settings } from '../settings';
@@ -35,7 +36,7 @@ export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy, OnAppl
   private workers: JobWorker[] = [];
 
   constructor(
-    @Inject(SETTINGS) settings: Settings,
+    @Inject(SETTINGS) private readonly settings: Settings,
     @Inject(LOGGER) private readonly logger: Logger,
   ) {
     this.boss = new PgBoss({
@@ -79,12 +80,14 @@ export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy, OnAppl
   }
 
   async onApplicationBootstrap(): Promise<void> {
-    await this.boss.start();
-    for (const { queue, cron } of this.handlers) {
-      // A short queue holds one waiting job at most, so missed times do not pile up.
-      await this.boss.createQueue(queue, { name: queue, policy: cron ? 'short' : 'standard' });
-      if (cron) await this.boss.schedule(queue, cron);
-    }
+    await withStartUpLock(this.settings.DATABASE_URL, async () => {
+      await this.boss.start();
+      for (const { queue, cron } of this.handlers) {
+        // A short queue holds one waiting job at most, so missed times do not pile up.
+        await this.boss.createQueue(queue, { name: queue, policy: cron ? 'short' : 'standard' });
+        if (cron) await this.boss.schedule(queue, cron);
+      }
+    });
   }
 
   async onModuleDestroy(): Promise<void> {

@@ -1,13 +1,11 @@
 import { formatFigure, MAX_LIFTS_PER_ACCOUNT, type NewLift } from '@chalkline/shared';
 import { eq } from 'drizzle-orm';
 
+import { inBatches } from '../db/batches';
 import type { Transaction } from '../db/database';
 import { invalidFields } from '../http/refusals';
 import { figuresOf, refreshRecords } from './computed-fields';
 import { lifts } from './lifts.tables';
-
-/** Few enough that building one statement does not hold up other requests. */
-const ROWS_PER_INSERT = 250;
 
 /** Adds any number of lifts, and recomputes the records once. `tx` comes from `LifterChanges`. */
 export async function addLifts(
@@ -33,8 +31,6 @@ export async function addLifts(
     createdAt: lift.createdAt ? new Date(lift.createdAt) : now,
     updatedAt: now,
   }));
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    await tx.insert(lifts).values(rows.slice(start, start + ROWS_PER_INSERT));
-  }
+  for (const batch of inBatches(rows)) await tx.insert(lifts).values(batch);
   await refreshRecords(tx, userId, earliestDay);
 }

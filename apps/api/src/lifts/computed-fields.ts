@@ -6,7 +6,7 @@ import {
   type Day,
   type Lift,
 } from '@chalkline/shared';
-import { and, eq, gte, inArray, or } from 'drizzle-orm';
+import { and, eq, gte, inArray, or, sql, type SQL } from 'drizzle-orm';
 
 import { analyses } from '../analysis/analysis.tables';
 import type { Transaction } from '../db/database';
@@ -17,6 +17,11 @@ export function figuresOf({
   reps,
 }: Pick<Lift, 'weightKg' | 'reps'>): Pick<Lift, 'est1rmKg' | 'volumeKg'> {
   return { est1rmKg: estimatedMaxKg(weightKg, reps), volumeKg: volumeKg(weightKg, reps) };
+}
+
+/** Phones tell a lift's versions apart by `updatedAt`, so it advances even if clocks disagree. */
+export function nextUpdatedAt(now: Date): SQL {
+  return sql`greatest(${now.toISOString()}, ${lifts.updatedAt} + interval '1 millisecond')`;
 }
 
 /**

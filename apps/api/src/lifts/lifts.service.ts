@@ -18,7 +18,7 @@ import { LifterChanges } from '../lifters/lifter-changes';
 import { MediaStore } from '../media/media-store';
 import { Clock } from '../parts';
 import { addLifts } from './add-lifts';
-import { figuresOf, refreshRecords, refreshVerified } from './computed-fields';
+import { figuresOf, nextUpdatedAt, refreshRecords, refreshVerified } from './computed-fields';
 import { deletedLifts, lifts } from './lifts.tables';
 import { noSuchLift, readLift, readLog } from './read-lifts';
 
@@ -70,7 +70,7 @@ export class LiftsService {
           ...edit,
           ...figuresOf(after),
           weightRaised: before.weightRaised || raisesFilmedWeight,
-          updatedAt: this.clock.now(),
+          updatedAt: nextUpdatedAt(this.clock.now()),
         })
         .where(eq(lifts.id, id));
       await refreshVerified(tx, id);

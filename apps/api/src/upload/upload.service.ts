@@ -9,6 +9,7 @@ import { analyses } from '../analysis/analysis.tables';
 import { Database } from '../db/database';
 import { invalidFields, unavailable } from '../http/refusals';
 import { LifterChanges } from '../lifters/lifter-changes';
+import { nextUpdatedAt } from '../lifts/computed-fields';
 import { lifts } from '../lifts/lifts.tables';
 import { readLift } from '../lifts/read-lifts';
 import { UPLOADS_PER_LIFTER } from '../limits/limits';
@@ -67,7 +68,7 @@ export class UploadService {
           playback: 'pending',
           status: 'analysing',
           weightRaised: false,
-          updatedAt: this.clock.now(),
+          updatedAt: nextUpdatedAt(this.clock.now()),
         })
         .where(eq(lifts.id, liftId));
       await this.analysisJobs.enqueue(tx, liftId, videoKey);

@@ -1,0 +1,84 @@
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+
+import { aFilmedLift, anUploadedLift, smallVideo } from '../support/filmed-lift';
+import { holdNextAnalysis } from '../support/hold-analysis';
+import { startTestServer } from '../support/test-server';
+import { waitFor } from '../support/wait-for';
+
+let server;
+let sam;
+beforeEach(async () => {
+  server = await startTestServer();
+  sam = await server.signUp();
+});
+afterEach(() => server.close());
+
+/** Puts a file in a folder's place, which stops even root from writing there. Gives the cure. */
+async function block(name) {
+  const folder = join(server.mediaDir, name);
+  await rm(folder, { recursive: true, force: true });
+  await writeFile(folder, '');
+  return () => rm(folder).then(() => mkdir(folder, { recursive: true }));
+}
+
+test('an unwritable media folder is a 503 until it is mended', async () => {
+  const { id } = await sam.saveLift();
+  const mend = await block('work');
+
+  expect((await sam.upload(id, smallVideo)).status).toBe(503);
+  await mend();
+  expect((await sam.upload(id, smallVideo)).status).toBe(201);
+});
+
+test('the sweep spares a video that has waited a day for its analysis', async () => {
+  const analysis = holdNextAnalysis(server);
+  const { videoKey } = await anUploadedLift(sam);
+
+  server.clock.advanceMinutes(24 * 60);
+  await server.runSchedule('sweep-media');
+
+  expect(await server.mediaFiles()).toEqual([expect.stringContaining(videoKey)]);
+  await analysis.release();
+});
+
+describe('a playback copy that cannot be stored', () => {
+  /** Skips the wait before the failed job's next try, as if it had been retried this often. */
+  function retryNow(retries) {
+    const text = `update pgboss.job set start_after = now(), retry_count = $1
+      where name = 'playback-copy' and state = 'retry' returning id`;
+    return waitFor('the copy to fail', async () => (await server.query(text, [retries]))[0]);
+  }
+
+  test('does not hold up the result', async () => {
+    await block('playback');
+
+    expect((await aFilmedLift(sam)).status).toBe('analysed');
+  });
+
+  test('is made once the folder is mended', async () => {
+    const mend = await block('playback');
+    const { id } = await aFilmedLift(sam);
+    await waitFor('the copy to fail', () =>
+      server.logLines.join().includes('A job did not finish'),
+    );
+
+    await mend();
+    await retryNow(0);
+
+    expect(await sam.waitForPlayback(id)).toHaveProperty('url');
+  });
+
+  test('is given up on in the end, and its original is kept', async () => {
+    await block('playback');
+    const { id, videoKey } = await aFilmedLift(sam);
+
+    await retryNow(60);
+    await server.waitForJobs();
+
+    expect((await sam.get(`/lifts/${id}/video-url`)).status).toBe(404);
+    expect(await server.mediaFiles()).toContain(join(server.mediaDir, 'work', videoKey));
+  });
+});
