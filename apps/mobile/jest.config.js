@@ -1,7 +1,7 @@
-const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 /** Libraries published only as ES modules, which Jest must compile as Metro does. */
-const ES_MODULES = ['d3-', 'internmap', 'gifted-charts-core'];
+const ES_MODULES = ['d3-', 'internmap'];
 
 const [libraries, ...neverCompiled] = transformIgnorePatterns;
 
@@ -13,6 +13,7 @@ module.exports = {
   globalSetup: './test/support/global-setup.ts',
   globalTeardown: './test/support/global-teardown.ts',
   setupFilesAfterEnv: ['./test/support/native-modules.ts', './test/support/each-test.ts'],
+  transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [
     libraries.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),
     ...neverCompiled,
