@@ -41,7 +41,7 @@ async function analyse(
   if (isVideoTooLong(video.durationSeconds)) throw new UnreadableVideoError('tooLong');
 
   const frames = await FrameStore.open(path, video, signal);
-  const set = await observeSet(frames, models).finally(() => frames.close());
+  const set = await observeSet(frames, models, onProgress).finally(() => frames.close());
   onProgress?.(1);
   if (typeof set === 'string') return { report: failedReport(set), track: null };
 

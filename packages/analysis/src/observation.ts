@@ -42,6 +42,8 @@ export interface CloseFrame extends PoseFrame {
 
 export interface PlateFrame extends Circle {
   seconds: number;
+  /** How far the room has slid across the picture. Take it off to get the bar's own path. */
+  cameraDrift: Point;
 }
 
 /** The way the lifter faces along `x`: 1 is to the right of the picture. */

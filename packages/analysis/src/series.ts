@@ -1,5 +1,5 @@
 import { median } from '@chalkline/shared';
-import { lerp } from './geometry';
+import { distance, lerp, type Point } from './geometry';
 
 export function maxBy<Item>(
   items: readonly Item[],
@@ -43,4 +43,27 @@ export function nearestTo<Item extends { seconds: number }>(
 ): Item[] {
   const gap = ({ seconds }: Item): number => Math.abs(seconds - moment);
   return items.toSorted((a, b) => gap(a) - gap(b)).slice(0, count);
+}
+
+/** From `from` upwards in steps, for as long as `to` is not passed. */
+export function stepsBetween(from: number, to: number, step: number): number[] {
+  const length = Math.floor((to - from) / step) + 1;
+  return Array.from({ length }, (_, index) => from + index * step);
+}
+
+/** The one item that is nearest to a moment. There must be at least one. */
+export function nearest<Item extends { seconds: number }>(
+  items: readonly Item[],
+  moment: number,
+): Item {
+  const gap = ({ seconds }: Item): number => Math.abs(seconds - moment);
+  return items.reduce((best, item) => (gap(item) < gap(best) ? item : best));
+}
+
+/** The most points that lie within `radius` of any one of them. */
+export function densestCluster(points: readonly Point[], radius: number): Point[] {
+  const clusters = points.map((point) =>
+    points.filter((other) => distance(point, other) <= radius),
+  );
+  return maxBy(clusters, (cluster) => cluster.length) ?? [];
 }

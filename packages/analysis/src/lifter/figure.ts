@@ -1,11 +1,10 @@
 import { mean } from '@chalkline/shared';
 import { middleOf } from '../body';
-import { distance } from '../geometry';
+import { distance, toDegrees, type Point } from '../geometry';
 import type { Joint, PoseFrame } from '../observation';
 
 /** A pose as one stick figure, which reads the same from the side and from the front. */
-export interface Figure {
-  seconds: number;
+export interface Figure extends PoseFrame {
   shoulder: Joint;
   elbow: Joint;
   wrist: Joint;
@@ -16,6 +15,9 @@ export interface Figure {
   length: number;
   confidence: number;
 }
+
+/** Shoulder to wrist, as a share of a figure's length. */
+export const ARM_LENGTH = 0.4;
 
 export function figureOf({ seconds, pose }: PoseFrame): Figure {
   const joints = {
@@ -29,8 +31,30 @@ export function figureOf({ seconds, pose }: PoseFrame): Figure {
   const { shoulder, hip, knee, ankle } = joints;
   return {
     seconds,
+    pose,
     ...joints,
     length: distance(shoulder, hip) + distance(hip, knee) + distance(knee, ankle),
     confidence: mean(Object.values(joints).map((joint) => joint.confidence)),
   };
+}
+
+export function reachesDown({ wrist, hip, knee }: Figure): boolean {
+  return wrist.y > knee.y && knee.y > hip.y;
+}
+
+/** How far `upper` is from straight above `lower`, in degrees to either side. */
+export function tilt(upper: Point, lower: Point): number {
+  return toDegrees(Math.atan2(Math.abs(upper.x - lower.x), lower.y - upper.y));
+}
+
+/** Short of this a pull is a missed attempt. Within it, a soft finish is a fault but still a rep. */
+export const STANDING_DEGREES = 30;
+
+/**
+ * Trunk and thighs within `degrees` of upright. From the front they always look so, but there the
+ * hands tell: they are well up the thighs only when standing.
+ */
+export function isUpright({ shoulder, wrist, hip, knee }: Figure, degrees: number): boolean {
+  const handsAreUp = wrist.y < (hip.y + knee.y) / 2;
+  return handsAreUp && tilt(shoulder, hip) <= degrees && tilt(hip, knee) <= degrees;
 }

@@ -1,26 +1,49 @@
-import type { PoseFrame } from '../observation';
 import type { Models } from '../pose/models';
+import { stepsBetween } from '../series';
 import type { FrameStore } from '../video/frame-store';
+import { figureOf, type Figure } from './figure';
 import { cropAround, type Platform } from './platform';
 
-/** The fastest touch-and-go rep still spans six looks. */
-const SECONDS_APART = 0.2;
+/** The fastest pull lasts longer than this, so none can pass unnoticed. */
+const SECONDS_APART = 0.4;
 
 /** A lifter is taller than wide, and the narrow input also keeps bystanders out. */
 const INPUT = { width: 128, height: 192 };
 
-/** The quick look: whoever is on the platform, through the whole clip. */
+/** In body lengths: more than each joint jitters by. */
+const RISING = { shoulder: 0.03, wrist: 0.08 };
+
+/** The quick look: whoever is on the platform, twice as often around anything that rises. */
 export async function followLifter(
   frames: FrameStore,
   models: Models,
   platform: Platform,
-): Promise<PoseFrame[]> {
+): Promise<Figure[]> {
   const crop = cropAround(platform, INPUT);
-  const poses: PoseFrame[] = [];
-  for (let look = 0; look <= Math.ceil(frames.durationSeconds / SECONDS_APART); look++) {
-    const frame = await frames.frameAt(look * SECONDS_APART);
-    if (frame.seconds === poses.at(-1)?.seconds) continue;
-    poses.push({ seconds: frame.seconds, pose: await models.quickPose(frame, crop) });
+  const seen = new Map<number, Figure>();
+
+  async function lookAt(moments: number[]): Promise<Figure[]> {
+    for (const moment of moments) {
+      const frame = await frames.frameAt(moment);
+      const { seconds } = frame;
+      if (seen.has(seconds)) continue;
+      seen.set(seconds, figureOf({ seconds, pose: await models.quickPose(frame, crop) }));
+    }
+    return [...seen.values()].sort((a, b) => a.seconds - b.seconds);
   }
-  return poses;
+
+  const first = await lookAt(
+    stepsBetween(0, frames.durationSeconds + SECONDS_APART, SECONDS_APART),
+  );
+  return lookAt(momentsAroundRises(first, platform.bodyLength));
+}
+
+function momentsAroundRises(figures: Figure[], bodyLength: number): number[] {
+  return figures.flatMap((now, index) => {
+    const before = figures[index - 1] ?? now;
+    const rose = (joint: keyof typeof RISING): boolean =>
+      before[joint].y - now[joint].y > RISING[joint] * bodyLength;
+    if (!rose('shoulder') && !rose('wrist')) return [];
+    return [-1.5, -0.5, 0.5].map((gaps) => now.seconds + gaps * SECONDS_APART);
+  });
 }

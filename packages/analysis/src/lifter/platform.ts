@@ -2,7 +2,7 @@ import { median, sum } from '@chalkline/shared';
 import { distance, type Point, type Size } from '../geometry';
 import type { Crop } from '../pose/crop';
 import { maxBy, quantile } from '../series';
-import type { Figure } from './figure';
+import { isUpright, reachesDown, STANDING_DEGREES, type Figure } from './figure';
 
 /** Where the lifter stands to lift, and how large they look there. */
 export interface Platform {
@@ -12,7 +12,7 @@ export interface Platform {
 }
 
 /** An empty room scores under this, and a lifter half behind a plate over it. */
-const MIN_PERSON_CONFIDENCE = 0.2;
+export const MIN_PERSON_CONFIDENCE = 0.2;
 
 /** In body lengths: about a stride. */
 const SAME_SPOT = 0.4;
@@ -29,20 +29,23 @@ export function findPlatform(figures: Figure[]): Platform | null {
 }
 
 function shareSpot(a: Figure, b: Figure): boolean {
-  return distance(a.ankle, b.ankle) <= SAME_SPOT * Math.min(a.length, b.length);
+  return distance(a.ankle, b.ankle) <= (SAME_SPOT * (a.length + b.length)) / 2;
 }
 
-function weightOf({ wrist, hip, knee, confidence }: Figure): number {
-  const reachesDown = wrist.y > knee.y && knee.y > hip.y;
-  return confidence * (reachesDown ? REACHING_WEIGHT : 1);
+/** The camera is aimed at the lifter, so people in the background look small. */
+function weightOf(figure: Figure): number {
+  return figure.confidence * figure.length * (reachesDown(figure) ? REACHING_WEIGHT : 1);
 }
 
 /** Bending, or shins behind a plate, can only make a body look shorter, so the high end is right. */
 const HIGH_END = 0.85;
 
 export function platformUnder(figures: Figure[]): Platform {
+  // A lifter who resets between reps may stand for only a small part of the clip.
+  const standing = figures.filter((figure) => isUpright(figure, STANDING_DEGREES));
+  const groups = standing.length > 0 ? [figures, standing] : [figures];
   const highEnd = (measure: (figure: Figure) => number): number =>
-    quantile(figures.map(measure), HIGH_END);
+    Math.max(...groups.map((group) => quantile(group.map(measure), HIGH_END)));
   return {
     feet: { x: median(figures.map(({ ankle }) => ankle.x)), y: highEnd(({ ankle }) => ankle.y) },
     bodyLength: highEnd(({ length }) => length),
@@ -57,4 +60,12 @@ const CROP_CENTRE = 0.57;
 export function cropAround({ feet, bodyLength }: Platform, input: Size): Crop {
   const centre = { x: feet.x, y: feet.y - CROP_CENTRE * bodyLength };
   return { ...input, centre, scale: (CROP_HEIGHT * bodyLength) / input.height, turn: 0 };
+}
+
+/** In body lengths: what the crop's margin can take up. */
+const CROP_SLACK = 0.25;
+
+export function isSamePlatform(a: Platform, b: Platform): boolean {
+  const slack = CROP_SLACK * b.bodyLength;
+  return distance(a.feet, b.feet) <= slack && Math.abs(a.bodyLength - b.bodyLength) <= slack;
 }

@@ -9,7 +9,7 @@ import type { Rise } from './rises';
 const INPUT = { width: 192, height: 256 };
 
 /** The hips can shoot up before the shoulders or the bar have moved. */
-const BEFORE_LIFT_OFF_SECONDS = 0.3;
+const BEFORE_LIFT_OFF_SECONDS = 0.6;
 
 /** Shares of the way up. They are by height, so a grinder costs no more than a fast pull. */
 const LOADED_BACK_SHARES = [0, 0.15, 0.3, 0.5];
@@ -41,12 +41,12 @@ export async function lookClosely(
 }
 
 function momentsOf(rise: Rise): { seconds: number; tracesBack: boolean }[] {
-  const setUp = [rise.startSeconds - BEFORE_LIFT_OFF_SECONDS].filter((seconds) => seconds >= 0);
+  const setUp = Math.max(0, rise.startSeconds - BEFORE_LIFT_OFF_SECONDS);
   const loadedBack = LOADED_BACK_SHARES.map((share) => rise.secondsAt(share));
   const finishing = FINISHING_SHARES.map((share) => rise.secondsAt(share));
   const holdEnd = Math.min(rise.leaveSeconds, rise.topSeconds + HOLD_SECONDS);
   const hold = evenlySpaced(rise.topSeconds, holdEnd, 5).slice(1, -1);
-  return [...setUp, ...loadedBack, ...finishing, ...hold].map((seconds) => ({
+  return [setUp, ...loadedBack, ...finishing, ...hold].map((seconds) => ({
     seconds,
     tracesBack: loadedBack.includes(seconds),
   }));

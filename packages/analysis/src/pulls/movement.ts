@@ -1,47 +1,99 @@
 import { median } from '@chalkline/shared';
-import { toDegrees, type Point } from '../geometry';
-import type { Figure } from '../lifter/figure';
+import { isUpright, STANDING_DEGREES, tilt, type Figure } from '../lifter/figure';
+import { MIN_PERSON_CONFIDENCE, platformUnder, type Platform } from '../lifter/platform';
 import { during, nearestTo } from '../series';
 import type { Rise } from './rises';
 
-/** What a rise of the shoulders was, going by the body alone. */
-export type Movement = 'pull' | 'part-pull' | 'other';
-
-export function featuresOf(rise: Rise, figures: Figure[], L: number) {
-  const bottom = nearestTo(figures, rise.startSeconds, 3);
-  const climb = during(figures, rise.startSeconds, rise.topSeconds + 0.2);
-  const hold = during(figures, rise.topSeconds, rise.leaveSeconds);
-  const top = hold.slice(0, 3);
-  const m = (fs: Figure[], g: (f: Figure) => number): number => median(fs.map(g));
-  const tilt = (a: Point, b: Point): number =>
-    toDegrees(Math.atan2(Math.abs(a.x - b.x), b.y - a.y));
-  return {
-    travel: rise.travel / L,
-    dropBottom: m(bottom, (f) => f.wrist.y - f.shoulder.y) / L,
-    dropClimb: m(climb, (f) => f.wrist.y - f.shoulder.y) / L,
-    dropTop: m(top, (f) => f.wrist.y - f.shoulder.y) / L,
-    armTop: m(top, (f) => tilt(f.shoulder, f.wrist)),
-    handsOverKnee: m(bottom, (f) => f.knee.y - f.wrist.y) / L,
-    handsTop: m(top, (f) => f.knee.y - f.wrist.y) / L,
-    trunkTop: m(top, (f) => tilt(f.shoulder, f.hip)),
-    thighTop: m(top, (f) => tilt(f.hip, f.knee)),
-    tall: m(top, (f) => f.ankle.y - f.shoulder.y) / L,
-    step: Math.abs(m(top, (f) => f.ankle.x) - m(bottom, (f) => f.ankle.x)) / L,
-    stepY: (m(bottom, (f) => f.ankle.y) - m(top, (f) => f.ankle.y)) / L,
-    conf: m(climb, (f) => f.confidence),
-    confTop: m(top, (f) => f.confidence),
-  };
+/** The body through one rise. Each phase holds a few figures, since any one may be wrong. */
+export interface Movement {
+  rise: Rise;
+  /** Where the lifter is during this rise: a hand-held camera moves between reps. */
+  platform: Platform;
+  bottom: Figure[];
+  climb: Figure[];
+  top: Figure[];
+  after: Figure[];
 }
 
-export function movementOf(rise: Rise, figures: Figure[], L: number): Movement {
-  const f = featuresOf(rise, figures, L);
-  if (
-    f.dropClimb < 0.2 ||
-    f.dropTop < 0.15 ||
-    f.armTop > 40 ||
-    f.handsOverKnee > 0.15 ||
-    f.step > 0.3
-  )
-    return 'other';
-  return f.trunkTop < 35 && f.travel > 0.2 ? 'pull' : 'part-pull';
+const LOOKS_A_PHASE = 3;
+const MIN_CONFIDENCE = 0.3;
+
+/** Time enough to drop under a clean and start to stand up with it. */
+const CATCH_SECONDS = 2.5;
+
+// In body lengths. Each limit lies about midway between a deadlift and what it rules out.
+/** Wrists below shoulders: 0.4 on long arms, about 0 under a bar on the shoulders. */
+const HANGING = 0.2;
+/** The same at the top, where wrists behind a plate are often guessed at chest height. */
+export const RACKED = 0.12;
+/** Wrists above knees at the bottom: under 0 from the floor, 0.1 for a shallow Romanian deadlift. */
+const HIGHEST_GRIP = 0.18;
+/** Sideways or away: a stride is 0.5. Ankles may sink by any amount, as a plate uncovers them. */
+const MAX_SHUFFLE = 0.28;
+/** A full pull travels 0.3 to 0.45. Someone who walks into the picture seems to rise by more. */
+const REP_TRAVEL = { min: 0.2, max: 0.7 };
+
+/** Arms lie by the thighs at lockout. A swing or a clean ends with them level. */
+const MAX_ARM_DEGREES = 55;
+
+export function movementOf(rise: Rise, figures: Figure[]): Movement {
+  const bottom = nearestTo(figures, rise.startSeconds, LOOKS_A_PHASE);
+  const top = during(figures, rise.topSeconds, rise.leaveSeconds).slice(0, LOOKS_A_PHASE);
+  const climb = during(figures, rise.startSeconds, rise.topSeconds);
+  const after = during(figures, rise.topSeconds, rise.topSeconds + CATCH_SECONDS);
+  return { rise, platform: platformUnder([...climb, ...top]), bottom, climb, top, after };
+}
+
+/** A rise on the spot with the hands hanging from a low grip: no squat, swing or good morning. */
+export function looksLikePull(movement: Movement): boolean {
+  const { rise, bottom, climb, top, platform } = movement;
+  const grip = typical(bottom, ({ knee, wrist }) => knee.y - wrist.y) / platform.bodyLength;
+  return (
+    isOnTheSpot(movement) &&
+    rise.travel <= REP_TRAVEL.max * platform.bodyLength &&
+    grip <= HIGHEST_GRIP &&
+    handDrop(climb) >= HANGING * platform.bodyLength &&
+    typical(top, ({ shoulder, wrist }) => tilt(shoulder, wrist)) <= MAX_ARM_DEGREES &&
+    !isCaught(movement)
+  );
+}
+
+export function reachesStanding({ rise, climb, top, platform }: Movement): boolean {
+  const finish = [...climb.slice(-1), ...top];
+  return (
+    rise.travel >= REP_TRAVEL.min * platform.bodyLength &&
+    finish.some((figure) => isUpright(figure, STANDING_DEGREES))
+  );
+}
+
+/** For a rise of the hands: the arms did most of it, as in a row or a curl. */
+export function isArmWork(movement: Movement): boolean {
+  const { rise, bottom, top } = movement;
+  return isOnTheSpot(movement) && handDrop(bottom) - handDrop(top) > rise.travel / 2;
+}
+
+function isOnTheSpot({ bottom, climb, top, platform }: Movement): boolean {
+  const moved = (axis: 'x' | 'y'): number =>
+    typical(top, ({ ankle }) => ankle[axis]) - typical(bottom, ({ ankle }) => ankle[axis]);
+  return (
+    typical(bottom, ({ confidence }) => confidence) >= MIN_PERSON_CONFIDENCE &&
+    typical([...climb, ...top], ({ confidence }) => confidence) >= MIN_CONFIDENCE &&
+    Math.max(Math.abs(moved('x')), -moved('y')) <= MAX_SHUFFLE * platform.bodyLength
+  );
+}
+
+/** A clean starts as a pull, but the bar is on the shoulders at the top or straight after it. */
+function isCaught({ rise, top, after, platform }: Movement): boolean {
+  const isRacked = (phase: Figure[]): boolean => handDrop(phase) < RACKED * platform.bodyLength;
+  const dropsAtOnce = rise.comesDown && rise.endSeconds - rise.topSeconds < CATCH_SECONDS / 2;
+  const rackedAfter = after.filter((figure) => isRacked([figure]));
+  return isRacked(top) || (dropsAtOnce && rackedAfter.length > after.length / 3);
+}
+
+function handDrop(phase: Figure[]): number {
+  return typical(phase, ({ shoulder, wrist }) => wrist.y - shoulder.y);
+}
+
+function typical(phase: Figure[], measure: (figure: Figure) => number): number {
+  return median(phase.map(measure));
 }

@@ -1,0 +1,83 @@
+import type { Figure } from '../lifter/figure';
+import type { Platform } from '../lifter/platform';
+import { isPlateLeftBehind, trackPlate, type PlateTrack } from '../plate/track-plate';
+import { nearest } from '../series';
+import type { Footage } from '../video/footage';
+import { handHeights, pullHeights } from './heights';
+import { findCarried } from './load';
+import {
+  isArmWork,
+  looksLikePull,
+  movementOf,
+  RACKED,
+  reachesStanding,
+  type Movement,
+} from './movement';
+import { findRises, overlap, type Height, type Rise } from './rises';
+import { keepRealPulls, showsLoad } from './what-counts';
+
+export interface Pull {
+  rise: Rise;
+  platform: Platform;
+  completed: boolean;
+  /** How many patches of the picture went up with the hands. */
+  load: number;
+  plate: PlateTrack | null;
+}
+
+/** In body lengths: about 20 cm. Less than this is fidgeting, or the dip of a hitch. */
+const MIN_TRAVEL = 0.15;
+
+/** The deadlifts in a clip, missed attempts included. None where it shows another exercise. */
+export async function findPulls(
+  footage: Footage,
+  figures: Figure[],
+  { bodyLength }: Platform,
+): Promise<Pull[]> {
+  const movementsOf = (heights: Height[]): Movement[] =>
+    findRises(heights, MIN_TRAVEL * bodyLength).map((rise) => movementOf(rise, figures));
+
+  const candidates: Pull[] = [];
+  for (const movement of movementsOf(pullHeights(figures, footage.drift, bodyLength)).filter(
+    looksLikePull,
+  )) {
+    const pull = await examine(footage, movement, candidates);
+    if (pull) candidates.push(pull);
+  }
+
+  const armWork = movementsOf(handHeights(figures, footage.drift))
+    .filter(isArmWork)
+    .filter(({ rise }) => !candidates.some((pull) => pull.completed && overlap(pull.rise, rise)));
+  const armLoads: number[] = [];
+  for (const movement of armWork) armLoads.push((await findCarried(footage, movement)).length);
+
+  return keepRealPulls(candidates, armLoads);
+}
+
+/** Null where the plate is seen to stay on the floor, or to go up to the shoulders. */
+async function examine(
+  footage: Footage,
+  movement: Movement,
+  earlier: Pull[],
+): Promise<Pull | null> {
+  const { rise, platform } = movement;
+  const carried = await findCarried(footage, movement);
+  const knownShape = earlier.find((pull) => pull.plate)?.plate?.shape;
+  const plate = await trackPlate(footage, movement, carried, knownShape);
+  const pull = {
+    rise,
+    platform,
+    completed: reachesStanding(movement),
+    load: carried.length,
+    plate,
+  };
+
+  if (plate) return endsAtShoulders(plate, movement) ? null : pull;
+  return showsLoad(pull) || !(await isPlateLeftBehind(footage.frames, movement)) ? pull : null;
+}
+
+/** Side-on, the plate hides the hands that would otherwise give a clean or a squat away. */
+function endsAtShoulders({ path }: PlateTrack, { rise, top, platform }: Movement): boolean {
+  const { seconds, shoulder } = nearest(top, rise.leaveSeconds);
+  return nearest(path, seconds).rim.y - shoulder.y < RACKED * platform.bodyLength;
+}

@@ -1,0 +1,8 @@
+import type { CameraDrift } from './camera';
+import type { FrameStore } from './frame-store';
+
+/** A clip's frames, and how the camera moved while it took them. */
+export interface Footage {
+  frames: FrameStore;
+  drift: CameraDrift;
+}
