@@ -41,6 +41,6 @@ export interface CheckWords {
   drill: string;
   /** Says what was seen. It never predicts an injury. */
   safetyNote?: string;
-  /** What must be in sight, following "Keep". */
+  /** What the camera needs to see, such as "your whole back". */
   inSight: string;
 }

@@ -1,4 +1,4 @@
-import { readingsOf, typical } from '../measure/reading';
+import { highest, readingsOf } from '../measure/reading';
 import type { Check } from './check';
 
 export const roundedBack: Check = {
@@ -7,20 +7,21 @@ export const roundedBack: Check = {
   title: 'Rounded back',
   part: 'back',
   views: ['side'],
-  measure: (pull) => typical(readingsOf(pull.postures, 'backBulgePercent')),
+  measure: ({ rising }) => highest(readingsOf(rising, 'backBulge')),
   unit: '%',
-  limit: 8,
-  error: 2,
-  marked: 15,
+  // Muscle and a shirt give a flat back up to 4%. Backs rounded on purpose read 8 to 12%.
+  limit: 7,
+  error: 3,
+  marked: 13,
   cost: 35,
   subScores: ['form', 'injuryRisk'],
   words: {
     measure: 'curve',
-    strength: 'Your back held its shape through the pull.',
+    strength: 'Your back stayed flat through the pull.',
     fault: (figure) => `your back rounded, curving out by ${figure} of its length`,
     cue: 'Brace and set your back before the bar moves.',
     drill: 'lighter pulls, three seconds up and three down.',
-    safetyNote: 'Your back was rounded under load. If you did not mean it to be, go lighter.',
-    inSight: 'your whole back in sight, in a close-fitting top',
+    safetyNote: 'Your back was rounded under load. If you cannot hold it flat, go lighter.',
+    inSight: 'your whole back',
   },
 };

@@ -1,20 +1,68 @@
-import type { ObservedSet, PullTiming } from '../observation';
+import type { ObservedPull, ObservedSet, PullTiming } from '../observation';
+import { during } from '../series';
+import { barPathOf, type BarPosition } from './bar-path';
+import { meanSpeedMps } from './bar-speed';
 import { postureOf, type Posture } from './posture';
+import { highest, readingsOf } from './reading';
+import { cmPerPixelOf } from './scale';
 import { viewOf, type View } from './view';
 
+/** What a check has to go on. */
 export interface MeasuredPull extends PullTiming {
   view: View;
-  postures: Posture[];
+  /** From the set-up, just before lift-off, until the top is near. */
+  rising: Posture[];
+  /** The hold at the top. */
+  top: Posture[];
+  /** Less exact than `rising`, but evenly spaced, so that a stall shows in it. */
+  timeline: Posture[];
+  shoulderRiseCm: number | null;
+  /** Empty where the bar could not be followed. */
+  bar: BarPosition[];
   meanSpeedMps: number | null;
 }
 
-export function measureSet(set: ObservedSet): { view: View; pulls: MeasuredPull[] } {
-  const view = viewOf(set.pulls.flatMap((pull) => pull.frames.map((frame) => frame.pose)));
-  const pulls = set.pulls.map(({ frames, plate, ...timing }) => ({
+/** The frame that is nearest to a moment can come this much before it. */
+const FRAME_SLACK_SECONDS = 0.04;
+
+function shoulderRiseOf(rising: Posture[], top: Posture[]): number | null {
+  const heights = readingsOf(rising, 'shoulderHeightCm').map(({ value }) => value);
+  const standing = highest(readingsOf(top, 'shoulderHeightCm'));
+  return standing && heights.length > 0 ? standing.value - Math.min(...heights) : null;
+}
+
+function measurePull(
+  { frames, plate, ...timing }: ObservedPull,
+  set: ObservedSet,
+  cmPerPixel: number,
+): Omit<MeasuredPull, 'view'> {
+  const postures = frames.map((frame) => postureOf(frame, set.facing, cmPerPixel));
+  const topFrom = timing.lockoutSeconds - FRAME_SLACK_SECONDS;
+  const rising = postures.filter(({ seconds }) => seconds < topFrom);
+  const top = postures.slice(rising.length);
+  // A lifter too hidden for a close look gives the quick look nothing but guesses.
+  const timeline = during(frames.length > 0 ? set.frames : [], timing.startSeconds, topFrom).map(
+    (frame) => postureOf({ ...frame, back: null }, set.facing, cmPerPixel),
+  );
+  const shoulderRiseCm = shoulderRiseOf(rising, top);
+  const path = shoulderRiseCm === null ? null : barPathOf(plate, set.facing, shoulderRiseCm);
+  return {
     ...timing,
+    rising,
+    top,
+    timeline,
+    shoulderRiseCm,
+    bar: path?.positions ?? [],
+    meanSpeedMps: path && timing.completed ? meanSpeedMps(path) : null,
+  };
+}
+
+export function measureSet(set: ObservedSet): { view: View; pulls: MeasuredPull[] } {
+  const poses = set.pulls.flatMap(({ frames }) => frames.map(({ pose }) => pose));
+  const view = viewOf(poses);
+  const cmPerPixel = cmPerPixelOf(poses);
+  return {
     view,
-    postures: frames.map((frame) => postureOf(frame, set.facing)),
-    meanSpeedMps: null,
-  }));
-  return { view, pulls };
+    pulls: set.pulls.map((pull) => ({ ...measurePull(pull, set, cmPerPixel), view })),
+  };
 }

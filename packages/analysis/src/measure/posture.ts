@@ -1,47 +1,53 @@
-import { backBulgePercent } from '../back/bulge';
+import { bulgeOf } from '../back/bulge';
 import { isSeen, middleOf, type PairedJoint } from '../body';
-import { distance, toDegrees } from '../geometry';
-import type { CloseFrame, Facing, Pose } from '../observation';
+import { toDegrees } from '../geometry';
+import type { CloseFrame, Facing } from '../observation';
+import { torsoPixels } from './scale';
 
 /** One frame in a coach's terms. Angles are in degrees. Whatever was not seen is null. */
 export interface Posture {
   seconds: number;
-  /** Forward of upright: 90 is level, and under 0 is leaning back. */
-  trunkLean: number | null;
-  /** From upright, with the hip behind the knee: 90 is level. */
-  thighLean: number | null;
-  /** From straight. */
+  /** How far the trunk is behind the line of the legs. A tilted phone does not change it. */
+  leanBack: number | null;
+  /** Each bend is from straight. */
+  hipBend: number | null;
   kneeBend: number | null;
   elbowBend: number | null;
-  /** The wrists above the ankles, in shin lengths: 1 is knee height. */
-  wristHeight: number | null;
-  backBulgePercent: number | null;
+  /** Heights have no true zero: only their differences mean anything. */
+  shoulderHeightCm: number | null;
+  hipHeightCm: number | null;
+  ankleHeightCm: number | null;
+  /** As a percentage of the torso's length. */
+  backBulge: number | null;
 }
 
-/** How far `upper` leans ahead of straight above `lower`. */
-function lean(pose: Pose, facing: Facing, lower: PairedJoint, upper: PairedJoint): number | null {
-  const [from, to] = [middleOf(pose, lower), middleOf(pose, upper)];
-  if (!isSeen(from) || !isSeen(to)) return null;
-  return toDegrees(Math.atan2(facing * (to.x - from.x), from.y - to.y));
-}
+export function postureOf(frame: CloseFrame, facing: Facing, cmPerPixel: number): Posture {
+  const { seconds, pose, back } = frame;
 
-const minus = (a: number | null, b: number | null): number | null =>
-  a === null || b === null ? null : a - b;
+  /** How far `upper` leans ahead of straight above `lower`. */
+  const lean = (lower: PairedJoint, upper: PairedJoint): number => {
+    const [from, to] = [middleOf(pose, lower), middleOf(pose, upper)];
+    return toDegrees(Math.atan2(facing * (to.x - from.x), from.y - to.y));
+  };
+  const ifSeen = (joints: PairedJoint[], value: number): number | null =>
+    joints.every((joint) => isSeen(middleOf(pose, joint))) ? value : null;
+  const heightCm = (joint: PairedJoint): number | null =>
+    ifSeen([joint], -middleOf(pose, joint).y * cmPerPixel);
 
-export function torsoPixels(pose: Pose): number {
-  return distance(middleOf(pose, 'Hip'), middleOf(pose, 'Shoulder'));
-}
-
-export function postureOf({ seconds, pose, back }: CloseFrame, facing: Facing): Posture {
-  const thigh = lean(pose, facing, 'Knee', 'Hip');
-  const forearm = lean(pose, facing, 'Wrist', 'Elbow');
+  const trunk = lean('Hip', 'Shoulder');
+  const thigh = lean('Knee', 'Hip');
+  const forearm = lean('Wrist', 'Elbow');
+  const bulge = back && bulgeOf(back, facing);
   return {
     seconds,
-    trunkLean: lean(pose, facing, 'Hip', 'Shoulder'),
-    thighLean: minus(0, thigh),
-    kneeBend: minus(lean(pose, facing, 'Ankle', 'Knee'), thigh),
-    elbowBend: minus(lean(pose, facing, 'Elbow', 'Shoulder'), forearm),
-    wristHeight: null,
-    backBulgePercent: back && backBulgePercent(back, torsoPixels(pose)),
+    leanBack: ifSeen(['Ankle', 'Hip', 'Shoulder'], lean('Ankle', 'Hip') - trunk),
+    hipBend: ifSeen(['Knee', 'Hip', 'Shoulder'], trunk - thigh),
+    kneeBend: ifSeen(['Ankle', 'Knee', 'Hip'], lean('Ankle', 'Knee') - thigh),
+    elbowBend: ifSeen(['Wrist', 'Elbow', 'Shoulder'], lean('Elbow', 'Shoulder') - forearm),
+    shoulderHeightCm: heightCm('Shoulder'),
+    hipHeightCm: heightCm('Hip'),
+    ankleHeightCm: heightCm('Ankle'),
+    backBulge:
+      bulge === null ? null : ifSeen(['Hip', 'Shoulder'], (100 * bulge) / torsoPixels(pose)),
   };
 }

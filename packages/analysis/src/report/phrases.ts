@@ -17,6 +17,6 @@ export function namedReps(repIndexes: readonly number[]): string {
 
 export function howToFilm(check: Check, view: View): string {
   return check.views.includes(view)
-    ? `Film from hip height, about 3 m away, and keep ${check.words.inSight}.`
+    ? `Stand the phone still at hip height, about 3 m away, with ${check.words.inSight} in sight.`
     : 'Film from directly beside the bar, at hip height and about 3 m away.';
 }

@@ -1,0 +1,34 @@
+import type { MeasuredPull } from '../measure/measure-set';
+import { lowest, readingsOf, worstOf, type Reading } from '../measure/reading';
+import type { Check } from './check';
+
+/** The bend left in the hips or the knees, each at its straightest. */
+function bendLeft({ top }: MeasuredPull): Reading | null {
+  const hips = lowest(readingsOf(top, 'hipBend'));
+  const knees = lowest(readingsOf(top, 'kneeBend'));
+  return hips && knees && worstOf(hips, knees);
+}
+
+export const softLockout: Check = {
+  id: 'soft-lockout',
+  name: 'Bend at lockout',
+  title: 'Soft lockout',
+  part: 'legs',
+  views: ['side', 'angled'],
+  measure: bendLeft,
+  unit: '°',
+  // Joints are placed on the surface of the body, so a full lockout reads up to about 17°.
+  limit: 24,
+  error: 6,
+  marked: 40,
+  cost: 30,
+  subScores: ['rangeOfMotion'],
+  words: {
+    measure: 'short of straight',
+    strength: 'You locked out your hips and knees.',
+    fault: (figure) => `your hips or knees stopped ${figure} short of straight`,
+    cue: 'Drive your hips through, lock your knees and stand tall.',
+    drill: 'block pulls from just below the knee.',
+    inSight: 'your shoulders, knees and feet',
+  },
+};
