@@ -1,5 +1,6 @@
 import { toKg } from '@chalkline/shared';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { fillIn, openApp, press, restartApp, signUpLifter } from '../support';
 
@@ -119,4 +120,16 @@ test('the profile is there when the app opens offline', async () => {
   await restartApp(device, '/profile');
 
   expect(await screen.findByText('Sam')).toBeOnTheScreen();
+});
+
+test('a typed name is not lost without a question', async () => {
+  const { device } = await openProfile();
+  device.confirm.mockResolvedValue(false);
+  await press(/^Name/);
+  await fillIn('Display name', 'Samira');
+
+  await act(async () => router.back());
+
+  expect(device.confirm).toHaveBeenCalled();
+  expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Samira');
 });

@@ -2,6 +2,9 @@ import { once } from 'node:events';
 import { createServer, request } from 'node:http';
 import { pipeline } from 'node:stream';
 
+/** A connection kept for reuse, then cut, would fail a later call at random. */
+const ONE_CALL_ONLY = { connection: 'close' };
+
 /**
  * One phone's connection: a proxy on loopback in front of the server, so that a call which is cut
  * off really fails. A call is named by its method and path, such as `POST /lifts`.
@@ -30,7 +33,11 @@ export async function createNetwork(serverUrl: string) {
     const onward = request(serverUrl + call.url, { method, headers, agent: false });
     onward.on('response', async (answer) => {
       await beforeReplying();
-      pipeline(answer, reply.writeHead(answer.statusCode, answer.headers), hangUp);
+      pipeline(
+        answer,
+        reply.writeHead(answer.statusCode, { ...answer.headers, ...ONE_CALL_ONLY }),
+        hangUp,
+      );
     });
     call.pipe(onward).on('error', hangUp);
     reply.on('close', () => onward.destroy());
@@ -61,7 +68,7 @@ export async function createNetwork(serverUrl: string) {
 
     /** Answers the next such call in the server's place. */
     answerNext(pattern: string | RegExp, status: number, body = {}) {
-      const headers = { 'Content-Type': 'application/json' };
+      const headers = { 'Content-Type': 'application/json', ...ONE_CALL_ONLY };
       const handle = (call, reply) =>
         call.resume().on('end', () => reply.writeHead(status, headers).end(JSON.stringify(body)));
       mishaps.push({ pattern, handle });

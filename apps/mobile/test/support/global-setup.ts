@@ -13,4 +13,6 @@ export default async function startServer() {
   });
   process.env.TEST_SERVER = JSON.stringify(addresses);
   globalThis.serverProcess = child;
+  // Tests call the server with Node's fetch, which Expo would replace with its native one.
+  Object.assign(process.env, { EXPO_PUBLIC_USE_RN_FETCH: '1' });
 }

@@ -1,4 +1,4 @@
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { corner, space, textStyles, usePalette } from '@/theme';
@@ -7,6 +7,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 
 interface TextFieldProps extends ComponentProps<typeof TextInput> {
+  ref?: Ref<TextInput>;
   label: string;
   hint?: string;
   error?: string;

@@ -63,7 +63,7 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactNode {
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="send"
-          onSubmitEditing={busy ? undefined : attempt}
+          onSubmitEditing={busy ? undefined : () => attempt()}
         />
       </View>
     </Screen>

@@ -26,7 +26,9 @@ export function useSignIn(): SignIn {
   }
 
   return {
-    sendCode: async (email) => void (await post('/auth/email/start', { email })),
+    sendCode: async (email) => {
+      await post('/auth/email/start', { email });
+    },
     withCode: (attempt) => signIn('/auth/email/verify', attempt),
     withApple: (attempt) => signIn('/auth/apple', attempt),
   };

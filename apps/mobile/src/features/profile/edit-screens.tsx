@@ -1,8 +1,10 @@
 import type { ProfileEdit, ProfileFields } from '@chalkline/shared';
 import { router } from 'expo-router';
-import type { ComponentType, ReactNode } from 'react';
+import { useRef, type ComponentType, type ReactNode } from 'react';
 
 import { Button, Screen } from '@/components/ui';
+import { useDevice } from '@/device/device';
+import { DISCARD, useLeaveGuard } from '@/use-leave-guard';
 
 import { BodyweightField, NameField, type ProfileFieldProps } from './profile-fields';
 import { useProfile } from './use-profile';
@@ -22,8 +24,16 @@ interface EditScreenProps {
 }
 
 function EditScreen({ Field, toEdit }: EditScreenProps): ReactNode {
-  const close = (): void => router.back();
+  const { confirm } = useDevice();
+  const isDone = useRef(false);
   const form = useProfileForm({ initial: useProfile(), toEdit, onSaved: close });
+  useLeaveGuard(form.isChanged, async () => isDone.current || confirm(DISCARD));
+
+  function close(): void {
+    isDone.current = true;
+    router.back();
+  }
+
   // Saving untouched text would replace a stored weight with its rounded reading.
   const finish = form.isChanged ? form.save : close;
 

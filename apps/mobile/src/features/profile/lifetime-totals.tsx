@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Figure } from '@/components/ui';
+import { FigureRow } from '@/features/lifts/figure-row';
 import { useLog } from '@/features/queue/use-log';
 import { space } from '@/theme';
 import { formatDay } from '@/wording';
@@ -31,19 +32,18 @@ export function LifetimeTotals(): ReactNode {
         unit={unit}
         detail={detail}
       />
-      <View style={styles.counts}>
+      <FigureRow>
         <Figure label="Sessions" value={figure(totals.sessions)} />
         <Figure label="Sets" value={figure(totals.sets)} />
         <Figure
           label="Verified sets"
           value={figure(lifts.filter((lift) => lift.verified).length)}
         />
-      </View>
+      </FigureRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   totals: { gap: space.lg },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xxl, rowGap: space.sm },
 });
