@@ -26,15 +26,21 @@ export function newestFirst(a: DatedLift, b: DatedLift): number {
 
 /** The lifts, oldest first, each flagged where it beat everything before it. */
 export function markRecords<T extends RankedLift>(lifts: readonly T[]): (T & RecordFlags)[] {
+  const flagsOf = createRecordJudge();
+  return [...lifts].sort(oldestFirst).map((lift) => ({ ...lift, ...flagsOf(lift) }));
+}
+
+/** Gives the flags of each lift in turn. It must be shown them oldest first. */
+export function createRecordJudge(): (lift: RankedLift) => RecordFlags {
   let bestWeightKg = -Infinity;
   let bestEstimateKg = -Infinity;
-  return [...lifts].sort(oldestFirst).map((lift) => {
+  return (lift) => {
     const isPrWeight = isHeavier(lift.weightKg, bestWeightKg);
     const isPrE1rm = isHeavier(lift.est1rmKg, bestEstimateKg);
     if (isPrWeight) bestWeightKg = lift.weightKg;
     if (isPrE1rm) bestEstimateKg = lift.est1rmKg;
-    return { ...lift, isPrWeight, isPrE1rm };
-  });
+    return { isPrWeight, isPrE1rm };
+  };
 }
 
 /** Each record beat the one before it, so the latest flagged lift is the one that stands. */

@@ -1,12 +1,8 @@
 import type { Day } from './calendar';
 import type { Lift } from './lift';
-import { sum } from './statistics';
 import { isHeavier, isSameWeight } from './units';
 
-type SessionSet = Pick<
-  Lift,
-  'performedAt' | 'weightKg' | 'reps' | 'est1rmKg' | 'volumeKg' | 'formScore'
->;
+type SessionSet = Pick<Lift, 'performedAt' | 'weightKg' | 'reps' | 'est1rmKg' | 'formScore'>;
 
 /** One day's sets, in the order that they were lifted. */
 export interface Session<T> {
@@ -20,7 +16,6 @@ export interface SessionSummary<T> {
   bestEstimate: T;
   /** Its `formScore` is null where no set was analysed. */
   bestForm: T;
-  volumeKg: number;
 }
 
 /** Takes a log that runs newest first, and gives its sessions newest first. */
@@ -48,6 +43,5 @@ export function summariseSession<T extends SessionSet>({ sets }: Session<T>): Se
     ),
     bestEstimate: best((set, other) => isHeavier(set.est1rmKg, other.est1rmKg)),
     bestForm: best((set, other) => (set.formScore ?? -1) > (other.formScore ?? -1)),
-    volumeKg: sum(sets.map((set) => set.volumeKg)),
   };
 }

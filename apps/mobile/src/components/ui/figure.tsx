@@ -13,12 +13,21 @@ interface FigureProps {
   ink?: Ink;
   /** The one big figure that a screen opens with. */
   hero?: boolean;
+  centred?: boolean;
 }
 
 /** A small capital label over a figure with a quiet unit. */
-export function Figure({ label, value, unit, detail, ink, hero = false }: FigureProps): ReactNode {
+export function Figure({
+  label,
+  value,
+  unit,
+  detail,
+  ink,
+  hero = false,
+  centred = false,
+}: FigureProps): ReactNode {
   return (
-    <View accessible>
+    <View accessible style={centred && { alignItems: 'center' }}>
       <Text variant="label" ink={hero ? 'accent' : 'muted'}>
         {label}
       </Text>

@@ -4,6 +4,7 @@ export * from './button-row';
 export * from './card';
 export * from './choices';
 export * from './figure';
+export * from './figure-row';
 export * from './form-field';
 export * from './icon';
 export * from './intro';

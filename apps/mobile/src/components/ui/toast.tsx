@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
@@ -42,20 +42,24 @@ function ToastCard({ action, ...notice }: ToastContent): ReactNode {
     <Pressable
       accessible={false}
       onPress={() => Toast.hide()}
-      style={[styles.toast, { borderColor: palette.outline }]}
+      style={[
+        styles.toast,
+        { borderColor: palette.outline, backgroundColor: palette.tint[notice.tone ?? 'neutral'] },
+      ]}
     >
-      <Notice {...notice}>
-        {action && (
-          <Button
-            label={action.label}
-            style={styles.action}
-            onPress={() => {
-              Toast.hide();
-              action.onPress();
-            }}
-          />
-        )}
-      </Notice>
+      <View style={styles.notice}>
+        <Notice {...notice} />
+      </View>
+      {action && (
+        <Button
+          label={action.label}
+          style={styles.action}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        />
+      )}
     </Pressable>
   );
 }
@@ -63,9 +67,14 @@ function ToastCard({ action, ...notice }: ToastContent): ReactNode {
 const styles = StyleSheet.create({
   toast: {
     alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
     marginHorizontal: space.lg,
     borderWidth: HAIRLINE,
     borderRadius: corner.card,
   },
-  action: { minHeight: TOUCH_TARGET, borderRadius: corner.small },
+  notice: { flexGrow: 1, flexBasis: '68%' },
+  action: { minHeight: TOUCH_TARGET, margin: space.md, marginLeft: 0, borderRadius: corner.small },
 });

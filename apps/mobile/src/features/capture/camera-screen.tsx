@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -11,7 +11,7 @@ import { corner, dark, space, TOUCH_TARGET } from '@/theme';
 import { FramingGuide } from './framing-guide';
 import { Countdown, TimeLeft } from './recording-clocks';
 import { Shutter } from './shutter';
-import { useRecording } from './use-recording';
+import type { Recording } from './use-recording';
 
 const START_DELAYS: Choice<number>[] = [
   { value: 0, label: 'No delay' },
@@ -26,18 +26,22 @@ const useCameraChoices = create<Pick<ViewfinderProps, 'facing'> & { delaySeconds
 }));
 
 interface CameraScreenProps {
-  onRecorded: (uri: string) => Promise<void>;
+  recorder: Ref<Recorder>;
+  recording: Recording;
   onFail: () => void;
   onClose: () => void;
 }
 
-export function CameraScreen({ onRecorded, onFail, onClose }: CameraScreenProps): ReactNode {
+export function CameraScreen({
+  recorder,
+  recording,
+  onFail,
+  onClose,
+}: CameraScreenProps): ReactNode {
   const { Viewfinder } = useDevice().camera;
-  const recorder = useRef<Recorder>(null);
   const { facing, delaySeconds } = useCameraChoices();
   const [isReady, setReady] = useState(false);
-  const { phase, secondsLeft, start, stop } = useRecording(recorder, onRecorded);
-  const isIdle = phase === 'ready' || phase === 'interrupted';
+  const { phase, isIdle, secondsLeft, start, stop } = recording;
   const otherFacing = facing === 'back' ? 'front' : 'back';
 
   return (

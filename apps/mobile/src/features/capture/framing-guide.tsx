@@ -4,11 +4,16 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { dark } from '@/theme';
 
-const CORNERS = 'M4 30V4H30 M210 4H236V30 M236 270V296H210 M30 296H4V270';
-const FLOOR = 'M30 272H210';
-const BODY = `M150 139 Q140 131 128 137 L82 165 Q68 174 73 188 Q76 197 88 201 L124 213
-  Q116 230 119 256 L117 269 H156 Q155 263 134 258 L148 209 Q150 199 141 194 L112 183 L136 168`;
-const ARM = 'M137 153 L137 236 M150 139 Q157 146 154 158 L147 236';
+const FRAME = 'M4 30V4H30 M210 4H236V30 M236 270V296H210 M30 296H4V270 M30 272H210';
+
+const LIMBS = [
+  { line: 'M134 150L80 182', width: 30 },
+  { line: 'M80 184L124 206', width: 23 },
+  { line: 'M126 207L114 262', width: 16 },
+  { line: 'M111 265H138', width: 9 },
+  { line: 'M138 152L130 236', width: 12 },
+  { line: 'M161 131L163 129', width: 27 },
+];
 
 /** A lifter at the bar, seen from the side, in a frame that leaves room to stand up. */
 export function FramingGuide(): ReactNode {
@@ -20,21 +25,38 @@ export function FramingGuide(): ReactNode {
       style={styles.guide}
     >
       <Svg width="100%" height="100%" viewBox="0 0 240 300">
-        {/* A dark line under the light one shows against a white wall too. */}
-        <Outline colour={dark.scrim} width={3.5} />
-        <Outline colour={dark.text} width={2} />
+        {/* A dark edge under each light line shows against a white wall too. */}
+        <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+          <G opacity={0.45}>
+            <Lifter colour={dark.canvas} edge={3} />
+            <Lifter colour={dark.text} edge={0} />
+          </G>
+          <FrameAndPlate colour={dark.scrim} edge={1.5} />
+          <FrameAndPlate colour={dark.text} edge={0} />
+        </G>
       </Svg>
     </View>
   );
 }
 
-function Outline({ colour, width }: { colour: string; width: number }): ReactNode {
+interface LayerProps {
+  colour: string;
+  /** Added to the width of every line. */
+  edge: number;
+}
+
+function Lifter({ colour, edge }: LayerProps): ReactNode {
+  return LIMBS.map(({ line, width }) => (
+    <Path key={line} d={line} stroke={colour} strokeWidth={width + edge} />
+  ));
+}
+
+function FrameAndPlate({ colour, edge }: LayerProps): ReactNode {
   return (
-    <G fill="none" stroke={colour} strokeWidth={width} strokeLinecap="round" strokeLinejoin="round">
-      <Path d={`${CORNERS} ${FLOOR} ${BODY} ${ARM}`} />
-      <Circle cx={168} cy={128} r={14} />
-      <Circle cx={142} cy={241} r={31} strokeDasharray="4 6" />
-      <Circle cx={142} cy={241} r={6} />
+    <G stroke={colour} strokeWidth={2 + edge}>
+      <Path d={FRAME} />
+      <Circle cx={130} cy={240} r={31} />
+      <Circle cx={130} cy={240} r={5} />
     </G>
   );
 }

@@ -18,7 +18,7 @@ interface NoCameraProps {
 const DENIED = {
   title: 'Camera access is off',
   detail:
-    'Chalkline films your set to score your form, and records no sound. Allow the camera in Settings, or upload a video that you already have.',
+    'Chalkline films your set to score your form, and records no sound. Allow the camera in Settings, or upload a video instead.',
 };
 
 const BROKEN = {

@@ -1,9 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LoadingState } from '@/components/ui';
+import type { Recorder } from '@/device/camera';
 import { useDevice } from '@/device/device';
 import { useLogbook } from '@/features/queue/logbook-provider';
 import { dark, FixedPalette } from '@/theme';
@@ -12,6 +13,7 @@ import { CameraScreen } from './camera-screen';
 import { NoCamera } from './no-camera';
 import { PreviewScreen } from './preview-screen';
 import { useCameraAccess } from './use-camera-access';
+import { useRecording } from './use-recording';
 
 interface RecordModalProps {
   onChosen: (fileName: string) => void;
@@ -31,6 +33,8 @@ export function RecordModal({ onChosen, onClose }: RecordModalProps): ReactNode 
   const access = useCameraAccess();
   const [isBroken, setBroken] = useState(false);
   const [take, setTake] = useState<Take | null>(null);
+  const recorder = useRef<Recorder>(null);
+  const recording = useRecording(recorder, keep);
 
   async function keep(recordedUri: string): Promise<void> {
     const fileName = await videos.keep(recordedUri);
@@ -42,7 +46,16 @@ export function RecordModal({ onChosen, onClose }: RecordModalProps): ReactNode 
     const question = { title: 'Discard this video?', message: 'You can then record another.' };
     if (!(await confirm({ ...question, confirmLabel: 'Discard' }))) return;
     setTake(null);
+    const recorder = useRef<Recorder>(null);
+    const recording = useRecording(recorder, keep);
     await videos.remove(fileName);
+  }
+
+  /** Android's back button undoes one step, so that a slip loses no video. */
+  function goBack(): void {
+    if (take) void retake(take);
+    else if (recording.isIdle) onClose();
+    else recording.stop();
   }
 
   function step(): ReactNode {
@@ -59,7 +72,14 @@ export function RecordModal({ onChosen, onClose }: RecordModalProps): ReactNode 
     if (access === 'denied' || isBroken) {
       return <NoCamera isDenied={access === 'denied'} onChosen={onChosen} onClose={onClose} />;
     }
-    return <CameraScreen onRecorded={keep} onFail={() => setBroken(true)} onClose={onClose} />;
+    return (
+      <CameraScreen
+        recorder={recorder}
+        recording={recording}
+        onFail={() => setBroken(true)}
+        onClose={onClose}
+      />
+    );
   }
 
   return (
@@ -67,7 +87,7 @@ export function RecordModal({ onChosen, onClose }: RecordModalProps): ReactNode 
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={take ? () => void retake(take) : onClose}
+      onRequestClose={goBack}
     >
       <StatusBar style="light" />
       <FixedPalette value={dark}>

@@ -6,8 +6,9 @@ import type { Recorder } from '@/device/camera';
 
 export type RecordingPhase = 'ready' | 'counting-down' | 'recording' | 'interrupted';
 
-interface Recording {
+export interface Recording {
   phase: RecordingPhase;
+  isIdle: boolean;
   /** Of the start delay while counting down, and of the video's limit while recording. */
   secondsLeft: number;
   start: (delaySeconds: number) => void;
@@ -20,23 +21,26 @@ export function useRecording(
 ): Recording {
   const [phase, setPhase] = useState<RecordingPhase>('ready');
   const [secondsLeft, setSecondsLeft] = useState(0);
+  const isIdle = phase === 'ready' || phase === 'interrupted';
 
-  function record(): void {
+  async function record(): Promise<void> {
     setPhase('recording');
     setSecondsLeft(MAX_VIDEO_SECONDS);
-    recorder.current
-      ?.record()
-      .then(onRecorded)
-      .catch(() => setPhase('interrupted'));
+    try {
+      if (recorder.current) await onRecorded(await recorder.current.record());
+      setPhase('ready');
+    } catch {
+      setPhase('interrupted');
+    }
   }
 
   const tick = useEffectEvent(() => {
-    if (phase === 'counting-down' && secondsLeft <= 1) record();
+    if (phase === 'counting-down' && secondsLeft <= 1) void record();
     else setSecondsLeft(Math.max(0, secondsLeft - 1));
   });
 
   useEffect(() => {
-    if (phase !== 'counting-down' && phase !== 'recording') return;
+    if (isIdle) return;
     const ticks = setInterval(tick, 1000);
     // Back from a phone call, the lifter is no longer at the bar.
     const onLeaving = AppState.addEventListener('change', () => {
@@ -46,14 +50,15 @@ export function useRecording(
       clearInterval(ticks);
       onLeaving.remove();
     };
-  }, [phase]);
+  }, [phase, isIdle]);
 
   return {
     phase,
+    isIdle,
     secondsLeft,
     start: (delaySeconds) => {
       if (delaySeconds === 0) {
-        record();
+        void record();
       } else {
         setPhase('counting-down');
         setSecondsLeft(delaySeconds);

@@ -19,16 +19,10 @@ const STANDING_RECORD: LiftMark = {
   tone: 'record',
 };
 const BEATEN_RECORD: LiftMark = { label: 'Past PR', spoken: 'Past record' };
-export const VERIFIED: LiftMark = { label: 'Verified', icon: 'shield-checkmark', tone: 'accent' };
 
 export function marksOf(lift: LoggedLift, holdsRecord: boolean): LiftMark[] {
   const isRecord = lift.isPrWeight || lift.isPrE1rm;
-  const marks = [
-    isRecord ? recordMark(holdsRecord) : null,
-    sendingMark(lift),
-    lift.verified ? VERIFIED : null,
-    videoMark(lift),
-  ];
+  const marks = [isRecord ? recordMark(holdsRecord) : null, sendingMark(lift), videoMark(lift)];
   return marks.filter((mark) => mark !== null);
 }
 
@@ -36,7 +30,7 @@ export function recordMark(isStanding: boolean): LiftMark {
   return isStanding ? STANDING_RECORD : BEATEN_RECORD;
 }
 
-export function scoreMark({ formScore, partlySeen }: Lift): LiftMark | null {
+export function scoreMark({ formScore, partlySeen }: Lift): (LiftMark & { spoken: string }) | null {
   if (formScore === null) return null;
   return {
     label: String(formScore),
@@ -46,7 +40,7 @@ export function scoreMark({ formScore, partlySeen }: Lift): LiftMark | null {
   };
 }
 
-function sendingMark({ unsent, status }: LoggedLift): LiftMark | null {
+export function sendingMark({ unsent, status }: LoggedLift): LiftMark | null {
   if (unsent?.refusal) return { label: 'Not accepted', icon: 'alert-circle', tone: 'danger' };
   // A waiting video's own mark already says as much.
   if (!unsent || status === 'pending_upload') return null;
@@ -63,8 +57,11 @@ export function videoMark(lift: LoggedLift): LiftMark | null {
       return { label: 'Uploading', icon: 'cloud-upload-outline' };
     case 'analysing':
       return { label: 'Analysing', icon: 'scan-outline' };
-    case 'analysed':
-      return scoreMark(lift);
+    case 'analysed': {
+      const score = scoreMark(lift);
+      if (!score || !lift.verified) return score;
+      return { ...score, icon: 'shield-checkmark', spoken: `Verified, ${score.spoken}` };
+    }
     case 'failed': {
       const label = failureOf(lift) === 'upload failed' ? 'Upload failed' : 'Analysis failed';
       return { label, icon: 'alert-circle', tone: 'danger' };

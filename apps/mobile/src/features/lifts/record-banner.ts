@@ -8,15 +8,10 @@ import type { Log } from '@/features/queue/logbook';
  * Shows the banner where a set just saved is an all-time best, and says whether it did. A
  * back-dated set that has since been beaten keeps its flag but gets no banner.
  */
-export function showRecordBanner(
-  { records, isComplete }: Log,
-  liftId: string,
-  unit: Unit,
-): boolean {
+export function showRecordBanner({ records }: Log, liftId: string, unit: Unit): boolean {
   const isHeaviest = records.weight?.id === liftId;
   const lift = isHeaviest ? records.weight : records.estimate;
-  // Until the log has been fetched, every set would pass for a record.
-  if (!isComplete || lift?.id !== liftId) return false;
+  if (lift?.id !== liftId) return false;
 
   showToast({
     icon: 'trophy',

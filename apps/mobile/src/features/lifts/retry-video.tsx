@@ -19,9 +19,7 @@ export function RetryVideo({ lift: { id, video }, onQueued }: RetryVideoProps): 
       {video?.refusal && <FieldError message={reasonOf(video.refusal)} />}
       {video && <Button label="Retry" icon="refresh" onPress={() => send(video.fileName)} />}
       <Text variant="small" ink="muted" centred>
-        {video
-          ? 'Or use another video'
-          : 'To retry, choose a video. The last one is not on this phone.'}
+        {video ? 'Or use another video' : 'That video is not on this phone. Choose one to retry.'}
       </Text>
       <VideoSources onChosen={send} isMain={!video} />
     </>

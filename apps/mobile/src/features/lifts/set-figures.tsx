@@ -11,28 +11,29 @@ import type { ReactNode } from 'react';
 
 import { Figure } from '@/components/ui';
 
-import { FigureRow } from './figure-row';
-
 interface SetFiguresProps {
   /** Null while a form does not yet hold a set. */
   set: Pick<LiftFields, 'weightKg' | 'reps'> | null;
   unit: Unit;
+  centred?: boolean;
 }
 
-export function SetFigures({ set, unit }: SetFiguresProps): ReactNode {
+export function SetFigures({ set, unit, centred }: SetFiguresProps): ReactNode {
   const estimate = set && { reps: set.reps, est1rmKg: estimatedMaxKg(set.weightKg, set.reps) };
   return (
-    <FigureRow>
+    <>
       <Figure
         label="Estimated 1RM"
         value={estimate ? formatFigure(shownEstimate(estimate, unit)) : '–'}
         unit={unit}
+        centred={centred}
       />
       <Figure
         label="Volume"
         value={set ? formatFigure(shownTotal(volumeKg(set.weightKg, set.reps), unit)) : '–'}
         unit={unit}
+        centred={centred}
       />
-    </FigureRow>
+    </>
   );
 }

@@ -2,8 +2,7 @@ import { formatFigure, shownTotal, trainingDays, trainingTotals } from '@chalkli
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Figure } from '@/components/ui';
-import { FigureRow } from '@/features/lifts/figure-row';
+import { Figure, FigureRow } from '@/components/ui';
 import { useLog } from '@/features/queue/use-log';
 import { space } from '@/theme';
 import { formatDay } from '@/wording';

@@ -1,4 +1,5 @@
 import {
+  formatEstimate,
   formatFigure,
   shownEstimate,
   shownGain,
@@ -9,45 +10,44 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Figure } from '@/components/ui';
+import { Figure, FigureRow } from '@/components/ui';
 import { space } from '@/theme';
 import { formatDay } from '@/wording';
 
 import type { RangedProps } from './ranges';
 
-/** The record and how far it has come, over the work done in the range. */
-export function Summary({ history, span, during, unit }: RangedProps): ReactNode {
-  const { record } = history;
-  const gain = shownGain(history, span, unit);
-  const totals = trainingTotals(withinSpan(history.days, span));
-
+export function Summary(props: RangedProps): ReactNode {
+  const { history, span, unit } = props;
+  const { sessions, sets, volumeKg } = trainingTotals(withinSpan(history.days, span));
   return (
     <View style={styles.summary}>
-      <Figure
-        hero
-        label="Best estimated 1RM"
-        value={formatFigure(shownEstimate(record.best, unit))}
-        unit={unit}
-        detail={
-          gain > 0
-            ? `Up ${formatFigure(gain)} ${unit} ${during}`
-            : `Set on ${formatDay(record.day)}`
-        }
-      />
-      <View style={styles.totals}>
-        <Figure label="Sessions" value={formatFigure(totals.sessions)} />
-        <Figure label="Sets" value={formatFigure(totals.sets)} />
-        <Figure
-          label="Volume"
-          value={formatFigure(shownTotal(totals.volumeKg, unit))}
-          unit={unit}
-        />
-      </View>
+      <Headline {...props} />
+      <FigureRow>
+        <Figure label="Sessions" value={formatFigure(sessions)} />
+        <Figure label="Sets" value={formatFigure(sets)} />
+        <Figure label="Volume" value={formatFigure(shownTotal(volumeKg, unit))} unit={unit} />
+      </FigureRow>
     </View>
   );
 }
 
+/** How far the record has moved in the range, or else where it stands. */
+function Headline({ history, span, during, unit }: RangedProps): ReactNode {
+  const { best, day } = history.record;
+  const gain = shownGain(history, span, unit);
+  const gained = {
+    label: `Gained ${during}`,
+    value: `+${formatFigure(gain)}`,
+    detail: `Your best estimated 1RM is ${formatEstimate(best, unit)}`,
+  };
+  const standing = {
+    label: 'Estimated 1RM to beat',
+    value: formatFigure(shownEstimate(best, unit)),
+    detail: `Your best, from ${formatDay(day)}`,
+  };
+  return <Figure hero unit={unit} {...(gain > 0 ? gained : standing)} />;
+}
+
 const styles = StyleSheet.create({
   summary: { gap: space.lg, paddingBottom: space.xs },
-  totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xxl, rowGap: space.sm },
 });

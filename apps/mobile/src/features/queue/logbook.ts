@@ -74,7 +74,7 @@ export class Logbook {
   /** Reads the phone's disk. Nothing is sent until `setConditions` says that it can be. */
   async open(): Promise<'read' | 'set-aside'> {
     const opening = await this.queue.open();
-    await this.copy.open(() => this.onCopyChange());
+    await this.copy.open((isFetched) => this.onCopyChange(isFetched));
     this.queue.subscribe((queue, before) => this.onQueueChange(queue, before));
     // A video that no set names was left by a killed form, unless an unreadable queue names it.
     if (!this.queue.hasUnreadable) {
@@ -139,12 +139,13 @@ export class Logbook {
   }
 
   /** Lets go of the videos whose lifts have been analysed, or deleted on another phone. */
-  private onCopyChange(): void {
+  private onCopyChange(isFetched: boolean): void {
     this.publish();
     const { lifts } = this.log.getState();
     const spent = this.queue.current.videos.filter((video) => {
       const lift = lifts.find(({ id }) => id === video.liftId);
-      return lift ? lift.status === 'analysed' : this.copy.isAsFetched;
+      // An old copy may lack a lift that is still there, so only a new list proves it gone.
+      return lift ? lift.status === 'analysed' : isFetched;
     });
     if (spent.length === 0) return;
     void Promise.allSettled([this.queue.update((queue) => withoutVideos(queue, spent))]);
@@ -154,7 +155,7 @@ export class Logbook {
     const queue = this.queue.current;
     const lifts = mergeLog({
       userId: this.parts.userId,
-      serverLifts: this.copy.lifts ?? [],
+      serverLifts: this.copy.lifts,
       queue,
       uploading: this.uploader.uploading,
     });

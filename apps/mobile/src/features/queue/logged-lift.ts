@@ -1,4 +1,4 @@
-import type { FailureReason, Lift, Refusal } from '@chalkline/shared';
+import { newestFirst, type FailureReason, type Lift, type Refusal } from '@chalkline/shared';
 
 import type { QueuedVideo } from './stored-queue';
 
@@ -23,6 +23,15 @@ export function hasVideoOnServer(lift: Lift): boolean {
 
 export function isAwaitingResult({ status }: Lift): boolean {
   return status === 'pending_upload' || status === 'uploading' || status === 'analysing';
+}
+
+/** Changes one lift of a log in place, keeping it newest first. Null takes the lift out. */
+export function replaceLift<T extends Lift>(lifts: T[], liftId: string, lift: T | null): void {
+  const from = lifts.findIndex(({ id }) => id === liftId);
+  if (from >= 0) lifts.splice(from, 1);
+  if (!lift) return;
+  const to = lifts.findIndex((other) => newestFirst(lift, other) < 0);
+  lifts.splice(to >= 0 ? to : lifts.length, 0, lift);
 }
 
 /** A refusal in the server's own words. A field's message says more than the general one. */

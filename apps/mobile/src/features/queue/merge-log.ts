@@ -1,39 +1,59 @@
 import {
+  createRecordJudge,
   estimatedMaxKg,
   isHeavier,
-  markRecords,
   volumeKg,
   type Lift,
   type LiftFields,
 } from '@chalkline/shared';
 
-import { hasVideoOnServer, type LoggedLift } from './logged-lift';
+import { hasVideoOnServer, replaceLift, type LoggedLift } from './logged-lift';
 import type { Change, Queue, QueuedVideo } from './stored-queue';
 
 interface LogSources {
   userId: string;
-  serverLifts: readonly Lift[];
+  /** Newest first. Undefined until this phone has fetched them. */
+  serverLifts: readonly Lift[] | undefined;
   queue: Queue;
   uploading: readonly QueuedVideo[];
 }
 
 /** The log as it will be once the queue is sent: newest first, with its records marked. */
 export function mergeLog({ userId, serverLifts, queue, uploading }: LogSources): LoggedLift[] {
-  const lifts = new Map<string, LoggedLift>(serverLifts.map((lift) => [lift.id, lift]));
+  const lifts: LoggedLift[] = [...(serverLifts ?? [])];
+  const find = (liftId: string): LoggedLift | null => lifts.find(({ id }) => id === liftId) ?? null;
 
   for (const change of queue.changes) {
-    const lift = lifts.get(change.liftId);
-    if (change.kind === 'delete') lifts.delete(change.liftId);
-    if (change.kind === 'create' && !lift) lifts.set(change.liftId, created(change, userId));
-    if (change.kind === 'edit' && lift) lifts.set(change.liftId, edited(lift, change));
+    replaceLift(lifts, change.liftId, afterChange(find(change.liftId), change, userId));
   }
-
   for (const video of queue.videos) {
-    const lift = lifts.get(video.liftId);
-    if (lift) lifts.set(lift.id, withVideo(lift, video, uploading.includes(video)));
+    const lift = find(video.liftId);
+    if (lift) replaceLift(lifts, lift.id, filmed(lift, video, uploading.includes(video)));
   }
+  // Without the earlier sets, any set would pass for a record.
+  return serverLifts ? withRecordsMarked(lifts.reverse()).reverse() : lifts;
+}
 
-  return markRecords([...lifts.values()]).reverse();
+/** Copies only the few lifts whose flags have changed, which keeps a save quick in a long log. */
+function withRecordsMarked(oldestFirst: LoggedLift[]): LoggedLift[] {
+  const flagsOf = createRecordJudge();
+  return oldestFirst.map((lift) => {
+    const flags = flagsOf(lift);
+    const isRight = flags.isPrWeight === lift.isPrWeight && flags.isPrE1rm === lift.isPrE1rm;
+    return isRight ? lift : { ...lift, ...flags };
+  });
+}
+
+function afterChange(lift: LoggedLift | null, change: Change, userId: string): LoggedLift | null {
+  switch (change.kind) {
+    case 'create':
+      // After a lost reply the server's list can already hold it.
+      return lift ?? created(change, userId);
+    case 'edit':
+      return lift && edited(lift, change);
+    case 'delete':
+      return null;
+  }
 }
 
 function created(change: Extract<Change, { kind: 'create' }>, userId: string): LoggedLift {
@@ -71,7 +91,7 @@ function edited(lift: LoggedLift, change: Extract<Change, { kind: 'edit' }>): Lo
   };
 }
 
-function withVideo(lift: LoggedLift, video: QueuedVideo, isUploading: boolean): LoggedLift {
+function filmed(lift: LoggedLift, video: QueuedVideo, isUploading: boolean): LoggedLift {
   if (video.state === 'sent' || hasVideoOnServer(lift)) return { ...lift, video };
   const onItsWay = isUploading ? 'uploading' : 'pending_upload';
   const status = video.state === 'failed' ? 'failed' : onItsWay;

@@ -58,7 +58,12 @@ export function withRefusal(queue: Queue, sent: Change, refusal: Refusal): Queue
   return { ...queue, changes };
 }
 
-export function withUploadResult(queue: Queue, sent: QueuedVideo, result: QueuedVideo): Queue {
+export function withUploadResult(
+  queue: Queue,
+  sent: QueuedVideo,
+  result: QueuedVideo | null,
+): Queue {
+  if (!result) return withoutVideos(queue, [sent]);
   return { ...queue, videos: queue.videos.map((video) => (video === sent ? result : video)) };
 }
 

@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { KeyValueStore } from '../../device/key-value-store';
 import type { LiftList, LiftsApi } from './lifts-api';
-import { hasVideoOnServer } from './logged-lift';
+import { hasVideoOnServer, replaceLift } from './logged-lift';
 
 const LIFTS_KEY = ['lifts'];
 
@@ -36,22 +36,19 @@ export class ServerCopy {
     return this.list?.lifts;
   }
 
-  /** Whether this is a whole list from the server, so that a lift it lacks is truly gone. */
-  get isAsFetched(): boolean {
-    return Boolean(this.list?.etag);
-  }
-
-  async open(onChange: () => void): Promise<void> {
-    this.queries.getQueryCache().build(this.queries, this.query);
+  /** `onChange` is told whether the copy is a whole new list from the server. */
+  async open(onChange: (isFetched: boolean) => void): Promise<void> {
+    const query = this.queries.getQueryCache().build(this.queries, this.query);
     // An unreadable copy costs only a fetch.
     this.list = await this.read().catch(() => undefined);
     this.queries.setQueryData(LIFTS_KEY, this.list, { updatedAt: 0 });
-    this.stopWatching = this.queries.getQueryCache().subscribe(() => {
-      const list = this.queries.getQueryData<LiftList>(LIFTS_KEY);
+    this.stopWatching = this.queries.getQueryCache().subscribe((event) => {
+      if (event.type !== 'updated' || event.action.type !== 'success') return;
+      const list = query.state.data;
       if (list === undefined || list === this.list) return;
       this.list = list;
       this.write(list);
-      onChange();
+      onChange(!event.action.manual);
     });
   }
 
@@ -64,27 +61,28 @@ export class ServerCopy {
   /** Takes in the answer to a write: the lift as it now is, or null where it is gone. */
   async settle(liftId: string, lift: Lift | null): Promise<void> {
     await this.amend((lifts) => {
-      const others = lifts.filter(({ id }) => id !== liftId);
-      return lift ? [lift, ...others] : others;
+      const settled = [...lifts];
+      replaceLift(settled, liftId, lift);
+      return settled;
     });
   }
 
   async markAnalysing(liftId: string, videoKey: string): Promise<void> {
-    await this.amendLift(liftId, (lift) =>
-      hasVideoOnServer(lift) ? lift : { ...lift, videoKey, status: 'analysing', errorReason: null },
+    const analysing = { videoKey, status: 'analysing', errorReason: null } as const;
+    await this.amend((lifts) =>
+      lifts.map((lift) =>
+        lift.id === liftId && !hasVideoOnServer(lift) ? { ...lift, ...analysing } : lift,
+      ),
     );
   }
 
-  /** Asks the server for one lift, and takes in any news of it. */
+  /** Asks the server for one lift, and takes in a change of its status. */
   async check(liftId: string): Promise<Lift | null> {
+    const known = this.find(liftId);
     const seen = await this.api.get(liftId);
-    const known = this.lifts?.find(({ id }) => id === liftId);
-    if (seen === null) {
-      await this.settle(liftId, null);
-    } else if (seen.status !== known?.status) {
-      // The reply to an edit may have overtaken this one.
-      await this.amendLift(liftId, (lift) => (lift.updatedAt > seen.updatedAt ? lift : seen));
-    }
+    // The reply to an edit or a delete may have overtaken this one, which must not undo it.
+    const isOvertaken = this.find(liftId) !== known;
+    if (!isOvertaken && seen?.status !== known?.status) await this.settle(liftId, seen);
     return seen;
   }
 
@@ -97,8 +95,8 @@ export class ServerCopy {
     await this.cache.removeItem(this.key);
   }
 
-  private amendLift(liftId: string, change: (lift: Lift) => Lift): Promise<void> {
-    return this.amend((lifts) => lifts.map((lift) => (lift.id === liftId ? change(lift) : lift)));
+  private find(liftId: string): Lift | undefined {
+    return this.lifts?.find(({ id }) => id === liftId);
   }
 
   /** Resolves once the copy is on disk, so that the queue may let go of the change. */

@@ -13,16 +13,24 @@ export const MAX_UPLOAD_ATTEMPTS = WAITS_MS.length + 1;
 export type UploadOutcome =
   | { kind: 'arrived' }
   | { kind: 'failed' }
+  | { kind: 'lift-deleted' }
   | { kind: 'refused'; refusal: Refusal }
   /** The server asked for a pause, or for a new sign-in. */
   | { kind: 'put-off' }
   /** The phone went offline or to the background. */
   | { kind: 'interrupted' };
 
-export function afterUpload(video: QueuedVideo, outcome: UploadOutcome, now: number): QueuedVideo {
+/** The video as it stays in the queue, or null where it leaves. */
+export function afterUpload(
+  video: QueuedVideo,
+  outcome: UploadOutcome,
+  now: number,
+): QueuedVideo | null {
   switch (outcome.kind) {
     case 'arrived':
       return { ...video, state: 'sent' };
+    case 'lift-deleted':
+      return null;
     case 'refused':
       return { ...video, state: 'failed', refusal: outcome.refusal };
     case 'put-off':

@@ -13,6 +13,9 @@ const STALLED_MS = 120_000;
 /** Some phones never report progress, so until one does, the whole video is given time to go. */
 const UNREPORTED_MS = 600_000;
 
+/** Calls fail a moment before the system says that the network has gone. */
+const OFFLINE_NEWS_MS = 2000;
+
 const FILE_GONE = { message: 'The video is no longer on this phone.' };
 
 export interface UploadParts {
@@ -82,15 +85,23 @@ export class Upload {
     const refusal = finalRefusal(error);
     if (refusal) return { kind: 'refused', refusal };
     if (statusOf(error) === 429) return { kind: 'put-off' };
+    return (await this.askServer()) ?? { kind: this.isExcused ? 'interrupted' : 'failed' };
+  }
 
-    // A lost reply, and a 401 sent before the body was read, both look like a dead connection.
-    // Asking for the lift tells them apart.
+  /**
+   * A lost reply looks like a dead connection, and so does a 401 or 404 that was sent before the
+   * body was read. Asking for the lift tells them apart.
+   */
+  private async askServer(): Promise<UploadOutcome | null> {
+    const { copy, clock } = this.parts;
     try {
-      const lift = await this.parts.copy.check(this.video.liftId);
-      if (lift && hasVideoOnServer(lift)) return { kind: 'arrived' };
-    } catch (checkError) {
-      if (statusOf(checkError) === 401) return { kind: 'put-off' };
+      const lift = await copy.check(this.video.liftId);
+      if (!lift) return { kind: 'lift-deleted' };
+      return hasVideoOnServer(lift) ? { kind: 'arrived' } : null;
+    } catch (error) {
+      if (statusOf(error) === 401) return { kind: 'put-off' };
+      if (!this.isExcused) await new Promise<void>((done) => clock.after(OFFLINE_NEWS_MS, done));
+      return null;
     }
-    return { kind: this.isExcused ? 'interrupted' : 'failed' };
   }
 }

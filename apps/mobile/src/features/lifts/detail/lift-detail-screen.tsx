@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ButtonRow, Card, Notice, Screen, Section, Text } from '@/components/ui';
+import { Badge, Button, ButtonRow, Card, FigureRow, Screen, Section, Text } from '@/components/ui';
 import { useDevice } from '@/device/device';
 import { useProfile } from '@/features/profile/use-profile';
 import { useLogbook } from '@/features/queue/logbook-provider';
@@ -11,6 +11,7 @@ import type { LoggedLift } from '@/features/queue/logged-lift';
 import { space } from '@/theme';
 import { formatWeekday } from '@/wording';
 
+import { sendingMark } from '../marks';
 import { RefusedSet } from '../refused-set';
 import { SetFigures } from '../set-figures';
 import { writeToQueue } from '../write-to-queue';
@@ -21,6 +22,8 @@ export function LiftDetailScreen({ lift }: { lift: LoggedLift }): ReactNode {
   const logbook = useLogbook();
   const { confirm } = useDevice();
   const { unit } = useProfile();
+  const refusal = lift.unsent?.refusal;
+  const sending = sendingMark(lift);
 
   async function askToDelete(): Promise<void> {
     const withIt = lift.status === 'logged' ? '' : ', with its video and analysis';
@@ -56,18 +59,26 @@ export function LiftDetailScreen({ lift }: { lift: LoggedLift }): ReactNode {
     <Screen footer={actions}>
       <View style={styles.headline}>
         <View accessible>
-          <Text variant="label" ink="accent">
-            {formatWeekday(lift.performedAt)}
-          </Text>
+          <View style={styles.dayLine}>
+            <Text variant="label" ink="accent">
+              {formatWeekday(lift.performedAt)}
+            </Text>
+            {sending && <Badge {...sending} />}
+          </View>
           <Text variant="hero">
             {formatFigure(shownWeight(lift.weightKg, unit))}
-            <Text variant="heading" ink="muted">{` ${unit} × `}</Text>
+            <Text variant="heading" ink="muted">{` ${unit}`}</Text>
+            <Text variant="hero" ink="muted">
+              {' × '}
+            </Text>
             {lift.reps}
           </Text>
         </View>
-        <SetFigures set={lift} unit={unit} />
+        <FigureRow>
+          <SetFigures set={lift} unit={unit} />
+        </FigureRow>
       </View>
-      <SendingNotice lift={lift} />
+      {refusal && <RefusedSet liftId={lift.id} refusal={refusal} />}
       <FormSection lift={lift} />
       <RecordSection lift={lift} />
       {Boolean(lift.note) && (
@@ -88,19 +99,14 @@ export function LiftDetailScreen({ lift }: { lift: LoggedLift }): ReactNode {
   );
 }
 
-function SendingNotice({ lift: { id, unsent } }: { lift: LoggedLift }): ReactNode {
-  if (!unsent) return null;
-  if (unsent.refusal) return <RefusedSet liftId={id} refusal={unsent.refusal} />;
-  return (
-    <Notice
-      icon="time-outline"
-      title="Saved on this phone"
-      detail="It will send by itself once Chalkline can be reached."
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   headline: { gap: space.md },
+  dayLine: {
+    minHeight: space.xl,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   delete: { marginTop: 'auto' },
 });

@@ -40,7 +40,7 @@ export function LoadCard({ unit, filmedKg }: LoadCardProps): ReactNode {
       )}
       <Stepper name="reps" label="Reps" step="a rep" inputMode="numeric" stepped={steppedReps} />
       <View style={styles.figures}>
-        <SetFigures set={set} unit={unit} />
+        <SetFigures set={set} unit={unit} centred />
       </View>
     </Card>
   );
@@ -48,5 +48,10 @@ export function LoadCard({ unit, filmedKg }: LoadCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: space.lg },
-  figures: { alignItems: 'center' },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    gap: space.md,
+  },
 });

@@ -1,18 +1,15 @@
 import { useEffect, useState, type ReactNode, type RefObject } from 'react';
-import { useController } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { Keyboard, StyleSheet, type ScrollView } from 'react-native';
 
-import { TextField } from '@/components/ui';
+import { FormField } from '@/components/ui';
 
 import type { SetValues } from './set-values';
 
 /** The form's last field, so it scrolls to the end to stay clear of the keyboard and Save. */
 export function NoteField({ scroll }: { scroll: RefObject<ScrollView | null> }): ReactNode {
   const [isFocused, setFocused] = useState(false);
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController<SetValues>({ name: 'note' });
+  const { control } = useFormContext<SetValues>();
 
   useEffect(() => {
     if (!isFocused) return;
@@ -23,14 +20,12 @@ export function NoteField({ scroll }: { scroll: RefObject<ScrollView | null> }):
   }, [isFocused, scroll]);
 
   return (
-    <TextField
-      ref={ref}
+    <FormField
+      control={control}
+      name="note"
       label="Note"
       placeholder="Belt, straps, how it felt (optional)"
       multiline
-      value={value}
-      error={error?.message}
-      onChangeText={onChange}
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
       style={styles.note}

@@ -1,15 +1,13 @@
 import { liftFieldsSchema, type LiftFields, type Refusal } from '@chalkline/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { FormProvider, useForm, type FieldErrors } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 
 import { Button, Screen } from '@/components/ui';
-import type { Question } from '@/device/confirm';
 import { useDevice } from '@/device/device';
 import { useProfile } from '@/features/profile/use-profile';
+import { DISCARD, useLeaveGuard } from '@/use-leave-guard';
 import { useToday } from '@/use-today';
 
 import { writeToQueue } from '../write-to-queue';
@@ -31,17 +29,10 @@ interface SetFormProps {
   onDiscard?: () => void;
 }
 
-const DISCARD: Question = {
-  title: 'Leave without saving?',
-  message: 'What you entered here will be lost.',
-  confirmLabel: 'Discard',
-};
-
 /** The form of New Set and of Edit. Its children stand under the weight and reps. */
 export function SetForm({ children, ...props }: PropsWithChildren<SetFormProps>): ReactNode {
   const { confirm } = useDevice();
   const { unit } = useProfile();
-  const navigation = useNavigation();
   const today = useToday();
   const scroll = useRef<ScrollView>(null);
   // A ref, since a second tap can come before the next render.
@@ -71,11 +62,7 @@ export function SetForm({ children, ...props }: PropsWithChildren<SetFormProps>)
     return isDiscarded;
   }
 
-  usePreventRemove(form.formState.isDirty || props.hasUnsavedVideo === true, ({ data }) => {
-    void mayLeave().then((may) => {
-      if (may) navigation.dispatch(data.action);
-    });
-  });
+  useLeaveGuard(form.formState.isDirty || props.hasUnsavedVideo === true, mayLeave);
 
   return (
     <FormProvider {...form}>

@@ -23,7 +23,10 @@ export type SetValues = Record<keyof LiftFields, string>;
 export const WEIGHT_STEP: Record<Unit, number> = { kg: 2.5, lb: 5 };
 const EMPTY_BAR: Record<Unit, number> = { kg: 20, lb: 45 };
 
-const typedRepsSchema = z.string().transform(Number).pipe(repsSchema);
+const typedRepsSchema = z
+  .string()
+  .transform((text) => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN))
+  .pipe(repsSchema);
 
 export function setValuesSchema(unit: Unit, latestDay: Day): z.ZodType<LiftFields, SetValues> {
   return z.object({

@@ -16,6 +16,9 @@ interface StepperProps {
   stepped: (text: string, direction: 1 | -1) => string;
 }
 
+/** Such as "102.5". More would not fit between the buttons on a narrow phone. */
+const LONGEST_LARGE_TEXT = 5;
+
 /** A large number that can be typed, or stepped with a thumb. */
 export function Stepper({ name, label, step, inputMode, stepped }: StepperProps): ReactNode {
   const palette = usePalette();
@@ -62,6 +65,7 @@ export function Stepper({ name, label, step, inputMode, stepped }: StepperProps)
             maxFontSizeMultiplier={1.2}
             style={[
               styles.input,
+              value.length > LONGEST_LARGE_TEXT && styles.smaller,
               { color: palette.text, borderColor: error ? palette.danger : edge },
             ]}
           />
@@ -80,12 +84,13 @@ export function Stepper({ name, label, step, inputMode, stepped }: StepperProps)
 }
 
 const styles = StyleSheet.create({
-  stepper: { gap: space.sm },
-  line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
+  stepper: { alignItems: 'center', gap: space.sm },
+  line: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
   step: { width: 56, height: 56 },
   field: { flex: 1 },
   input: {
     width: '100%',
+    minHeight: 60,
     padding: 0,
     borderBottomWidth: 1,
     textAlign: 'center',
@@ -93,4 +98,5 @@ const styles = StyleSheet.create({
     fontSize: textStyles.hero.fontSize,
     fontVariant: ['tabular-nums'],
   },
+  smaller: { fontSize: textStyles.title.fontSize },
 });

@@ -13,12 +13,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useOnline } from '@/api/connectivity';
-import { Figure, Notice } from '@/components/ui';
+import { Figure, FigureRow, Notice } from '@/components/ui';
 import type { Log } from '@/features/queue/logbook';
 import { scoreTone, space } from '@/theme';
 import { countOf, formatDay } from '@/wording';
-
-import { FigureRow } from '../figure-row';
 
 interface LogSummaryProps {
   log: Log;
@@ -79,11 +77,7 @@ function Bests({ log: { lifts, records }, unit, today }: LogSummaryProps): React
           value={formatFigure(shownWeight(weight.weightKg, unit))}
           unit={unit}
         />
-        <Figure
-          label="This week"
-          value={formatFigure(Math.round(shownTotal(weekKg, unit)))}
-          unit={unit}
-        />
+        <Figure label="This week" value={formatFigure(shownTotal(weekKg, unit))} unit={unit} />
         {scored && scored.formScore !== null && (
           <Figure
             label="Latest form"

@@ -35,12 +35,12 @@ export function SetRow({ number, lift, holdsRecord, unit }: SetRowProps): ReactN
       </Text>
       <View style={styles.body}>
         <View style={styles.line}>
-          <Text variant="strong" style={styles.set}>
-            {set}
-          </Text>
-          {marks.map((mark) => (
-            <Badge key={mark.label} {...mark} />
-          ))}
+          <Text variant="strong">{set}</Text>
+          <View style={styles.marks}>
+            {marks.map((mark) => (
+              <Badge key={mark.label} {...mark} />
+            ))}
+          </View>
         </View>
         {Boolean(remark) && (
           <Text variant="small" ink={refusal ? 'danger' : 'muted'} numberOfLines={refusal ? 3 : 1}>
@@ -64,6 +64,12 @@ const styles = StyleSheet.create({
   },
   number: { flexShrink: 0, minWidth: space.md },
   body: { flex: 1 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
-  set: { flexGrow: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+  marks: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
 });

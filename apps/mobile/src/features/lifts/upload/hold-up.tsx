@@ -33,7 +33,7 @@ export function HoldUp({ lift: { id, status, unsent, video } }: { lift: LoggedLi
     <Notice
       icon="time-outline"
       title="The video did not get through"
-      detail={`Try ${video.attempts + 1} of ${MAX_UPLOAD_ATTEMPTS} starts by itself at ${format(video.nextTryAt, 'HH:mm')}.`}
+      detail={`Attempt ${video.attempts + 1} of ${MAX_UPLOAD_ATTEMPTS} starts by itself at ${format(video.nextTryAt, 'HH:mm')}.`}
     >
       <Button label="Try now" onPress={() => send(video.fileName)} />
     </Notice>

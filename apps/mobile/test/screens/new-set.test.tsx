@@ -1,0 +1,116 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { enterSet, expectOnServer, fillIn, findRow, openLog, press, saveSet } from '../support';
+
+test('acceptance check 2: 140 kg × 5 shows an estimated 1RM of 163.5 kg and 700 kg of volume', async () => {
+  await openLog();
+
+  await saveSet('140', '5');
+  await press(/^140 kg × 5/);
+
+  await screen.findByText('Volume');
+  expect(screen.getByText('163.5 kg')).toBeVisible();
+  expect(screen.getByText('700 kg')).toBeVisible();
+});
+
+test('two taps repeat the last set', async () => {
+  const { lifter } = await openLog([{ weightKg: 102.05828325, reps: 3, note: 'Belt' }]);
+
+  await press('New set');
+  await press('Save set');
+
+  await expectOnServer(lifter, [{ weightKg: 102.05828325, reps: 3, note: null }, { note: 'Belt' }]);
+});
+
+test('the estimate follows the steppers', async () => {
+  await openLog([], { unit: 'lb' });
+  await enterSet('220', '9');
+
+  await press('Add 5 lb');
+  await press('Add a rep');
+
+  expect(await screen.findByText('300 lb')).toBeVisible();
+});
+
+test('a set can be back-dated and given a note', async () => {
+  const { lifter } = await openLog();
+  await enterSet('65,5', '8');
+
+  await press(/^Date/);
+  await fillIn('Day', '2025-03-09');
+  await fillIn('Note', ' Straps ');
+  await press('Save set');
+
+  await expectOnServer(lifter, [{ weightKg: 65.5, performedAt: '2025-03-09', note: 'Straps' }]);
+});
+
+test('each mistake is shown at its field', async () => {
+  await openLog();
+  await enterSet('601', '21');
+
+  await press('Save set');
+
+  expect(await screen.findByText('Enter at most 600 kg.')).toBeVisible();
+  expect(screen.getByText('Enter 1 to 20 reps.')).toBeVisible();
+});
+
+test('a double tap on Save saves once', async () => {
+  const { lifter, device } = await openLog();
+  await enterSet('140', '5');
+  const save = screen.getByRole('button', { name: 'Save set' });
+
+  fireEvent.press(save);
+  fireEvent.press(save);
+
+  await findRow('140 kg × 5, Current record');
+  expect(await lifter.readLog()).toHaveLength(1);
+  expect(device.celebrate).toHaveBeenCalledTimes(1);
+});
+
+test('where the queue cannot be written, the form says so and keeps what was typed', async () => {
+  const { lifter, device } = await openLog();
+  await enterSet('142.5', '4');
+  device.storage.setItem.mockRejectedValueOnce(new Error('The disk is full.'));
+
+  await press('Save set');
+  await screen.findByText('The set was not saved');
+  await press('Save set');
+
+  await expectOnServer(lifter, [{ weightKg: 142.5, reps: 4 }]);
+});
+
+test('a lifter who would lose typed text is asked, and can stay', async () => {
+  const { lifter, device } = await openLog();
+  await enterSet('140', '5');
+  device.confirm.mockResolvedValueOnce(false);
+
+  router.back();
+  await waitFor(() => expect(device.confirm).toHaveBeenCalled());
+  await press('Save set');
+
+  await expectOnServer(lifter, [{ weightKg: 140 }]);
+});
+
+test('an untouched form is left with no question', async () => {
+  const { device } = await openLog([{}]);
+  await press('New set');
+  await screen.findByLabelText('Reps');
+
+  router.back();
+
+  await screen.findByRole('button', { name: 'New set' });
+  expect(device.confirm).not.toHaveBeenCalled();
+});
+
+test('discarding the form removes its video from the phone', async () => {
+  const { device } = await openLog([{}]);
+  await press('New set');
+  await press('Upload');
+  await screen.findByText('Video added');
+
+  router.back();
+
+  await screen.findByRole('button', { name: 'New set' });
+  expect(device.videoFolder.count()).toBe(0);
+});

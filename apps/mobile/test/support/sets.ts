@@ -1,0 +1,42 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { fillIn, press } from './actions';
+import { openApp } from './app';
+import { signUpLifter } from './server';
+
+/** Opens Log for a new lifter who has saved these lifts, and waits until it has loaded. */
+export async function openLog(lifts = [], profile = {}) {
+  const lifter = await signUpLifter(profile);
+  for (const lift of lifts) await lifter.saveLift(lift);
+  const { device } = await openApp({ lifter });
+  await screen.findByText(lifts.length > 0 ? 'Best estimated 1RM' : 'No lifts yet');
+  return { lifter, device };
+}
+
+export async function enterSet(weight: string, reps: string) {
+  await press('New set');
+  await fillIn(/^Weight/, weight);
+  await fillIn('Reps', reps);
+}
+
+export async function saveSet(weight: string, reps: string) {
+  await enterSet(weight, reps);
+  await press('Save set');
+  await screen.findByRole('button', { name: 'New set' });
+}
+
+/** Saves 140 × 5 with a video from the library, which leads to Upload Progress. */
+export async function saveFilmedSet() {
+  await enterSet('140', '5');
+  await press('Upload');
+  await press('Save and analyse');
+}
+
+/** A set's row in Log. Its name is the set, then its marks. */
+export function findRow(name: string | RegExp) {
+  return screen.findByRole('button', { name });
+}
+
+export function expectOnServer(lifter, lifts: object[]) {
+  return waitFor(async () => expect(await lifter.readLog()).toMatchObject(lifts));
+}

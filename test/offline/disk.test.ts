@@ -1,0 +1,126 @@
+import { expect, test } from 'vitest';
+
+import { aVideo } from '../support/videos';
+import { aLifterWithPhone, CREATE, server } from './setting';
+
+const video = await aVideo();
+
+/** As the first release wrote it. Every later one must still send it. */
+const VERSION_1 = `{"version":1,"changes":[
+  {"kind":"create","liftId":"5f0c1c3e-7a41-4b8e-9d55-0a6f3c2b1e01","createdAt":"2025-04-01T18:00:00.000Z","fields":{"performedAt":"2025-04-01","weightKg":140,"reps":5,"note":null},"refusal":null},
+  {"kind":"edit","liftId":"5f0c1c3e-7a41-4b8e-9d55-0a6f3c2b1e01","fields":{"note":"Belt"},"refusal":null},
+  {"kind":"delete","liftId":"5f0c1c3e-7a41-4b8e-9d55-0a6f3c2b1e02","refusal":null}],"videos":[
+  {"liftId":"5f0c1c3e-7a41-4b8e-9d55-0a6f3c2b1e01","fileName":"a.mp4","state":"sent","attempts":1,"nextTryAt":0,"refusal":null}]}`;
+
+const failWritesTo = (name: string) => (key: string) => {
+  if (key.startsWith(name)) throw new Error('The disk is full.');
+};
+
+test('a queue in the first stored format is sent whole', async () => {
+  const { sam, phone } = await aLifterWithPhone();
+  phone.disk.set(`queue:${sam.userId}`, VERSION_1);
+
+  await phone.restart();
+  await phone.sendAll();
+
+  expect(await sam.readLog()).toMatchObject([{ weightKg: 140, note: 'Belt' }]);
+});
+
+test.each(['log', 'queue'])(
+  'a kill before a sent set is written to the %s hides nothing',
+  async (name) => {
+    const { phone } = await aLifterWithPhone();
+    const id = await phone.save();
+    phone.beforeWrite = (key) => key.startsWith(name) && phone.kill();
+    await phone.waitUntil('the kill', () => !phone.isRunning);
+
+    phone.set({ isOnline: false });
+    await phone.restart();
+
+    expect(phone.log.lifts).toMatchObject([{ id }]);
+  },
+);
+
+test('a set that cannot be written is neither shown nor sent', async () => {
+  const { phone } = await aLifterWithPhone();
+  phone.beforeWrite = failWritesTo('queue');
+
+  await expect(phone.save()).rejects.toThrow('The disk is full.');
+
+  expect(phone.log.lifts).toEqual([]);
+  expect(phone.connection.count(CREATE)).toBe(0);
+});
+
+test('a copy of the log that cannot be written holds up no set', async () => {
+  const { sam, phone } = await aLifterWithPhone();
+  phone.beforeWrite = failWritesTo('log');
+
+  await phone.save();
+  await phone.save();
+  await phone.sendAll();
+
+  expect(await sam.readLog()).toHaveLength(2);
+});
+
+test.each(['{"version":1,"changes":[{"kind":"cre', '{"version":2,"entries":[]}'])(
+  'the unreadable queue %s outlives the next save',
+  async (text) => {
+    const { sam, phone } = await aLifterWithPhone();
+    phone.disk.set(`queue:${sam.userId}`, text);
+
+    expect(await phone.restart()).toBe('set-aside');
+    await phone.save();
+
+    expect(phone.disk.get(`unreadable-queue:${sam.userId}`)).toBe(text);
+  },
+);
+
+test('the videos of an unreadable queue are kept', async () => {
+  const { sam, phone } = await aLifterWithPhone();
+  phone.set({ isOnline: false });
+  await phone.save({}, video);
+  phone.disk.set(`queue:${sam.userId}`, 'damaged');
+
+  await phone.restart();
+  await phone.restart();
+
+  expect(phone.videos.count()).toBe(1);
+});
+
+test('a video that was never saved is swept at the next launch', async () => {
+  const { phone } = await aLifterWithPhone();
+  await phone.logbook.videos.keep('file:///recording.mp4');
+
+  await phone.restart();
+
+  expect(phone.videos.count()).toBe(0);
+});
+
+test('a reply that comes after a wipe writes nothing', async () => {
+  const { phone } = await aLifterWithPhone();
+  const create = phone.connection.holdNextReply(CREATE);
+  await phone.save({}, video);
+  await create.answered();
+
+  await phone.logbook.erase();
+  create.release();
+  await phone.refresh();
+
+  expect([phone.disk.size, phone.videos.count()]).toEqual([0, 0]);
+});
+
+test("another account neither sees nor sends a lifter's queue", async () => {
+  const { phone } = await aLifterWithPhone();
+  phone.set({ isOnline: false });
+  await phone.save();
+  const alex = await server.signUp();
+
+  phone.account = alex;
+  await phone.restart();
+  phone.set({ isOnline: true });
+  const own = await phone.save();
+  await phone.sendAll();
+
+  expect(phone.log.lifts).toMatchObject([{ id: own }]);
+  expect(await alex.readLog()).toMatchObject([{ id: own }]);
+});
