@@ -1,11 +1,11 @@
 import { dayNumber, type DaySpan } from '@chalkline/shared';
 import type { ReactNode } from 'react';
-import { Rect } from 'react-native-svg';
+import { Rect, type RectProps } from 'react-native-svg';
 
 import { usePalette } from '@/theme';
 
 import { steppingProps, type Cursor } from './cursor';
-import { usePlot } from './plot';
+import { usePlot, type Plot } from './plot';
 import { PlotFrame } from './plot-frame';
 
 /** Every week that a year can touch, which is also as many as a narrow phone can tell apart. */
@@ -22,7 +22,7 @@ const STUB_HEIGHT = 2;
 /** Gives the axis a scale where every bar is empty. */
 const LOWEST_TOP = 100;
 
-export interface Bar extends DaySpan {
+interface Bar extends DaySpan {
   value: number;
 }
 
@@ -38,34 +38,32 @@ interface BarChartProps {
 export function BarChart({ label, span, bars, cursor }: BarChartProps): ReactNode {
   const palette = usePalette();
   const plot = usePlot(span, [0, Math.max(LOWEST_TOP, ...bars.map(({ value }) => value))]);
-  const slots = bars.map(({ from, to, value }) => ({
-    left: plot.x(dayNumber(from)),
-    right: plot.x(dayNumber(to) + 1),
-    height: Math.max(STUB_HEIGHT, plot.bottom - plot.y(value)),
-  }));
   const latest = bars.length - 1;
 
   function read(touch: { x: number }): void {
-    const slotsPassed = slots.filter(({ right }) => right <= touch.x).length;
-    cursor.moveTo(Math.min(slotsPassed, latest));
+    const touchedDay = Math.floor(plot.x.invert(touch.x));
+    const barsBefore = bars.filter(({ to }) => dayNumber(to) < touchedDay).length;
+    cursor.moveTo(Math.min(barsBefore, latest));
   }
 
   return (
     <PlotFrame plot={plot} onRead={read} {...steppingProps(label, cursor, bars.length)}>
-      {slots.map(({ left, right, height }, index) => {
-        const width = (right - left) * BAR_SHARE;
-        return (
-          <Rect
-            key={left}
-            x={(left + right - width) / 2}
-            y={plot.bottom - height}
-            width={width}
-            height={height}
-            rx={Math.min(CORNER, width / 2, height / 2)}
-            fill={index === (cursor.index ?? latest) ? palette.accent : palette.outline}
-          />
-        );
-      })}
+      {bars.map((bar, index) => (
+        <Rect
+          key={bar.from}
+          fill={index === (cursor.index ?? latest) ? palette.accent : palette.outline}
+          {...barShape(bar, plot)}
+        />
+      ))}
     </PlotFrame>
   );
+}
+
+function barShape({ from, to, value }: Bar, plot: Plot): RectProps {
+  const left = plot.x(dayNumber(from));
+  const right = plot.x(dayNumber(to) + 1);
+  const width = (right - left) * BAR_SHARE;
+  const height = Math.max(STUB_HEIGHT, plot.bottom - plot.y(value));
+  const rx = Math.min(CORNER, width / 2, height / 2);
+  return { x: (left + right - width) / 2, y: plot.bottom - height, width, height, rx };
 }

@@ -16,7 +16,7 @@ interface ChartLabelProps {
   children: string;
 }
 
-/** Text inside a drawing. Its size is fixed, so whatever it says is also said outside. */
+/** Text inside a drawing. It ignores the text size setting, so it never holds the main figure. */
 export function ChartLabel({
   x,
   y,
@@ -27,10 +27,10 @@ export function ChartLabel({
 }: ChartLabelProps): ReactNode {
   const palette = usePalette();
   const { fontFamily, fontSize } = textStyles[variant];
+  const baseline = { x, y: y + fontSize * HALF_CAP_HEIGHT };
   return (
     <SvgText
-      x={x}
-      y={y + fontSize * HALF_CAP_HEIGHT}
+      {...baseline}
       textAnchor={anchor}
       fontFamily={fontFamily}
       fontSize={fontSize}

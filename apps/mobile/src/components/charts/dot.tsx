@@ -16,7 +16,7 @@ interface DotProps extends DotStyle {
   y: number;
 }
 
-/** The light palette's inks look alike at this size, so a dot is always filled with a bright one. */
+/** The light palette's inks look alike at this size, so the fill is always the bright one. */
 export function Dot({ x, y, ink, hollow = false, radius = DOT_RADIUS }: DotProps): ReactNode {
   const palette = usePalette();
   const fill = hollow ? palette.card : dark[ink];

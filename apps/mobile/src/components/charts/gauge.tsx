@@ -14,7 +14,7 @@ const WIDTH = 280;
 const HEIGHT = 156;
 const CENTRE = { x: WIDTH / 2, y: HEIGHT - TRACK_WIDTH / 2 };
 
-export interface GaugeMarker {
+interface GaugeMarker {
   value: number;
   label: string;
   reached: boolean;

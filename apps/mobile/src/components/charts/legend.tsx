@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Line } from 'react-native-svg';
 
 import { Text } from '@/components/ui';
 import { space, usePalette, type Ink } from '@/theme';
@@ -44,7 +44,7 @@ export function LegendLine({ label, ink }: { label: string; ink: Ink }): ReactNo
   const palette = usePalette();
   return (
     <LegendItem label={label}>
-      <Rect y={SWATCH / 2 - 1} width={SWATCH} height={2} rx={1} fill={palette[ink]} />
+      <Line x2={SWATCH} y1={SWATCH / 2} y2={SWATCH / 2} stroke={palette[ink]} strokeWidth={2} />
     </LegendItem>
   );
 }

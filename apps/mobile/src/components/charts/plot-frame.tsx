@@ -14,7 +14,7 @@ interface PlotFrameProps extends ViewProps {
   onRead: (touch: { x: number; y: number }) => void;
 }
 
-/** A chart's axes and its touch. A tap or a sideways drag reads it; any other drag is the page's. */
+/** A chart's axes and touch. A tap, hold or sideways drag reads it; other drags are the page's. */
 export function PlotFrame({
   plot,
   onRead,

@@ -27,7 +27,7 @@ export interface Plot {
 }
 
 /** A chart fills a card that fills the screen. Knowing that saves a blank frame spent measuring. */
-export function useChartWidth(): number {
+function useChartWidth(): number {
   const marginsAndPadding = 4 * space.lg;
   return useWindowDimensions().width - marginsAndPadding;
 }

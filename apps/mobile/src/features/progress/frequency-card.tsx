@@ -9,7 +9,7 @@ import {
 import { useMemo, type ReactNode } from 'react';
 
 import { Heatmap } from '@/components/charts/heatmap';
-import { formatDay, nounFor } from '@/wording';
+import { formatWeekday, nounFor } from '@/wording';
 
 import { ChartCard } from './chart-card';
 import { useReadout, type Reading } from './use-readout';
@@ -37,5 +37,5 @@ export function FrequencyCard({ days, today }: { days: TrainingDay[]; today: Day
 }
 
 function describeCell({ day, sets }: HeatmapDay): Reading {
-  return { value: String(sets), unit: nounFor(sets, 'set'), detail: formatDay(day) };
+  return { value: String(sets), unit: nounFor(sets, 'set'), detail: formatWeekday(day) };
 }

@@ -2,8 +2,8 @@ import { trainingHistory } from '@chalkline/shared';
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 
-import { explainError } from '@/api/errors';
-import { Button, EmptyState, ErrorState, LoadingState, TabScreen } from '@/components/ui';
+import { Button, EmptyState, TabScreen } from '@/components/ui';
+import { LogNotLoaded } from '@/features/lifts/log-not-loaded';
 import { useLog } from '@/features/queue/use-log';
 
 import { ProgressCharts } from './progress-charts';
@@ -17,17 +17,10 @@ export function ProgressScreen(): ReactNode {
 }
 
 function ProgressOfLog(): ReactNode {
-  const { lifts, status, error, refresh } = useLog();
+  const { lifts, status } = useLog();
   const history = useMemo(() => trainingHistory(lifts), [lifts]);
 
-  if (status === 'loading') return <LoadingState label="Loading your progress" />;
-  if (status === 'error') {
-    // A second failure comes back as `error`.
-    const retry = (): void => void refresh().catch(() => undefined);
-    return (
-      <ErrorState title="Your progress did not load" detail={explainError(error)} onRetry={retry} />
-    );
-  }
+  if (status !== 'ready') return <LogNotLoaded />;
   if (history) return <ProgressCharts history={history} />;
   return (
     <EmptyState
