@@ -102,7 +102,7 @@ describe('the playback copy', () => {
     'of 10-bit HEVC in %s has ordinary colour',
     async (transfer) => {
       const video = await aVideo({
-        options: `-vf setparams=color_primaries=bt2020:color_trc=${transfer}:colorspace=bt2020nc
+        options: `-vf setparams=color_trc=${transfer}
         -c:v libx265 -pix_fmt yuv420p10le -x265-params log-level=none`,
         extension: 'mov',
       });

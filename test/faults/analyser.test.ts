@@ -80,3 +80,16 @@ test('on SIGTERM a worker puts its job back, at no cost in attempts', async () =
   await deployment.start('worker');
   expect(await sam.waitForResult(lift.id)).toMatchObject(FINISHED);
 });
+
+test('on SIGTERM a playback copy goes back to the queue too', async () => {
+  const { deployment, ffmpeg, worker, sam } = await aStalledAnalysis({ ANALYSIS_QUEUE_DEPTH: '1' });
+  await ffmpeg.nextCaller();
+  // The queue is full, so this video goes straight on to its copy.
+  await anUploadedLift(sam);
+  await ffmpeg.nextCaller();
+
+  expect(await worker.stop('SIGTERM')).toBe(0);
+
+  const jobs = await deployment.query("select state from pgboss.job where name = 'playback-copy'");
+  expect(jobs).toEqual([{ state: 'created' }]);
+});

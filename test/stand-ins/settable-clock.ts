@@ -1,10 +1,10 @@
-import type { Clock } from '../../apps/api/src/parts';
+import { Clock } from '../../apps/api/src/parts';
 
 /** Tells the real time until it is set, and runs on from there. */
-export class SettableClock implements Clock {
+export class SettableClock extends Clock {
   private aheadMs = 0;
 
-  now() {
+  override now() {
     return new Date(Date.now() + this.aheadMs);
   }
 

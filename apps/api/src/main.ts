@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-
 import { execa } from 'execa';
 
 import { AnalyserPool } from './analysis/analyser-pool';
@@ -31,7 +29,8 @@ async function serve(settings: Settings, roles: { api: boolean; worker: boolean 
     appleKeys: publishedAppleKeys(),
     logger,
   });
-  const toldToStop = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  // Not `once`: with no listener left, execa or a repeated signal would end the process at once.
+  const toldToStop = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 
   if (roles.worker) {
     await analyser.warmUp();

@@ -5,8 +5,8 @@ import type { Logger } from 'pino';
 
 import type { Settings } from './settings';
 
-export abstract class Mailer {
-  abstract sendSignInCode(email: string, code: string): Promise<void>;
+export interface Mailer {
+  sendSignInCode(email: string, code: string): Promise<void>;
 }
 
 export interface AnalysisResult {
@@ -14,18 +14,22 @@ export interface AnalysisResult {
   track: Track | null;
 }
 
-export abstract class Analyser {
+export interface Analyser {
   /** Rejects as soon as `signal` aborts. */
-  abstract analyse(path: string, options: { signal: AbortSignal }): Promise<AnalysisResult>;
+  analyse(path: string, options: { signal: AbortSignal }): Promise<AnalysisResult>;
 }
 
-export abstract class Clock {
-  abstract now(): Date;
+export class Clock {
+  now(): Date {
+    return new Date();
+  }
 }
 
-export const systemClock: Clock = { now: () => new Date() };
+export const systemClock = new Clock();
 
 export const SETTINGS = Symbol('settings');
+export const MAILER = Symbol('mailer');
+export const ANALYSER = Symbol('analyser');
 export const APPLE_KEYS = Symbol("Apple's key set");
 export const LOGGER = Symbol('logger');
 
@@ -45,8 +49,8 @@ export class PartsModule {
   static of(settings: Settings, parts: ServerParts): DynamicModule {
     const providers = [
       { provide: SETTINGS, useValue: settings },
-      { provide: Mailer, useValue: parts.mailer },
-      { provide: Analyser, useValue: parts.analyser },
+      { provide: MAILER, useValue: parts.mailer },
+      { provide: ANALYSER, useValue: parts.analyser },
       { provide: Clock, useValue: parts.clock },
       { provide: APPLE_KEYS, useValue: parts.appleKeys },
       { provide: LOGGER, useValue: parts.logger },

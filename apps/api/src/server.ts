@@ -1,5 +1,6 @@
 import 'reflect-metadata';
 
+import type { NestApplicationOptions } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 
@@ -12,6 +13,14 @@ import type { Settings } from './settings';
 
 /** A paused player can hold its request open for ever, so closing waits only this long. */
 const CLOSE_GRACE_MS = 8000;
+
+const NEST_OPTIONS: NestApplicationOptions = {
+  logger: false,
+  abortOnError: false,
+  bodyParser: false,
+  // So that /lifts/export is not taken for /lifts/:id.
+  routeResolutionStrategy: 'specificity',
+};
 
 export interface Server {
   /** Takes further middleware until `listen` or `work` is called. */
@@ -29,12 +38,7 @@ export async function createServer(settings: Settings, parts: ServerParts): Prom
   await migrateDatabase(settings.DATABASE_URL);
   const app = await NestFactory.create<NestExpressApplication>(
     { module: AppModule, imports: [PartsModule.of(settings, parts)] },
-    {
-      logger: false,
-      abortOnError: false,
-      bodyParser: false,
-      routeResolutionStrategy: 'specificity',
-    },
+    NEST_OPTIONS,
   );
   configureHttp(app, settings, parts.logger);
 

@@ -43,7 +43,7 @@ const environmentSchema = z.object({
     .default(0),
   DATABASE_POOL_SIZE: count.default(10),
   ANALYSERS: count.default(DEFAULT_ANALYSERS),
-  ANALYSIS_TIMEOUT_SECONDS: count.default(120),
+  ANALYSIS_TIMEOUT_SECONDS: count.default(60),
   ANALYSIS_QUEUE_DEPTH: count.default(200),
 });
 

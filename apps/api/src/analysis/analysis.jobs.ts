@@ -1,3 +1,4 @@
+import type { VideoInfo } from '@chalkline/analysis/video';
 import { failedReport } from '@chalkline/shared';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
@@ -9,10 +10,11 @@ import { LifterChanges } from '../lifters/lifter-changes';
 import { lifts } from '../lifts/lifts.tables';
 import { MediaStore } from '../media/media-store';
 import { findLiftOfJob } from '../media/video-job';
-import { Analyser, Clock, SETTINGS, type AnalysisResult } from '../parts';
+import { ANALYSER, Clock, SETTINGS, type Analyser, type AnalysisResult } from '../parts';
 import { PlaybackJobs } from '../playback/playback.jobs';
 import type { Settings } from '../settings';
 import { storeAnalysis } from './store-analysis';
+import { timeLimitSeconds } from './time-limit';
 
 const QUEUE = 'analysis';
 const MAX_ATTEMPTS = 3;
@@ -31,7 +33,7 @@ export class AnalysisJobs implements OnModuleInit {
     private readonly jobs: JobQueue,
     private readonly media: MediaStore,
     private readonly playbackJobs: PlaybackJobs,
-    private readonly analyser: Analyser,
+    @Inject(ANALYSER) private readonly analyser: Analyser,
     private readonly clock: Clock,
   ) {}
 
@@ -45,17 +47,19 @@ export class AnalysisJobs implements OnModuleInit {
   }
 
   /** For a lift that `tx` has just marked "analysing". If the queue is full, it fails at once. */
-  async enqueue(tx: Transaction, liftId: string, videoKey: string): Promise<void> {
+  async enqueue(
+    tx: Transaction,
+    liftId: string,
+    videoKey: string,
+    video: VideoInfo,
+  ): Promise<void> {
     const depth = await tx.$count(lifts, eq(lifts.status, 'analysing'));
     if (depth > this.settings.ANALYSIS_QUEUE_DEPTH) {
       await this.finish(tx, liftId, videoKey, SERVICE_BUSY);
       return;
     }
-    const timing = {
-      retryDelaySeconds: 1,
-      expireInSeconds: this.settings.ANALYSIS_TIMEOUT_SECONDS,
-    };
-    await this.jobs.enqueue(tx, QUEUE, { videoKey }, timing);
+    const expireInSeconds = timeLimitSeconds(video, this.settings.ANALYSIS_TIMEOUT_SECONDS);
+    await this.jobs.enqueue(tx, QUEUE, { videoKey }, { retryDelaySeconds: 1, expireInSeconds });
   }
 
   private async run(job: Job): Promise<void> {

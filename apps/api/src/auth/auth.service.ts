@@ -1,5 +1,5 @@
 import type { AppleSignIn, EmailVerify, SignedIn } from '@chalkline/shared';
-import { Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 
 import { unavailable } from '../http/refusals';
 import {
@@ -9,7 +9,7 @@ import {
   GUESSES_PER_NETWORK,
 } from '../limits/limits';
 import { RateLimiter } from '../limits/rate-limiter';
-import { Mailer } from '../parts';
+import { MAILER, type Mailer } from '../parts';
 import { appleTokenRefused, AppleTokens, MAX_TOKEN_AGE_HOURS } from './apple-tokens';
 import { Sessions } from './sessions';
 
@@ -22,7 +22,7 @@ export class AuthService {
     private readonly sessions: Sessions,
     private readonly appleTokens: AppleTokens,
     private readonly limiter: RateLimiter,
-    private readonly mailer: Mailer,
+    @Inject(MAILER) private readonly mailer: Mailer,
   ) {}
 
   async sendCode(email: string, network: string): Promise<void> {

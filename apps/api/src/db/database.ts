@@ -16,7 +16,8 @@ const KEEP_ALIVE_MS = 10_000;
 export type Orm = NodePgDatabase;
 export type Transaction = Orm & { $client: pg.PoolClient };
 
-export function connectionOptions(settings: Settings): pg.ClientConfig {
+/** For both pools. pg-boss types a password more narrowly than pg, and ours is in the address. */
+export function connectionOptions(settings: Settings): Omit<pg.ClientConfig, 'password'> {
   return {
     connectionString: settings.DATABASE_URL,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,

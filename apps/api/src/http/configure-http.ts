@@ -18,6 +18,8 @@ const MAX_JSON_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 30 * 60 * 1000;
 /** A phone that loses its signal never says goodbye. */
 const SILENCE_TIMEOUT_MS = 2 * 60 * 1000;
+/** Longer than a proxy's usual minute, so that it never reuses a connection as we close it. */
+const KEEP_ALIVE_MS = 75 * 1000;
 
 const validation = new StandardSchemaValidationPipe({
   exceptionFactory(issues) {
@@ -36,8 +38,11 @@ export function configureHttp(
   settings: Settings,
   logger: Logger,
 ): void {
-  app.getHttpServer().requestTimeout = REQUEST_TIMEOUT_MS;
-  app.getHttpServer().timeout = SILENCE_TIMEOUT_MS;
+  const server = app.getHttpServer();
+  server.requestTimeout = REQUEST_TIMEOUT_MS;
+  server.timeout = SILENCE_TIMEOUT_MS;
+  server.keepAliveTimeout = KEEP_ALIVE_MS;
+
   app.set('trust proxy', settings.TRUST_PROXY);
   app.use(logRequests(logger), helmet(), keepPrivate, compression());
   app.useBodyParser('json', { limit: MAX_JSON_BYTES });

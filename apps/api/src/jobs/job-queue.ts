@@ -24,6 +24,8 @@ const SCHEDULE_POLL_MS = 5000;
 
 export interface JobTiming {
   retryDelaySeconds: number;
+  /** Doubles the delay after each failure. */
+  retryBackoff?: boolean;
   /** After this long an attempt is aborted or, if its worker has died, handed to another. */
   expireInSeconds: number;
 }
@@ -63,6 +65,7 @@ export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy, OnAppl
       db: { executeSql: (text, values) => tx.$client.query(text, values) },
       retryLimit: RETRY_LIMIT,
       retryDelay: timing.retryDelaySeconds,
+      retryBackoff: timing.retryBackoff ?? false,
       expireInSeconds: timing.expireInSeconds,
     };
     await this.boss.send(queue, data, options).catch((error: unknown) => {

@@ -73,10 +73,11 @@ export class JobWorker {
 
   /** A shutdown is not the job's fault, so it goes back as new, at the front of the queue. */
   private async putBack(job: PgBoss.JobWithMetadata): Promise<void> {
-    const { id, name, data, retryLimit, retryDelay } = job;
+    const { id, name, data, retryLimit, retryDelay, retryBackoff } = job;
     // PostgreSQL gives this with decimals, and pg-boss takes only whole seconds.
     const expireInSeconds = Math.round(job.expireInSeconds);
-    await this.boss.send(name, data, { retryLimit, retryDelay, expireInSeconds, priority: 1 });
+    const options = { retryLimit, retryDelay, retryBackoff, expireInSeconds, priority: 1 };
+    await this.boss.send(name, data, options);
     await this.boss.deleteJob(name, id);
   }
 

@@ -4,8 +4,9 @@ import { eq } from 'drizzle-orm';
 import { inBatches } from '../db/batches';
 import type { Transaction } from '../db/database';
 import { invalidFields } from '../http/refusals';
-import { figuresOf, refreshRecords } from './computed-fields';
+import { figuresOf } from './computed-fields';
 import { lifts } from './lifts.tables';
+import { refreshRecords } from './refresh-records';
 
 /** Adds any number of lifts, and recomputes the records once. `tx` comes from `LifterChanges`. */
 export async function addLifts(

@@ -6,7 +6,8 @@ import {
   type LiftEdit,
   type NewLift,
 } from '@chalkline/shared';
-import { Body, Controller, Delete, Get, HttpStatus, Patch, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpStatus, Patch, Post, Req, Res } from '@nestjs/common';
+import type { Request, Response } from 'express';
 
 import { UserId } from '../auth/auth.guard';
 import { Answers } from '../http/open-api';
@@ -19,8 +20,14 @@ export class LiftsController {
 
   @Get()
   @Answers(HttpStatus.OK, 'The whole log, newest first.', liftSchema.array())
-  list(@UserId() userId: string): Promise<Lift[]> {
-    return this.lifts.list(userId);
+  async list(
+    @UserId() userId: string,
+    @Req() request: Request,
+    @Res({ passthrough: true }) response: Response,
+  ): Promise<Lift[] | undefined> {
+    response.setHeader('ETag', `W/"${await this.lifts.version(userId)}"`);
+    // Express answers 304 where the caller already holds this version.
+    return request.fresh ? undefined : this.lifts.list(userId);
   }
 
   @Post()

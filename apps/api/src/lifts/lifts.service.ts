@@ -18,9 +18,10 @@ import { LifterChanges } from '../lifters/lifter-changes';
 import { MediaStore } from '../media/media-store';
 import { Clock } from '../parts';
 import { addLifts } from './add-lifts';
-import { figuresOf, nextUpdatedAt, refreshRecords, refreshVerified } from './computed-fields';
+import { figuresOf, nextUpdatedAt, refreshVerified } from './computed-fields';
 import { deletedLifts, lifts } from './lifts.tables';
-import { noSuchLift, readLift, readLog } from './read-lifts';
+import { noSuchLift, readLift, readLog, readLogVersion } from './read-lifts';
+import { refreshRecords } from './refresh-records';
 
 /** A phone's clock may be wrong by any amount, so only what cannot be stored is refused. */
 const STORABLE_MOMENTS = { start: EARLIEST_DAY, end: '9999-01-01' };
@@ -36,6 +37,10 @@ export class LiftsService {
 
   list(userId: string): Promise<Lift[]> {
     return readLog(this.database.orm, userId);
+  }
+
+  version(userId: string): Promise<string> {
+    return readLogVersion(this.database.orm, userId);
   }
 
   get(userId: string, id: string): Promise<Lift> {

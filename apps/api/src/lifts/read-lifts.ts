@@ -1,6 +1,8 @@
-import type { Lift } from '@chalkline/shared';
+import { hash } from 'node:crypto';
+
+import { liftSchema, type Lift } from '@chalkline/shared';
 import { NotFoundException, type HttpException } from '@nestjs/common';
-import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql, sum, type SQL } from 'drizzle-orm';
 
 import { analyses } from '../analysis/analysis.tables';
 import type { Orm } from '../db/database';
@@ -17,6 +19,19 @@ export function isOwnLift(userId: string, id: string): SQL | undefined {
 /** Newest first. */
 export function readLog(orm: Orm, userId: string): Promise<Lift[]> {
   return selectLifts(orm, eq(lifts.userId, userId));
+}
+
+/**
+ * Text that changes whenever `readLog` would give something else, at a small part of its cost.
+ * Every change adds, removes or stamps a lift, and a release may add a field.
+ */
+export async function readLogVersion(orm: Orm, userId: string): Promise<string> {
+  const stamp = sql`extract(epoch from ${lifts.updatedAt})`;
+  const totals = await orm
+    .select({ total: sum(sql`uuid_hash_extended(${lifts.id}, (${stamp} * 1000)::bigint)`) })
+    .from(lifts)
+    .where(eq(lifts.userId, userId));
+  return hash('sha256', JSON.stringify([totals, Object.keys(liftSchema.shape)]), 'base64url');
 }
 
 /** Another lifter's lift is a 404, like one that never existed. */

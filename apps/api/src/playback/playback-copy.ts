@@ -13,10 +13,13 @@ const FRAMES_PER_KEYFRAME = 30;
 
 /** HDR to ordinary colour, by way of linear light. Without it the picture is grey and washed out. */
 const TONE_MAP = [
-  'zscale=transfer=linear:npl=100',
+  // HDR video always has these colours, and zscale refuses a clip that does not say so.
+  'setparams=color_primaries=bt2020:colorspace=bt2020nc',
+  // A white wall is 203 nits in HDR, and highlights reach about five times that.
+  'zscale=transfer=linear:npl=203',
   'format=gbrpf32le',
   'zscale=primaries=bt709',
-  'tonemap=hable:desat=0',
+  'tonemap=mobius:param=0.5:peak=5:desat=0',
   'zscale=transfer=bt709:matrix=bt709:range=tv',
 ];
 

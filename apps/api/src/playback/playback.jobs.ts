@@ -15,9 +15,9 @@ import { writePlaybackCopy } from './playback-copy';
 const QUEUE = 'playback-copy';
 
 /** A minute of 4K HDR takes several minutes on a small, busy machine. */
-const TIMING: JobTiming = { retryDelaySeconds: 60, expireInSeconds: 15 * 60 };
-/** An hour of tries gives someone time to free a full disk. */
-const MAX_ATTEMPTS = 60;
+const TIMING: JobTiming = { retryDelaySeconds: 5, retryBackoff: true, expireInSeconds: 15 * 60 };
+/** These stretch over about a day, which gives someone time to free a full disk. */
+const MAX_ATTEMPTS = 15;
 
 /** Makes the copy of each video that is kept, and then deletes the original. */
 @Injectable()

@@ -1,4 +1,4 @@
-import { probeVideo, UnreadableVideoError } from '@chalkline/analysis/video';
+import { probeVideo, UnreadableVideoError, type VideoInfo } from '@chalkline/analysis/video';
 import { isVideoTooLong, VIDEO_TOO_LONG_MESSAGE, type UploadedVideo } from '@chalkline/shared';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
@@ -47,14 +47,19 @@ export class UploadService {
     const videoKey = this.media.newWorkName();
     try {
       await saveTo(this.media.workPath(videoKey));
-      await this.inTurn(refuseUnusableVideo, this.media.workPath(videoKey));
-      return await this.attach(userId, liftId, videoKey);
+      const video = await this.inTurn(checkVideo, this.media.workPath(videoKey));
+      return await this.attach(userId, liftId, videoKey, video);
     } finally {
       await this.sweeper.removeUnlessNeeded(videoKey);
     }
   }
 
-  private attach(userId: string, liftId: string, videoKey: string): Promise<UploadedVideo> {
+  private attach(
+    userId: string,
+    liftId: string,
+    videoKey: string,
+    video: VideoInfo,
+  ): Promise<UploadedVideo> {
     return this.changes.apply({ userId, kind: 'lifts' }, async (tx) => {
       const { videoKey: heldKey, status } = await readLift(tx, userId, liftId);
       // Only a failed video can be replaced, so a repeated upload changes nothing.
@@ -71,18 +76,19 @@ export class UploadService {
           updatedAt: nextUpdatedAt(this.clock.now()),
         })
         .where(eq(lifts.id, liftId));
-      await this.analysisJobs.enqueue(tx, liftId, videoKey);
+      await this.analysisJobs.enqueue(tx, liftId, videoKey, video);
       if (heldKey) await this.media.removeVideo(heldKey);
       return { videoKey };
     });
   }
 }
 
-async function refuseUnusableVideo(path: string): Promise<void> {
-  const { durationSeconds } = await probeVideo(path).catch((error: unknown) => {
+async function checkVideo(path: string): Promise<VideoInfo> {
+  const video = await probeVideo(path).catch((error: unknown) => {
     throw error instanceof UnreadableVideoError
       ? invalidFields({ video: error.message })
       : unavailable(error);
   });
-  if (isVideoTooLong(durationSeconds)) throw invalidFields({ video: VIDEO_TOO_LONG_MESSAGE });
+  if (isVideoTooLong(video.durationSeconds)) throw invalidFields({ video: VIDEO_TOO_LONG_MESSAGE });
+  return video;
 }
