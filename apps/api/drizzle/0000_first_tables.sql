@@ -60,6 +60,31 @@ CREATE TABLE "verifications" (
 	"updated_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "imported_sets" (
+	"user_id" text NOT NULL,
+	"lift_id" uuid NOT NULL,
+	"performed_at" date NOT NULL,
+	"weight_kg" double precision NOT NULL,
+	"reps" integer NOT NULL,
+	CONSTRAINT "imported_sets_user_id_lift_id_pk" PRIMARY KEY("user_id","lift_id")
+);
+--> statement-breakpoint
+CREATE TABLE "leaderboard_entries" (
+	"user_id" text NOT NULL,
+	"category" text NOT NULL,
+	"period_key" text NOT NULL,
+	"value" double precision NOT NULL,
+	"sort_key" bigint NOT NULL,
+	"verified" boolean NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "leaderboard_entries_user_id_category_period_key_pk" PRIMARY KEY("user_id","category","period_key")
+);
+--> statement-breakpoint
+CREATE TABLE "stale_lifters" (
+	"user_id" text PRIMARY KEY NOT NULL,
+	"changed_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "deleted_lifts" (
 	"user_id" text NOT NULL,
 	"id" uuid NOT NULL,
@@ -104,12 +129,16 @@ CREATE TABLE "profiles" (
 ALTER TABLE "analyses" ADD CONSTRAINT "analyses_lift_id_lifts_id_fk" FOREIGN KEY ("lift_id") REFERENCES "public"."lifts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_sets" ADD CONSTRAINT "imported_sets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leaderboard_entries" ADD CONSTRAINT "leaderboard_entries_user_id_profiles_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stale_lifters" ADD CONSTRAINT "stale_lifters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_lifts" ADD CONSTRAINT "deleted_lifts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lifts" ADD CONSTRAINT "lifts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "accounts_user_id_index" ON "accounts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("identifier");--> statement-breakpoint
+CREATE INDEX "leaderboard_entries_ranking_index" ON "leaderboard_entries" USING btree ("category","period_key","sort_key","updated_at","user_id");--> statement-breakpoint
 CREATE INDEX "lifts_user_id_performed_at_index" ON "lifts" USING btree ("user_id","performed_at");--> statement-breakpoint
 CREATE INDEX "lifts_records_index" ON "lifts" USING btree ("user_id") WHERE "lifts"."is_pr_weight" or "lifts"."is_pr_e1rm";--> statement-breakpoint
 CREATE INDEX "lifts_analysing_index" ON "lifts" USING btree ("status") WHERE "lifts"."status" = 'analysing';--> statement-breakpoint
