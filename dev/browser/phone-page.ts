@@ -2,7 +2,12 @@ import type { SignedIn } from '@chalkline/shared';
 import { chromium, type Browser, type Page } from 'playwright-core';
 import which from 'which';
 
-export interface PhoneOptions {
+/** Long enough for a real analysis on a busy machine. */
+const PATIENCE_MS = 90_000;
+
+export const PHONE_SIZE = { width: 390, height: 844 };
+
+interface PhoneOptions {
   previewUrl: string;
   apiUrl: string;
   /** Opens the app already signed in. */
@@ -22,13 +27,20 @@ export async function launchChromium(): Promise<Browser> {
 
 /** A blank phone-sized page with storage of its own. `page.goto('/')` opens the preview. */
 export async function openPhone(browser: Browser, options: PhoneOptions): Promise<Page> {
-  const { previewUrl, apiUrl, account, colorScheme = 'dark', width = 390, height = 844 } = options;
+  const {
+    previewUrl,
+    apiUrl,
+    account,
+    colorScheme = 'dark',
+    width,
+    height,
+  } = { ...PHONE_SIZE, ...options };
   const localStorage = [{ name: 'api-url', value: apiUrl }];
   if (account) {
     const { token, userId } = account;
     localStorage.push({ name: 'keychain/sign-in', value: JSON.stringify({ token, userId }) });
   }
-  return browser.newPage({
+  const page = await browser.newPage({
     baseURL: previewUrl,
     viewport: { width, height },
     deviceScaleFactor: 2,
@@ -36,4 +48,6 @@ export async function openPhone(browser: Browser, options: PhoneOptions): Promis
     colorScheme,
     storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
   });
+  page.setDefaultTimeout(PATIENCE_MS);
+  return page;
 }

@@ -1,0 +1,51 @@
+import { AnalyserPool } from '../apps/api/src/analysis/analyser-pool';
+import { publishedAppleKeys } from '../apps/api/src/auth/apple-tokens';
+import { createLogger } from '../apps/api/src/logging';
+import { systemClock, type Mailer } from '../apps/api/src/parts';
+import { createServer, type Server } from '../apps/api/src/server';
+import { readSettings } from '../apps/api/src/settings';
+import { allowBrowsers } from './allow-browsers';
+
+type DevSettings = Record<'DATABASE_URL' | 'MEDIA_DIR' | 'PUBLIC_URL' | 'HOST' | 'PORT', string>;
+
+const printingMailer: Mailer = {
+  sendSignInCode(email, code) {
+    console.log(`\nThe sign-in code for ${email} is ${code}\n`);
+    return Promise.resolve();
+  },
+};
+
+/** The real API, worker and analyser, with sign-in codes printed instead of mailed. */
+export async function startDevServer(
+  devSettings: DevSettings,
+): Promise<Pick<Server, 'app' | 'close'>> {
+  const settings = readSettings({
+    ...devSettings,
+    AUTH_SECRET: 'known to all, so for development only',
+    SMTP_URL: 'smtp://mail.invalid',
+    MAIL_FROM: 'chalkline@example.com',
+  });
+  const logger = createLogger('warn');
+  const entry = new URL('../apps/api/src/analyser-process.ts', import.meta.url);
+  const analyser = new AnalyserPool({ entry, size: settings.ANALYSERS, logger });
+  const server = await createServer(settings, {
+    mailer: printingMailer,
+    analyser,
+    clock: systemClock,
+    appleKeys: publishedAppleKeys(),
+    logger,
+  });
+
+  allowBrowsers(server);
+  await server.listen();
+  await analyser.warmUp();
+  await server.work();
+
+  return {
+    app: server.app,
+    async close() {
+      await server.close();
+      await analyser.close();
+    },
+  };
+}
