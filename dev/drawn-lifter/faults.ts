@@ -16,8 +16,8 @@ export const CLEAN_PULL: Record<Stage, Posture> = {
 const FAULTS = {
   'rounded-back': { floor: { humpCm: 8 }, shin: { humpCm: 8 }, knee: { humpCm: 8 } },
   'early-hip-rise': {
-    shin: { shin: -4, thigh: 29, trunk: 81 },
-    knee: { shin: -4, thigh: 22, trunk: 63 },
+    shin: { shin: -4, thigh: 24, trunk: 84 },
+    knee: { shin: -4, thigh: 20, trunk: 66 },
   },
   'squatted-start': {
     floor: { shin: 34, trunk: 34 },
@@ -25,14 +25,14 @@ const FAULTS = {
     knee: { shin: 14, thigh: 47, trunk: 32 },
   },
   'bar-drift': { shin: { reachCm: 12 }, knee: { reachCm: 24 }, top: { reachCm: 12 } },
-  'soft-lockout': { top: { shin: 10, thigh: 19, trunk: 20 } },
-  'lean-back': { top: { shin: 6, thigh: -7, trunk: -23 } },
+  'soft-lockout': { top: { shin: 13, thigh: 23, trunk: 25 } },
+  'lean-back': { top: { shin: 8, thigh: -10, trunk: -28 } },
   hitch: {},
   'bent-arms': {
     floor: { elbowBend: 25 },
-    shin: { elbowBend: 55 },
-    knee: { elbowBend: 60 },
-    top: { elbowBend: 55 },
+    shin: { elbowBend: 68 },
+    knee: { elbowBend: 72 },
+    top: { elbowBend: 68 },
   },
   'partial-range': {
     floor: { shin: 2, thigh: 33, trunk: 52 },

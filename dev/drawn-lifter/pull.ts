@@ -44,7 +44,7 @@ export function planPull(degrees: FaultDegrees): Pull {
   const travelCm = riseCm(1);
 
   // The bar barely rises as the hips finish, and sinks in a lean-back, so height cannot steer there.
-  const steeredUpTo = 0.9;
+  const steeredUpTo = 0.95;
   const byHeight = (share: number): Posture => along(solve(riseCm, share * travelCm));
   const at = (share: number): Posture =>
     blend(
@@ -57,5 +57,5 @@ export function planPull(degrees: FaultDegrees): Pull {
 
 /** The knees slide back under the bar, which sinks onto the thighs. */
 export function hitched(posture: Posture, degree: number): Posture {
-  return blend(posture, { ...posture, shin: 27, thigh: 40, trunk: 20 }, degree);
+  return blend(posture, { ...posture, shin: 31, thigh: 45, trunk: 20 }, degree);
 }

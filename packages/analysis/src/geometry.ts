@@ -30,6 +30,10 @@ export function midpoint(a: Point, b: Point): Point {
   return pointBetween(a, b, 0.5);
 }
 
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
 export function toDegrees(radians: number): number {
   return (radians * 180) / Math.PI;
 }

@@ -3,6 +3,9 @@ import { highest, type Reading } from '../measure/reading';
 import { during } from '../series';
 import type { Check } from './check';
 
+/** A sound pull brings the bar back towards the lifter by up to this much. */
+const NORMAL_SWEEP_CM = 8;
+
 /**
  * The bar is at the legs where the pull starts or where it ends, whichever is further back. So this
  * catches a bar that swings out, and also one that was set up too far away.
@@ -15,9 +18,6 @@ function driftCm({ bar, startSeconds, lockoutSeconds }: MeasuredPull): Reading |
   return highest(path.map(({ seconds, forwardCm }) => ({ seconds, value: forwardCm - lineCm })));
 }
 
-/** A sound pull brings the bar back towards the lifter by up to this much. */
-const NORMAL_SWEEP_CM = 8;
-
 export const barDrift: Check = {
   id: 'bar-drift',
   name: 'Bar drift',
@@ -27,7 +27,7 @@ export const barDrift: Check = {
   measure: driftCm,
   unit: ' cm',
   // A phone tilted by 3° makes a straight path look 3 cm off.
-  limit: 7,
+  limit: 8,
   error: 3,
   marked: 16,
   cost: 28,

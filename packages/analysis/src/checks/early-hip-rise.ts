@@ -1,25 +1,29 @@
 import type { MeasuredPull } from '../measure/measure-set';
 import type { Posture } from '../measure/posture';
-import { highest, worstOf, type Reading } from '../measure/reading';
+import { typical, worstOf, type Reading } from '../measure/reading';
 import type { Check } from './check';
 
-/** How much further the hips have risen than the shoulders. Hips that sink are no fault. */
-function leadSince(start: Posture, now: Posture): Reading[] {
-  if (start.hipHeightCm === null || start.shoulderHeightCm === null) return [];
-  if (now.hipHeightCm === null || now.shoulderHeightCm === null) return [];
-  const hips = now.hipHeightCm - start.hipHeightCm;
-  const shoulders = Math.max(0, now.shoulderHeightCm - start.shoulderHeightCm);
-  return [{ value: hips - shoulders, seconds: now.seconds }];
+/** How far the hips have gained on the shoulders. Shoulders still coming down are not a gain. */
+function gainBetween(start: Posture, now: Posture): Reading | null {
+  if (start.hipsOverShouldersCm === null || start.shoulderHeightCm === null) return null;
+  if (now.hipsOverShouldersCm === null || now.shoulderHeightCm === null) return null;
+  const gain = now.hipsOverShouldersCm - start.hipsOverShouldersCm;
+  const shoulderDrop = Math.max(0, start.shoulderHeightCm - now.shoulderHeightCm);
+  return { value: gain - shoulderDrop, seconds: now.seconds };
 }
 
-/** Some lifters are set well before lift-off and some dip into it, so both starts are tried. */
-function hipLeadCm({ rising }: MeasuredPull): Reading | null {
-  const leads = rising
-    .slice(0, 2)
-    .map((start, index) =>
-      highest(rising.slice(index + 1).flatMap((now) => leadSince(start, now))),
-    );
-  return worstOf(...leads);
+/** The hips often go before the bar does, so any moment of the set-up may be the true start. */
+function greatestGain(postures: Posture[], liftOffSeconds: number): Reading | null {
+  const liftOff = postures.findIndex(({ seconds }) => seconds >= liftOffSeconds);
+  const gains = postures
+    .slice(0, liftOff + 1)
+    .flatMap((start, index) => postures.slice(index + 1).map((now) => gainBetween(start, now)));
+  return worstOf(...gains);
+}
+
+/** The two looks use different models, which seldom misplace the hip in the same frame. */
+function hipLeadCm({ rising, timeline, startSeconds }: MeasuredPull): Reading | null {
+  return typical([rising, timeline].flatMap((look) => greatestGain(look, startSeconds) ?? []));
 }
 
 export const earlyHipRise: Check = {
@@ -34,7 +38,7 @@ export const earlyHipRise: Check = {
   // tipped about 10°.
   limit: 8,
   error: 3,
-  marked: 20,
+  marked: 17,
   cost: 30,
   subScores: ['movementPattern', 'injuryRisk'],
   words: {

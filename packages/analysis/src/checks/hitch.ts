@@ -1,35 +1,37 @@
+import { toRadians } from '../geometry';
 import type { MeasuredPull } from '../measure/measure-set';
 import { highest, readingsOf, worstOf, type Reading } from '../measure/reading';
 import { BODY_CM } from '../measure/scale';
-import { during, withoutSpikes } from '../series';
+import { during } from '../series';
 import type { Check } from './check';
 
 /** The furthest that something falls back from the highest it has been. */
 function deepestDip(heights: Reading[]): Reading | null {
-  const steady = withoutSpikes(heights.map(({ value }) => value));
+  const values = heights.map(({ value }) => value);
   const dips = heights.map(({ seconds, value }, index) => ({
     seconds,
-    value: Math.max(...steady.slice(0, index + 1)) - (steady[index] ?? value),
+    value: Math.max(...values.slice(0, index + 1)) - value,
   }));
   return highest(dips);
 }
 
-/** Either the bar sinks, or the knees bend again and the hips sink under it. */
-function dipCm({
-  bar,
-  timeline,
-  view,
-  startSeconds,
-  lockoutSeconds,
-}: MeasuredPull): Reading | null {
-  const barHeights = during(bar, startSeconds, lockoutSeconds).map(({ seconds, heightCm }) => ({
-    seconds,
-    value: heightCm,
-  }));
-  const legLengths = readingsOf(view === 'front' ? [] : timeline, 'kneeBend').map(
-    ({ seconds, value }) => ({ seconds, value: BODY_CM.leg * Math.cos((value * Math.PI) / 360) }),
+function barHeights({ bar, startSeconds, lockoutSeconds }: MeasuredPull): Reading[] {
+  const path = during(bar, startSeconds, lockoutSeconds);
+  return path.map(({ seconds, heightCm }) => ({ seconds, value: heightCm }));
+}
+
+/** How high the knees hold the hips. In the lower half of a pull the plate hides the knees. */
+function legLengths({ timeline, view }: MeasuredPull): Reading[] {
+  const shoulders = readingsOf(timeline, 'shoulderHeightCm');
+  const heights = shoulders.map(({ value }) => value);
+  const [bottom, top] = [Math.min(...heights), Math.max(...heights)];
+  const halfway = shoulders
+    .slice(heights.indexOf(bottom))
+    .find(({ value }) => value >= (bottom + top) / 2);
+  if (!halfway || view === 'front') return [];
+  return readingsOf(during(timeline, halfway.seconds, Infinity), 'kneeBend').map(
+    ({ seconds, value }) => ({ seconds, value: BODY_CM.leg * Math.cos(toRadians(value / 2)) }),
   );
-  return worstOf(deepestDip(barHeights), deepestDip(legLengths));
 }
 
 export const hitch: Check = {
@@ -38,7 +40,8 @@ export const hitch: Check = {
   title: 'Hitching',
   part: 'legs',
   views: ['side', 'angled', 'front'],
-  measure: dipCm,
+  // Either the bar sinks, or the knees bend again and the hips sink under it.
+  measure: (pull) => worstOf(deepestDip(barHeights(pull)), deepestDip(legLengths(pull))),
   unit: ' cm',
   // Competition allows no downward movement at all, but tracking wobbles by up to 2 cm.
   limit: 5,

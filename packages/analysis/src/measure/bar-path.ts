@@ -21,7 +21,9 @@ const PLATE_RADIUS_CM = 22.5;
  * The bar rises as far as the shoulders. If the plate's scale says otherwise by more than lifters
  * differ in height, it is a small plate, or a ring on a large one.
  */
-const SCALE_TOLERANCE = 0.2;
+const SCALE_TOLERANCE = 0.3;
+/** Nor does anyone under about two metres tall pull a bar further than this. */
+const MAX_TRAVEL_CM = 70;
 
 /** A hand-held phone that moves further than this within a pull draws a path of its own. */
 const MAX_CAMERA_DRIFT_CM = 3;
@@ -37,8 +39,10 @@ export function barPathOf(
   if (!floor || !top) return null;
 
   const byPlate = PLATE_RADIUS_CM / median(plate.map(({ radius }) => radius));
-  const byBody = shoulderRiseCm / (floor.y - top.y);
-  const isTrueScale = Math.abs(byPlate / byBody - 1) <= SCALE_TOLERANCE;
+  const travelPixels = floor.y - top.y;
+  const byBody = shoulderRiseCm / travelPixels;
+  const isTrueScale =
+    Math.abs(byPlate / byBody - 1) <= SCALE_TOLERANCE && byPlate * travelPixels <= MAX_TRAVEL_CM;
   const cmPerPixel = isTrueScale ? byPlate : byBody;
 
   const drifts = plate.map(({ cameraDrift }) => distance(cameraDrift, floor.cameraDrift));

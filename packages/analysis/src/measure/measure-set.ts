@@ -5,6 +5,7 @@ import { meanSpeedMps } from './bar-speed';
 import { postureOf, type Posture } from './posture';
 import { highest, readingsOf } from './reading';
 import { cmPerPixelOf } from './scale';
+import { steadied } from './steady';
 import { viewOf, type View } from './view';
 
 /** What a check has to go on. */
@@ -12,10 +13,10 @@ export interface MeasuredPull extends PullTiming {
   view: View;
   /** From the set-up, just before lift-off, until the top is near. */
   rising: Posture[];
+  /** The same stretch from the quick look: less exact, but evenly spaced, so a stall shows. */
+  timeline: Posture[];
   /** The hold at the top. */
   top: Posture[];
-  /** Less exact than `rising`, but evenly spaced, so that a stall shows in it. */
-  timeline: Posture[];
   shoulderRiseCm: number | null;
   /** Empty where the bar could not be followed. */
   bar: BarPosition[];
@@ -24,6 +25,9 @@ export interface MeasuredPull extends PullTiming {
 
 /** The frame that is nearest to a moment can come this much before it. */
 const FRAME_SLACK_SECONDS = 0.04;
+
+/** What a lifter does earlier than this before lift-off is ritual, and no part of the pull. */
+const SET_UP_SECONDS = 0.9;
 
 function shoulderRiseOf(rising: Posture[], top: Posture[]): number | null {
   const heights = readingsOf(rising, 'shoulderHeightCm').map(({ value }) => value);
@@ -41,9 +45,10 @@ function measurePull(
   const rising = postures.filter(({ seconds }) => seconds < topFrom);
   const top = postures.slice(rising.length);
   // A lifter too hidden for a close look gives the quick look nothing but guesses.
-  const timeline = during(frames.length > 0 ? set.frames : [], timing.startSeconds, topFrom).map(
-    (frame) => postureOf({ ...frame, back: null }, set.facing, cmPerPixel),
-  );
+  const quickLook = frames.length > 0 ? set.frames : [];
+  const timeline = steadied(
+    during(quickLook, timing.startSeconds - SET_UP_SECONDS, top[0]?.seconds ?? topFrom),
+  ).map((frame) => postureOf({ ...frame, back: null }, set.facing, cmPerPixel));
   const shoulderRiseCm = shoulderRiseOf(rising, top);
   const path = shoulderRiseCm === null ? null : barPathOf(plate, set.facing, shoulderRiseCm);
   return {

@@ -1,8 +1,8 @@
 import { bulgeOf } from '../back/bulge';
 import { isSeen, middleOf, type PairedJoint } from '../body';
-import { toDegrees } from '../geometry';
+import { toDegrees, toRadians } from '../geometry';
 import type { CloseFrame, Facing } from '../observation';
-import { torsoPixels } from './scale';
+import { BODY_CM, torsoPixels } from './scale';
 
 /** One frame in a coach's terms. Angles are in degrees. Whatever was not seen is null. */
 export interface Posture {
@@ -17,6 +17,8 @@ export interface Posture {
   shoulderHeightCm: number | null;
   hipHeightCm: number | null;
   ankleHeightCm: number | null;
+  /** From the trunk's slope alone, so a hip placed too far along the body does not change it. */
+  hipsOverShouldersCm: number | null;
   /** As a percentage of the torso's length. */
   backBulge: number | null;
 }
@@ -47,6 +49,7 @@ export function postureOf(frame: CloseFrame, facing: Facing, cmPerPixel: number)
     shoulderHeightCm: heightCm('Shoulder'),
     hipHeightCm: heightCm('Hip'),
     ankleHeightCm: heightCm('Ankle'),
+    hipsOverShouldersCm: ifSeen(['Hip', 'Shoulder'], -BODY_CM.torso * Math.cos(toRadians(trunk))),
     backBulge:
       bulge === null ? null : ifSeen(['Hip', 'Shoulder'], (100 * bulge) / torsoPixels(pose)),
   };

@@ -3,7 +3,7 @@ import { CHECKS } from '../checks';
 import type { Check } from '../checks/check';
 import { measureSet } from '../measure/measure-set';
 import type { ObservedSet } from '../observation';
-import { judgeRep } from './judge';
+import { errorOf, judgeRep } from './judge';
 import { howToFilm } from './phrases';
 import { repFeedback } from './rep-feedback';
 import { partlySeenScores, scoreOf } from './scores';
@@ -18,7 +18,7 @@ function setCheckOf(check: Check, { seen, view }: SetSummary): SetCheck {
     name: check.name,
     value: judgement ? Math.round(judgement.typicalValue) : null,
     unit: check.unit,
-    error: check.error,
+    error: errorOf(check, view),
     howToFilm: judgement ? null : howToFilm(check, view),
   };
 }

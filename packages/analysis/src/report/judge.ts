@@ -3,6 +3,7 @@ import { CHECKS } from '../checks';
 import type { Check } from '../checks/check';
 import type { MeasuredPull } from '../measure/measure-set';
 import type { Reading } from '../measure/reading';
+import type { View } from '../measure/view';
 
 /** What one check took away: from a rep, or from a set's average rep. */
 export interface Loss {
@@ -12,6 +13,7 @@ export interface Loss {
 
 /** One check on one rep. `borderline` is short of the limit by less than the measuring error. */
 export interface Judgement extends Loss, Reading {
+  limit: number;
   outcome: 'clean' | 'borderline' | 'fault';
 }
 
@@ -31,14 +33,25 @@ export interface SetJudgement extends Loss {
 /** A fault can be worse than marked, but no single reading may wipe out a score. */
 const MAX_SEVERITY = 1.2;
 
-export function judge(check: Check, reading: Reading): Judgement {
+/** Seen at an angle, a reading can be twice as far off. */
+export function errorOf(check: Check, view: View): number {
+  return view === 'side' ? check.error : 2 * check.error;
+}
+
+export function judge(check: Check, reading: Reading, view: View): Judgement {
+  // Nothing is better than none: an arched back is no flatter than a flat one.
+  const value = Math.max(0, reading.value);
+  // The further doubt of an angled view goes in the lifter's favour.
+  const allowance = errorOf(check, view) - check.error;
+  const limit = check.limit + allowance;
+
   const cleanUpTo = check.limit - check.error;
-  const severity = clamp((reading.value - cleanUpTo) / (check.marked - cleanUpTo), 0, MAX_SEVERITY);
-  const pointsLost = Math.round(check.cost * severity);
+  const severity = (value - allowance - cleanUpTo) / (check.marked - cleanUpTo);
+  const pointsLost = Math.round(check.cost * clamp(severity, 0, MAX_SEVERITY));
   const shortOfFault = pointsLost > 0 ? 'borderline' : 'clean';
   // The lifter is shown whole figures, and the outcome must agree with what they read.
-  const outcome = Math.round(reading.value) >= check.limit ? 'fault' : shortOfFault;
-  return { check, ...reading, pointsLost, outcome };
+  const outcome = Math.round(value) >= limit ? 'fault' : shortOfFault;
+  return { check, value, seconds: reading.seconds, limit, pointsLost, outcome };
 }
 
 const costliestFirst = (a: Loss, b: Loss): number => b.pointsLost - a.pointsLost;
@@ -46,7 +59,7 @@ const costliestFirst = (a: Loss, b: Loss): number => b.pointsLost - a.pointsLost
 export function judgeRep(pull: MeasuredPull, repIndex: number): JudgedRep {
   const judgements = CHECKS.flatMap((check) => {
     const reading = check.views.includes(pull.view) ? check.measure(pull) : null;
-    return reading ? [judge(check, reading)] : [];
+    return reading ? [judge(check, reading, pull.view)] : [];
   });
   return { repIndex, pull, judgements: judgements.toSorted(costliestFirst) };
 }

@@ -8,12 +8,12 @@ const MAX_STRENGTHS = 3;
 
 const MISSED = 'The bar left the floor but you did not reach standing, so this one is not counted.';
 
-function findingOf({ check, outcome, value, seconds, pointsLost }: Judgement): Finding {
+function findingOf({ check, outcome, value, limit, seconds, pointsLost }: Judgement): Finding {
   return {
     check: check.id,
     title: outcome === 'fault' ? check.title : `${check.name} near the limit`,
     measured: `${figureOf(check, value)} ${check.words.measure}`,
-    expected: `under ${figureOf(check, check.limit)}`,
+    expected: `under ${figureOf(check, limit)}`,
     atSeconds: seconds,
     part: check.part,
     pointsLost,
