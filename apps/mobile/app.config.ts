@@ -10,14 +10,6 @@ const CAMERA_REASON =
   'Chalkline films your set so that it can score your form. No sound is recorded.';
 const LIBRARY_REASON = 'Chalkline opens the video you choose so that it can score your form.';
 
-// Both systems refuse plain HTTP in a release, so such a build could never reach its server.
-if (
-  process.env.NODE_ENV === 'production' &&
-  !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')
-) {
-  throw new Error('A release build needs EXPO_PUBLIC_API_URL: the https:// address of its server.');
-}
-
 const config: ExpoConfig = {
   name: 'Chalkline',
   slug: 'chalkline',
@@ -78,4 +70,14 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** A function, since Expo first loads this file before it knows that the build is a release. */
+export default function checkedConfig(): ExpoConfig {
+  const isRelease = process.env.NODE_ENV === 'production';
+  // Both systems refuse plain HTTP in a release, so such a build could never reach its server.
+  if (isRelease && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+    throw new Error(
+      'A release build needs EXPO_PUBLIC_API_URL: the https:// address of its server.',
+    );
+  }
+  return config;
+}
