@@ -33,6 +33,7 @@ export function AnalysisReport({ lift, analysis }: AnalysisReportProps): ReactNo
   const summaryHeight = useRef(0);
 
   function scrollToReplay(): void {
+    // Past the screen's padding and the summary, less a sliver of air above the video.
     scrollView.current?.scrollTo({
       y: summaryHeight.current + space.xxl,
       animated: !reducedMotion,

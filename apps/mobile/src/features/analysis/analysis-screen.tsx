@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { explainError } from '@/api/errors';
 import { Button, EmptyState, ErrorState, LoadingState, Screen } from '@/components/ui';
-import { failureOf, type LoggedLift } from '@/features/queue/logged-lift';
+import { failureOf, isAwaitingResult, type LoggedLift } from '@/features/queue/logged-lift';
 
 import { AnalysisFailure } from './analysis-failure';
 import { AnalysisReport } from './analysis-report';
@@ -16,7 +16,7 @@ export function AnalysisScreen({ lift }: { lift: LoggedLift }): ReactNode {
   if (analysis) return <AnalysisReport lift={lift} analysis={analysis} />;
   if (failure) return <AnalysisFailure lift={lift} reason={failure} />;
   if (lift.status === 'logged') return <NoVideo liftId={lift.id} />;
-  if (lift.status !== 'analysed') return <Redirect href={`/lifts/${lift.id}/upload`} />;
+  if (isAwaitingResult(lift)) return <Redirect href={`/lifts/${lift.id}/upload`} />;
   if (!error) return <LoadingState label="Loading the analysis" />;
   return (
     <ErrorState

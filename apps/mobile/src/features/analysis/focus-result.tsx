@@ -1,15 +1,14 @@
 import type { FocusChange, Lift } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 
-import { Notice, type IconName } from '@/components/ui';
-import type { Tone } from '@/theme';
+import { Notice, type NoticeProps } from '@/components/ui';
 
 import { useFocusChange } from './use-focus';
 
-const OUTCOMES: Record<FocusChange['outcome'], { words: string; icon: IconName; tone: Tone }> = {
-  better: { words: 'better', icon: 'checkmark-circle', tone: 'good' },
-  steady: { words: 'no clear change', icon: 'locate', tone: 'neutral' },
-  worse: { words: 'worse', icon: 'alert-circle', tone: 'fair' },
+const OUTCOMES: Record<FocusChange['outcome'], NoticeProps> = {
+  better: { title: 'Your focus got better', icon: 'checkmark-circle', tone: 'good' },
+  steady: { title: 'No clear change in your focus', icon: 'locate', tone: 'neutral' },
+  worse: { title: 'Your focus got worse', icon: 'alert-circle', tone: 'fair' },
 };
 
 /** Says whether the last cue worked. */
@@ -18,13 +17,6 @@ export function FocusResult({ lift }: { lift: Lift }): ReactNode {
   if (!change) return null;
 
   const { outcome, name, before, after, unit } = change;
-  const { words, icon, tone } = OUTCOMES[outcome];
-  return (
-    <Notice
-      icon={icon}
-      tone={tone}
-      title={`${name}: ${words}`}
-      detail={`Your focus was ${before}${unit} last time, and ${after}${unit} now.`}
-    />
-  );
+  const detail = `${name} on a typical rep: ${before}${unit} last time, ${after}${unit} now.`;
+  return <Notice {...OUTCOMES[outcome]} detail={detail} />;
 }

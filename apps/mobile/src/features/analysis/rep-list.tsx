@@ -35,7 +35,7 @@ function RepRow({
   replay,
   onWatch,
 }: RepListProps & { rep: RepFeedback }): ReactNode {
-  const [expanded, setExpanded] = useState(false);
+  const [expanded, setExpanded] = useState(analysis.reps.length === 1);
 
   function toggle(): void {
     if (!expanded) replay.loopRep(rep);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ScoreRing } from '@/components/charts/score-ring';
 import { Badge, Text, Touchable } from '@/components/ui';
+import { VERIFIED } from '@/features/lifts/marks';
 import { useProfile } from '@/features/profile/use-profile';
 import { space } from '@/theme';
 import { formatWeekday } from '@/wording';
@@ -22,6 +23,8 @@ const RING_SIZE = 148;
 export function ScoreSummary({ lift, analysis, onExplain }: ScoreSummaryProps): ReactNode {
   const { unit } = useProfile();
   const { score, tone, caveats, spoken } = overallScore(analysis);
+  // A long set wraps before its reps, not after the sign.
+  const set = formatSet(lift, unit).replace('× ', '×\u00A0');
 
   return (
     <View style={styles.summary}>
@@ -36,10 +39,10 @@ export function ScoreSummary({ lift, analysis, onExplain }: ScoreSummaryProps): 
           <Text variant="label" ink="muted">
             {formatWeekday(lift.performedAt)}
           </Text>
-          <Text variant="title">{formatSet(lift, unit)}</Text>
+          <Text variant="title">{set}</Text>
           {lift.verified && (
             <Touchable aria-label="Verified: what it means" onPress={onExplain} style={styles.mark}>
-              <Badge label="Verified" icon="shield-checkmark" tone="accent" />
+              <Badge {...VERIFIED} />
             </Touchable>
           )}
         </View>

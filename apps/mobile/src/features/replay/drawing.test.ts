@@ -49,6 +49,13 @@ test('the part at fault moves to the warning pen', () => {
   expect(draw([aFrame(1, LEG)], [aRep(HITCH)], 1)).toMatchObject({ faults: THIGH, skeleton: '' });
 });
 
+test('a rounded back marks the trunk too, for the frames that have no outline', () => {
+  const frame = aFrame(1, { leftShoulder: [560, 520], leftHip: [300, 600] });
+  const rep = aRep({ faults: ['round'], findings: [{ check: 'round', part: 'back' }] });
+
+  expect(draw([frame], [rep], 1).faults).toBe('M560.0 520.0L300.0 600.0');
+});
+
 test('a reading that was only near its limit is not marked', () => {
   expect(draw([aFrame(1, LEG)], [aRep({ ...HITCH, faults: [] })], 1).faults).toBe('');
 });

@@ -18,8 +18,10 @@ export interface Drawing {
   plumbLine: string;
 }
 
+type Part = Finding['part'];
+
 interface Stroke {
-  part: Finding['part'];
+  part: Part;
   path: string;
 }
 
@@ -55,6 +57,12 @@ function plumbLine(bar: Motion, rep: RepFeedback): string {
   return floor && top ? line([floor, [floor[0], top[1]]]) : '';
 }
 
+/** The back's outline is traced only early in a pull, so the trunk shares its warning. */
+function partsAtFault(rep: RepFeedback): Part[] {
+  'worklet';
+  return faultsOf(rep).flatMap(({ part }) => (part === 'back' ? [part, 'trunk'] : [part]));
+}
+
 export function drawingAt(scene: Scene, reps: RepFeedback[], seconds: number): Drawing {
   'worklet';
   const rep = repAt(reps, seconds);
@@ -67,10 +75,10 @@ export function drawingAt(scene: Scene, reps: RepFeedback[], seconds: number): D
     { part: 'bar', path: barPath(scene.bar, rep, seconds) },
   ];
 
-  const faults = rep ? faultsOf(rep) : [];
+  const faulty = rep ? partsAtFault(rep) : [];
   const pathOf = (strokes: Stroke[], { atFault }: { atFault: boolean }): string =>
     strokes
-      .filter((stroke) => faults.some(({ part }) => part === stroke.part) === atFault)
+      .filter(({ part }) => faulty.includes(part) === atFault)
       .map(({ path }) => path)
       .join('');
 

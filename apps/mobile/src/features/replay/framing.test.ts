@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { frameLifter, toStage } from './framing';
 
 const STAGE = 360;
+const REPS = [{ startSeconds: 0, endSeconds: 2 }];
 const PORTRAIT = 9 / 16;
 const LANDSCAPE = 16 / 9;
 
@@ -21,41 +22,49 @@ const anyTrack = fc
 
 function forAnyTrack(check) {
   fc.assert(
-    fc.property(anyTrack, (track) => check(track, frameLifter(track, STAGE))),
+    fc.property(anyTrack, (track) => check(track, frameLifter(track, REPS, STAGE))),
     { seed: 1 },
   );
 }
 
 test('a portrait picture that the lifter fills stands between two side bars', () => {
-  const picture = frameLifter(aTrack(PORTRAIT, standingAt(500, 100, 950)), STAGE);
+  const picture = frameLifter(aTrack(PORTRAIT, standingAt(500, 100, 950)), REPS, STAGE);
 
   expect(toStage([0, 0], picture)).toEqual([78.75, 0]);
   expect(toStage([1000, 1000], picture)).toEqual([281.25, 360]);
 });
 
 test('a landscape picture loses its sides, so that the lifter fills the stage', () => {
-  const picture = frameLifter(aTrack(LANDSCAPE, standingAt(400, 100, 950)), STAGE);
+  const picture = frameLifter(aTrack(LANDSCAPE, standingAt(400, 100, 950)), REPS, STAGE);
 
   expect(picture).toMatchObject({ top: 0, width: 640, height: 360 });
   expect(toStage([400, 500], picture)).toEqual([expect.closeTo(180), 180]);
 });
 
 test('a lifter at the edge of the picture leaves no part of the stage bare', () => {
-  const picture = frameLifter(aTrack(LANDSCAPE, standingAt(980, 100, 950)), STAGE);
+  const picture = frameLifter(aTrack(LANDSCAPE, standingAt(980, 100, 950)), REPS, STAGE);
 
   expect(picture.left + picture.width).toBeCloseTo(STAGE);
 });
 
 test('a distant lifter is enlarged only as far as the picture can bear', () => {
-  const picture = frameLifter(aTrack(LANDSCAPE, standingAt(500, 480, 520)), STAGE);
+  const picture = frameLifter(aTrack(LANDSCAPE, standingAt(500, 480, 520)), REPS, STAGE);
 
   expect(picture.height).toBeCloseTo(600);
 });
 
 test('a picture in which nobody was seen is shown whole', () => {
-  const picture = frameLifter(aTrack(LANDSCAPE, [null]), STAGE);
+  const picture = frameLifter(aTrack(LANDSCAPE, [null]), REPS, STAGE);
 
   expect(picture).toEqual({ left: 0, top: 78.75, width: 360, height: 202.5 });
+});
+
+test('walking up to the phone after the set does not change the framing', () => {
+  const track = aTrack(LANDSCAPE, standingAt(500, 400, 800));
+  const walking = { seconds: 5, joints: standingAt(900, 0, 1000), backLine: null, bar: null };
+  const longer = { ...track, frames: [...track.frames, walking] };
+
+  expect(frameLifter(longer, REPS, STAGE)).toEqual(frameLifter(track, REPS, STAGE));
 });
 
 test('the picture is never stretched', () => {

@@ -1,4 +1,12 @@
-import { clamp, TRACK_SCALE, type Track, type TrackPoint } from '@chalkline/shared';
+import {
+  clamp,
+  TRACK_SCALE,
+  type RepFeedback,
+  type Track,
+  type TrackPoint,
+} from '@chalkline/shared';
+
+import { repAt } from './rep-times';
 
 /** Where the whole picture lies on the square stage, in points. It may overhang the stage. */
 export interface PictureBox {
@@ -24,8 +32,14 @@ const MARGIN = { above: 0.3, below: 0.2, beside: 0.25 };
 const TIGHTEST_CROP = 0.6;
 
 /** Places the picture so that the lifter fills the stage, however the phone was held. */
-export function frameLifter({ aspectRatio, frames }: Track, stageSize: number): PictureBox {
-  const points = frames.flatMap(({ joints, bar }) => [...joints, bar]).filter((p) => p !== null);
+export function frameLifter(
+  { aspectRatio, frames }: Track,
+  reps: RepFeedback[],
+  stageSize: number,
+): PictureBox {
+  // Outside the reps, the lifter walks right up to the phone.
+  const lifting = frames.filter(({ seconds }) => repAt(reps, seconds));
+  const points = lifting.flatMap(({ joints, bar }) => [...joints, bar]).filter((p) => p !== null);
   const { across, down } = extentsOf(points, aspectRatio);
   const tightest = TIGHTEST_CROP * Math.min(aspectRatio, 1);
   const height = stageSize / Math.max(across.to - across.from, down.to - down.from, tightest);

@@ -1,7 +1,9 @@
 import type { RepFeedback } from '@chalkline/shared';
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Choices } from '@/components/ui';
+import { space } from '@/theme';
 
 import type { Replay } from './use-replay';
 
@@ -17,19 +19,29 @@ export function RepChips({ replay, reps }: { replay: Replay; reps: RepFeedback[]
   }
 
   return (
-    <Choices
-      label="What to play"
-      shape="chips"
-      value={replay.selection?.rep.repIndex ?? WHOLE_SET}
-      onChange={choose}
-      choices={[
-        { value: WHOLE_SET, label: 'Set', spoken: 'Play the whole set' },
-        ...reps.map(({ repIndex }) => ({
-          value: repIndex,
-          label: String(repIndex),
-          spoken: `Loop rep ${repIndex}`,
-        })),
-      ]}
-    />
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.chips}
+    >
+      <Choices
+        label="What to play"
+        shape="chips"
+        value={replay.selection?.rep.repIndex ?? WHOLE_SET}
+        onChange={choose}
+        choices={[
+          { value: WHOLE_SET, label: 'Set', spoken: 'Play the whole set' },
+          ...reps.map(({ repIndex }) => ({
+            value: repIndex,
+            label: String(repIndex),
+            spoken: `Loop rep ${repIndex}`,
+          })),
+        ]}
+      />
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

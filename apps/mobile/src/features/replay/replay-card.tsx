@@ -1,6 +1,6 @@
 import type { RepFeedback } from '@chalkline/shared';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useOnline } from '@/api/connectivity';
 import { Button, Card, Divider, IconButton, Notice } from '@/components/ui';
@@ -35,13 +35,7 @@ export function ReplayCard({ replay, liftId, reps, toneOf }: ReplayCardProps): R
         />
         <Timeline replay={replay} reps={reps} toneOf={toneOf} />
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
-        <RepChips replay={replay} reps={reps} />
-      </ScrollView>
+      {reps.length > 1 && <RepChips replay={replay} reps={reps} />}
       {selection?.finding && (
         <>
           <Divider />
@@ -74,8 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.lg,
     paddingHorizontal: space.lg,
-    paddingTop: space.md,
+    paddingVertical: space.sm,
   },
-  chips: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm },
   evidence: { paddingHorizontal: space.lg, paddingVertical: space.md },
 });

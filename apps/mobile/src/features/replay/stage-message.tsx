@@ -21,6 +21,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.md,
-    backgroundColor: dark.card,
+    backgroundColor: dark.well,
   },
 });

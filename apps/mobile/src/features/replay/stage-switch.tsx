@@ -35,9 +35,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,
-    borderColor: 'transparent',
+    borderColor: dark.divider,
     borderRadius: corner.pill,
-    backgroundColor: dark.scrim,
+    backgroundColor: dark.card,
   },
   on: { borderColor: dark.accent },
 });

@@ -70,7 +70,7 @@ export function usePlayback(liftId: string, startSeconds: number): Playback {
     play: () => setPlaying(true),
     pause: () => {
       // At once, or the video would run on past a seek that follows.
-      player.pause();
+      if (ready) player.pause();
       setPlaying(false);
     },
     seek: (seconds) => {

@@ -12,13 +12,8 @@ export function CardHeadline({ lift, unit }: { lift: Lift; unit: Unit }): ReactN
   const record = recordLabel(lift);
 
   return (
-    <View>
-      <View style={styles.overline}>
-        <CardText variant="label" ink="accent" size={40}>
-          Deadlift
-        </CardText>
-        {record !== null && <CardPill label={record} icon="trophy" tone="record" />}
-      </View>
+    <View style={styles.headline}>
+      {record !== null && <CardPill label={record} icon="trophy" tone="record" />}
       <CardText variant="hero" size={size}>
         {weight}
         <CardText variant="heading" ink="muted" size={size * 0.35}>{` ${unit}`}</CardText>
@@ -36,7 +31,7 @@ export function CardHeadline({ lift, unit }: { lift: Lift; unit: Unit }): ReactN
 
 /** The largest size at which this weight and "× 20" share a line. */
 function sizeToFit(weight: string): number {
-  if (weight.length <= 3) return 280;
+  if (weight.length <= 3) return 270;
   return weight.length <= 5 ? 220 : 175;
 }
 
@@ -46,5 +41,5 @@ function recordLabel({ isPrWeight, isPrE1rm }: Lift): string | null {
 }
 
 const styles = StyleSheet.create({
-  overline: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  headline: { alignItems: 'flex-start' },
 });

@@ -17,7 +17,7 @@ export function CardScores({ report }: { report: ScoredReport }): ReactNode {
         <CardText variant="hero" size={120}>
           {score}
         </CardText>
-        <CardText variant="label" ink="muted" size={26}>
+        <CardText variant="label" ink="muted" size={24}>
           {caveats[0] ?? 'Overall'}
         </CardText>
       </ScoreRing>
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     borderRadius: px(42),
     backgroundColor: dark.card,
   },
-  bars: { flex: 1, gap: px(22) },
+  bars: { flex: 1, gap: px(18) },
   bar: { gap: px(8) },
   words: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   track: { height: px(14), borderRadius: corner.pill, backgroundColor: dark.well },

@@ -8,7 +8,7 @@ import { px } from './card-size';
 import { platesFor } from './plates';
 
 /** In the picture's pixels. Plates grow thinner where a heavy bar needs the room. */
-const FULL_PLATE = { width: 44, height: 340 };
+const FULL_PLATE = { width: 32, height: 300 };
 
 /** The bar as it was loaded, for a card that has no scores to show. */
 export function LoadedBar({ weightKg, unit }: { weightKg: number; unit: Unit }): ReactNode {
@@ -42,12 +42,12 @@ const styles = StyleSheet.create({
   shaft: {
     position: 'absolute',
     width: '100%',
-    height: px(20),
+    height: px(14),
     borderRadius: px(6),
     backgroundColor: dark.text,
   },
-  end: { width: '29%', flexDirection: 'row', alignItems: 'center', gap: px(5) },
+  end: { width: '25%', flexDirection: 'row', alignItems: 'center', gap: px(4) },
   leftEnd: { flexDirection: 'row-reverse' },
-  collar: { width: px(18), height: px(60), borderRadius: px(6), backgroundColor: dark.text },
-  plate: { flexShrink: 1, borderRadius: px(10), backgroundColor: dark.accent },
+  collar: { width: px(16), height: px(46), borderRadius: px(6), backgroundColor: dark.text },
+  plate: { flexShrink: 1, borderRadius: px(8), backgroundColor: dark.accent },
 });

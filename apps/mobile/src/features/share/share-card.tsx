@@ -6,6 +6,7 @@ import { Mark } from '@/components/ui';
 import { dark, FixedPalette } from '@/theme';
 import { formatDay } from '@/wording';
 
+import { CardBackdrop } from './card-backdrop';
 import { CardHeadline } from './card-headline';
 import { CardPill } from './card-pill';
 import { CardScores } from './card-scores';
@@ -24,15 +25,13 @@ export function ShareCard({ ref, lift, report, lifter }: ShareCardProps): ReactN
   return (
     <FixedPalette value={dark}>
       <View ref={ref} collapsable={false} style={styles.card}>
-        <View style={styles.ends}>
-          <View style={styles.brand}>
-            <Mark size={px(72)} />
-            <CardText variant="title" size={52}>
-              Chalkline
-            </CardText>
-          </View>
+        <CardBackdrop colour={lift.isPrWeight || lift.isPrE1rm ? dark.record : dark.accent} />
+        <View>
+          <CardText variant="heading" size={46}>
+            {lifter.displayName}
+          </CardText>
           <CardText variant="small" ink="muted" size={36}>
-            {formatDay(lift.performedAt)}
+            Deadlift · {formatDay(lift.performedAt)}
           </CardText>
         </View>
         <CardHeadline lift={lift} unit={lifter.unit} />
@@ -41,10 +40,13 @@ export function ShareCard({ ref, lift, report, lifter }: ShareCardProps): ReactN
         ) : (
           <LoadedBar weightKg={lift.weightKg} unit={lifter.unit} />
         )}
-        <View style={styles.ends}>
-          <CardText variant="heading" size={48}>
-            {lifter.displayName}
-          </CardText>
+        <View style={styles.foot}>
+          <View style={styles.brand}>
+            <Mark size={px(72)} />
+            <CardText variant="title" size={52}>
+              Chalkline
+            </CardText>
+          </View>
           {lift.verified && <CardPill label="Verified" icon="shield-checkmark" tone="accent" />}
         </View>
       </View>
@@ -57,14 +59,9 @@ const styles = StyleSheet.create({
     width: px(CARD_PIXELS.width),
     height: px(CARD_PIXELS.height),
     justifyContent: 'space-between',
-    padding: px(72),
+    padding: px(64),
     backgroundColor: dark.canvas,
   },
-  ends: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: px(24),
-  },
+  foot: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   brand: { flexDirection: 'row', alignItems: 'center', gap: px(16) },
 });

@@ -1,10 +1,10 @@
 import type { Lift } from '@chalkline/shared';
-import { useMutation } from '@tanstack/react-query';
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { explainError } from '@/api/errors';
-import { Button, ErrorState, LoadingState, Screen, showToast, Text } from '@/components/ui';
+import { useAttempt } from '@/api/use-attempt';
+import { Button, ErrorState, LoadingState, Screen, Text } from '@/components/ui';
 import { useDevice } from '@/device/device';
 import { useAnalysis } from '@/features/analysis/use-analysis';
 import { useProfile } from '@/features/profile/use-profile';
@@ -19,17 +19,8 @@ export function ShareScreen({ lift }: { lift: Lift }): ReactNode {
   const { data: report, error, refetch } = useAnalysis(lift);
   const card = useRef<View>(null);
 
-  const exporting = useMutation({
-    mutationFn: async () => {
-      if (card.current) await shareFile(await captureView(card.current, CARD_PIXELS), 'png');
-    },
-    onError: () =>
-      showToast({
-        icon: 'alert-circle',
-        tone: 'danger',
-        title: 'The card was not exported',
-        detail: 'Check that your phone has free space, then try again.',
-      }),
+  const { busy, attempt: exportCard } = useAttempt('The card was not exported', async () => {
+    if (card.current) await shareFile(await captureView(card.current, CARD_PIXELS), 'png');
   });
 
   if (lift.status === 'analysed' && !report) {
@@ -46,12 +37,7 @@ export function ShareScreen({ lift }: { lift: Lift }): ReactNode {
   return (
     <Screen
       footer={
-        <Button
-          label="Export"
-          icon="share-outline"
-          busy={exporting.isPending}
-          onPress={() => exporting.mutate()}
-        />
+        <Button label="Export" icon="share-outline" busy={busy} onPress={() => exportCard()} />
       }
     >
       <View style={styles.middle}>
