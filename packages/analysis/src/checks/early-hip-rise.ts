@@ -38,7 +38,7 @@ export const earlyHipRise: Check = {
   // tipped about 10°.
   limit: 8,
   error: 3,
-  marked: 17,
+  marked: 19,
   cost: 30,
   subScores: ['movementPattern', 'injuryRisk'],
   words: {

@@ -15,23 +15,25 @@ function deepestDip(heights: Reading[]): Reading | null {
   return highest(dips);
 }
 
-function barHeights({ bar, startSeconds, lockoutSeconds }: MeasuredPull): Reading[] {
-  const path = during(bar, startSeconds, lockoutSeconds);
-  return path.map(({ seconds, heightCm }) => ({ seconds, value: heightCm }));
+/** With no plate to follow, the shoulders stand in: the bar hangs from them. */
+function barDip({ bar, timeline, startSeconds, lockoutSeconds }: MeasuredPull): Reading | null {
+  const heights =
+    bar.length > 0
+      ? bar.map(({ seconds, heightCm }) => ({ seconds, value: heightCm }))
+      : readingsOf(timeline, 'shoulderHeightCm');
+  return deepestDip(during(heights, startSeconds, lockoutSeconds));
 }
 
-/** How high the knees hold the hips. In the lower half of a pull the plate hides the knees. */
-function legLengths({ timeline, view }: MeasuredPull): Reading[] {
-  const shoulders = readingsOf(timeline, 'shoulderHeightCm');
-  const heights = shoulders.map(({ value }) => value);
-  const [bottom, top] = [Math.min(...heights), Math.max(...heights)];
-  const halfway = shoulders
-    .slice(heights.indexOf(bottom))
-    .find(({ value }) => value >= (bottom + top) / 2);
-  if (!halfway || view === 'front') return [];
-  return readingsOf(during(timeline, halfway.seconds, Infinity), 'kneeBend').map(
-    ({ seconds, value }) => ({ seconds, value: BODY_CM.leg * Math.cos(toRadians(value / 2)) }),
-  );
+/** A passing plate can throw off the knee or the hip, so both must show the sinking. */
+function kneeDip({ timeline, startSeconds, lockoutSeconds }: MeasuredPull): Reading | null {
+  const postures = during(timeline, startSeconds, lockoutSeconds);
+  const legLengths = readingsOf(postures, 'kneeBend').map(({ seconds, value }) => ({
+    seconds,
+    value: BODY_CM.leg * Math.cos(toRadians(value / 2)),
+  }));
+  const byKnees = deepestDip(legLengths);
+  const byHips = deepestDip(readingsOf(postures, 'hipHeightCm'));
+  return byKnees && byHips && { ...byKnees, value: Math.min(byKnees.value, byHips.value) };
 }
 
 export const hitch: Check = {
@@ -41,7 +43,7 @@ export const hitch: Check = {
   part: 'legs',
   views: ['side', 'angled', 'front'],
   // Either the bar sinks, or the knees bend again and the hips sink under it.
-  measure: (pull) => worstOf(deepestDip(barHeights(pull)), deepestDip(legLengths(pull))),
+  measure: (pull) => worstOf(barDip(pull), kneeDip(pull)),
   unit: ' cm',
   // Competition allows no downward movement at all, but tracking wobbles by up to 2 cm.
   limit: 5,

@@ -17,10 +17,10 @@ export const softLockout: Check = {
   views: ['side', 'angled'],
   measure: bendLeft,
   unit: '°',
-  // Joints are placed on the surface of the body, so a full lockout reads up to about 17°.
-  limit: 24,
+  // Joints are placed on the surface of the body, so a full lockout reads up to about 20°.
+  limit: 26,
   error: 6,
-  marked: 40,
+  marked: 45,
   cost: 30,
   subScores: ['rangeOfMotion'],
   words: {

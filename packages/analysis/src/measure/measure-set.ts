@@ -47,7 +47,7 @@ function measurePull(
   // A lifter too hidden for a close look gives the quick look nothing but guesses.
   const quickLook = frames.length > 0 ? set.frames : [];
   const timeline = steadied(
-    during(quickLook, timing.startSeconds - SET_UP_SECONDS, top[0]?.seconds ?? topFrom),
+    during(quickLook, timing.startSeconds - SET_UP_SECONDS, timing.lockoutSeconds),
   ).map((frame) => postureOf({ ...frame, back: null }, set.facing, cmPerPixel));
   const shoulderRiseCm = shoulderRiseOf(rising, top);
   const path = shoulderRiseCm === null ? null : barPathOf(plate, set.facing, shoulderRiseCm);
