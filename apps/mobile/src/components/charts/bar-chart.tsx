@@ -1,6 +1,6 @@
 import { dayNumber, type DaySpan } from '@chalkline/shared';
 import type { ReactNode } from 'react';
-import { Rect, type RectProps } from 'react-native-svg';
+import { Rect } from 'react-native-svg';
 
 import { usePalette } from '@/theme';
 
@@ -25,6 +25,8 @@ const LOWEST_TOP = 100;
 interface Bar extends DaySpan {
   value: number;
 }
+
+type RoundedBox = Record<'x' | 'y' | 'width' | 'height' | 'rx', number>;
 
 interface BarChartProps {
   label: string;
@@ -59,7 +61,7 @@ export function BarChart({ label, span, bars, cursor }: BarChartProps): ReactNod
   );
 }
 
-function barShape({ from, to, value }: Bar, plot: Plot): RectProps {
+function barShape({ from, to, value }: Bar, plot: Plot): RoundedBox {
   const left = plot.x(dayNumber(from));
   const right = plot.x(dayNumber(to) + 1);
   const width = (right - left) * BAR_SHARE;
