@@ -1,19 +1,19 @@
 import {
-  mean,
   TRACK_JOINTS,
   TRACK_SCALE,
   type ScoredReport,
   type Track,
   type TrackFrame,
-  type TrackJoint,
   type TrackPoint,
 } from '@chalkline/shared';
-import { isSeen } from './body';
+import { isSeen, middleOf } from './body';
 import type { Point } from './geometry';
-import type { CloseFrame, ObservedSet } from './observation';
+import type { CloseFrame, ObservedSet, Pose } from './observation';
 
 /** The two models differ a little, so a quick pose this near a close one would only add jitter. */
 const CROWDING_SECONDS = 0.15;
+
+const LIMB_JOINTS = ['Shoulder', 'Elbow', 'Wrist', 'Hip', 'Knee', 'Ankle'] as const;
 
 /** What the replay draws: the best pose at each moment, the back's outline and the plate. */
 export function buildTrack(set: ObservedSet, view: ScoredReport['view']): Track {
@@ -24,17 +24,18 @@ export function buildTrack(set: ObservedSet, view: ScoredReport['view']): Track 
   ];
   const poses = new Map(bestPoses(set).map((frame) => [frame.seconds, frame]));
   const plates = new Map(set.pulls.flatMap((pull) => pull.plate).map((at) => [at.seconds, at]));
-  const drawn = view === 'side' ? nearSideJoints(set) : TRACK_JOINTS;
 
   function frameAt(seconds: number): TrackFrame {
     const { pose, back } = poses.get(seconds) ?? {};
+    const drawn = pose && view === 'side' ? asOneSide(pose) : pose;
     const plate = plates.get(seconds);
     return {
       seconds,
-      joints: TRACK_JOINTS.map((name) =>
-        pose && drawn.includes(name) && isSeen(pose[name]) ? toTrackPoint(pose[name]) : null,
+      joints: TRACK_JOINTS.map((name) => drawn?.[name]).map((joint) =>
+        joint && isSeen(joint) ? toTrackPoint(joint) : null,
       ),
-      backLine: back?.map(toTrackPoint).reverse() ?? null,
+      // From any other angle the outline is not the spine's.
+      backLine: back && view === 'side' ? back.map(toTrackPoint).reverse() : null,
       bar: plate ? toTrackPoint(plate) : null,
     };
   }
@@ -51,11 +52,7 @@ function bestPoses({ frames, pulls }: ObservedSet): CloseFrame[] {
   return [...close, ...quick.map((frame) => ({ ...frame, back: null }))];
 }
 
-/** Side-on, the far limbs are hidden and the model only guesses at them. */
-function nearSideJoints({ frames }: ObservedSet): readonly TrackJoint[] {
-  const confidenceOf = (names: TrackJoint[]): number =>
-    mean(frames.flatMap(({ pose }) => names.map((name) => pose[name].confidence)));
-  const left = TRACK_JOINTS.filter((name) => name.startsWith('left'));
-  const right = TRACK_JOINTS.filter((name) => name.startsWith('right'));
-  return confidenceOf(left) >= confidenceOf(right) ? left : right;
+/** Side-on the far limbs are only guessed at, so one figure is drawn: the one that was measured. */
+function asOneSide(pose: Pose): Partial<Pose> {
+  return Object.fromEntries(LIMB_JOINTS.map((name) => [`left${name}`, middleOf(pose, name)]));
 }

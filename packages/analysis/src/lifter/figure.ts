@@ -16,9 +16,6 @@ export interface Figure extends PoseFrame {
   confidence: number;
 }
 
-/** Shoulder to wrist, as a share of a figure's length. */
-export const ARM_LENGTH = 0.4;
-
 export function figureOf({ seconds, pose }: PoseFrame): Figure {
   const joints = {
     shoulder: middleOf(pose, 'Shoulder'),

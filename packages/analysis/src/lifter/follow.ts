@@ -2,7 +2,7 @@ import type { Models } from '../pose/models';
 import { stepsBetween } from '../series';
 import type { FrameStore } from '../video/frame-store';
 import { figureOf, type Figure } from './figure';
-import { cropAround, type Platform } from './platform';
+import { cropAround, findPlatform, isSamePlatform, type Platform } from './platform';
 
 /** The fastest pull lasts longer than this, so none can pass unnoticed. */
 const SECONDS_APART = 0.4;
@@ -13,8 +13,28 @@ const INPUT = { width: 128, height: 192 };
 /** In body lengths: more than each joint jitters by. */
 const RISING = { shoulder: 0.03, wrist: 0.08 };
 
-/** The quick look: whoever is on the platform, twice as often around anything that rises. */
+export interface Lifter {
+  platform: Platform;
+  /** Through the whole clip, in time order. */
+  figures: Figure[];
+}
+
+/** The quick look: whoever is on the platform, through the whole clip. */
 export async function followLifter(
+  frames: FrameStore,
+  models: Models,
+  guess: Platform,
+): Promise<Lifter> {
+  const figures = await watchPlatform(frames, models, guess);
+  const platform = findPlatform(figures) ?? guess;
+  if (isSamePlatform(guess, platform)) return { platform, figures };
+
+  // A distant lifter is only a few pixels tall in the survey, so its guess can be well off.
+  return { platform, figures: await watchPlatform(frames, models, platform) };
+}
+
+/** Looks at an even pace, then twice as often around anything that rose. */
+async function watchPlatform(
   frames: FrameStore,
   models: Models,
   platform: Platform,

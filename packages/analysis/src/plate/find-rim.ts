@@ -14,10 +14,13 @@ export interface Area {
 
 /** The search runs on a picture shrunk until the largest rim has about this radius. */
 const SEARCH_RADIUS = 45;
-const SEARCH_STEP = 3;
+const SEARCH_STEP = 2.25;
 
 /** How many of the rough finds are fitted exactly. */
 const SHORTLIST = 10;
+
+/** The best of thousands of tries fits about this well on anything. */
+const CHANCE_FIT = 0.2;
 
 /** Shapes from one radius to another, each at several widths, given as shares of its height. */
 export function shapesBetween(minRadius: number, maxRadius: number, widths: number[]): Shape[] {
@@ -45,7 +48,7 @@ export function findRim(picture: Picture, area: Area, shapes: Shape[]): Rim | un
 
 /** A long rim fits by chance less often than a short one. This also puts the plate before its hub. */
 function meritOf(picture: Picture, rim: Rim): number {
-  return rimFit(picture, rim) * Math.sqrt(rim.halfWidth + rim.halfHeight);
+  return (rimFit(picture, rim) - CHANCE_FIT) * Math.sqrt(rim.halfWidth + rim.halfHeight);
 }
 
 /** Tries a shape all over an area, and keeps the place with the highest merit. */

@@ -14,7 +14,7 @@ export interface RimSighting {
 }
 
 /** In radii. Gravity moves a dropped bar 0.2 radii from where its last speed would put it. */
-const REACH = { x: 0.12, y: 0.42 };
+const REACH = { x: 0.18, y: 0.42 };
 const STEP = 0.06;
 
 /** A change in the face's brightness of this much costs as much as losing the whole rim. */

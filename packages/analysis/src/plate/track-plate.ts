@@ -1,6 +1,5 @@
 import { mean } from '@chalkline/shared';
 import type { Point } from '../geometry';
-import { ARM_LENGTH } from '../lifter/figure';
 import { NEAR_TOP, PLAIN_LOAD } from '../pulls/load';
 import type { Movement } from '../pulls/movement';
 import { findRises, overlap, type Rise } from '../pulls/rises';
@@ -22,7 +21,8 @@ export interface PlateTrack {
 // In body lengths.
 /** From a 10 kg iron plate to a full-size one close to the camera. */
 const RADIUS = { min: 0.09, max: 0.4 };
-const REACH = 0.16;
+const SHOULDER_TO_BAR = 0.47;
+const REACH = 0.17;
 const CLUSTER_RADIUS = 0.25;
 
 /** Width over height. A low camera makes a plate a little wide, and an angle makes it narrow. */
@@ -59,7 +59,7 @@ export async function trackPlate(
 /** The near plate is most of what was carried. Side-on, it is also an arm below the shoulders. */
 function placesToLook({ rise, climb, top, platform }: Movement, carried: Point[]): Place[] {
   const { shoulder } = nearest([...climb, ...top], rise.secondsAt(NEAR_TOP));
-  const hands = { x: shoulder.x, y: shoulder.y + ARM_LENGTH * platform.bodyLength };
+  const hands = { x: shoulder.x, y: shoulder.y + SHOULDER_TO_BAR * platform.bodyLength };
   const atHands = { centre: hands, widths: SIDE_ON_WIDTHS };
   if (carried.length < PLAIN_LOAD) return [atHands];
 

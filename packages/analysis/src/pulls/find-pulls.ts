@@ -1,11 +1,12 @@
-import type { Figure } from '../lifter/figure';
+import type { Lifter } from '../lifter/follow';
 import type { Platform } from '../lifter/platform';
 import { isPlateLeftBehind, trackPlate, type PlateTrack } from '../plate/track-plate';
 import { nearest } from '../series';
 import type { Footage } from '../video/footage';
-import { handHeights, pullHeights } from './heights';
+import { handHeights, MIN_TRAVEL, pullHeights } from './heights';
 import { findCarried } from './load';
 import {
+  handsEndHigh,
   isArmWork,
   looksLikePull,
   movementOf,
@@ -25,14 +26,10 @@ export interface Pull {
   plate: PlateTrack | null;
 }
 
-/** In body lengths: about 20 cm. Less than this is fidgeting, or the dip of a hitch. */
-const MIN_TRAVEL = 0.15;
-
 /** The deadlifts in a clip, missed attempts included. None where it shows another exercise. */
 export async function findPulls(
   footage: Footage,
-  figures: Figure[],
-  { bodyLength }: Platform,
+  { figures, platform: { bodyLength } }: Lifter,
 ): Promise<Pull[]> {
   const movementsOf = (heights: Height[]): Movement[] =>
     findRises(heights, MIN_TRAVEL * bodyLength).map((rise) => movementOf(rise, figures));
@@ -54,7 +51,7 @@ export async function findPulls(
   return keepRealPulls(candidates, armLoads);
 }
 
-/** Null where the plate is seen to stay on the floor, or to go up to the shoulders. */
+/** Null where the load is seen to stay on the floor, or to go up to the shoulders. */
 async function examine(
   footage: Footage,
   movement: Movement,
@@ -73,6 +70,7 @@ async function examine(
   };
 
   if (plate) return endsAtShoulders(plate, movement) ? null : pull;
+  if (handsEndHigh(movement)) return null;
   return showsLoad(pull) || !(await isPlateLeftBehind(footage.frames, movement)) ? pull : null;
 }
 

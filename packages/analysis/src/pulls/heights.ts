@@ -1,7 +1,14 @@
-import { ARM_LENGTH, isUpright, type Figure } from '../lifter/figure';
-import { withoutSpikes } from '../series';
+import { isUpright, type Figure } from '../lifter/figure';
+import { nearest, withoutSpikes } from '../series';
 import type { CameraDrift } from '../video/camera';
-import type { Height } from './rises';
+import { findRises, type Height } from './rises';
+
+// In body lengths.
+/** About 20 cm. Less than this is fidgeting, or the dip of an ordinary hitch. */
+export const MIN_TRAVEL = 0.15;
+/** Short of any full pull from the floor. */
+const PART_WAY = 0.28;
+const SHOULDER_TO_WRIST = 0.4;
 
 const ERECT_DEGREES = 15;
 const BENT_DEGREES = 40;
@@ -15,10 +22,14 @@ const SETTLED_LOOKS = 4;
  */
 export function pullHeights(figures: Figure[], drift: CameraDrift, bodyLength: number): Height[] {
   const heights = smoothHeights(figures, drift, ({ shoulder, wrist }) => {
-    const shoulderByHands = Math.max(shoulder.y, wrist.y - ARM_LENGTH * bodyLength);
+    const shoulderByHands = Math.max(shoulder.y, wrist.y - SHOULDER_TO_WRIST * bodyLength);
     return (shoulder.y + shoulderByHands) / 2;
   });
-  return levelledOnceErect(heights, figures);
+  return withHitchesFilled(
+    levelledOnceErect(heights, figures),
+    handHeights(figures, drift),
+    bodyLength,
+  );
 }
 
 export function handHeights(figures: Figure[], drift: CameraDrift): Height[] {
@@ -44,5 +55,22 @@ function levelledOnceErect(heights: Height[], figures: Figure[]): Height[] {
     if (isErect && ceiling === Infinity) ceiling = height;
     if (hasBent) ceiling = Infinity;
     return { seconds, height: Math.min(height, ceiling) };
+  });
+}
+
+/** With the bar resting on the thighs the shoulders can sink a long way, yet it is all one pull. */
+function withHitchesFilled(heights: Height[], hands: Height[], bodyLength: number): Height[] {
+  const rises = findRises(heights, MIN_TRAVEL * bodyLength);
+  const dips = rises.flatMap((rise, index) => {
+    const next = rises[index + 1];
+    if (!next || rise.travel > PART_WAY * bodyLength) return [];
+    const kept =
+      nearest(hands, next.startSeconds).height - nearest(hands, rise.startSeconds).height;
+    return kept > rise.travel / 2 ? [{ from: rise.topSeconds, to: next.topSeconds }] : [];
+  });
+
+  return heights.map(({ seconds, height }) => {
+    const dip = dips.find(({ from, to }) => seconds > from && seconds < to);
+    return { seconds, height: dip ? Math.max(height, nearest(heights, dip.from).height) : height };
   });
 }

@@ -31,7 +31,7 @@ const HIGHEST_GRIP = 0.18;
 /** Sideways or away: a stride is 0.5. Ankles may sink by any amount, as a plate uncovers them. */
 const MAX_SHUFFLE = 0.28;
 /** A full pull travels 0.3 to 0.45. Someone who walks into the picture seems to rise by more. */
-const REP_TRAVEL = { min: 0.2, max: 0.7 };
+const MAX_TRAVEL = 0.7;
 
 /** Arms lie by the thighs at lockout. A swing or a clean ends with them level. */
 const MAX_ARM_DEGREES = 55;
@@ -44,26 +44,27 @@ export function movementOf(rise: Rise, figures: Figure[]): Movement {
   return { rise, platform: platformUnder([...climb, ...top]), bottom, climb, top, after };
 }
 
-/** A rise on the spot with the hands hanging from a low grip: no squat, swing or good morning. */
+/** A rise on the spot with the hands hanging from a low grip: no squat, good morning or walk. */
 export function looksLikePull(movement: Movement): boolean {
   const { rise, bottom, climb, top, platform } = movement;
   const grip = typical(bottom, ({ knee, wrist }) => knee.y - wrist.y) / platform.bodyLength;
   return (
     isOnTheSpot(movement) &&
-    rise.travel <= REP_TRAVEL.max * platform.bodyLength &&
+    rise.travel <= MAX_TRAVEL * platform.bodyLength &&
     grip <= HIGHEST_GRIP &&
     handDrop(climb) >= HANGING * platform.bodyLength &&
-    typical(top, ({ shoulder, wrist }) => tilt(shoulder, wrist)) <= MAX_ARM_DEGREES &&
     !isCaught(movement)
   );
 }
 
-export function reachesStanding({ rise, climb, top, platform }: Movement): boolean {
-  const finish = [...climb.slice(-1), ...top];
-  return (
-    rise.travel >= REP_TRAVEL.min * platform.bodyLength &&
-    finish.some((figure) => isUpright(figure, STANDING_DEGREES))
-  );
+/** As they do in a swing or a power clean. */
+export function handsEndHigh({ top, platform }: Movement): boolean {
+  const armDegrees = typical(top, ({ shoulder, wrist }) => tilt(shoulder, wrist));
+  return armDegrees > MAX_ARM_DEGREES || handDrop(top) < RACKED * platform.bodyLength;
+}
+
+export function reachesStanding({ climb, top }: Movement): boolean {
+  return [...climb.slice(-1), ...top].some((figure) => isUpright(figure, STANDING_DEGREES));
 }
 
 /** For a rise of the hands: the arms did most of it, as in a row or a curl. */
@@ -82,12 +83,11 @@ function isOnTheSpot({ bottom, climb, top, platform }: Movement): boolean {
   );
 }
 
-/** A clean starts as a pull, but the bar is on the shoulders at the top or straight after it. */
-function isCaught({ rise, top, after, platform }: Movement): boolean {
-  const isRacked = (phase: Figure[]): boolean => handDrop(phase) < RACKED * platform.bodyLength;
-  const dropsAtOnce = rise.comesDown && rise.endSeconds - rise.topSeconds < CATCH_SECONDS / 2;
-  const rackedAfter = after.filter((figure) => isRacked([figure]));
-  return isRacked(top) || (dropsAtOnce && rackedAfter.length > after.length / 3);
+/** A clean starts as a pull, but straight after it the lifter squats with hands at the shoulders. */
+function isCaught({ after, platform }: Movement): boolean {
+  const squatting = after.filter(({ hip, knee }) => tilt(hip, knee) > STANDING_DEGREES);
+  const racked = squatting.filter((figure) => handDrop([figure]) < RACKED * platform.bodyLength);
+  return racked.length >= LOOKS_A_PHASE;
 }
 
 function handDrop(phase: Figure[]): number {

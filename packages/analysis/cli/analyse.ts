@@ -1,0 +1,74 @@
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { createAnalyser, type Analyser } from '../src';
+import { drawOnVideo } from './draw-on-video';
+import { formatReport } from './format-report';
+
+const USAGE = `Usage: npm run analyse -- [--json] [--draw OUT.mp4] FILE...
+
+  --json      Print one line of JSON for each file.
+  --draw OUT  Also write the video with joints, back line and bar path. Takes one FILE.`;
+
+const CLEAR_LINE = '\r\x1b[K';
+
+interface Options {
+  files: string[];
+  json?: boolean;
+  draw?: string;
+}
+
+try {
+  const options = readOptions();
+  const analyser = await createAnalyser();
+  for (const file of options.files) {
+    await analyseFile(analyser, file, options).catch((error: unknown) => {
+      if (options.json) console.log(JSON.stringify({ file, error: messageOf(error) }));
+      fail(`${file}: ${messageOf(error)}`);
+    });
+  }
+} catch (error) {
+  fail(`${messageOf(error)}\n\n${USAGE}`);
+}
+
+function readOptions(): Options {
+  const { values, positionals: files } = parseArgs({
+    options: { json: { type: 'boolean' }, draw: { type: 'string' } },
+    allowPositionals: true,
+  });
+  if (files.length === 0) throw new Error('Name at least one video.');
+  if (values.draw && files.length > 1) throw new Error('--draw takes one video at a time.');
+  if (values.draw && files.map(pathOf).includes(pathOf(values.draw))) {
+    throw new Error('--draw would overwrite the video itself.');
+  }
+  return { ...values, files };
+}
+
+async function analyseFile(analyser: Analyser, file: string, options: Options): Promise<void> {
+  const { report, track } = await analyser
+    .analyse(pathOf(file), {
+      onProgress: (share) => showStatus(`Analysing ${file}: ${Math.round(share * 100)}%`),
+    })
+    .finally(() => showStatus(''));
+  if (options.draw && track) await drawOnVideo(pathOf(file), track, pathOf(options.draw));
+
+  console.log(options.json ? JSON.stringify({ file, ...report }) : formatReport(file, report));
+  if (options.draw && !track) fail('Nothing was drawn, since no set was found.');
+}
+
+/** npm runs a script from the project's root, but a path is typed from wherever the user is. */
+function pathOf(file: string): string {
+  return resolve(process.env.INIT_CWD ?? '.', file);
+}
+
+function showStatus(text: string): void {
+  if (process.stderr.isTTY) process.stderr.write(CLEAR_LINE + text);
+}
+
+function messageOf(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
+function fail(message: string): void {
+  console.error(message);
+  process.exitCode = 1;
+}

@@ -1,0 +1,86 @@
+import { median } from '@chalkline/shared';
+import type { Figure } from '../lifter/figure';
+import type { Lifter } from '../lifter/follow';
+import type { Facing, ObservedPull, ObservedSet, PlateFrame, PullTiming } from '../observation';
+import type { PlateTrack } from '../plate/track-plate';
+import type { Models } from '../pose/models';
+import { during } from '../series';
+import type { Footage } from '../video/footage';
+import { findPullsBehindPlate, isHiddenAtTop } from './behind-plate';
+import { lookClosely } from './close-look';
+import { findPulls, type Pull } from './find-pulls';
+import type { Rise } from './rises';
+
+/** The bar at rest on both sides of its rise, from which its speed is timed. */
+const PLATE_MARGIN_SECONDS = 0.5;
+
+/** Finds the lifter's pulls and looks at each closely. */
+export async function observePulls(
+  footage: Footage,
+  models: Models,
+  lifter: Lifter,
+  onProgress: (share: number) => void,
+): Promise<Pick<ObservedSet, 'facing' | 'pulls'>> {
+  const found = await findPulls(footage, lifter);
+  const rises = found.map((pull) => pull.rise);
+  const facing = facingOf(lifter.figures, rises);
+
+  const isInDoubt = found.length === 0 || isHiddenAtTop(lifter.figures, rises);
+  const byPlate = isInDoubt ? await findPullsBehindPlate(footage, lifter.figures) : [];
+  if (byPlate.length > found.filter((pull) => pull.completed).length) {
+    return { facing, pulls: byPlate.map((plate) => fromPlateAlone(footage, plate)) };
+  }
+
+  const pulls: ObservedPull[] = [];
+  for (const pull of found) {
+    onProgress(pulls.length / found.length);
+    pulls.push(await observePull(footage, models, pull, facing));
+  }
+  return { facing, pulls };
+}
+
+/** Bent over, the shoulders are ahead of the hips. */
+function facingOf(figures: Figure[], rises: Rise[]): Facing {
+  const bent = rises.flatMap((rise) => during(figures, rise.startSeconds, rise.secondsAt(0.5)));
+  return median(bent.map(({ shoulder, hip }) => shoulder.x - hip.x)) < 0 ? -1 : 1;
+}
+
+async function observePull(
+  footage: Footage,
+  models: Models,
+  { rise: bodyRise, platform, completed, plate }: Pull,
+  facing: Facing,
+): Promise<ObservedPull> {
+  const rise = plate?.rise ?? bodyRise;
+  return {
+    ...timingOf(rise, completed),
+    frames: await lookClosely(footage.frames, models, rise, { platform, facing }),
+    plate: plate ? plateFramesOf(footage, plate) : [],
+  };
+}
+
+function fromPlateAlone(footage: Footage, plate: PlateTrack): ObservedPull {
+  return { ...timingOf(plate.rise, true), frames: [], plate: plateFramesOf(footage, plate) };
+}
+
+function timingOf({ startSeconds, topSeconds, endSeconds }: Rise, completed: boolean): PullTiming {
+  return {
+    completed,
+    startSeconds,
+    lockoutSeconds: topSeconds,
+    endSeconds: Math.max(topSeconds, endSeconds),
+  };
+}
+
+function plateFramesOf({ drift }: Footage, { path, rise }: PlateTrack): PlateFrame[] {
+  const from = rise.startSeconds - PLATE_MARGIN_SECONDS;
+  const to = rise.topSeconds + PLATE_MARGIN_SECONDS;
+  return during(path, from, to).map(({ seconds, rim: { x, y, halfWidth, halfHeight } }) => ({
+    seconds,
+    x,
+    y,
+    // An angle shortens one axis of a circle, never both.
+    radius: Math.max(halfWidth, halfHeight),
+    cameraDrift: drift(seconds),
+  }));
+}

@@ -1,0 +1,63 @@
+import { probeVideo } from '@chalkline/analysis/video';
+import { mean } from '@chalkline/shared';
+import { expect, onTestFinished, test } from 'vitest';
+import { measureCameraDrift } from '../../packages/analysis/src/video/camera';
+import { FrameStore } from '../../packages/analysis/src/video/frame-store';
+import { setDisplayMatrix } from '../support/video-formats';
+import { aVideo, ffmpeg } from '../support/videos';
+
+/** A still, blotchy wall, a little larger than the frames that are kept. */
+const WALL = '-f lavfi -i color=gray:size=54x96:duration=2,noise=alls=99,scale=540:960';
+
+async function framesOf(path) {
+  const frames = await FrameStore.open(path, await probeVideo(path));
+  onTestFinished(() => frames.close());
+  return frames;
+}
+
+test.each([
+  ['a quarter turn', [0, 1, -1, 0]],
+  ['a quarter turn back', [0, -1, 1, 0]],
+  ['a half turn', [-1, 0, 0, -1]],
+  ["a front camera's mirrored quarter turn", [0, 1, 1, 0]],
+])('a frame marked with %s is turned as a player turns it', async (_, matrix) => {
+  const marked = await aVideo();
+  await setDisplayMatrix(marked, matrix);
+  const played = await ffmpeg(`-i ${marked} -crf 0`);
+
+  const ours = await (await framesOf(marked)).frameAt(0);
+  const theirs = await (await framesOf(played)).frameAt(0);
+
+  const differences = Array.from(ours.pixels, (value, at) => Math.abs(value - theirs.pixels[at]));
+  expect(mean(differences)).toBeLessThan(1);
+});
+
+test('sixty frames a second are thinned to fifteen', async () => {
+  const frames = await framesOf(await aVideo({ seconds: 2, fps: 60 }));
+
+  expect(await frames.timesBetween(0, 2)).toHaveLength(30);
+});
+
+test('a frame keeps its own time where the rate varies', async () => {
+  const path = await aVideo({ options: "-vf select='not(between(n,2,7))' -fps_mode vfr -bf 0" });
+
+  expect(await (await framesOf(path)).timesBetween(0, 1)).toEqual([0, 0.1, 0.8, 0.9]);
+});
+
+test("a camera's tilt is measured", async () => {
+  const tilting = await ffmpeg(`${WALL} -vf crop=432:768:0:150-t*60 -preset ultrafast`);
+
+  const drift = await measureCameraDrift(await framesOf(tilting));
+
+  expect(drift(1)).toEqual({ x: 0, y: expect.closeTo(60, -1) });
+});
+
+test('something large that moves before a still camera is no drift', async () => {
+  const rising = await ffmpeg(
+    `${WALL} -lavfi crop=432:768,split[wall][copy];[copy]crop=200:400[body];[wall][body]overlay=100:300-t*100`,
+  );
+
+  const drift = await measureCameraDrift(await framesOf(rising));
+
+  expect(drift(2)).toEqual({ x: 0, y: 0 });
+});
