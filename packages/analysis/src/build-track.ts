@@ -34,8 +34,7 @@ export function buildTrack(set: ObservedSet, view: ScoredReport['view']): Track 
       joints: TRACK_JOINTS.map((name) => drawn?.[name]).map((joint) =>
         joint && isSeen(joint) ? toTrackPoint(joint) : null,
       ),
-      // From any other angle the outline is not the spine's.
-      backLine: back && view === 'side' ? back.map(toTrackPoint).reverse() : null,
+      backLine: back?.map(toTrackPoint).reverse() ?? null,
       bar: plate ? toTrackPoint(plate) : null,
     };
   }

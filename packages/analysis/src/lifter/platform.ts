@@ -14,6 +14,9 @@ export interface Platform {
 /** An empty room scores under this, and a lifter half behind a plate over it. */
 export const MIN_PERSON_CONFIDENCE = 0.2;
 
+/** Anyone smaller is across the gym, and too small to judge. */
+const MIN_LENGTH_PIXELS = 75;
+
 /** In body lengths: about a stride. */
 const SAME_SPOT = 0.4;
 
@@ -22,7 +25,9 @@ const REACHING_WEIGHT = 5;
 
 /** The spot at which someone is most often seen to reach down. Null where no one is seen. */
 export function findPlatform(figures: Figure[]): Platform | null {
-  const people = figures.filter((figure) => figure.confidence >= MIN_PERSON_CONFIDENCE);
+  const people = figures.filter(
+    ({ confidence, length }) => confidence >= MIN_PERSON_CONFIDENCE && length >= MIN_LENGTH_PIXELS,
+  );
   const spots = people.map((person) => people.filter((other) => shareSpot(person, other)));
   const busiest = maxBy(spots, (spot) => sum(spot.map(weightOf)));
   return busiest ? platformUnder(busiest) : null;

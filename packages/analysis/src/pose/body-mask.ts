@@ -11,7 +11,7 @@ const TRUNK_PIXELS = 256 / 4.6;
 const SIZE = { width: 192, height: 192 };
 
 /** BlazePose expects the hips in the middle and the trunk upright. */
-export function maskCrop(pose: Pose): Crop {
+export function maskCrop(pose: Pose, mirrored: boolean): Crop {
   const hip = middleOf(pose, 'Hip');
   const shoulder = middleOf(pose, 'Shoulder');
   return {
@@ -19,6 +19,7 @@ export function maskCrop(pose: Pose): Crop {
     centre: hip,
     scale: distance(hip, shoulder) / TRUNK_PIXELS,
     turn: Math.atan2(shoulder.x - hip.x, hip.y - shoulder.y),
+    mirrored,
   };
 }
 

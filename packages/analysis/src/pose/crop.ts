@@ -1,5 +1,4 @@
 import type { Point, Size } from '../geometry';
-
 import { brightnessAt, isInside, type Picture } from '../video/picture';
 
 /**
@@ -12,11 +11,14 @@ export interface Crop extends Size {
   scale: number;
   /** How far the crop is turned clockwise, in radians. */
   turn: number;
+  /** Shows the model the mirror image. */
+  mirrored?: boolean;
 }
 
 /** From a point of the model's input to a point of the picture. */
-export function fromCrop({ width, height, centre, scale, turn }: Crop, point: Point): Point {
-  const right = (point.x - width / 2) * scale;
+export function fromCrop(crop: Crop, point: Point): Point {
+  const { width, height, centre, scale, turn, mirrored } = crop;
+  const right = (point.x - width / 2) * (mirrored ? -scale : scale);
   const down = (point.y - height / 2) * scale;
   return {
     x: centre.x + right * Math.cos(turn) - down * Math.sin(turn),
@@ -24,11 +26,12 @@ export function fromCrop({ width, height, centre, scale, turn }: Crop, point: Po
   };
 }
 
-export function toCrop({ width, height, centre, scale, turn }: Crop, point: Point): Point {
+export function toCrop(crop: Crop, point: Point): Point {
+  const { width, height, centre, scale, turn, mirrored } = crop;
   const right = (point.x - centre.x) / scale;
   const down = (point.y - centre.y) / scale;
   return {
-    x: width / 2 + right * Math.cos(turn) + down * Math.sin(turn),
+    x: width / 2 + (right * Math.cos(turn) + down * Math.sin(turn)) * (mirrored ? -1 : 1),
     y: height / 2 - right * Math.sin(turn) + down * Math.cos(turn),
   };
 }
@@ -41,14 +44,15 @@ export function paintCrop(frame: Picture, crop: Crop, white: number): Float32Arr
   const first = fromCrop(crop, { x: 0.5, y: 0.5 });
   const cos = Math.cos(crop.turn) * crop.scale;
   const sin = Math.sin(crop.turn) * crop.scale;
+  const direction = crop.mirrored ? -1 : 1;
   const blueStart = width * height;
   const redStart = blueStart + (blueStart >> 2);
   const gain = white / 255;
 
   for (let row = 0, index = 0; row < crop.height; row++) {
     for (let column = 0; column < crop.width; column++, index++) {
-      const x = first.x - 0.5 + column * cos - row * sin;
-      const y = first.y - 0.5 + column * sin + row * cos;
+      const x = first.x - 0.5 + direction * column * cos - row * sin;
+      const y = first.y - 0.5 + direction * column * sin + row * cos;
       if (!isInside(frame, x, y)) continue;
 
       // BT.709, the colours of HD video.

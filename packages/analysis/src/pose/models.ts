@@ -11,7 +11,7 @@ export interface Models {
   quickPose(frame: Frame, crop: Crop): Promise<Pose>;
   /** More exact, at about four times the cost. */
   closePose(frame: Frame, crop: Crop): Promise<Pose>;
-  bodyMask(frame: Frame, pose: Pose): Promise<BodyMask>;
+  bodyMask(frame: Frame, pose: Pose, mirrored: boolean): Promise<BodyMask>;
 }
 
 /** Models this small gain little from more. Further cores are better spent on further videos. */
@@ -26,8 +26,8 @@ export async function loadModels(modelsDir: string): Promise<Models> {
   return {
     quickPose: async (frame, crop) => decodePose(await lightning(frame, crop), crop),
     closePose: async (frame, crop) => decodePose(await thunder(frame, crop), crop),
-    async bodyMask(frame, pose) {
-      const crop = maskCrop(pose);
+    async bodyMask(frame, pose, mirrored) {
+      const crop = maskCrop(pose, mirrored);
       return decodeMask((await blazePose(frame, crop)).mask, crop);
     },
   };

@@ -33,18 +33,21 @@ export function decodePose(heads: Heads, crop: Crop): Pose {
 }
 
 function bestCell(logits: Float32Array, columns: number, near: Point): number {
-  let best = 0;
-  let bestScore = -1;
-  for (let row = 0, cell = 0; cell < logits.length; row++) {
-    for (let column = 0; column < columns; column++, cell++) {
-      const gap = Math.sqrt((column - near.x) ** 2 + (row - near.y) ** 2);
-      const score = sigmoid(logits[cell] ?? 0) / (gap + DISTANCE_SOFTENING);
-      if (score <= bestScore) continue;
-      best = cell;
-      bestScore = score;
-    }
+  let best = { cell: 0, score: 0 };
+  let hopeless = -Infinity;
+  for (let cell = 0; cell < logits.length; cell++) {
+    const logit = logits[cell] ?? 0;
+    if (logit < hopeless) continue;
+    const gap = Math.sqrt(
+      ((cell % columns) - near.x) ** 2 + (Math.floor(cell / columns) - near.y) ** 2,
+    );
+    const score = sigmoid(logit) / (gap + DISTANCE_SOFTENING);
+    if (score <= best.score) continue;
+    best = { cell, score };
+    // A weaker cell than this cannot win even at no distance, and that is most of them.
+    hopeless = Math.log(score * DISTANCE_SOFTENING);
   }
-  return best;
+  return best.cell;
 }
 
 function sigmoid(logit: number): number {

@@ -1,9 +1,11 @@
 import { median } from '@chalkline/shared';
-import type { Figure } from '../lifter/figure';
+import { figureOf, STANDING_DEGREES, tilt, type Figure } from '../lifter/figure';
+import { cropAround } from '../lifter/platform';
 import { findRim, shapesBetween } from '../plate/find-rim';
 import { followRim, heightsOf, staysRound, type RimSighting } from '../plate/follow-rim';
-import { rimFit } from '../plate/rim';
+import { rimFit, type Rim } from '../plate/rim';
 import type { PlateTrack } from '../plate/track-plate';
+import type { Models } from '../pose/models';
 import { during, evenlySpaced, maxBy, nearest } from '../series';
 import type { Footage } from '../video/footage';
 import type { FrameStore } from '../video/frame-store';
@@ -22,6 +24,18 @@ const MIN_SHOULDER_SHARE = 0.3;
 /** A body in plain view scores over this. */
 const HIDDEN_CONFIDENCE = 0.4;
 
+/** A body is 6 plate radii long, but looks shorter beside a plate that is this near. */
+const BODY_RADII = 4;
+const INPUT = { width: 192, height: 192 };
+
+/** One rise of the plate: where it lay, and the lifter at both ends. */
+interface Lift {
+  rise: Rise;
+  plate: Rim;
+  bottom: Figure;
+  top: Figure;
+}
+
 export function isHiddenAtTop(figures: Figure[], rises: Rise[]): boolean {
   const tops = rises.flatMap((rise) => during(figures, rise.topSeconds, rise.leaveSeconds));
   return median(tops.map(({ confidence }) => confidence)) < HIDDEN_CONFIDENCE;
@@ -33,7 +47,7 @@ export function isHiddenAtTop(figures: Figure[], rises: Rise[]): boolean {
  */
 export async function findPullsBehindPlate(
   { frames, drift }: Footage,
-  figures: Figure[],
+  models: Models,
 ): Promise<PlateTrack[]> {
   const found = await findLargePlate(frames);
   if (!found || !staysRound([found])) return [];
@@ -43,12 +57,13 @@ export async function findPullsBehindPlate(
   const rises = findRises(heightsOf(path, drift), TRAVEL.min * radius).filter(
     (rise) => rise.travel <= TRAVEL.max * radius,
   );
-  const isHiddenDeadlift =
-    staysRound(path) &&
-    isHiddenAtTop(figures, rises) &&
-    shouldersRise(figures, rises) &&
-    startsOnFloor(path, figures, rises);
-  return isHiddenDeadlift ? rises.map((rise) => ({ shape: found.rim, path, rise })) : [];
+  const lifts: Lift[] = [];
+  for (const rise of rises)
+    lifts.push(await lookAtLift(frames, models, rise, nearest(path, rise.startSeconds).rim));
+
+  const isDeadlift =
+    staysRound(path) && standsUp(lifts) && startsOnFloor(lifts, nearest(path, 0).rim);
+  return isDeadlift ? rises.map((rise) => ({ shape: found.rim, path, rise })) : [];
 }
 
 async function findLargePlate(frames: FrameStore): Promise<RimSighting | undefined> {
@@ -67,20 +82,37 @@ async function findLargePlate(frames: FrameStore): Promise<RimSighting | undefin
   return maxBy(sightings, ({ fit }) => fit);
 }
 
-/** Even a poor pose goes up with a deadlift. In a row it stays where it was. */
-function shouldersRise(figures: Figure[], rises: Rise[]): boolean {
-  const shoulderY = (seconds: number): number => nearest(figures, seconds).shoulder.y;
-  const shares = rises.map(
-    (rise) => (shoulderY(rise.startSeconds) - shoulderY(rise.topSeconds)) / rise.travel,
+/** The survey may have missed a lifter who is this hidden, so the plate aims the crop. */
+async function lookAtLift(
+  frames: FrameStore,
+  models: Models,
+  rise: Rise,
+  plate: Rim,
+): Promise<Lift> {
+  const feet = { x: plate.x, y: plate.y + plate.halfHeight };
+  const crop = cropAround({ feet, bodyLength: BODY_RADII * plate.halfHeight }, INPUT);
+  const figureAt = async (seconds: number): Promise<Figure> =>
+    figureOf({ seconds, pose: await models.quickPose(await frames.frameAt(seconds), crop) });
+  return {
+    rise,
+    plate,
+    bottom: await figureAt(rise.startSeconds),
+    top: await figureAt(rise.topSeconds),
+  };
+}
+
+/** Even a poor pose goes up with a deadlift and ends upright. In a row it stays bent over. */
+function standsUp(lifts: Lift[]): boolean {
+  const shares = lifts.map(
+    ({ rise, bottom, top }) => (bottom.shoulder.y - top.shoulder.y) / rise.travel,
   );
-  return median(shares) >= MIN_SHOULDER_SHARE;
+  const trunks = lifts.map(({ top }) => tilt(top.shoulder, top.hip));
+  return median(shares) >= MIN_SHOULDER_SHARE && median(trunks) <= STANDING_DEGREES;
 }
 
 /** The plate of a squat or a bench press begins the clip up in a rack, and never reaches the feet. */
-function startsOnFloor(path: RimSighting[], figures: Figure[], rises: Rise[]): boolean {
-  const { y: firstY, halfHeight: radius } = nearest(path, 0).rim;
-  const bottomY = median(rises.map((rise) => nearest(path, rise.startSeconds).rim.y));
-  // The feet show only once the plate is lifted.
-  const feetY = median(rises.map((rise) => nearest(figures, rise.topSeconds).ankle.y));
-  return bottomY - firstY < radius && feetY - bottomY < radius;
+function startsOnFloor(lifts: Lift[], first: Rim): boolean {
+  const belowFirst = lifts.map(({ plate }) => plate.y - first.y);
+  const aboveFeet = lifts.map(({ plate, top }) => top.ankle.y - plate.y);
+  return Math.max(median(belowFirst), median(aboveFeet)) < first.halfHeight;
 }

@@ -2,7 +2,7 @@ import { traceBack } from '../back/trace-back';
 import { cropAround, type Platform } from '../lifter/platform';
 import type { CloseFrame, Facing } from '../observation';
 import type { Models } from '../pose/models';
-import { evenlySpaced } from '../series';
+import { evenlySpaced, nearest } from '../series';
 import type { FrameStore } from '../video/frame-store';
 import type { Rise } from './rises';
 
@@ -18,36 +18,49 @@ const FINISHING_SHARES = [0.7, 0.85];
 /** Leaning back comes just after arriving. Later in a long hold there is nothing new to see. */
 const HOLD_SECONDS = 1.2;
 
+/** Exact poses at the moments of a pull that the checks need. */
 export async function lookClosely(
   frames: FrameStore,
   models: Models,
-  rise: Rise,
-  lifter: { platform: Platform; facing: Facing },
+  { rise, platform }: { rise: Rise; platform: Platform },
+  facing: Facing,
 ): Promise<CloseFrame[]> {
-  const crop = cropAround(lifter.platform, INPUT);
+  const crop = { ...cropAround(platform, INPUT), mirrored: needsMirror(facing) };
   const looks: CloseFrame[] = [];
-  for (const { seconds, tracesBack } of momentsOf(rise)) {
-    const frame = await frames.frameAt(seconds);
+  for (const moment of momentsOf(rise)) {
+    const frame = await frames.frameAt(moment);
     if (frame.seconds === looks.at(-1)?.seconds) continue;
-    const pose = await models.closePose(frame, crop);
-    const mask = tracesBack ? await models.bodyMask(frame, pose) : null;
-    looks.push({
-      seconds: frame.seconds,
-      pose,
-      back: mask && traceBack(mask, pose, lifter.facing),
-    });
+    looks.push({ seconds: frame.seconds, pose: await models.closePose(frame, crop), back: null });
   }
   return looks;
 }
 
-function momentsOf(rise: Rise): { seconds: number; tracesBack: boolean }[] {
+/** Adds the back's outline to the looks in which the back is most loaded. */
+export async function withBacks(
+  frames: FrameStore,
+  models: Models,
+  { rise, looks }: { rise: Rise; looks: CloseFrame[] },
+  facing: Facing,
+): Promise<CloseFrame[]> {
+  const loaded = new Set(LOADED_BACK_SHARES.map((share) => nearest(looks, rise.secondsAt(share))));
+  const backs = new Map<CloseFrame, CloseFrame['back']>();
+  for (const look of loaded) {
+    const frame = await frames.frameAt(look.seconds);
+    const mask = await models.bodyMask(frame, look.pose, needsMirror(facing));
+    backs.set(look, traceBack(mask, look.pose, facing));
+  }
+  return looks.map((look) => ({ ...look, back: backs.get(look) ?? null }));
+}
+
+/** The models are not symmetric. Always shown a lifter who faces right, they judge both sides alike. */
+function needsMirror(facing: Facing): boolean {
+  return facing === -1;
+}
+
+function momentsOf(rise: Rise): number[] {
   const setUp = Math.max(0, rise.startSeconds - BEFORE_LIFT_OFF_SECONDS);
-  const loadedBack = LOADED_BACK_SHARES.map((share) => rise.secondsAt(share));
-  const finishing = FINISHING_SHARES.map((share) => rise.secondsAt(share));
+  const wayUp = [...LOADED_BACK_SHARES, ...FINISHING_SHARES].map(rise.secondsAt);
   const holdEnd = Math.min(rise.leaveSeconds, rise.topSeconds + HOLD_SECONDS);
   const hold = evenlySpaced(rise.topSeconds, holdEnd, 5).slice(1, -1);
-  return [setUp, ...loadedBack, ...finishing, ...hold].map((seconds) => ({
-    seconds,
-    tracesBack: loadedBack.includes(seconds),
-  }));
+  return [setUp, ...wayUp, ...hold];
 }

@@ -62,7 +62,7 @@ async function examine(
   const knownShape = earlier.find((pull) => pull.plate)?.plate?.shape;
   const plate = await trackPlate(footage, movement, carried, knownShape);
   const pull = {
-    rise,
+    rise: plate?.rise ?? rise,
     platform,
     completed: reachesStanding(movement),
     load: carried.length,

@@ -1,6 +1,7 @@
 import { median } from '@chalkline/shared';
 import type { Figure } from '../lifter/figure';
 import type { Lifter } from '../lifter/follow';
+import { viewOf } from '../measure/view';
 import type { Facing, ObservedPull, ObservedSet, PlateFrame, PullTiming } from '../observation';
 import type { PlateTrack } from '../plate/track-plate';
 import type { Models } from '../pose/models';
@@ -26,17 +27,12 @@ export async function observePulls(
   const facing = facingOf(lifter.figures, rises);
 
   const isInDoubt = found.length === 0 || isHiddenAtTop(lifter.figures, rises);
-  const byPlate = isInDoubt ? await findPullsBehindPlate(footage, lifter.figures) : [];
+  const byPlate = isInDoubt ? await findPullsBehindPlate(footage, models) : [];
   if (byPlate.length > found.filter((pull) => pull.completed).length) {
     return { facing, pulls: byPlate.map((plate) => fromPlateAlone(footage, plate)) };
   }
 
-  const pulls: ObservedPull[] = [];
-  for (const pull of found) {
-    onProgress(pulls.length / found.length);
-    pulls.push(await observePull(footage, models, pull, facing));
-  }
-  return { facing, pulls };
+  return { facing, pulls: await lookAtEach(footage, models, found, facing, onProgress) };
 }
 
 /** Bent over, the shoulders are ahead of the hips. */
@@ -45,18 +41,30 @@ function facingOf(figures: Figure[], rises: Rise[]): Facing {
   return median(bent.map(({ shoulder, hip }) => shoulder.x - hip.x)) < 0 ? -1 : 1;
 }
 
-async function observePull(
+async function lookAtEach(
   footage: Footage,
   models: Models,
-  { rise: bodyRise, platform, completed, plate }: Pull,
+  found: Pull[],
   facing: Facing,
-): Promise<ObservedPull> {
-  const rise = plate?.rise ?? bodyRise;
-  return {
-    ...timingOf(rise, completed),
-    frames: await lookClosely(footage.frames, models, rise, { platform, facing }),
-    plate: plate ? plateFramesOf(footage, plate) : [],
-  };
+  onProgress: (share: number) => void,
+): Promise<ObservedPull[]> {
+  const seen = [];
+  for (const pull of found) {
+    onProgress(seen.length / found.length);
+    seen.push({ ...pull, looks: await lookClosely(footage.frames, models, pull, facing) });
+  }
+
+  // From any other angle, the body's outline is not the spine's.
+  const isSideOn = viewOf(seen.flatMap(({ looks }) => looks.map(({ pose }) => pose))) === 'side';
+  const pulls: ObservedPull[] = [];
+  for (const pull of seen) {
+    pulls.push({
+      ...timingOf(pull.rise, pull.completed),
+      frames: isSideOn ? await withBacks(footage.frames, models, pull, facing) : pull.looks,
+      plate: pull.plate ? plateFramesOf(footage, pull.plate) : [],
+    });
+  }
+  return pulls;
 }
 
 function fromPlateAlone(footage: Footage, plate: PlateTrack): ObservedPull {

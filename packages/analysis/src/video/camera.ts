@@ -2,7 +2,7 @@ import { clamp, median } from '@chalkline/shared';
 import { distance, pointBetween, type Point } from '../geometry';
 import { densestCluster, evenlySpaced, stepsBetween } from '../series';
 import type { FrameStore } from './frame-store';
-import { followPatch } from './patch';
+import { followPatch, type Reach } from './patch';
 import { shrink, type Picture } from './picture';
 
 /** How far the room has slid across the picture by a moment. Always zero on a tripod. */
@@ -11,6 +11,7 @@ export type CameraDrift = (seconds: number) => Point;
 const SECONDS_APART = 0.2;
 const SHRINK = 4;
 const REACH = { up: 12, down: 12, sideways: 8 };
+const NEARBY = { up: 2, down: 2, sideways: 2 };
 const GRID = evenlySpaced(0.1, 0.9, 6);
 
 /** A lifter never fills this share of the picture with one and the same movement. */
@@ -46,10 +47,16 @@ export async function measureCameraDrift(frames: FrameStore): Promise<CameraDrif
 
 /** Null where the pictures have too little in common to tell. */
 function slideBetween(before: Picture, after: Picture): Point | null {
+  // Most cameras stand still, and a short search is enough to show that.
+  const nearby = commonMove(before, after, NEARBY);
+  return nearby && distance(nearby, STILL) === 0 ? nearby : commonMove(before, after, REACH);
+}
+
+function commonMove(before: Picture, after: Picture, reach: Reach): Point | null {
   const moves = GRID.flatMap((down) =>
     GRID.map((right) => {
       const from = { x: Math.round(right * before.width), y: Math.round(down * before.height) };
-      const to = followPatch(before, from, after, from, REACH);
+      const to = followPatch(before, from, after, from, reach);
       return { x: to.x - from.x, y: to.y - from.y };
     }),
   );

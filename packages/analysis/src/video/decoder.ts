@@ -8,6 +8,9 @@ import { UnreadableVideoError } from './unreadable';
 /** Enough to time a fast pull, and it divides a camera's 30 or 60 evenly. */
 export const KEPT_FRAMES_PER_SECOND = 15;
 
+/** From this rate up, enough is left without the frames that no other frame is built from. */
+const FRAMES_TO_SPARE = 48;
+
 /** Every clip is scaled to this area. It leaves a lifter about as tall as the models' input. */
 const KEPT_PIXELS = 768 * 432;
 
@@ -63,6 +66,7 @@ function decodingArguments(path: string, video: VideoInfo): string[] {
   const milliseconds = '[f=mkvtimestamp_v2:flush_packets=1]pipe:1';
   return [
     ...['-v', 'error', '-threads', '2', '-filter_threads', '1'],
+    ...(video.framesPerSecond >= FRAMES_TO_SPARE ? ['-skip_frame', 'noref'] : []),
     // Turning a frame costs far less once it has been chosen and made small.
     '-noautorotate',
     ...safeInputArguments(path),
