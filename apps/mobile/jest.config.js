@@ -8,6 +8,7 @@ module.exports = {
   globalSetup: './test/support/global-setup.ts',
   globalTeardown: './test/support/global-teardown.ts',
   setupFilesAfterEnv: ['./test/support/native-modules.ts', './test/support/each-test.ts'],
+  // d3's files have this extension, which the preset leaves out.
   transform: { '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
   transformIgnorePatterns: [
     `/node_modules/(?!${COMPILED.join('|')})`,

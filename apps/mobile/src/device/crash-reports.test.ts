@@ -3,7 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 
 import { createApi } from '@/api/client';
 
-import { aLift, createTestDevice, sampleVideoUri } from '../../test/support';
+import { aLift, createTestDevice } from '../../test/support';
 import { startCrashReports } from './crash-reports';
 
 // Bugsnag's own client and delivery run in full. Only their last step, the request, is caught.
@@ -105,7 +105,7 @@ describe('with a key', () => {
 
     test('when sending a video fails', async () => {
       const form = new FormData();
-      form.append('video', { uri: sampleVideoUri, name: 'garage.mp4', type: 'video/mp4' });
+      form.append('video', new Blob(['frames'], { type: 'video/mp4' }), VIDEO);
 
       expect(await reportOfFailed(`/lifts/${aLift().id}/video`, form)).not.toMatch(ANY_PRIVATE);
     });

@@ -55,6 +55,12 @@ describe('an account that did not load', () => {
     expect(await findLog()).toBeOnTheScreen();
   });
 
+  test('has its failed call reported', async () => {
+    const device = await openWithNoServer();
+
+    expect(device.reportError.mock.calls.map(([error]) => error.config.url)).toContain('/me');
+  });
+
   test('can be signed out of', async () => {
     await openWithNoServer();
 

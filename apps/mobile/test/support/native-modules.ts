@@ -1,10 +1,6 @@
 // Libraries that features import directly, and whose native half Jest does not have.
 import 'react-native-gesture-handler/jestSetup';
 
-import { PhoneFormData } from '../stand-ins/form-data';
-
-globalThis.FormData = PhoneFormData;
-
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );

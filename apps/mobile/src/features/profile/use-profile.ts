@@ -11,7 +11,7 @@ import { useApi, type Api } from '@/api/client';
 import { refusalOf, statusOf } from '@/api/errors';
 import { KEPT_OFFLINE } from '@/api/query-cache';
 
-export const PROFILE_KEY = ['profile'];
+const PROFILE_KEY = ['profile'];
 
 /** The profile, which is null until Setup is done. */
 export function useProfileQuery(): UseQueryResult<UserProfile | null> {
