@@ -24,6 +24,7 @@ export async function startDevServer(
     AUTH_SECRET: 'known to all, so for development only',
     SMTP_URL: 'smtp://mail.invalid',
     MAIL_FROM: 'chalkline@example.com',
+    APPLE_BUNDLE_ID: 'app.chalkline',
   });
   const logger = createLogger('warn');
   const entry = new URL('../apps/api/src/analyser-process.ts', import.meta.url);

@@ -9,7 +9,7 @@ export interface DemoLifter {
   weeksTrained: number;
   /** The gaps between sessions, repeated. */
   restDays: number[];
-  /** How the top set of each latest session looked on video, newest first. */
+  /** How each filmed top set looked, newest first. */
   videos: Omit<DrawingOptions, 'reps'>[];
 }
 
@@ -17,13 +17,12 @@ export const DEMO_LIFTER: DemoLifter = {
   email: 'demo@example.com',
   displayName: 'Sam Carter',
   bodyweightKg: 83,
-  maxKg: 192.5,
+  maxKg: 194,
   weeksTrained: 52,
   restDays: [3, 4, 3, 2, 5, 4, 3, 4, 7],
   videos: [
     { faults: { 'rounded-back': [0, 0, 0, 0.7, 1] }, speedLossPercent: 28 },
     { faults: { 'rounded-back': 0.8 }, speedLossPercent: 20 },
-    { speedLossPercent: 10 },
     { faults: { 'lean-back': 0.8 }, speedLossPercent: 15 },
     { faults: { 'early-hip-rise': 1 }, speedLossPercent: 20 },
     { faults: { 'rounded-back': 1, 'bar-drift': 0.7 }, speedLossPercent: 25 },

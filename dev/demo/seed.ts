@@ -13,6 +13,8 @@ import { drawLifterVideo } from '../drawn-lifter';
 import { DEMO_LIFTER, RIVALS, type DemoLifter } from './lifters';
 import { trainingOf } from './training';
 
+const SESSIONS_PER_VIDEO = 5;
+
 /** Fills each demo lifter's empty log. Their videos are queued for the analyser like any other. */
 export async function seedDemo(app: INestApplication): Promise<void> {
   for (const lifter of [DEMO_LIFTER, ...RIVALS]) {
@@ -43,7 +45,7 @@ async function seedLifter(
     .apply({ userId, kind: 'lifts' }, (tx) => addLifts(tx, userId, sessions.flat(), now));
 
   for (const [index, video] of videos.entries()) {
-    const topSet = sessions[index]?.[0];
+    const topSet = sessions[index * SESSIONS_PER_VIDEO]?.[0];
     if (!topSet) break;
     await app.get(UploadService).upload(userId, topSet.id, async (path) => {
       await drawLifterVideo(`${path}.mp4`, { ...video, reps: topSet.reps });

@@ -22,9 +22,19 @@ const API_PORT = '3050';
 /** Longer than any animation, scroll or seek. */
 const SETTLE_MS = 1200;
 
+async function loaded(page: Page): Promise<void> {
+  await page.getByRole('heading').first().waitFor();
+  await page
+    .getByRole('progressbar', { name: /^(Loading|Reading|Opening)/ })
+    .first()
+    .waitFor({ state: 'hidden' });
+}
+
 async function photograph(page: Page, scene: Scene, path: string): Promise<void> {
-  await page.goto(scene.path, { waitUntil: 'networkidle' });
+  await page.goto(scene.path);
+  await loaded(page);
   await scene.steps?.(page);
+  await loaded(page);
   await page.waitForTimeout(SETTLE_MS);
   await page.screenshot({ path });
   await page.close();

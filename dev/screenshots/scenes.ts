@@ -53,9 +53,11 @@ export function scenes(liftId: string, video: string): Scene[] {
     { name: 'preview', path: '/new-set', steps: record },
     {
       name: 'upload-offline',
-      path: '/new-set',
+      path: '/',
       async steps(page) {
+        await press(page, 'New set');
         await chooseFile(page, 'Upload', video);
+        await page.getByText('Video added').waitFor();
         await page.context().setOffline(true);
         await press(page, 'Save and analyse');
       },
