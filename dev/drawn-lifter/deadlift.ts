@@ -9,8 +9,9 @@ export interface Attempt {
   completed: boolean;
 }
 
-/** The truth about one completed rep. */
-export interface DrawnRep {
+/** The truth about one pull. */
+export interface DrawnPull {
+  completed: boolean;
   startSeconds: number;
   lockoutSeconds: number;
   meanSpeedMps: number;
@@ -65,11 +66,11 @@ function approach(start: Posture, idleSeconds: number): Move[] {
 export function deadliftSet(
   attempts: readonly Attempt[],
   idleSeconds: number,
-): { moves: Move[]; reps: DrawnRep[] } {
+): { moves: Move[]; pulls: DrawnPull[] } {
   const firstStart = planPull(attempts[0]?.faults ?? {}).at(0);
   const moves = idleSeconds > 0 ? approach(firstStart, idleSeconds) : [];
   moves.push(hold(SECONDS.atFloor, holding(firstStart)));
-  const reps: DrawnRep[] = [];
+  const pulls: DrawnPull[] = [];
 
   for (const [index, attempt] of attempts.entries()) {
     const pull = planPull(attempt.faults);
@@ -78,7 +79,7 @@ export function deadliftSet(
     moves.push(...rise(pull, attempt));
     const lockoutSeconds = secondsOf(moves);
     const meanSpeedMps = pull.travelCm / 100 / (lockoutSeconds - startSeconds);
-    if (attempt.completed) reps.push({ startSeconds, lockoutSeconds, meanSpeedMps });
+    pulls.push({ completed: attempt.completed, startSeconds, lockoutSeconds, meanSpeedMps });
 
     const highest = attempt.completed ? 1 : MISS_AT;
     moves.push(
@@ -87,5 +88,5 @@ export function deadliftSet(
       hold(SECONDS.atFloor, holding(next.at(0))),
     );
   }
-  return { moves, reps };
+  return { moves, pulls };
 }

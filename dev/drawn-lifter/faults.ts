@@ -12,7 +12,7 @@ export const CLEAN_PULL: Record<Stage, Posture> = {
   top: { shin: 2, thigh: -2, trunk: 0, reachCm: 5, ...FLAT },
 };
 
-/** What each fault changes when it is marked. A hitch is in the timing: see `pull.ts`. */
+/** What each fault changes when it is marked. A hitch is a move of its own, in `deadlift.ts`. */
 const FAULTS = {
   'rounded-back': { floor: { humpCm: 8 }, shin: { humpCm: 8 }, knee: { humpCm: 8 } },
   'early-hip-rise': {

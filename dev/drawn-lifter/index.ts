@@ -1,4 +1,4 @@
-import { deadliftSet, type Attempt, type DrawnRep } from './deadlift';
+import { deadliftSet, type Attempt, type DrawnPull } from './deadlift';
 import { encodeVideo } from './encode';
 import type { DrawnFault } from './faults';
 import { drawPicture, type Camera } from './picture';
@@ -26,7 +26,7 @@ export interface DrawingOptions extends Partial<Camera> {
 
 export interface Drawing {
   seconds: number;
-  reps: DrawnRep[];
+  reps: DrawnPull[];
 }
 
 function attemptsOf(options: DrawingOptions): Attempt[] {
@@ -44,22 +44,22 @@ function attemptsOf(options: DrawingOptions): Attempt[] {
   });
 }
 
-function scriptOf(options: DrawingOptions): { moves: Move[]; reps: DrawnRep[] } {
+function scriptOf(options: DrawingOptions): { moves: Move[]; pulls: DrawnPull[] } {
   switch (options.scene ?? 'deadlift') {
     case 'deadlift':
       return deadliftSet(attemptsOf(options), options.idleSeconds ?? 0);
     case 'squat':
-      return { moves: squatSet(options.reps), reps: [] };
+      return { moves: squatSet(options.reps), pulls: [] };
     case 'empty':
-      return { moves: [hold(3, { lifter: null, bar: { x: 0, y: PLATE_RADIUS_CM } })], reps: [] };
+      return { moves: [hold(3, { lifter: null, bar: { x: 0, y: PLATE_RADIUS_CM } })], pulls: [] };
   }
 }
 
 /** Writes a video of a cartoon lifter, and returns the truth about what it shows. */
 export async function drawLifterVideo(path: string, options: DrawingOptions): Promise<Drawing> {
   const { size = { width: 540, height: 960 }, facing = 'right', fps = 30 } = options;
-  const { moves, reps } = scriptOf(options);
+  const { moves, pulls } = scriptOf(options);
   const pictures = film(moves, fps).map((scene) => drawPicture(scene, { size, facing }));
   await encodeVideo(path, pictures, size, fps);
-  return { seconds: secondsOf(moves), reps };
+  return { seconds: secondsOf(moves), reps: pulls.filter((pull) => pull.completed) };
 }

@@ -39,6 +39,5 @@ export const barDrift: Check = {
     cue: 'Start with the bar over mid-foot, and keep it close with your lats.',
     drill: 'pause at the knee with the bar touching your legs.',
     safetyNote: 'The bar was away from your legs, which gives the load more leverage on your back.',
-    inSight: 'the whole near plate',
   },
 };

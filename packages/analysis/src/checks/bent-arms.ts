@@ -24,6 +24,5 @@ export const bentArms: Check = {
     cue: 'Keep your arms long, and take the slack out before you pull.',
     drill: 'reset at the floor and tense your triceps before each rep.',
     safetyNote: 'Your elbows were bent under load, which puts the weight on your biceps.',
-    inSight: 'your arms and hands',
   },
 };

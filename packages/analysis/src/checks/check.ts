@@ -33,7 +33,8 @@ export interface Check {
 export interface CheckWords {
   /** Follows a figure, as in "12% bulge". */
   measure: string;
-  strength: string;
+  /** Left out where merely avoiding the fault is nothing to praise. */
+  strength?: string;
   /** What was seen, given its figure. It starts in lower case and has no full stop. */
   fault: (figure: string) => string;
   cue: string;
@@ -41,6 +42,4 @@ export interface CheckWords {
   drill: string;
   /** Says what was seen. It never predicts an injury. */
   safetyNote?: string;
-  /** What the camera needs to see, such as "your whole back". */
-  inSight: string;
 }

@@ -43,11 +43,10 @@ export const earlyHipRise: Check = {
   subScores: ['movementPattern', 'injuryRisk'],
   words: {
     measure: 'ahead of the shoulders',
-    strength: 'Your hips and shoulders rose together.',
+    strength: 'Your chest came up without your hips shooting ahead.',
     fault: (figure) => `your hips rose ${figure} before your shoulders followed`,
     cue: 'Push the floor away, and lift your chest with your hips.',
     drill: 'pause for two seconds just off the floor.',
     safetyNote: 'Your legs straightened early, which left more of the lift to your back.',
-    inSight: 'your hips and shoulders',
   },
 };

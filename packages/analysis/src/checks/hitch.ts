@@ -43,7 +43,7 @@ export const hitch: Check = {
   part: 'legs',
   views: ['side', 'angled', 'front'],
   // Either the bar sinks, or the knees bend again and the hips sink under it.
-  measure: (pull) => worstOf(barDip(pull), kneeDip(pull)),
+  measure: (pull) => (pull.completed ? worstOf(barDip(pull), kneeDip(pull)) : null),
   unit: ' cm',
   // Competition allows no downward movement at all, but tracking wobbles by up to 2 cm.
   limit: 5,
@@ -57,6 +57,5 @@ export const hitch: Check = {
     fault: (figure) => `you dipped ${figure} on the way up before finishing the pull`,
     cue: 'Keep the bar moving: once it passes your knees, drive your hips forward.',
     drill: 'lighter, faster pulls.',
-    inSight: 'your legs and the near plate',
   },
 };

@@ -12,17 +12,15 @@ export const leanBack: Check = {
   // Balancing a bar in front takes up to about 10°. Leans made on purpose read 20 to 35°.
   limit: 15,
   error: 6,
-  marked: 32,
-  cost: 30,
+  marked: 26,
+  cost: 28,
   subScores: ['form', 'injuryRisk'],
   words: {
     measure: 'past straight',
-    strength: 'You finished without leaning back.',
     fault: (figure) => `you leaned back ${figure} past straight at the top`,
     cue: 'Finish by squeezing your glutes, with your ribs down.',
     drill: 'hold each lockout for three seconds, shoulders over hips.',
     safetyNote:
       'You arched backwards while holding the load. The lift is over once you are upright.',
-    inSight: 'your shoulders, hips and feet',
   },
 };

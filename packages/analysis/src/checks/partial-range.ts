@@ -1,22 +1,12 @@
 import type { MeasuredPull } from '../measure/measure-set';
-import { readingsOf, typical, type Reading } from '../measure/reading';
-import { BODY_CM } from '../measure/scale';
+import type { Reading } from '../measure/reading';
+import { BODY_CM, FULL_PULL_CM } from '../measure/scale';
 import type { Check } from './check';
 
-/** From the floor, the shoulders rise by about this share of their height above the ankles. */
-const FULL_RISE = 0.35;
-
-function shortfallCm({
-  completed,
-  startSeconds,
-  shoulderRiseCm,
-  top,
-}: MeasuredPull): Reading | null {
-  const shoulders = typical(readingsOf(top, 'shoulderHeightCm'));
-  const ankles = typical(readingsOf(top, 'ankleHeightCm'));
-  if (!completed || shoulderRiseCm === null || !shoulders || !ankles) return null;
-  const rise = shoulderRiseCm / (shoulders.value - ankles.value);
-  return { value: (FULL_RISE - rise) * (BODY_CM.leg + BODY_CM.torso), seconds: startSeconds };
+function shortfallCm({ startSeconds, shoulderRiseCm, standing }: MeasuredPull): Reading | null {
+  if (shoulderRiseCm === null || !standing) return null;
+  const riseCm = (shoulderRiseCm / standing.ankleToShoulderCm) * BODY_CM.ankleToShoulder;
+  return { value: FULL_PULL_CM - riseCm, seconds: startSeconds };
 }
 
 export const partialRange: Check = {
@@ -35,10 +25,9 @@ export const partialRange: Check = {
   subScores: ['rangeOfMotion'],
   words: {
     measure: 'short',
-    strength: 'You worked through a full range.',
+    strength: 'You pulled from a good depth.',
     fault: (figure) => `the pull was about ${figure} shorter than one from the floor`,
     cue: 'Take the plates to the floor, unless you mean to pull Romanian or from blocks.',
     drill: 'dead-stop reps, letting the bar settle each time.',
-    inSight: 'your shoulders and feet',
   },
 };

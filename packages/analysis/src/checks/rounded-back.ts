@@ -12,8 +12,8 @@ export const roundedBack: Check = {
   // Muscle and a shirt give a flat back up to 4%. Backs rounded on purpose read 8 to 12%.
   limit: 7,
   error: 3,
-  marked: 13,
-  cost: 35,
+  marked: 10,
+  cost: 34,
   subScores: ['form', 'injuryRisk'],
   words: {
     measure: 'curve',
@@ -22,6 +22,5 @@ export const roundedBack: Check = {
     cue: 'Brace and set your back before the bar moves.',
     drill: 'lighter pulls, three seconds up and three down.',
     safetyNote: 'Your back was rounded under load. If you cannot hold it flat, go lighter.',
-    inSight: 'your whole back',
   },
 };

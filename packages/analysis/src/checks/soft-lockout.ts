@@ -2,8 +2,12 @@ import type { MeasuredPull } from '../measure/measure-set';
 import { lowest, readingsOf, worstOf, type Reading } from '../measure/reading';
 import type { Check } from './check';
 
+/** A video that ends sooner than this after the bar is up may have cut off the finish. */
+const FINISH_SECONDS = 0.4;
+
 /** The bend left in the hips or the knees, each at its straightest. */
-function bendLeft({ top }: MeasuredPull): Reading | null {
+function bendLeft({ top, lockoutSeconds, endSeconds }: MeasuredPull): Reading | null {
+  if (endSeconds - lockoutSeconds < FINISH_SECONDS) return null;
   const hips = lowest(readingsOf(top, 'hipBend'));
   const knees = lowest(readingsOf(top, 'kneeBend'));
   return hips && knees && worstOf(hips, knees);
@@ -29,6 +33,5 @@ export const softLockout: Check = {
     fault: (figure) => `your hips or knees stopped ${figure} short of straight`,
     cue: 'Drive your hips through, lock your knees and stand tall.',
     drill: 'block pulls from just below the knee.',
-    inSight: 'your shoulders, knees and feet',
   },
 };

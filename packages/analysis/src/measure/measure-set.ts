@@ -3,7 +3,7 @@ import { during } from '../series';
 import { barPathOf, type BarPosition } from './bar-path';
 import { meanSpeedMps } from './bar-speed';
 import { postureOf, type Posture } from './posture';
-import { highest, readingsOf } from './reading';
+import { highest, readingsOf, typical } from './reading';
 import { cmPerPixelOf } from './scale';
 import { steadied } from './steady';
 import { viewOf, type View } from './view';
@@ -17,6 +17,8 @@ export interface MeasuredPull extends PullTiming {
   timeline: Posture[];
   /** The hold at the top. */
   top: Posture[];
+  /** The lifter at full height. Null for a missed attempt, or with the feet out of sight. */
+  standing: { ankleHeightCm: number; ankleToShoulderCm: number } | null;
   shoulderRiseCm: number | null;
   /** Empty where the bar could not be followed. */
   bar: BarPosition[];
@@ -33,6 +35,13 @@ function shoulderRiseOf(rising: Posture[], top: Posture[]): number | null {
   const heights = readingsOf(rising, 'shoulderHeightCm').map(({ value }) => value);
   const standing = highest(readingsOf(top, 'shoulderHeightCm'));
   return standing && heights.length > 0 ? standing.value - Math.min(...heights) : null;
+}
+
+function standingOf(top: Posture[]): MeasuredPull['standing'] {
+  const shoulders = highest(readingsOf(top, 'shoulderHeightCm'));
+  const ankles = typical(readingsOf(top, 'ankleHeightCm'));
+  if (!shoulders || !ankles) return null;
+  return { ankleHeightCm: ankles.value, ankleToShoulderCm: shoulders.value - ankles.value };
 }
 
 function measurePull(
@@ -56,6 +65,7 @@ function measurePull(
     rising,
     top,
     timeline,
+    standing: timing.completed ? standingOf(top) : null,
     shoulderRiseCm,
     bar: path?.positions ?? [],
     meanSpeedMps: path && timing.completed ? meanSpeedMps(path) : null,

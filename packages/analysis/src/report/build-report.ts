@@ -16,7 +16,7 @@ function setCheckOf(check: Check, { seen, view }: SetSummary): SetCheck {
   return {
     check: check.id,
     name: check.name,
-    value: judgement ? Math.round(judgement.typicalValue) : null,
+    value: judgement ? Math.round(judgement.meanValue) : null,
     unit: check.unit,
     error: errorOf(check, view),
     howToFilm: judgement ? null : howToFilm(check, view),
@@ -30,7 +30,7 @@ export function buildReport(set: ObservedSet): ScoredReport {
   const summary = summarise(reps, view);
   const partlySeen = partlySeenScores(summary.seen.map(({ check }) => check));
   const score = (name: ScoreName): number => scoreOf(name, summary.seen, partlySeen);
-  const focus = summary.faulted[0]?.check;
+  const focus = summary.faulted[0]?.check ?? summary.nearLimit;
   return {
     errorReason: null,
     overall: score('overall'),

@@ -1,4 +1,4 @@
-import { clamp, mean, median } from '@chalkline/shared';
+import { clamp, mean } from '@chalkline/shared';
 import { CHECKS } from '../checks';
 import type { Check } from '../checks/check';
 import type { MeasuredPull } from '../measure/measure-set';
@@ -26,12 +26,12 @@ export interface JudgedRep {
 
 /** One check over the reps that showed it. */
 export interface SetJudgement extends Loss {
-  typicalValue: number;
+  meanValue: number;
   faults: { repIndex: number; value: number }[];
 }
 
 /** A fault can be worse than marked, but no single reading may wipe out a score. */
-const MAX_SEVERITY = 1.2;
+const MAX_SEVERITY = 1.25;
 
 /** Seen at an angle, a reading can be twice as far off. */
 export function errorOf(check: Check, view: View): number {
@@ -75,7 +75,7 @@ export function judgeSet(reps: readonly JudgedRep[]): SetJudgement[] {
     return {
       check,
       pointsLost: mean(seen.map(({ pointsLost }) => pointsLost)),
-      typicalValue: median(seen.map(({ value }) => value)),
+      meanValue: mean(seen.map(({ value }) => value)),
       faults: seen.filter(({ outcome }) => outcome === 'fault'),
     };
   }).toSorted(costliestFirst);

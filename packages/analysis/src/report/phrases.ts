@@ -17,6 +17,6 @@ export function namedReps(repIndexes: readonly number[]): string {
 
 export function howToFilm(check: Check, view: View): string {
   return check.views.includes(view)
-    ? `Stand the phone still at hip height, about 3 m away, with ${check.words.inSight} in sight.`
-    : 'Film from directly beside the bar, at hip height and about 3 m away.';
+    ? 'Stand the phone still at hip height, about 3 m away, with all of you and the near plate in shot.'
+    : 'Film side-on, in line with the bar, from hip height and about 3 m away.';
 }

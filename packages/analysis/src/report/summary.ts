@@ -13,10 +13,15 @@ export interface SetSummary {
   seen: SetJudgement[];
   /** Those of them that were a fault on some rep. */
   faulted: SetJudgement[];
+  /** In a set with no fault, the check that came close enough to one to mention. */
+  nearLimit: Check | undefined;
   /** The back or the hips, where one went unjudged. */
   blindSpot: Check | undefined;
   speedLossPercent: number | null;
 }
+
+/** Fewer points than this, lost by an average rep, are not worth a cue. */
+const WORTH_A_CUE = 4;
 
 function speedLossPercent(reps: readonly JudgedRep[]): number | null {
   const speeds = reps.map(({ pull }) => pull.meanSpeedMps);
@@ -36,6 +41,7 @@ export function summarise(reps: JudgedRep[], view: View): SetSummary {
     missedAttempts: reps.length - completed.length,
     seen,
     faulted: seen.filter(({ faults }) => faults.length > 0),
+    nearLimit: seen.find(({ pointsLost }) => pointsLost >= WORTH_A_CUE)?.check,
     blindSpot: ESSENTIAL_CHECKS.find((needed) => !seen.some(({ check }) => check === needed)),
     speedLossPercent: speedLossPercent(completed),
   };

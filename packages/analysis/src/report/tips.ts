@@ -36,12 +36,12 @@ function effortTip({ missedAttempts, speedLossPercent }: SetSummary): string | n
 }
 
 /** For a set with nothing to fix: its weakest point, or else how to progress. */
-function cleanSetTip({ seen: [weakest] }: SetSummary): string {
-  if (!weakest || weakest.pointsLost < 1) {
-    return 'Nothing to fix here. If you had two or more reps left in you, add the smallest plates next session. Drill: pause your warm-up reps at the knee, to keep these positions as the load rises.';
+function cleanSetTip({ nearLimit }: SetSummary): string {
+  if (!nearLimit) {
+    return 'If you had two or more reps left in you, add the smallest plates next session. Drill: pause your warm-up reps at the knee, to keep these positions as the load rises.';
   }
-  const { name, words } = weakest.check;
-  return `No faults, though ${name.toLowerCase()} came closest to its limit. ${words.cue} Drill: ${words.drill}`;
+  const { name, words } = nearLimit;
+  return `${name} was close to its limit. ${words.cue} Drill: ${words.drill}`;
 }
 
 /** The most important first. There is always one. */

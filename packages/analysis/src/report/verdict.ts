@@ -5,18 +5,21 @@ import { fadesFromRep, type SetSummary } from './summary';
 const GOOD_FROM = 80;
 const FAIR_FROM = 60;
 
+function faultlessVerdict({ blindSpot, nearLimit }: SetSummary, effort: string): string {
+  if (blindSpot)
+    return `Counted, but this video does not show enough to judge the whole ${effort}.`;
+  if (nearLimit) return `A sound ${effort}. One to watch: ${nearLimit.name.toLowerCase()}.`;
+  return `A clean ${effort}. Keep lifting like this.`;
+}
+
 /** The one line beside the score. */
 export function verdictOf(summary: SetSummary, overall: number): string {
   const { scoredReps, faulted, blindSpot } = summary;
-  const effort = scoredReps.length === 1 ? 'pull' : 'set';
   if (!scoredReps.some(({ pull }) => pull.completed)) return 'A missed attempt: no lockout.';
 
+  const effort = scoredReps.length === 1 ? 'pull' : 'set';
   const [worst] = faulted;
-  if (!worst) {
-    return blindSpot
-      ? `No fault seen, but this video cannot show ${blindSpot.name.toLowerCase()}.`
-      : `A clean ${effort}. Keep lifting like this.`;
-  }
+  if (!worst) return faultlessVerdict(summary, effort);
 
   const fault = worst.check.title.toLowerCase();
   const fadesFrom = fadesFromRep(worst, scoredReps);
