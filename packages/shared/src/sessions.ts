@@ -11,7 +11,6 @@ export interface Session<T> {
 }
 
 export interface SessionSummary<T> {
-  /** The heaviest, then the one with most reps. */
   topSet: T;
   bestEstimate: T;
   /** Its `formScore` is null where no set was analysed. */
@@ -33,15 +32,22 @@ export function groupSessions<T extends SessionSet>(lifts: readonly T[]): Sessio
 }
 
 export function summariseSession<T extends SessionSet>({ sets }: Session<T>): SessionSummary<T> {
-  const best = (beats: (set: T, other: T) => boolean): T =>
-    sets.reduce((leader, set) => (beats(set, leader) ? set : leader));
   return {
-    topSet: best((set, other) =>
-      isSameWeight(set.weightKg, other.weightKg)
-        ? set.reps > other.reps
-        : isHeavier(set.weightKg, other.weightKg),
-    ),
-    bestEstimate: best((set, other) => isHeavier(set.est1rmKg, other.est1rmKg)),
-    bestForm: best((set, other) => (set.formScore ?? -1) > (other.formScore ?? -1)),
+    topSet: topSetOf(sets),
+    bestEstimate: bestOf(sets, (set, other) => isHeavier(set.est1rmKg, other.est1rmKg)),
+    bestForm: bestOf(sets, (set, other) => (set.formScore ?? -1) > (other.formScore ?? -1)),
   };
+}
+
+/** The heaviest of one or more sets, then the one with most reps. */
+export function topSetOf<T extends Pick<Lift, 'weightKg' | 'reps'>>(sets: readonly T[]): T {
+  return bestOf(sets, (set, other) =>
+    isSameWeight(set.weightKg, other.weightKg)
+      ? set.reps > other.reps
+      : isHeavier(set.weightKg, other.weightKg),
+  );
+}
+
+function bestOf<T>(sets: readonly T[], beats: (set: T, other: T) => boolean): T {
+  return sets.reduce((leader, set) => (beats(set, leader) ? set : leader));
 }

@@ -1,4 +1,10 @@
-import { dehydrate, hydrate, type Query, type QueryClient } from '@tanstack/react-query';
+import {
+  dehydrate,
+  hydrate,
+  type DehydratedState,
+  type Query,
+  type QueryClient,
+} from '@tanstack/react-query';
 
 import type { KeyValueStore } from '@/device/key-value-store';
 
@@ -19,7 +25,7 @@ export class KeptQueries {
   async restore(): Promise<void> {
     try {
       const text = await this.store.getItem(this.key);
-      if (text !== null) hydrate(this.client, JSON.parse(text));
+      if (text !== null) hydrate(this.client, JSON.parse(text) as DehydratedState);
     } catch {
       // An unreadable cache costs only a fetch.
     }

@@ -46,8 +46,6 @@ export function RecordModal({ onChosen, onClose }: RecordModalProps): ReactNode 
     const question = { title: 'Discard this video?', message: 'You can then record another.' };
     if (!(await confirm({ ...question, confirmLabel: 'Discard' }))) return;
     setTake(null);
-    const recorder = useRef<Recorder>(null);
-    const recording = useRecording(recorder, keep);
     await videos.remove(fileName);
   }
 

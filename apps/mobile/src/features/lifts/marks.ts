@@ -19,6 +19,7 @@ const STANDING_RECORD: LiftMark = {
   tone: 'record',
 };
 const BEATEN_RECORD: LiftMark = { label: 'Past PR', spoken: 'Past record' };
+export const VERIFIED: LiftMark = { label: 'Verified', icon: 'shield-checkmark', tone: 'accent' };
 
 export function marksOf(lift: LoggedLift, holdsRecord: boolean): LiftMark[] {
   const isRecord = lift.isPrWeight || lift.isPrE1rm;
@@ -60,7 +61,7 @@ export function videoMark(lift: LoggedLift): LiftMark | null {
     case 'analysed': {
       const score = scoreMark(lift);
       if (!score || !lift.verified) return score;
-      return { ...score, icon: 'shield-checkmark', spoken: `Verified, ${score.spoken}` };
+      return { ...score, icon: VERIFIED.icon, spoken: `Verified, ${score.spoken}` };
     }
     case 'failed': {
       const label = failureOf(lift) === 'upload failed' ? 'Upload failed' : 'Analysis failed';

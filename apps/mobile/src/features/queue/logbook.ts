@@ -42,8 +42,8 @@ export interface Log {
 }
 
 /**
- * One account's log on this phone: the server's copy, the queue, and what sends the one to the
- * other. Neither it nor anything that it imports needs React Native, so it also runs on Node.
+ * One account's log on this phone: the server's copy, the queue, and what sends the queue.
+ * Neither it nor anything that it imports needs React Native, so it also runs on Node.
  */
 export class Logbook {
   readonly log = createStore<Log>(() => ({

@@ -55,7 +55,7 @@ export class ServerCopy {
   /** Fetches afresh, since a list that is already on its way may be older than the caller knows. */
   async refresh(): Promise<void> {
     await this.queries.cancelQueries({ queryKey: LIFTS_KEY, exact: true });
-    await this.queries.fetchQuery({ ...this.query, staleTime: 0 });
+    await this.queries.query({ ...this.query, staleTime: 0 });
   }
 
   /** Takes in the answer to a write: the lift as it now is, or null where it is gone. */
@@ -111,9 +111,7 @@ export class ServerCopy {
       (list) => list && { etag: null, lifts: change(list.lifts) },
       { updatedAt: before?.dataUpdatedAt },
     );
-    if (before?.fetchStatus === 'fetching') {
-      void this.queries.prefetchQuery({ ...this.query, staleTime: 0 });
-    }
+    if (before?.fetchStatus === 'fetching') void Promise.allSettled([this.refresh()]);
     await this.lastWrite;
   }
 

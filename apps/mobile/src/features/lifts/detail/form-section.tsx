@@ -8,7 +8,7 @@ import { VideoSources } from '@/features/capture/video-sources';
 import { failureOf, type LoggedLift } from '@/features/queue/logged-lift';
 import { scoreTone, space } from '@/theme';
 
-import { videoMark } from '../marks';
+import { VERIFIED, videoMark } from '../marks';
 import { RetryVideo } from '../retry-video';
 import { useSendVideo } from '../use-send-video';
 
@@ -61,11 +61,7 @@ function Scored({ lift, score }: { lift: LoggedLift; score: number }): ReactNode
         </ScoreRing>
         <View style={styles.words}>
           <Text variant="strong">{lift.partlySeen ? 'Form score, partly seen' : 'Form score'}</Text>
-          {lift.verified ? (
-            <Badge label="Verified" icon="shield-checkmark" tone="accent" />
-          ) : (
-            <Badge label="Not verified" />
-          )}
+          {lift.verified ? <Badge {...VERIFIED} /> : <Badge label="Not verified" />}
         </View>
       </View>
       <Button label="Open analysis" onPress={() => router.navigate(`/lifts/${lift.id}/analysis`)} />

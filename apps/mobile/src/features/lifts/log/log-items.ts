@@ -12,6 +12,9 @@ export interface MonthItem {
 
 export type LogItem = MonthItem | { kind: 'session'; key: string; session: Session<LoggedLift> };
 
+/** Several screens' worth. The list is given more as the lifter scrolls. */
+export const SETS_A_PAGE = 60;
+
 /** The rows of the Log: each month's heading, then its sessions. */
 export function logItems(lifts: readonly LoggedLift[]): LogItem[] {
   const items: LogItem[] = [];
@@ -26,4 +29,12 @@ export function logItems(lifts: readonly LoggedLift[]): LogItem[] {
     items.push({ kind: 'session', key: session.day, session });
   }
   return items;
+}
+
+/** The newest `count` lifts, and the rest of the last one's month, so that its totals are right. */
+export function newestMonths(lifts: readonly LoggedLift[], count: number): readonly LoggedLift[] {
+  const last = lifts[count - 1];
+  if (!last) return lifts;
+  const end = lifts.findIndex((lift) => monthKey(lift.performedAt) < monthKey(last.performedAt));
+  return end < 0 ? lifts : lifts.slice(0, end);
 }

@@ -2,8 +2,8 @@ import { dayToDate, formatTotal, sum, type Unit } from '@chalkline/shared';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { format } from 'date-fns';
-import { useScrollToTop } from 'expo-router';
-import { useMemo, useRef, type ReactNode } from 'react';
+import { useNavigation, useScrollToTop } from 'expo-router';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { explainError } from '@/api/errors';
@@ -14,7 +14,7 @@ import { FLOATING_BUTTON_ROOM, space, usePalette } from '@/theme';
 import { useToday } from '@/use-today';
 import { countOf } from '@/wording';
 
-import { logItems, type LogItem, type MonthItem } from './log-items';
+import { logItems, newestMonths, SETS_A_PAGE, type LogItem, type MonthItem } from './log-items';
 import { LogSummary } from './log-summary';
 import { SessionCard } from './session-card';
 
@@ -25,10 +25,18 @@ export function SessionList({ log }: { log: LogResult }): ReactNode {
   const palette = usePalette();
   const { unit } = useProfile();
   const today = useToday();
-  const items = useMemo(() => logItems(log.lifts), [log.lifts]);
+  const navigation = useNavigation();
+  const [setsWanted, setSetsWanted] = useState(SETS_A_PAGE);
+  const shown = useMemo(() => newestMonths(log.lifts, setsWanted), [log.lifts, setsWanted]);
+  const items = useMemo(() => logItems(shown), [shown]);
   const pull = useMutation({ mutationFn: log.refresh, onError: tellOfFailedRefresh });
   const list = useRef<FlashListRef<LogItem>>(null);
   useScrollToTop(list);
+
+  function showMore(): void {
+    // A hidden list can measure its rows as empty, and would then ask for the whole log.
+    if (navigation.isFocused()) setSetsWanted(shown.length + SETS_A_PAGE);
+  }
 
   return (
     <FlashList
@@ -36,6 +44,8 @@ export function SessionList({ log }: { log: LogResult }): ReactNode {
       data={items}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
+      onEndReached={showMore}
+      onEndReachedThreshold={2}
       maintainVisibleContentPosition={KEEP_POSITION}
       contentContainerStyle={styles.content}
       ListHeaderComponent={<LogSummary log={log} unit={unit} today={today} />}
