@@ -1,9 +1,10 @@
+import type { RefObject } from 'react';
 import { PixelRatio, Platform, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 /** Draws a view into a PNG file of this many pixels, and gives the file's URI. */
 export type CaptureView = (
-  view: View,
+  view: RefObject<View | null>,
   pixels: { width: number; height: number },
 ) => Promise<string>;
 

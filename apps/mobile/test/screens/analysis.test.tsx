@@ -50,6 +50,12 @@ describe('the report', () => {
     expect(await screen.findByRole('button', { name: /^Rep 1, score/ })).toBeExpanded();
   });
 
+  test('a single shows its bar speed, though it has no chart', async () => {
+    await openAnalysis({ fields: { reps: 1 }, result: fixedAnalysis(1) });
+
+    expect(await screen.findByText('Rep 1 · 0.40 m/s')).toBeVisible();
+  });
+
   test('the coaching says that it is not medical advice', async () => {
     await openAnalysis();
 

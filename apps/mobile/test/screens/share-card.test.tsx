@@ -15,7 +15,7 @@ async function exportCard(device) {
   await press('Export');
   await waitFor(() => expect(device.shareFile).toHaveBeenCalled());
   const [captured] = device.captureView.mock.lastCall;
-  return within(screen.UNSAFE_root.find(({ instance }) => instance === captured));
+  return within(screen.UNSAFE_root.find(({ instance }) => instance === captured.current));
 }
 
 test('acceptance check 12: Export opens the share sheet with a PNG of the scores', async () => {

@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.small,
   },
   remarks: { flexDirection: 'row', gap: space.sm, paddingVertical: space.xs },
-  lines: { flex: 1, gap: space.xs },
+  lines: { flex: 1, gap: space.sm },
 });

@@ -36,6 +36,7 @@ function RepRow({
   onWatch,
 }: RepListProps & { rep: RepFeedback }): ReactNode {
   const [expanded, setExpanded] = useState(analysis.reps.length === 1);
+  const speed = rep.meanSpeedMps === null ? '' : ` · ${rep.meanSpeedMps.toFixed(2)} m/s`;
 
   function toggle(): void {
     if (!expanded) replay.loopRep(rep);
@@ -45,13 +46,18 @@ function RepRow({
   return (
     <View>
       <Touchable
-        aria-label={`Rep ${rep.repIndex}, score ${rep.score}. ${headlineOf(rep)}`}
+        aria-label={`Rep ${rep.repIndex}, score ${rep.score}. ${headlineOf(rep)}${speed}`}
         aria-expanded={expanded}
         onPress={toggle}
         style={styles.row}
       >
         <View style={styles.words}>
-          <Text variant="strong">Rep {rep.repIndex}</Text>
+          <Text variant="strong">
+            Rep {rep.repIndex}
+            <Text variant="small" ink="muted">
+              {speed}
+            </Text>
+          </Text>
           <Text variant="small" ink="muted">
             {headlineOf(rep)}
           </Text>

@@ -1,7 +1,7 @@
 import type { ScoredAnalysis } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 
-import { Card, Divider, Section } from '@/components/ui';
+import { Card, Divider, Section, Text } from '@/components/ui';
 import { usePalette } from '@/theme';
 
 import { RepBars } from './rep-bars';
@@ -23,20 +23,22 @@ export function SetAtAGlance({ analysis }: { analysis: ScoredAnalysis }): ReactN
           decimals={0}
           bars={reps.map((rep) => ({ value: rep.score, colour: palette[repTone(analysis, rep)] }))}
         />
-        {fastestMps > 0 && (
-          <>
-            <Divider />
-            <RepBars
-              title="Bar speed, m/s"
-              aside={speedLossPercent ? `Slowed by ${speedLossPercent}%` : undefined}
-              fullValue={fastestMps}
-              decimals={2}
-              bars={reps.map(({ meanSpeedMps }) => ({
-                value: meanSpeedMps,
-                colour: meanSpeedMps === fastestMps ? palette.accent : palette.outline,
-              }))}
-            />
-          </>
+        <Divider />
+        {fastestMps > 0 ? (
+          <RepBars
+            title="Bar speed, m/s"
+            aside={speedLossPercent ? `Slowed by ${speedLossPercent}%` : undefined}
+            fullValue={fastestMps}
+            decimals={2}
+            bars={reps.map(({ meanSpeedMps }) => ({
+              value: meanSpeedMps,
+              colour: meanSpeedMps === fastestMps ? palette.accent : palette.outline,
+            }))}
+          />
+        ) : (
+          <Text variant="small" ink="muted">
+            Bar speed could not be measured. It needs a full-size plate, seen from the side.
+          </Text>
         )}
       </Card>
     </Section>

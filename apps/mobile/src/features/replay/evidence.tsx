@@ -13,28 +13,30 @@ export function Evidence({ finding, rep }: { finding: Finding; rep: RepFeedback 
   const { title, measured, expected, pointsLost } = finding;
   return (
     <View style={styles.evidence}>
-      <View style={styles.heading}>
-        <Text variant="smallStrong" ink={faultsOf(rep).includes(finding) ? 'poor' : 'neutral'}>
+      <View style={styles.line}>
+        <Text
+          variant="smallStrong"
+          ink={faultsOf(rep).includes(finding) ? 'poor' : 'neutral'}
+          style={styles.title}
+        >
           {title}
         </Text>
         <Text variant="small" ink="muted">
           −{countOf(pointsLost, 'point')}
         </Text>
       </View>
-      <Text variant="strong">
-        {measured}
-        <Text variant="small" ink="muted">{` · expected ${expected}`}</Text>
-      </Text>
+      <View style={styles.line}>
+        <Text variant="strong">{measured}</Text>
+        <Text variant="small" ink="muted">
+          expected {expected}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  evidence: { flexGrow: 1, flexShrink: 1 },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.md,
-  },
+  evidence: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  title: { flexGrow: 1 },
 });

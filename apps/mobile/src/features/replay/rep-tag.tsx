@@ -15,7 +15,7 @@ interface RepTagProps {
   seconds: SharedValue<number>;
 }
 
-/** Names the rep on screen, and what the warning colour marks. It renders once a rep. */
+/** Names the rep on screen, and its worst fault. It renders once a rep. */
 export function RepTag({ reps, seconds }: RepTagProps): ReactNode {
   const [shownIndex, setShownIndex] = useState<number>();
   useAnimatedReaction(
@@ -27,17 +27,19 @@ export function RepTag({ reps, seconds }: RepTagProps): ReactNode {
 
   const rep = reps.find(({ repIndex }) => repIndex === shownIndex);
   if (!rep) return null;
+
+  const [worst, ...others] = faultsOf(rep);
   // The rep list says the same in text that is spoken and can grow. Here it would hide the lifter.
   return (
     <View aria-hidden style={styles.tag}>
       <Text variant="smallStrong" allowFontScaling={false}>
         Rep {rep.repIndex} of {reps.length}
       </Text>
-      {faultsOf(rep).map(({ check, title }) => (
-        <Text key={check} variant="smallStrong" ink="poor" allowFontScaling={false}>
-          {title}
+      {worst && (
+        <Text variant="smallStrong" ink="poor" allowFontScaling={false}>
+          {others.length > 0 ? `${worst.title} +${others.length}` : worst.title}
         </Text>
-      ))}
+      )}
     </View>
   );
 }

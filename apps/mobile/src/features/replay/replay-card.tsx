@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  evidence: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  evidence: { flexDirection: 'row', paddingHorizontal: space.lg, paddingVertical: space.md },
 });

@@ -20,7 +20,7 @@ export function ShareScreen({ lift }: { lift: Lift }): ReactNode {
   const card = useRef<View>(null);
 
   const { busy, attempt: exportCard } = useAttempt('The card was not exported', async () => {
-    if (card.current) await shareFile(await captureView(card.current, CARD_PIXELS), 'png');
+    await shareFile(await captureView(card, CARD_PIXELS), 'png');
   });
 
   if (lift.status === 'analysed' && !report) {
