@@ -7,13 +7,11 @@ import { waitFor } from '../support/wait-for';
 
 const analyser = await createAnalyser();
 
-/** Quick to make, and slow enough to decode that it can be caught in the act. */
-const oneSecond = await aVideo({
-  size: '3840x2160',
-  fps: 30,
-  options: '-preset ultrafast -crf 40',
-});
-const heavy = await ffmpeg(`-stream_loop 58 -i ${oneSecond} -c copy`);
+/** Quick to make, but its 14,000 frames of 4K take far longer to decode than any test here waits. */
+const tenth = await ffmpeg(
+  '-f lavfi -i color=gray:size=3840x2160:rate=240:duration=0.1 -preset ultrafast',
+);
+const heavy = await ffmpeg(`-stream_loop 590 -i ${tenth} -c copy`);
 
 async function isDecoding(path) {
   const { stdout } = await execa({ lines: true })`ps -A -ww -o args`;
@@ -29,6 +27,16 @@ test('an aborted analysis rejects with the reason, and its ffmpeg has gone by th
 
   await expect(analysing).rejects.toThrow('The lift was deleted.');
   expect(await isDecoding(heavy)).toBe(false);
+});
+
+test('when the analysing process is killed, its ffmpeg ends by itself', async () => {
+  const cli = execa({ reject: false })`${process.execPath}
+    --import @swc-node/register/esm-register packages/analysis/cli/analyse.ts ${heavy}`;
+  await waitFor('decoding to start', () => isDecoding(heavy));
+
+  cli.kill('SIGKILL');
+
+  await expect.poll(() => isDecoding(heavy), { timeout: 10_000 }).toBe(false);
 });
 
 test('a video over the limit is refused', async () => {

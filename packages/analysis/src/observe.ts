@@ -1,9 +1,9 @@
 import type { FailureReason } from '@chalkline/shared';
 import { lerp } from './geometry';
-import type { Figure } from './lifter/figure';
 import { followLifter } from './lifter/follow';
 import { findPlatform } from './lifter/platform';
-import { surveyClip } from './lifter/survey';
+import { isAnyoneThere } from './lifter/presence';
+import { surveyClip, type Survey } from './lifter/survey';
 import type { ObservedSet } from './observation';
 import type { Models } from './pose/models';
 import { observePulls } from './pulls/observe-pulls';
@@ -13,8 +13,8 @@ import type { FrameStore } from './video/frame-store';
 /** Roughly the share of the work that is done once each stage ends. */
 const PROGRESS = { surveyed: 0.35, followed: 0.6 };
 
-/** A few sightings this clear are a person, where furniture or a passing hand gives none. */
-const PERSON = { confidence: 0.3, sightings: 3 };
+/** A tenth and a quarter of the way from black to white. A dark gym's lamps are well over both. */
+const HIGHLIGHTS = { hopeless: 39, poor: 70 };
 
 /** Everything between the frames and the judging. Gives the reason where there is no set to judge. */
 export async function observeSet(
@@ -23,9 +23,9 @@ export async function observeSet(
   onProgress?: (share: number) => void,
 ): Promise<ObservedSet | FailureReason> {
   const survey = await surveyClip(frames, models);
-  if (survey.isDark) return 'video too dark';
+  if (survey.highlights < HIGHLIGHTS.hopeless) return 'video too dark';
   const firstGuess = findPlatform(survey.figures);
-  if (!firstGuess) return 'no lifter detected';
+  if (!firstGuess) return whyNoOneWasSeen(survey);
   onProgress?.(PROGRESS.surveyed);
 
   const lifter = await followLifter(frames, models, firstGuess);
@@ -34,11 +34,12 @@ export async function observeSet(
     onProgress?.(lerp(PROGRESS.followed, 1, share)),
   );
 
-  if (pulls.length === 0) return whyNoPulls([...survey.figures, ...lifter.figures]);
-  return { picture: frames.size, facing, frames: lifter.figures, pulls };
+  if (pulls.length > 0) return { picture: frames.size, facing, frames: lifter.figures, pulls };
+  return (await isAnyoneThere(frames, models, survey.figures))
+    ? 'not a deadlift'
+    : whyNoOneWasSeen(survey);
 }
 
-function whyNoPulls(figures: Figure[]): FailureReason {
-  const sightings = figures.filter(({ confidence }) => confidence >= PERSON.confidence);
-  return sightings.length >= PERSON.sightings ? 'not a deadlift' : 'no lifter detected';
+function whyNoOneWasSeen({ highlights }: Survey): FailureReason {
+  return highlights < HIGHLIGHTS.poor ? 'video too dark' : 'no lifter detected';
 }

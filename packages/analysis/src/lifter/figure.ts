@@ -35,6 +35,16 @@ export function figureOf({ seconds, pose }: PoseFrame): Figure {
   };
 }
 
+/** An empty room scores under this, and a lifter half behind a plate over it. */
+const MIN_PERSON_CONFIDENCE = 0.2;
+
+/** Anyone smaller is across the gym, and too small to judge. */
+const MIN_LENGTH_PIXELS = 75;
+
+export function isPerson({ confidence, length }: Figure): boolean {
+  return confidence >= MIN_PERSON_CONFIDENCE && length >= MIN_LENGTH_PIXELS;
+}
+
 export function reachesDown({ wrist, hip, knee }: Figure): boolean {
   return wrist.y > knee.y && knee.y > hip.y;
 }

@@ -2,7 +2,7 @@ import { median, sum } from '@chalkline/shared';
 import { distance, type Point, type Size } from '../geometry';
 import type { Crop } from '../pose/crop';
 import { maxBy, quantile } from '../series';
-import { isUpright, reachesDown, STANDING_DEGREES, type Figure } from './figure';
+import { isPerson, isUpright, reachesDown, STANDING_DEGREES, type Figure } from './figure';
 
 /** Where the lifter stands to lift, and how large they look there. */
 export interface Platform {
@@ -10,12 +10,6 @@ export interface Platform {
   /** Ankle to shoulder when standing, in pixels. Most distances here are in these. */
   bodyLength: number;
 }
-
-/** An empty room scores under this, and a lifter half behind a plate over it. */
-export const MIN_PERSON_CONFIDENCE = 0.2;
-
-/** Anyone smaller is across the gym, and too small to judge. */
-const MIN_LENGTH_PIXELS = 75;
 
 /** In body lengths: about a stride. */
 const SAME_SPOT = 0.4;
@@ -25,9 +19,7 @@ const REACHING_WEIGHT = 5;
 
 /** The spot at which someone is most often seen to reach down. Null where no one is seen. */
 export function findPlatform(figures: Figure[]): Platform | null {
-  const people = figures.filter(
-    ({ confidence, length }) => confidence >= MIN_PERSON_CONFIDENCE && length >= MIN_LENGTH_PIXELS,
-  );
+  const people = figures.filter(isPerson);
   const spots = people.map((person) => people.filter((other) => shareSpot(person, other)));
   const busiest = maxBy(spots, (spot) => sum(spot.map(weightOf)));
   return busiest ? platformUnder(busiest) : null;

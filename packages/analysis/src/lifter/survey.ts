@@ -10,7 +10,8 @@ import { figureOf, type Figure } from './figure';
 /** A first look at the whole picture, a few times over the clip. */
 export interface Survey {
   figures: Figure[];
-  isDark: boolean;
+  /** The bright end of a typical frame, from video's black of 16 to its white of 235. */
+  highlights: number;
 }
 
 const SECONDS_APART = 2;
@@ -19,9 +20,6 @@ const MIN_LOOKS = 8;
 /** About the area that Lightning was trained on. A side must be a whole number of its strides. */
 const INPUT_PIXELS = 200 * 200;
 const STRIDE = 32;
-
-/** Video's black is 16 and its white 235. The dimmest gyms have highlights of twice this. */
-const DARK_HIGHLIGHTS = 45;
 
 export async function surveyClip(frames: FrameStore, models: Models): Promise<Survey> {
   const crop = wholePicture(frames.size);
@@ -33,10 +31,10 @@ export async function surveyClip(frames: FrameStore, models: Models): Promise<Su
     highlights.push(highlightsOf(frame));
     figures.push(figureOf({ seconds, pose: await models.quickPose(frame, crop) }));
   }
-  return { figures, isDark: median(highlights) < DARK_HIGHLIGHTS };
+  return { figures, highlights: median(highlights) };
 }
 
-export function wholePicture(picture: Size): Crop {
+function wholePicture(picture: Size): Crop {
   const zoom = Math.sqrt(INPUT_PIXELS / (picture.width * picture.height));
   const toInput = (side: number): number =>
     STRIDE * Math.max(1, Math.round((side * zoom) / STRIDE));
@@ -48,5 +46,5 @@ export function wholePicture(picture: Size): Crop {
 
 /** The bright end of the picture, which black side bars do not change as they would its mean. */
 function highlightsOf(picture: Picture): number {
-  return quantile([...shrink(picture, 16).pixels], 0.95);
+  return quantile([...shrink(picture, 16).pixels], 0.98);
 }

@@ -1,3 +1,4 @@
+import { isPerson } from '../lifter/figure';
 import type { Lifter } from '../lifter/follow';
 import type { Platform } from '../lifter/platform';
 import { isPlateLeftBehind, trackPlate, type PlateTrack } from '../plate/track-plate';
@@ -7,7 +8,9 @@ import { handHeights, MIN_TRAVEL, pullHeights } from './heights';
 import { findCarried } from './load';
 import {
   handsEndHigh,
+  isAnotherLift,
   isArmWork,
+  isCaught,
   looksLikePull,
   movementOf,
   RACKED,
@@ -27,28 +30,29 @@ export interface Pull {
 }
 
 /** The deadlifts in a clip, missed attempts included. None where it shows another exercise. */
-export async function findPulls(
-  footage: Footage,
-  { figures, platform: { bodyLength } }: Lifter,
-): Promise<Pull[]> {
+export async function findPulls(footage: Footage, lifter: Lifter): Promise<Pull[]> {
+  const { drift } = footage;
+  const { bodyLength } = lifter.platform;
+  const figures = lifter.figures.filter(isPerson);
   const movementsOf = (heights: Height[]): Movement[] =>
-    findRises(heights, MIN_TRAVEL * bodyLength).map((rise) => movementOf(rise, figures));
+    findRises(heights, MIN_TRAVEL * bodyLength).map((rise) => movementOf(rise, figures, drift));
 
+  const ofBody = movementsOf(pullHeights(figures, drift, bodyLength));
   const candidates: Pull[] = [];
-  for (const movement of movementsOf(pullHeights(figures, footage.drift, bodyLength)).filter(
-    looksLikePull,
-  )) {
+  for (const [index, movement] of ofBody.entries()) {
+    if (!looksLikePull(movement) || isCaught(movement, ofBody[index + 1])) continue;
     const pull = await examine(footage, movement, candidates);
     if (pull) candidates.push(pull);
   }
 
-  const armWork = movementsOf(handHeights(figures, footage.drift))
-    .filter(isArmWork)
-    .filter(({ rise }) => !candidates.some((pull) => pull.completed && overlap(pull.rise, rise)));
+  const isNoRep = ({ rise }: Movement): boolean =>
+    !candidates.some((pull) => pull.completed && overlap(pull.rise, rise));
+  const armWork = movementsOf(handHeights(figures, drift)).filter(isArmWork).filter(isNoRep);
   const armLoads: number[] = [];
   for (const movement of armWork) armLoads.push((await findCarried(footage, movement)).length);
+  const otherLifts = ofBody.filter(isAnotherLift).filter(isNoRep).length;
 
-  return keepRealPulls(candidates, armLoads);
+  return keepRealPulls(candidates, { armLoads, otherLifts });
 }
 
 /** Null where the load is seen to stay on the floor, or to go up to the shoulders. */

@@ -10,7 +10,7 @@ import type { Movement } from './movement';
 /** The share of a rise up to which things are followed. */
 export const NEAR_TOP = 0.9;
 const KNEE_SHARE = 0.35;
-const STEPS = 8;
+const SHARES = evenlySpaced(0, NEAR_TOP, 9);
 const REACH = { up: 12, down: 2, sideways: 2 };
 
 /** A loaded barbell gives 15 to 70 patches. Shadows and clothes give up to about 5. */
@@ -45,7 +45,7 @@ export async function findCarried(footage: Footage, movement: Movement): Promise
 
   // A bare bar is easily lost as it crosses a skirting board, so it gets a second chance.
   const fromTheKnee = await carriedFrom(KNEE_SHARE, footage, movement);
-  return fromTheKnee.length >= PLAIN_LOAD ? fromTheKnee : fromTheFloor;
+  return fromTheKnee.length > fromTheFloor.length ? fromTheKnee : fromTheFloor;
 }
 
 async function carriedFrom(
@@ -69,7 +69,7 @@ async function carriedFrom(
     .map((point) => ({ at: toSmall(point), risen: 0 }))
     .filter(({ at }) => hasTexture(before.picture, at));
 
-  for (const share of evenlySpaced(firstShare, NEAR_TOP, STEPS + 1).slice(1)) {
+  for (const share of SHARES.filter((later) => rise.secondsAt(later) > grip.seconds)) {
     const after = await lookAt(rise.secondsAt(share));
     patches = patches
       .map((patch) => follow(patch, before, after))

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { lerp } from '../geometry';
 import { figureOf } from '../lifter/figure';
 import { pullHeights } from './heights';
-import { handsEndHigh, looksLikePull, movementOf, reachesStanding } from './movement';
+import { handsEndHigh, isCaught, looksLikePull, movementOf, reachesStanding } from './movement';
 import { findRises } from './rises';
 
 // Centimetres ahead of the ankles and above them.
@@ -18,19 +18,19 @@ const AT_KNEE = { ...FLOOR, Hip: [-22, 78], Shoulder: [15, 112], Wrist: [12, 55]
 const RACKED = { ...LOCKOUT, Wrist: [12, 133] };
 const DEEP_SQUAT = { ...FLOOR, Hip: [-22, 35], Shoulder: [2, 80], Wrist: [12, 78] };
 
-/** The first rise of a lifter who passes through these positions, one a second. */
-function moving(...positions) {
+/** The rises of a lifter who passes through these positions, one a second. */
+function movementsThrough(positions) {
   const figures = Array.from({ length: 5 * (positions.length - 1) + 1 }, (_, look) => {
     const seconds = look / 5;
     const [from, to] = [positions[Math.floor(seconds)], positions[Math.ceil(seconds)]];
     return figureOf({ seconds, pose: poseBetween(from, to, seconds % 1) });
   });
-  const [rise] = findRises(
-    pullHeights(figures, () => ({ x: 0, y: 0 }), 135),
-    20,
-  );
-  return movementOf(rise, figures);
+  const tripod = () => ({ x: 0, y: 0 });
+  const rises = findRises(pullHeights(figures, tripod, 135), 20);
+  return rises.map((rise) => movementOf(rise, figures, tripod));
 }
+
+const moving = (...positions) => movementsThrough(positions)[0];
 
 function poseBetween(from, to, share) {
   const pose = {};
@@ -61,7 +61,6 @@ test('from the floor to the knee is a pull that was not completed', () => {
 test.each([
   ['a squat', [DEEP_SQUAT, RACKED, DEEP_SQUAT]],
   ['a good morning', [{ ...FLOOR, Wrist: [14, 88] }, RACKED, RACKED]],
-  ['a full clean', [FLOOR, LOCKOUT, DEEP_SQUAT, RACKED]],
   ['getting up to walk away', [FLOOR, shifted(LOCKOUT, 70, 0), shifted(LOCKOUT, 150, 0)]],
 ])('%s is not a pull', (_, positions) => {
   expect(looksLikePull(moving(...positions))).toBe(false);
@@ -72,6 +71,22 @@ test.each([
   ['a power clean', [FLOOR, AT_KNEE, RACKED, RACKED]],
 ])('in %s the hands end high', (_, positions) => {
   expect(handsEndHigh(moving(...positions))).toBe(true);
+});
+
+test('a pull that is followed at once by a front squat was caught', () => {
+  expect(isCaught(...movementsThrough([FLOOR, LOCKOUT, DEEP_SQUAT, RACKED]))).toBe(true);
+});
+
+test('a pull that is followed at once by another was not', () => {
+  expect(isCaught(...movementsThrough([FLOOR, LOCKOUT, FLOOR, LOCKOUT]))).toBe(false);
+});
+
+test('sinking under a bar that rests on the thighs does not start a new pull', () => {
+  const sittingBack = { ...AT_KNEE, Hip: [-25, 40], Shoulder: [-20, 88] };
+
+  expect(
+    movementsThrough([FLOOR, AT_KNEE, AT_KNEE, sittingBack, sittingBack, LOCKOUT]),
+  ).toHaveLength(1);
 });
 
 test('cheering after the bar is dropped does not turn a pull into a clean', () => {

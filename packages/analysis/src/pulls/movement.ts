@@ -1,7 +1,9 @@
 import { median } from '@chalkline/shared';
+import type { Point } from '../geometry';
 import { isUpright, STANDING_DEGREES, tilt, type Figure } from '../lifter/figure';
-import { MIN_PERSON_CONFIDENCE, platformUnder, type Platform } from '../lifter/platform';
+import { platformUnder, type Platform } from '../lifter/platform';
 import { during, nearestTo } from '../series';
+import type { CameraDrift } from '../video/camera';
 import type { Rise } from './rises';
 
 /** The body through one rise. Each phase holds a few figures, since any one may be wrong. */
@@ -12,7 +14,7 @@ export interface Movement {
   bottom: Figure[];
   climb: Figure[];
   top: Figure[];
-  after: Figure[];
+  cameraShift: Point;
 }
 
 const LOOKS_A_PHASE = 3;
@@ -26,34 +28,36 @@ const CATCH_SECONDS = 2.5;
 const HANGING = 0.2;
 /** The same at the top, where wrists behind a plate are often guessed at chest height. */
 export const RACKED = 0.12;
-/** Wrists above knees at the bottom: under 0 from the floor, 0.1 for a shallow Romanian deadlift. */
-const HIGHEST_GRIP = 0.18;
+/** Wrists above knees at the bottom: 0.1 for a shallow Romanian deadlift, 0.3 when standing. */
+const HIGHEST_GRIP = 0.22;
 /** Sideways or away: a stride is 0.5. Ankles may sink by any amount, as a plate uncovers them. */
-const MAX_SHUFFLE = 0.28;
-/** A full pull travels 0.3 to 0.45. Someone who walks into the picture seems to rise by more. */
+const MAX_SHUFFLE = 0.33;
+/** From the floor to standing is 0.3 to 0.45, and to a stall above the knee about 0.3. */
+const WHOLE_PULL = 0.38;
+/** Someone who walks into the picture seems to rise by more than this. */
 const MAX_TRAVEL = 0.7;
 
 /** Arms lie by the thighs at lockout. A swing or a clean ends with them level. */
 const MAX_ARM_DEGREES = 55;
 
-export function movementOf(rise: Rise, figures: Figure[]): Movement {
+export function movementOf(rise: Rise, figures: Figure[], drift: CameraDrift): Movement {
   const bottom = nearestTo(figures, rise.startSeconds, LOOKS_A_PHASE);
   const top = during(figures, rise.topSeconds, rise.leaveSeconds).slice(0, LOOKS_A_PHASE);
   const climb = during(figures, rise.startSeconds, rise.topSeconds);
-  const after = during(figures, rise.topSeconds, rise.topSeconds + CATCH_SECONDS);
-  return { rise, platform: platformUnder([...climb, ...top]), bottom, climb, top, after };
+  const [from, to] = [drift(rise.startSeconds), drift(rise.topSeconds)];
+  const cameraShift = { x: to.x - from.x, y: to.y - from.y };
+  return { rise, platform: platformUnder([...climb, ...top]), bottom, climb, top, cameraShift };
 }
 
 /** A rise on the spot with the hands hanging from a low grip: no squat, good morning or walk. */
 export function looksLikePull(movement: Movement): boolean {
-  const { rise, bottom, climb, top, platform } = movement;
+  const { rise, bottom, platform } = movement;
   const grip = typical(bottom, ({ knee, wrist }) => knee.y - wrist.y) / platform.bodyLength;
   return (
     isOnTheSpot(movement) &&
     rise.travel <= MAX_TRAVEL * platform.bodyLength &&
     grip <= HIGHEST_GRIP &&
-    handDrop(climb) >= HANGING * platform.bodyLength &&
-    !isCaught(movement)
+    handsHang(movement)
   );
 }
 
@@ -63,8 +67,13 @@ export function handsEndHigh({ top, platform }: Movement): boolean {
   return armDegrees > MAX_ARM_DEGREES || handDrop(top) < RACKED * platform.bodyLength;
 }
 
-export function reachesStanding({ climb, top }: Movement): boolean {
-  return [...climb.slice(-1), ...top].some((figure) => isUpright(figure, STANDING_DEGREES));
+/** Behind a plate the hips can be misplaced, so a whole pull's travel is proof too. */
+export function reachesStanding({ rise, climb, top, platform }: Movement): boolean {
+  const finish = [...climb.slice(-1), ...top];
+  return (
+    finish.some((figure) => isUpright(figure, STANDING_DEGREES)) ||
+    rise.travel >= WHOLE_PULL * platform.bodyLength
+  );
 }
 
 /** For a rise of the hands: the arms did most of it, as in a row or a curl. */
@@ -73,21 +82,30 @@ export function isArmWork(movement: Movement): boolean {
   return isOnTheSpot(movement) && handDrop(bottom) - handDrop(top) > rise.travel / 2;
 }
 
-function isOnTheSpot({ bottom, climb, top, platform }: Movement): boolean {
+/** A squat, a swing or a good morning: the body rises on the spot, but the hands do not hang. */
+export function isAnotherLift(movement: Movement): boolean {
+  return isOnTheSpot(movement) && (!handsHang(movement) || handsEndHigh(movement));
+}
+
+/** A clean starts as a pull, but straight after it comes a squat with the bar on the shoulders. */
+export function isCaught({ rise }: Movement, next: Movement | undefined): boolean {
+  if (!next || next.rise.startSeconds - rise.topSeconds > CATCH_SECONDS) return false;
+  return !handsHang(next) && handsEndHigh(next);
+}
+
+function isOnTheSpot({ bottom, climb, top, platform, cameraShift }: Movement): boolean {
   const moved = (axis: 'x' | 'y'): number =>
-    typical(top, ({ ankle }) => ankle[axis]) - typical(bottom, ({ ankle }) => ankle[axis]);
+    typical(top, ({ ankle }) => ankle[axis]) -
+    typical(bottom, ({ ankle }) => ankle[axis]) -
+    cameraShift[axis];
   return (
-    typical(bottom, ({ confidence }) => confidence) >= MIN_PERSON_CONFIDENCE &&
     typical([...climb, ...top], ({ confidence }) => confidence) >= MIN_CONFIDENCE &&
     Math.max(Math.abs(moved('x')), -moved('y')) <= MAX_SHUFFLE * platform.bodyLength
   );
 }
 
-/** A clean starts as a pull, but straight after it the lifter squats with hands at the shoulders. */
-function isCaught({ after, platform }: Movement): boolean {
-  const squatting = after.filter(({ hip, knee }) => tilt(hip, knee) > STANDING_DEGREES);
-  const racked = squatting.filter((figure) => handDrop([figure]) < RACKED * platform.bodyLength);
-  return racked.length >= LOOKS_A_PHASE;
+function handsHang({ climb, platform }: Movement): boolean {
+  return handDrop(climb) >= HANGING * platform.bodyLength;
 }
 
 function handDrop(phase: Figure[]): number {

@@ -8,7 +8,7 @@ import type { Models } from '../pose/models';
 import { during } from '../series';
 import type { Footage } from '../video/footage';
 import { findPullsBehindPlate, isHiddenAtTop } from './behind-plate';
-import { lookClosely } from './close-look';
+import { lookClosely, withBacks } from './close-look';
 import { findPulls, type Pull } from './find-pulls';
 import type { Rise } from './rises';
 

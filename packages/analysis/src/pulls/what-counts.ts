@@ -9,44 +9,46 @@ export interface Evidence {
   plate: object | null;
 }
 
-/** Reps of one set carry the same bar. A rise with under this share of the most was made without. */
-const SAME_LOAD_SHARE = 0.25;
+/** What else was lifted in the clip. */
+interface OtherWork {
+  /** The load of each lift that the arms made, as in a row. */
+  armLoads: number[];
+  /** How many squats, swings and the like. */
+  otherLifts: number;
+}
 
-/** No one misses more often in one clip. More half-pulls than this are rows. */
-const MAX_MISSES_ALONE = 2;
+/** Reps of one set carry the same bar. A rise with under this share of the most was made without. */
+const SAME_LOAD_SHARE = 0.2;
+
+/** Up to this many can be a stretch, a cheer or a second try. More are a set of something else. */
+const INCIDENTAL_LIFTS = 2;
 
 export function showsLoad({ load, plate }: Evidence): boolean {
   return plate !== null || load >= PLAIN_LOAD;
 }
 
 /**
- * Leaves out setting up and standing up empty-handed. Leaves nothing where the arms did most of the
- * lifting, since a pull then only picked the bar up.
+ * Leaves out setting up and standing up empty-handed. Leaves nothing where most of the lifting was
+ * of another kind, since a pull then only picked the bar up.
  */
 export function keepRealPulls<Pull extends Evidence>(
   candidates: Pull[],
-  armLoads: number[],
+  { armLoads, otherLifts }: OtherWork,
 ): Pull[] {
-  const pulls = candidates.filter((pull) =>
-    pull.completed ? isRep(pull, candidates) : isMissedAttempt(pull, candidates),
-  );
+  const armLifts = armLoads.filter((load) => load >= PLAIN_LOAD);
+  const heaviest = Math.max(...candidates.map(({ load }) => load), ...armLifts);
+  const isLoadVisible = armLifts.length > 0 || candidates.some(showsLoad);
+
+  const pulls = candidates.filter((pull) => {
+    const hasTheBar = pull.plate !== null || pull.load >= SAME_LOAD_SHARE * heaviest;
+    // Bobbing in the set-up looks like a miss, so the load must be seen to leave the floor.
+    if (!pull.completed) return hasTheBar && showsLoad(pull) && pull.rise.comesDown;
+    // A stick cannot be seen end-on. Where no load shows, it is enough to be lowered again.
+    return hasTheBar || (!isLoadVisible && pull.rise.comesDown);
+  });
+
   const reps = pulls.filter((pull) => pull.completed).length;
-  const armLifts = armLoads.filter((load) => load >= PLAIN_LOAD).length;
-  const isAnotherExercise =
-    armLifts > Math.max(1, reps) || (reps === 0 && pulls.length > MAX_MISSES_ALONE);
-  return isAnotherExercise ? [] : pulls;
-}
-
-/** A stick cannot be seen end-on. Where no load shows, it is enough to be lowered again. */
-function isRep(pull: Evidence, all: Evidence[]): boolean {
-  return carriesSameLoad(pull, all) || (!all.some(showsLoad) && pull.rise.comesDown);
-}
-
-/** Bobbing in the set-up looks much the same, so the load must be seen to leave the floor. */
-function isMissedAttempt(pull: Evidence, all: Evidence[]): boolean {
-  return pull.rise.comesDown && showsLoad(pull) && carriesSameLoad(pull, all);
-}
-
-function carriesSameLoad({ load, plate }: Evidence, all: Evidence[]): boolean {
-  return plate !== null || load >= SAME_LOAD_SHARE * Math.max(...all.map((pull) => pull.load));
+  const halfPulls = reps === 0 ? pulls.length : 0;
+  const otherReps = Math.max(armLifts.length, otherLifts, halfPulls);
+  return otherReps > Math.max(INCIDENTAL_LIFTS, reps) ? [] : pulls;
 }

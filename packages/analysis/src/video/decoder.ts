@@ -62,8 +62,8 @@ export function decodeInto(
 }
 
 function decodingArguments(path: string, video: VideoInfo): string[] {
-  const frames = '[f=rawvideo:flush_packets=1]pipe:3';
-  const milliseconds = '[f=mkvtimestamp_v2:flush_packets=1]pipe:1';
+  const frames = '[f=rawvideo:flush_packets=1:onfail=abort]pipe:3';
+  const milliseconds = '[f=mkvtimestamp_v2:flush_packets=1:onfail=abort]pipe:1';
   return [
     ...['-v', 'error', '-threads', '2', '-filter_threads', '1'],
     ...(video.framesPerSecond >= FRAMES_TO_SPARE ? ['-skip_frame', 'noref'] : []),

@@ -19,9 +19,8 @@ export function safeInputArguments(path: string): string[] {
 /** ffmpeg's exit code once a signal has told it to stop. */
 const INTERRUPTED = 255;
 
-/** Whether the program ran and gave up on its input, as against being missing or stopped. */
+/** Whether the program gave up on its input, as against being missing, stopped or out of disk. */
 export function isRefusal(error: unknown): error is ExecaError {
-  return (
-    error instanceof ExecaError && error.exitCode !== undefined && error.exitCode !== INTERRUPTED
-  );
+  if (!(error instanceof ExecaError) || error.exitCode === undefined) return false;
+  return error.exitCode !== INTERRUPTED && !error.message.includes('No space left');
 }
