@@ -6,6 +6,9 @@ import { isOneOf } from './names';
 
 const REQUIRED_COLUMNS: Column[] = ['date', 'exercise', 'reps'];
 
+/** No export has a quarter as many, and a wider line is not worth searching. */
+const MAX_HEADINGS = 100;
+
 /** Where a file keeps each column. */
 export interface Header {
   layout: Layout;
@@ -18,6 +21,7 @@ export interface Header {
 
 /** Reads a row as headings. Undefined where it is too unlike any layout's. */
 export function readHeader(cells: string[]): Header | undefined {
+  if (cells.length > MAX_HEADINGS) return undefined;
   const candidates = Object.values(LAYOUTS)
     .map((layout) => locateColumns(layout, cells))
     .filter((header) => header.missing.length <= 1);

@@ -1,34 +1,7 @@
-import { shownWeight, toKg, type Unit } from '@chalkline/shared';
-import { HttpException } from '@nestjs/common';
-import fc from 'fast-check';
+import { toKg } from '@chalkline/shared';
 import { describe, expect, test } from 'vitest';
 
-import { readHistory } from './read-history';
-
-const FITNOTES = 'Date,Exercise,Category,Weight (kgs),Reps,Comment';
-const STRONG = 'Date,Workout Name,Exercise Name,Set Order,Weight (kg),Reps,Notes';
-const HEVY = 'title,start_time,exercise_title,exercise_notes,set_type,weight_kg,reps';
-
-function read(file: string | string[] | Buffer, unit?: Unit) {
-  const bytes = Buffer.from(Array.isArray(file) ? file.join('\n') : file);
-  return readHistory(bytes, { unit, today: '2026-01-01' });
-}
-
-/** Each set as "day kg × reps". */
-async function setsIn(...file: Parameters<typeof read>) {
-  const { sets } = await read(...file);
-  return sets.map((set) => `${set.performedAt} ${shownWeight(set.weightKg, 'kg')} × ${set.reps}`);
-}
-
-function aRow({
-  date = '2025-02-17',
-  exercise = 'Deadlift',
-  weight = '170',
-  reps = '3',
-  note = '',
-} = {}) {
-  return `${date},${exercise},Back,${weight},${reps},${note}`;
-}
+import { aRow, FITNOTES, HEVY, read, setsIn, STRONG } from './test/files';
 
 describe('layouts', () => {
   test.each([
@@ -181,55 +154,5 @@ describe('notes', () => {
       { note: '💪'.repeat(500), isNoteShortened: false },
       { note: `${'💪'.repeat(499)}…`, isNoteShortened: true },
     ]);
-  });
-});
-
-describe('refusals', () => {
-  test.each([
-    ['is empty', ''],
-    ['is not UTF-8', Buffer.from(`${FITNOTES}\n${aRow({ note: 'Gürtel' })}`, 'latin1')],
-    ['is not UTF-8', Buffer.from(`\uFEFF${FITNOTES}`, 'utf16le')],
-    ['not a CSV export from Strong, Hevy, FitNotes or Chalkline', 'Date,Payee,Amount'],
-    ['No weight column', 'Date,Exercise,Reps'],
-  ])('a whole file can be refused with “%s”', async (cause, file) => {
-    await expect(read(file)).rejects.toThrow(cause);
-  });
-
-  test.each([
-    [{ weight: '#VALUE!' }, 'The weight in row 2, “#VALUE!”, cannot be read'],
-    [{ reps: 'five' }, 'The rep count in row 2, “five”, cannot be read'],
-    [{ date: 'Monday' }, 'The date in row 2, “Monday”, cannot be read'],
-    [{ weight: '142,5' }, 'Row 2 has more cells than there are headings'],
-    [{ note: '"cut sho' }, 'A quotation mark in row 2 is never closed'],
-  ])('a deadlift with %o stops the import', async (cells, cause) => {
-    await expect(read([FITNOTES, aRow(cells)])).rejects.toThrow(cause);
-  });
-
-  test('another lift’s unreadable cells do no harm', async () => {
-    const plank = aRow({ exercise: 'Plank', date: '?', weight: 'none' });
-
-    expect(await setsIn([FITNOTES, plank, aRow()])).toHaveLength(1);
-  });
-
-  test('rows are numbered as a spreadsheet shows them', async () => {
-    const file = ['My log', '', FITNOTES, aRow({ note: '"two\nlines"' }), '', aRow({ reps: '?' })];
-
-    await expect(read(file)).rejects.toThrow('row 6');
-  });
-
-  test('a damaged file is read or refused, and never crashes the reader', async () => {
-    const file = [FITNOTES, aRow(), aRow({ note: '"a, b"' })].join('\n');
-    const damage = fc.string({ unit: fc.constantFrom(...',;"\n\r\t\0/.-e9 é') });
-
-    await fc.assert(
-      fc.asyncProperty(fc.nat(file.length), damage, async (at, text) => {
-        const outcome = await read(file.slice(0, at) + text + file.slice(at)).catch(
-          (error) => error,
-        );
-
-        return outcome instanceof HttpException || Array.isArray(outcome.sets);
-      }),
-      { seed: 1, numRuns: 300 },
-    );
   });
 });

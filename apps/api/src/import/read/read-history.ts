@@ -89,7 +89,7 @@ async function siftRows(file: Buffer): Promise<SiftedRows> {
 
 /** An unquoted 142,5 shifts the cells after it, and would be read as 142 for 5 reps. */
 function requireCellsInPlace({ number, cells, header }: Row): void {
-  if (cells.length > header.width && cells.some(isDeadlift)) {
+  if (cells.length > header.width && cells.slice(0, header.width).some(isDeadlift)) {
     throw badFile(
       `Row ${number} has more cells than there are headings. Look there for a stray comma or quotation mark.`,
     );

@@ -2,7 +2,8 @@ import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { setImmediate as otherWork } from 'node:timers/promises';
 
-import { CsvError, parse, type Info, type Options } from 'csv-parse';
+import { formatFigure } from '@chalkline/shared';
+import { CsvError, parse, type Options } from 'csv-parse';
 
 import { readHeader, type Header } from './header';
 import type { Column } from './layouts';
@@ -11,20 +12,24 @@ import { badFile } from './problems';
 const DELIMITERS = [',', ';', '\t'];
 
 /** Room for a title and some lines of remarks above the headings. */
-const HEADER_WITHIN_BYTES = 4096;
+const HEADER_WITHIN_LINES = 30;
 
-/** A few milliseconds of parsing, after which other requests get their turn. */
-const CHUNK_BYTES = 16 * 1024;
+/** Both are far past any real export, and cap the work that an odd file can cause. */
+const MAX_LINES = 500_000;
+const MAX_LINE_LENGTH = 100_000;
+
+/** A millisecond of parsing, after which other requests get their turn. */
+const CHUNK_BYTES = 4096;
 
 const CSV_OPTIONS: Options = {
   bom: true,
-  info: true,
   ltrim: true,
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
-  skip_empty_lines: true,
 };
+
+const UNKNOWN_LAYOUT = 'This is not a CSV export from Strong, Hevy, FitNotes or Chalkline.';
 
 export interface Row {
   /** As a spreadsheet numbers it. */
@@ -43,43 +48,47 @@ export function cellOf({ cells, header }: Row, column: Column): string {
 export async function* readRows(file: Buffer): AsyncGenerator<Row> {
   const { delimiter, linesAbove, start } = findTable(file);
   const parser = parse({ ...CSV_OPTIONS, delimiter });
-  const rowNumber = (info: Info): number => linesAbove + info.empty_lines + info.records;
-  const records: AsyncIterable<{ record: string[]; info: Info }> = Readable.from(
-    inChunks(file.subarray(start)),
-  ).pipe(parser);
+  const records: AsyncIterable<string[]> = Readable.from(inChunks(file, start)).pipe(parser);
 
   let header: Header | undefined;
+  let number = linesAbove;
   try {
-    for await (const { record: cells, info } of records) {
-      if (header) yield { number: rowNumber(info), cells, header };
+    for await (const cells of records) {
+      number++;
+      if (header) yield { number, cells, header };
       else header = requireHeader(cells);
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
+    // The parser runs ahead of the loop, so only its own count is right here.
+    const row = linesAbove + parser.info.records + 1;
     throw badFile(
-      `A quotation mark in row ${rowNumber(parser.info) + 1} is never closed. The file may be cut short: export it again.`,
+      `A quotation mark in row ${row} is never closed. The file may be cut short: export it again.`,
     );
   }
 }
 
-const UNKNOWN_LAYOUT = 'This is not a CSV export from Strong, Hevy, FitNotes or Chalkline.';
-
 function findTable(file: Buffer): { delimiter: string; linesAbove: number; start: number } {
+  const lines = readLines(file);
+  for (const [linesAbove, line] of lines.slice(0, HEADER_WITHIN_LINES).entries()) {
+    const delimiter = DELIMITERS.find((mark) => readHeader(line.split(mark)));
+    if (delimiter) return { delimiter, linesAbove, start: file.indexOf(line) };
+  }
+  throw badFile(UNKNOWN_LAYOUT);
+}
+
+function readLines(file: Buffer): string[] {
   if (file.length === 0) throw badFile('The file is empty.');
   if (!isUtf8(file)) {
     throw badFile('The file is not UTF-8 text. In a spreadsheet, save it as “CSV UTF-8”.');
   }
-
-  const lines = file.toString('utf8', 0, HEADER_WITHIN_BYTES).split(/\r\n|\n|\r/);
-  // The last line of a longer file is cut off, and could go on for megabytes.
-  if (file.length > HEADER_WITHIN_BYTES) lines.pop();
-  for (const [linesAbove, line] of lines.entries()) {
-    const delimiter = DELIMITERS.find(
-      (mark) => line.includes(mark) && readHeader(line.split(mark)),
-    );
-    if (delimiter) return { delimiter, linesAbove, start: file.indexOf(line) };
+  const lines = file.toString().split(/\r\n|\n|\r/, MAX_LINES + 1);
+  if (lines.length > MAX_LINES)
+    throw badFile(`The file has over ${formatFigure(MAX_LINES)} lines.`);
+  if (lines.some((line) => line.length > MAX_LINE_LENGTH)) {
+    throw badFile(`The file has a line of over ${formatFigure(MAX_LINE_LENGTH)} characters.`);
   }
-  throw badFile(UNKNOWN_LAYOUT);
+  return lines;
 }
 
 function requireHeader(cells: string[]): Header {
@@ -90,8 +99,8 @@ function requireHeader(cells: string[]): Header {
   return header;
 }
 
-async function* inChunks(bytes: Buffer): AsyncGenerator<Buffer> {
-  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+async function* inChunks(bytes: Buffer, from: number): AsyncGenerator<Buffer> {
+  for (let start = from; start < bytes.length; start += CHUNK_BYTES) {
     yield bytes.subarray(start, start + CHUNK_BYTES);
     await otherWork();
   }
