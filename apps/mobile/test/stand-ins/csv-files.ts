@@ -12,7 +12,7 @@ export function createCsvFiles() {
 
     /** What the lifter picks next. */
     offer(contents: string | Buffer) {
-      const { buffer } = Uint8Array.from(Buffer.from(contents));
+      const { buffer } = new Uint8Array(Buffer.from(contents));
       const file = {
         name: 'workouts.csv',
         size: buffer.byteLength,

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { useAttempt } from '@/api/use-attempt';
 import { Row, RowGroup } from '@/components/ui';
 import { usePalette } from '@/theme';
 
@@ -11,7 +12,7 @@ import { useExport } from './use-export';
 export function HistoryRows(): ReactNode {
   const router = useRouter();
   const palette = usePalette();
-  const { mutate: exportLog, isPending } = useExport();
+  const { attempt: exportLog, busy } = useAttempt('Your log was not exported', useExport());
   return (
     <RowGroup>
       <Row
@@ -24,8 +25,8 @@ export function HistoryRows(): ReactNode {
         icon="share-outline"
         title="Export log"
         detail="Every set and score, as CSV"
-        trailing={isPending && <ActivityIndicator aria-label="Exporting" color={palette.accent} />}
-        onPress={isPending ? undefined : () => exportLog()}
+        trailing={busy && <ActivityIndicator aria-label="Exporting" color={palette.accent} />}
+        onPress={busy ? undefined : () => exportLog()}
       />
     </RowGroup>
   );

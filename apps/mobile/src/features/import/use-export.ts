@@ -1,8 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-
 import { useApi } from '@/api/client';
-import { explainError } from '@/api/errors';
-import { showToast } from '@/components/ui';
 import type { Question } from '@/device/confirm';
 import { useDevice } from '@/device/device';
 import { useLog } from '@/features/queue/use-log';
@@ -11,29 +7,21 @@ import { countOf } from '@/wording';
 import { TRANSFER_TIMEOUT_MS } from './use-import';
 
 /** Fetches the log as CSV and opens the share sheet on it. */
-export function useExport(): UseMutationResult<void, Error, void> {
+export function useExport(): () => Promise<void> {
   const api = useApi();
   const { confirm, csvFiles, shareFile } = useDevice();
   const { lifts } = useLog();
 
-  return useMutation({
-    mutationFn: async () => {
-      const unsent = lifts.filter((lift) => lift.unsent).length;
-      const { data } = await api.get<ArrayBuffer>('/lifts/export', {
-        responseType: 'arraybuffer',
-        timeout: TRANSFER_TIMEOUT_MS,
-      });
-      if (unsent > 0 && !(await confirm(aboutUnsentSets(unsent)))) return;
-      await shareFile(csvFiles.write('chalkline.csv', data), 'csv');
-    },
-    onError: (error) =>
-      showToast({
-        icon: 'alert-circle',
-        tone: 'danger',
-        title: 'Your log was not exported',
-        detail: explainError(error),
-      }),
-  });
+  return async () => {
+    const unsent = lifts.filter((lift) => lift.unsent).length;
+    // Fetched before asking, so that a lifter who is offline is not asked in vain.
+    const { data } = await api.get<ArrayBuffer>('/lifts/export', {
+      responseType: 'arraybuffer',
+      timeout: TRANSFER_TIMEOUT_MS,
+    });
+    if (unsent > 0 && !(await confirm(aboutUnsentSets(unsent)))) return;
+    await shareFile(csvFiles.write('chalkline.csv', data), 'csv');
+  };
 }
 
 function aboutUnsentSets(count: number): Question {

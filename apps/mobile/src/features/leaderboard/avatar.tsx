@@ -6,8 +6,8 @@ import { corner, usePalette } from '@/theme';
 
 const SIZES = {
   row: { diameter: 36, variant: 'smallStrong' },
-  podium: { diameter: 48, variant: 'strong' },
-  leader: { diameter: 60, variant: 'heading' },
+  podium: { diameter: 52, variant: 'strong' },
+  leader: { diameter: 64, variant: 'heading' },
 } as const;
 
 interface AvatarProps {

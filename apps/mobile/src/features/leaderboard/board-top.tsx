@@ -1,13 +1,11 @@
 import { format } from 'date-fns';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useOnline } from '@/api/connectivity';
 import { explainError } from '@/api/errors';
-import { Button, Card, EmptyState, ErrorState, LoadingState, Notice, Text } from '@/components/ui';
+import { Button, EmptyState, ErrorState, LoadingState, Notice, Section } from '@/components/ui';
 import { useProfile } from '@/features/profile/use-profile';
-import { space } from '@/theme';
 
 import type { BoardChoice, DatedBoard } from './board-cache';
 import { CATEGORY_NAMES, describePeriod, describeWayIn } from './board-wording';
@@ -38,29 +36,18 @@ export function BoardTop({ state, choice }: { state: BoardState; choice: BoardCh
           detail={`Last updated ${format(board.fetchedAt, "d MMM 'at' HH:mm")}`}
         />
       )}
-      {board.rows.length > 0 ? (
-        <PodiumCard board={board} choice={choice} />
-      ) : (
-        <Nobody {...choice} />
-      )}
+      {board.rows.length > 0 ? <TopThree board={board} choice={choice} /> : <Nobody {...choice} />}
     </>
   );
 }
 
-function PodiumCard({ board, choice }: { board: DatedBoard; choice: BoardChoice }): ReactNode {
+function TopThree({ board, choice }: { board: DatedBoard; choice: BoardChoice }): ReactNode {
+  const { category, period } = choice;
   const { unit } = useProfile();
   return (
-    <Card style={styles.card}>
-      <View style={styles.heading}>
-        <Text variant="label" ink="accent" role="heading">
-          {CATEGORY_NAMES[choice.category].full}
-        </Text>
-        <Text variant="small" ink="muted">
-          {describePeriod(choice.period, board.day)}
-        </Text>
-      </View>
-      <Podium board={board} measure={{ category: choice.category, unit }} />
-    </Card>
+    <Section title={CATEGORY_NAMES[category].full} aside={describePeriod(period, board.day)}>
+      <Podium board={board} measure={{ category, unit }} />
+    </Section>
   );
 }
 
@@ -76,16 +63,3 @@ function Nobody({ category, period }: BoardChoice): ReactNode {
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0 },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: space.md,
-    paddingHorizontal: space.lg,
-    paddingTop: space.md,
-  },
-});

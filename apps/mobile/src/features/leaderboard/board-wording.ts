@@ -73,7 +73,7 @@ export function describeGap(me: BoardRow, rows: BoardRow[], measure: Measure): s
 
 /** By its dates, since a board kept on the phone may be from a week that has ended. */
 export function describePeriod(period: BoardPeriod, day: Day): string {
-  if (period === 'all') return 'All time';
+  if (period === 'all') return PERIOD_NAMES.all;
   if (period === 'month') return format(dayToDate(day), 'MMMM yyyy');
   const monday = weekStart(day);
   const sunday = shiftDay(monday, DAYS_IN_WEEK - 1);

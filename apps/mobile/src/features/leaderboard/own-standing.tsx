@@ -9,11 +9,14 @@ import { corner, HAIRLINE, space, usePalette } from '@/theme';
 import type { BoardChoice } from './board-cache';
 import { describeGap, describeWayIn } from './board-wording';
 import { RankedRow } from './ranked-row';
+import { useLargeText } from './use-large-text';
 
 /** The lifter's own row, pinned below the board. */
 export function OwnStanding({ board, choice }: { board: Board; choice: BoardChoice }): ReactNode {
   const palette = usePalette();
   const measure = { category: choice.category, unit: useProfile().unit };
+  // In large text, a long name and the gap would leave little of the board in view.
+  const isLargeText = useLargeText();
   const { me, rows } = board;
 
   if (!me) {
@@ -31,7 +34,11 @@ export function OwnStanding({ board, choice }: { board: Board; choice: BoardChoi
   return (
     <Pinned>
       <View style={[styles.row, { backgroundColor: palette.tint.accent }]}>
-        <RankedRow row={me} measure={measure} isOwn detail={describeGap(me, rows, measure)} />
+        {isLargeText ? (
+          <RankedRow row={{ ...me, displayName: 'You' }} measure={measure} isOwn={false} />
+        ) : (
+          <RankedRow row={me} measure={measure} isOwn detail={describeGap(me, rows, measure)} />
+        )}
       </View>
     </Pinned>
   );

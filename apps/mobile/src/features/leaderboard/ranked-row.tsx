@@ -19,13 +19,14 @@ interface RankedRowProps {
 
 export function RankedRow({ row, measure, isOwn, detail }: RankedRowProps): ReactNode {
   const isStacked = useLargeText();
+  const hasRoomForAvatar = !isStacked && detail === undefined;
   const spoken = speakRow(row, measure, isOwn);
   return (
     <View accessible aria-label={detail ? `${spoken}. ${detail}` : spoken} style={styles.row}>
       <Text variant="strong" ink={isOwn ? 'accent' : 'muted'} centred style={styles.rank}>
         {formatFigure(row.rank)}
       </Text>
-      {!isStacked && <Avatar name={row.displayName} size="row" isOwn={isOwn} />}
+      {hasRoomForAvatar && <Avatar name={row.displayName} size="row" isOwn={isOwn} />}
       <View style={[styles.body, isStacked ? styles.stacked : styles.sideBySide]}>
         <View style={styles.words}>
           <Text variant={isOwn ? 'strong' : 'body'}>{row.displayName}</Text>
@@ -54,7 +55,7 @@ const styles = StyleSheet.create({
     paddingRight: space.lg,
     paddingVertical: space.sm,
   },
-  rank: { minWidth: 30, flexShrink: 0 },
+  rank: { minWidth: 32, flexShrink: 0, paddingLeft: space.xs },
   body: { flex: 1, columnGap: space.sm, paddingLeft: space.xs },
   sideBySide: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   stacked: { alignItems: 'flex-start' },

@@ -8,8 +8,8 @@ import { useProfile } from '@/features/profile/use-profile';
 
 import { cacheBoard, readCachedBoard, type BoardChoice, type DatedBoard } from './board-cache';
 
-/** Often enough that a set saved a moment ago turns up while the lifter is still looking. */
-const POLL_MS = 15_000;
+/** So that a board left open follows the sets that are still being logged. */
+const POLL_MS = 30_000;
 
 export interface BoardState {
   /** The latest answer, or until there is one, the last that this phone saw. */

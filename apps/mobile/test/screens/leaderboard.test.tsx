@@ -1,0 +1,160 @@
+import { localDay, shiftDay, toKg } from '@chalkline/shared';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions, RefreshControl } from 'react-native';
+
+import { createTestDevice, openApp, openTab, press, restartApp, signUpLifter } from '../support';
+
+const today = localDay(new Date());
+
+function setFontScale(fontScale: number) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
+beforeEach(() => setFontScale(1));
+
+/** Saves the sets, and waits until the server has ranked them. */
+async function saveRanked(lifter, ...sets) {
+  for (const set of sets) await lifter.saveLift({ performedAt: today, ...set });
+  // A change to the profile is ranked before it is answered, along with all that came before.
+  await lifter.patch('/me', {});
+}
+
+async function openBoardAfter(sets, profile = {}) {
+  const lifter = await signUpLifter(profile);
+  await saveRanked(lifter, ...sets);
+  return { lifter, ...(await openApp({ lifter, url: '/leaderboard' })) };
+}
+
+/** Every test's lifters share the real board, so an exact one has to be handed to the app. */
+async function openBoardOf(rows, me = null) {
+  const device = await createTestDevice();
+  device.network.answerNext('GET /leaderboard', 200, { periodKey: 'all', rows, me });
+  await openApp({ lifter: await signUpLifter(), url: '/leaderboard', device });
+}
+
+function aRow(rank: number, fields = {}) {
+  return { rank, displayName: `Rival ${rank}`, value: 301 - rank, verified: false, ...fields };
+}
+
+async function expectOwnRow(value: string) {
+  expect(await screen.findAllByLabelText(`Sam (you), ${value}`, { exact: false })).not.toEqual([]);
+}
+
+describe('the board', () => {
+  test('acceptance check 1: a new lifter has no row of their own', async () => {
+    await openBoardAfter([]);
+
+    expect(await screen.findByText(/^Log a set this week/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/\(you\)/)).toBeNull();
+  });
+
+  test('acceptance check 10: volume differs between Week and All-time', async () => {
+    await openBoardAfter([
+      { weightKg: 140, reps: 5 },
+      { weightKg: 100, reps: 5, performedAt: shiftDay(today, -35) },
+    ]);
+
+    await press('Volume', 'radio');
+    await expectOwnRow('700 kg');
+
+    await press('All-time', 'radio');
+    await expectOwnRow('1,200 kg');
+  });
+
+  test('shows weights in the viewer’s unit', async () => {
+    await openBoardAfter([{ weightKg: toKg(405, 'lb') }], { unit: 'lb' });
+
+    await expectOwnRow('405 lb');
+  });
+
+  test.each([1, 2])('gives each row’s rank, name, value and mark at text size %d', async (size) => {
+    setFontScale(size);
+
+    await openBoardOf([aRow(1, { verified: true }), aRow(2), aRow(3), aRow(4)]);
+
+    expect(await screen.findByLabelText('Rank 1, Rival 1, 300 kg, verified')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Rank 4, Rival 4, 297 kg')).toBeOnTheScreen();
+  });
+
+  test('pins a lifter below the top 100 with their true rank', async () => {
+    const top = Array.from({ length: 100 }, (_, index) => aRow(index + 1));
+
+    await openBoardOf(top, aRow(4321, { displayName: 'Sam', value: 140 }));
+
+    expect(
+      await screen.findByLabelText('Rank 4321, Sam (you), 140 kg. 61 kg behind #100'),
+    ).toBeOnTheScreen();
+  });
+
+  test('says how to take first place when nobody is ranked', async () => {
+    await openBoardOf([]);
+
+    expect(await screen.findByText('Log a set this week to take first place.')).toBeOnTheScreen();
+  });
+
+  test('is refreshed by pulling it down', async () => {
+    const { lifter } = await openBoardAfter([{ weightKg: 140 }]);
+    await expectOwnRow('140 kg');
+    await saveRanked(lifter, { weightKg: 150 });
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    await expectOwnRow('150 kg');
+  });
+});
+
+describe('opting out', () => {
+  test('acceptance check 11: turning the leaderboard off in Profile removes the row', async () => {
+    await openBoardAfter([{ weightKg: 140 }]);
+    await expectOwnRow('140 kg');
+
+    await openTab('Profile');
+    fireEvent(await screen.findByRole('switch'), 'valueChange', false);
+    await openTab('Leaderboard');
+
+    await screen.findByText('You are not on the leaderboard');
+    await waitFor(() => expect(screen.queryAllByLabelText(/\(you\)/)).toHaveLength(0));
+  });
+
+  test('a lifter who opted out can join from the board', async () => {
+    await openBoardAfter([{ weightKg: 140 }], { leaderboardOptIn: false });
+
+    await press('Join the leaderboard');
+
+    await expectOwnRow('140 kg');
+  });
+});
+
+describe('offline', () => {
+  test('the last board is shown with its time, also after a restart', async () => {
+    const { device } = await openBoardAfter([{ weightKg: 140 }]);
+    await expectOwnRow('140 kg');
+    await waitFor(() => expect(device.cache.contents()).toContain('displayName'));
+
+    device.network.goOffline();
+    await restartApp(device, '/leaderboard');
+
+    await expectOwnRow('140 kg');
+    expect(screen.getByText(/^Last updated \d+ \w+ at \d\d:\d\d$/)).toBeOnTheScreen();
+  });
+
+  test('a board that was never fetched says so, and loads on reconnecting', async () => {
+    const { device } = await openBoardAfter([{ weightKg: 140, reps: 5 }]);
+    await expectOwnRow('140 kg');
+
+    device.network.goOffline();
+    await press('Volume', 'radio');
+    await screen.findByText('This board did not load');
+    device.network.goOnline();
+
+    await expectOwnRow('700 kg');
+  });
+
+  test('a phone with no room for the copy still shows the board', async () => {
+    const { device } = await openBoardAfter([{ weightKg: 140, reps: 5 }]);
+    device.storage.setItem.mockRejectedValue(new Error('The disk is full.'));
+
+    await press('Volume', 'radio');
+
+    await expectOwnRow('700 kg');
+  });
+});
