@@ -26,21 +26,10 @@ export function pointBetween(from: Point, to: Point, share: number): Point {
   return { x: lerp(from.x, to.x, share), y: lerp(from.y, to.y, share) };
 }
 
-export function midpoint(a: Point, b: Point): Point {
-  return pointBetween(a, b, 0.5);
-}
-
-export function toRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
-}
-
 export function toDegrees(radians: number): number {
   return (radians * 180) / Math.PI;
 }
 
-/** The angle at `corner` in degrees: 180 where the three points are in line. */
-export function angleAt(corner: Point, a: Point, b: Point): number {
-  const [ax, ay] = [a.x - corner.x, a.y - corner.y];
-  const [bx, by] = [b.x - corner.x, b.y - corner.y];
-  return toDegrees(Math.atan2(Math.abs(ax * by - ay * bx), ax * bx + ay * by));
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
 }

@@ -36,7 +36,7 @@ const MARGIN_SECONDS = 1;
 const SETTLING_SECONDS = 0.4;
 
 /** The near plate travels further than the shoulders. Whatever travels much less is not the plate. */
-const MIN_TRAVEL_SHARE = 0.75;
+const MIN_TRAVEL_SHARE = 0.85;
 
 /** Null where nothing round rises with the lifter. A set's first plate gives `known` for the rest. */
 export async function trackPlate(

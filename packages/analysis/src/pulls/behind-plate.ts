@@ -36,9 +36,9 @@ interface Lift {
   top: Figure;
 }
 
-export function isHiddenAtTop(figures: Figure[], rises: Rise[]): boolean {
-  const tops = rises.flatMap((rise) => during(figures, rise.topSeconds, rise.leaveSeconds));
-  return median(tops.map(({ confidence }) => confidence)) < HIDDEN_CONFIDENCE;
+export function isHiddenDuring(figures: Figure[], rises: Rise[]): boolean {
+  const rising = rises.flatMap((rise) => during(figures, rise.startSeconds, rise.topSeconds));
+  return median(rising.map(({ confidence }) => confidence)) < HIDDEN_CONFIDENCE;
 }
 
 /**

@@ -40,11 +40,11 @@ interface Patch {
  * top. A barbell gives dozens from any angle, and standing up empty-handed next to none.
  */
 export async function findCarried(footage: Footage, movement: Movement): Promise<Point[]> {
-  const fromTheFloor = await carriedFrom(0, footage, movement);
+  const fromTheFloor = await carriedFrom(0, footage, movement, aroundHands);
   if (fromTheFloor.length >= PLAIN_LOAD) return fromTheFloor;
 
   // A bare bar is easily lost as it crosses a skirting board, so it gets a second chance.
-  const fromTheKnee = await carriedFrom(KNEE_SHARE, footage, movement);
+  const fromTheKnee = await carriedFrom(KNEE_SHARE, footage, movement, besideBody);
   return fromTheKnee.length > fromTheFloor.length ? fromTheKnee : fromTheFloor;
 }
 
@@ -52,6 +52,7 @@ async function carriedFrom(
   firstShare: number,
   { frames, drift }: Footage,
   { rise, climb, platform: { bodyLength } }: Movement,
+  choosePoints: (grip: Pose, bodyLength: number) => Point[],
 ): Promise<Point[]> {
   const factor = Math.max(1, Math.round(bodyLength / BODY_PIXELS));
   const toSmall = ({ x, y }: Point): Point => ({
@@ -65,7 +66,7 @@ async function carriedFrom(
 
   const grip = nearest(climb, rise.secondsAt(firstShare));
   let before = await lookAt(grip.seconds);
-  let patches = aroundHands(grip.pose, bodyLength)
+  let patches = choosePoints(grip.pose, bodyLength)
     .map((point) => ({ at: toSmall(point), risen: 0 }))
     .filter(({ at }) => hasTexture(before.picture, at));
 
@@ -110,4 +111,13 @@ function aroundHands(grip: Pose, bodyLength: number): Point[] {
       columns.map((right) => ({ x: hands.x + right * bodyLength, y: hands.y + down * bodyLength })),
     )
     .filter(isClearOfBody);
+}
+
+/** By knee height the hands are among the thighs and shorts, so only what sticks out counts. */
+function besideBody(grip: Pose, bodyLength: number): Point[] {
+  const jointXs = Object.values(grip).map(({ x }) => x);
+  const margin = CLEARANCE.forearm * bodyLength;
+  return aroundHands(grip, bodyLength).filter(
+    ({ x }) => x < Math.min(...jointXs) - margin || x > Math.max(...jointXs) + margin,
+  );
 }

@@ -30,8 +30,8 @@ const HANGING = 0.2;
 export const RACKED = 0.12;
 /** Wrists above knees at the bottom: 0.1 for a shallow Romanian deadlift, 0.3 when standing. */
 const HIGHEST_GRIP = 0.22;
-/** Sideways or away: a stride is 0.5. Ankles may sink by any amount, as a plate uncovers them. */
-const MAX_SHUFFLE = 0.33;
+/** A stride is 0.5, and looks shorter going away. Ankles may sink at will: a plate uncovers them. */
+const MAX_SHUFFLE = { sideways: 0.33, up: 0.2 };
 /** From the floor to standing is 0.3 to 0.45, and to a stall above the knee about 0.3. */
 const WHOLE_PULL = 0.38;
 /** Someone who walks into the picture seems to rise by more than this. */
@@ -100,7 +100,8 @@ function isOnTheSpot({ bottom, climb, top, platform, cameraShift }: Movement): b
     cameraShift[axis];
   return (
     typical([...climb, ...top], ({ confidence }) => confidence) >= MIN_CONFIDENCE &&
-    Math.max(Math.abs(moved('x')), -moved('y')) <= MAX_SHUFFLE * platform.bodyLength
+    Math.abs(moved('x')) <= MAX_SHUFFLE.sideways * platform.bodyLength &&
+    -moved('y') <= MAX_SHUFFLE.up * platform.bodyLength
   );
 }
 

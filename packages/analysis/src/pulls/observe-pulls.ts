@@ -7,7 +7,7 @@ import type { PlateTrack } from '../plate/track-plate';
 import type { Models } from '../pose/models';
 import { during } from '../series';
 import type { Footage } from '../video/footage';
-import { findPullsBehindPlate, isHiddenAtTop } from './behind-plate';
+import { findPullsBehindPlate, isHiddenDuring } from './behind-plate';
 import { lookClosely, withBacks } from './close-look';
 import { findPulls, type Pull } from './find-pulls';
 import type { Rise } from './rises';
@@ -26,7 +26,7 @@ export async function observePulls(
   const rises = found.map((pull) => pull.rise);
   const facing = facingOf(lifter.figures, rises);
 
-  const isInDoubt = found.length === 0 || isHiddenAtTop(lifter.figures, rises);
+  const isInDoubt = found.length === 0 || isHiddenDuring(lifter.figures, rises);
   const byPlate = isInDoubt ? await findPullsBehindPlate(footage, models) : [];
   if (byPlate.length > found.filter((pull) => pull.completed).length) {
     return { facing, pulls: byPlate.map((plate) => fromPlateAlone(footage, plate)) };
