@@ -39,9 +39,11 @@ export function AnalysisFailure({
 }): ReactNode {
   const { unit } = useProfile();
   const { icon, advice } = WHAT_TO_CHANGE[reason];
+  // A better signal would not help a refused video, and `RetryVideo` gives the server's cause.
+  const detail = lift.video?.refusal ? undefined : advice;
   return (
     <Screen footer={<RetryVideo lift={lift} />}>
-      <EmptyState icon={icon} tone="danger" title={`No score: ${reason}`} detail={advice}>
+      <EmptyState icon={icon} tone="danger" title={`No score: ${reason}`} detail={detail}>
         <Text variant="small" ink="neutral" centred>
           Your {formatSet(lift, unit)} is still in your log.
         </Text>

@@ -15,7 +15,7 @@ interface RepBarsProps {
 
 const FULL_HEIGHT = 56;
 
-/** How many figures such as "0.45" fit side by side on a 360-point screen, at the usual text size. */
+/** How many figures such as "0.45" fit across a 360-point screen, at the usual text size. */
 const ROOM_FOR_FIGURES = 8;
 
 export function RepBars({ title, aside, bars, fullValue, decimals }: RepBarsProps): ReactNode {

@@ -25,7 +25,7 @@ interface Extent {
   to: number;
 }
 
-/** The track runs from shoulders to ankles. These shares of that height add head, feet and plates. */
+/** Room for the head, feet and plates, as shares of the height from ankles to shoulders. */
 const MARGIN = { above: 0.3, below: 0.2, beside: 0.25 };
 
 /** A 720p picture turns to mush when less than this share of its short side fills the stage. */

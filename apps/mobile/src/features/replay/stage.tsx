@@ -38,7 +38,7 @@ export function Stage({ replay, liftId, reps }: StageProps): ReactNode {
             nativeControls={false}
             contentFit="contain"
             allowsVideoFrameAnalysis={false}
-            // Android's default surface is drawn apart from the views, which cannot round or crop it.
+            // Android's default surface is drawn apart from the views that must crop it.
             surfaceType="textureView"
             style={styles.video}
           />

@@ -16,7 +16,7 @@ interface PlaybackUrlResult {
 const ASK_AGAIN_MS = 1000;
 const MINUTE_MS = 60_000;
 
-/** Where a lift's video can be played. It waits for the video, and renews itself before it expires. */
+/** Where a lift's video can be played. It waits for the video, and is renewed before it expires. */
 export function usePlaybackUrl(liftId: string): PlaybackUrlResult {
   const api = useApi();
   const queryClient = useQueryClient();

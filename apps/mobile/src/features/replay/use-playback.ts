@@ -25,7 +25,7 @@ export interface Playback {
 
 const SLOW_RATE = 0.25;
 
-/** A video and a clock that keeps step with it. What is asked before it loads is done once it has. */
+/** A video and a clock in step with it. What is asked before it loads is done once it has. */
 export function usePlayback(liftId: string, startSeconds: number): Playback {
   const [playing, setPlaying] = useState(false);
   const [slow, setSlow] = useState(false);

@@ -20,7 +20,7 @@ export interface Replay extends Omit<Playback, 'play' | 'pause' | 'seek'> {
   pauseAt: (seconds: number) => void;
 }
 
-/** Playback in a lifter's terms: the whole set, one rep over and over, or the moment of a finding. */
+/** Playback in a lifter's terms: the whole set, one rep on a loop, or the moment of a finding. */
 export function useReplay({ liftId, reps: [firstRep] }: ScoredAnalysis): Replay {
   // A video opens with the walk to the bar, which nobody wants to watch.
   const setStart = firstRep ? setUpSeconds(firstRep) : 0;
@@ -59,6 +59,7 @@ export function useReplay({ liftId, reps: [firstRep] }: ScoredAnalysis): Replay 
     ...playback,
     selection,
     togglePlaying: () => {
+      // Playing on from a finding keeps its rep looping.
       select(selection && { rep: selection.rep });
       if (playing) pause();
       else play();

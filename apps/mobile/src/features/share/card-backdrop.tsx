@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
-import { CARD_PIXELS, px } from './card-size';
+import { CARD_PIXELS, CARD_POINTS } from './card-size';
 
 const { width, height } = CARD_PIXELS;
 const CENTRE = { cx: 1000, cy: 130 };
@@ -12,7 +12,7 @@ const RING_RADII = [60, 150, 390, 460];
 export function CardBackdrop({ colour }: { colour: string }): ReactNode {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width={px(width)} height={px(height)} viewBox={`0 0 ${width} ${height}`}>
+      <Svg {...CARD_POINTS} viewBox={`0 0 ${width} ${height}`}>
         <Defs>
           <RadialGradient id="glow">
             <Stop offset={0} stopColor={colour} stopOpacity={0.3} />

@@ -10,3 +10,5 @@ export const CARD_PIXELS = { width: 1080, height: 1350 };
 export function px(pixels: number): number {
   return pixels / PixelRatio.get();
 }
+
+export const CARD_POINTS = { width: px(CARD_PIXELS.width), height: px(CARD_PIXELS.height) };

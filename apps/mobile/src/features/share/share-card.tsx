@@ -10,7 +10,7 @@ import { CardBackdrop } from './card-backdrop';
 import { CardHeadline } from './card-headline';
 import { CardPill } from './card-pill';
 import { CardScores } from './card-scores';
-import { CARD_PIXELS, px } from './card-size';
+import { CARD_POINTS, px } from './card-size';
 import { CardText } from './card-text';
 import { LoadedBar } from './loaded-bar';
 
@@ -56,8 +56,7 @@ export function ShareCard({ ref, lift, report, lifter }: ShareCardProps): ReactN
 
 const styles = StyleSheet.create({
   card: {
-    width: px(CARD_PIXELS.width),
-    height: px(CARD_PIXELS.height),
+    ...CARD_POINTS,
     justifyContent: 'space-between',
     padding: px(64),
     backgroundColor: dark.canvas,

@@ -10,7 +10,7 @@ import { useAnalysis } from '@/features/analysis/use-analysis';
 import { useProfile } from '@/features/profile/use-profile';
 import { corner, dark, space, usePalette } from '@/theme';
 
-import { CARD_PIXELS, px } from './card-size';
+import { CARD_PIXELS, CARD_POINTS } from './card-size';
 import { ShareCard } from './share-card';
 
 export function ShareScreen({ lift }: { lift: Lift }): ReactNode {
@@ -56,11 +56,11 @@ export function ShareScreen({ lift }: { lift: Lift }): ReactNode {
 function FittedToScreen({ children }: PropsWithChildren): ReactNode {
   const palette = usePalette();
   const width = useWindowDimensions().width - 2 * space.lg;
-  const scale = width / px(CARD_PIXELS.width);
-  const height = scale * px(CARD_PIXELS.height);
+  const scale = width / CARD_POINTS.width;
+  const height = scale * CARD_POINTS.height;
   return (
     <View style={[styles.frame, { width, height, borderColor: palette.divider }]}>
-      <View style={{ transform: [{ scale }] }}>{children}</View>
+      <View style={{ ...CARD_POINTS, transform: [{ scale }] }}>{children}</View>
     </View>
   );
 }
