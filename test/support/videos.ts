@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { execa } from 'execa';
 import { afterAll } from 'vitest';
+
+import { setDisplayMatrix } from './video-formats';
 
 const folder = await mkdtemp(join(tmpdir(), 'chalkline-videos-'));
 afterAll(() => rm(folder, { recursive: true, force: true }));
@@ -42,13 +44,8 @@ export async function inspect(path: string) {
   return JSON.parse(stdout);
 }
 
-/** Marks an MP4 as filmed upright by a phone. ffmpeg's option for this differs between versions. */
+/** Marks an MP4 as filmed upright by a phone. */
 export async function turnedQuarter(path: string) {
-  const bytes = await readFile(path);
-  const matrixAt = bytes.lastIndexOf('tkhd') + 44;
-  const ONE = 0x10000;
-  [0, ONE, 0, -ONE, 0].forEach((cell, index) => bytes.writeInt32BE(cell, matrixAt + 4 * index));
-  const turned = scratchPath();
-  await writeFile(turned, bytes);
-  return turned;
+  await setDisplayMatrix(path, [0, 1, -1, 0]);
+  return path;
 }
