@@ -47,6 +47,11 @@ export default defineConfig(
     ...reactHooks.configs.flat.recommended,
   },
   {
+    // Apple deprecated `videoExportPreset`, but the picker has no other way to export at 720p.
+    files: ['apps/mobile/src/device/video-library.ts'],
+    rules: { '@typescript-eslint/no-deprecated': 'off' },
+  },
+  {
     // Tests and tool settings carry no types, so they get the rules that need none.
     files: [...TESTS, '**/*.js'],
     extends: [tseslint.configs.disableTypeChecked],
