@@ -93,8 +93,9 @@ export const DEADLIFT_NAMES = [
 
 export const WARM_UP_KINDS = ['W', 'warmup'];
 
-/** Strong lists these under an exercise's name, although they are not sets. */
-export const NON_SET_KINDS = ['Note', 'Rest Timer'];
+// Strong lists these under an exercise's name, although they are not sets.
+export const NOTE_KINDS = ['Note'];
+export const REST_KINDS = ['Rest Timer'];
 
 export const UNIT_NAMES: Record<Unit, string[]> = {
   kg: ['kg', 'kgs', 'kilograms'],

@@ -147,6 +147,18 @@ describe('notes', () => {
     expect((await read([FITNOTES, aRow({ note: cell })])).sets).toMatchObject([{ note }]);
   });
 
+  test('a note in a row of its own goes to that workout’s sets that have none', async () => {
+    const { sets } = await read([
+      STRONG,
+      '2025-02-17,Back,Deadlift,Note,,,New shoes',
+      '2025-02-17,Back,Deadlift,1,100,5,',
+      '2025-02-17,Back,Deadlift,2,100,5,Straps',
+      '2025-02-24,Back,Deadlift,1,100,5,',
+    ]);
+
+    expect(sets.map((set) => set.note)).toEqual(['New shoes', 'Straps', null]);
+  });
+
   test('only a note over 500 characters is shortened', async () => {
     const rows = [500, 501].map((length) => aRow({ note: '💪'.repeat(length) }));
 

@@ -83,8 +83,9 @@ function readLines(file: Buffer): string[] {
     throw badFile('The file is not UTF-8 text. In a spreadsheet, save it as “CSV UTF-8”.');
   }
   const lines = file.toString().split(/\r\n|\n|\r/, MAX_LINES + 1);
-  if (lines.length > MAX_LINES)
+  if (lines.length > MAX_LINES) {
     throw badFile(`The file has over ${formatFigure(MAX_LINES)} lines.`);
+  }
   if (lines.some((line) => line.length > MAX_LINE_LENGTH)) {
     throw badFile(`The file has a line of over ${formatFigure(MAX_LINE_LENGTH)} characters.`);
   }

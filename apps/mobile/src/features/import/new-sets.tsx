@@ -3,6 +3,7 @@ import {
   formatEstimate,
   formatFigure,
   formatSet,
+  topSetOf,
   type ImportResult,
   type Unit,
 } from '@chalkline/shared';
@@ -21,7 +22,7 @@ interface NewSetsProps {
 export function NewSets({ sets, fileName, unit }: NewSetsProps): ReactNode {
   const days = [...new Set(sets.map((set) => set.performedAt))];
   const firstAndLast = days.filter((_, index) => index === 0 || index === days.length - 1);
-  const best = sets.reduce((top, set) => (set.weightKg > top.weightKg ? set : top));
+  const best = topSetOf(sets);
   const estimate = { ...best, est1rmKg: estimatedMaxKg(best.weightKg, best.reps) };
 
   return (
