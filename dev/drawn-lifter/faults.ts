@@ -16,13 +16,13 @@ export const CLEAN_PULL: Record<Stage, Posture> = {
 const FAULTS = {
   'rounded-back': { floor: { humpCm: 8 }, shin: { humpCm: 8 }, knee: { humpCm: 8 } },
   'early-hip-rise': {
-    shin: { shin: -4, thigh: 24, trunk: 84 },
-    knee: { shin: -4, thigh: 20, trunk: 66 },
+    shin: { shin: -4, thigh: 17, trunk: 85 },
+    knee: { shin: -4, thigh: 16, trunk: 70 },
   },
   'squatted-start': {
-    floor: { shin: 34, trunk: 34 },
-    shin: { shin: 26, thigh: 70, trunk: 34 },
-    knee: { shin: 14, thigh: 47, trunk: 32 },
+    floor: { shin: 36, trunk: 27 },
+    shin: { shin: 26, thigh: 72, trunk: 27 },
+    knee: { shin: 14, thigh: 47, trunk: 26 },
   },
   'bar-drift': { shin: { reachCm: 12 }, knee: { reachCm: 24 }, top: { reachCm: 12 } },
   'soft-lockout': { top: { shin: 13, thigh: 23, trunk: 25 } },
@@ -35,8 +35,8 @@ const FAULTS = {
     top: { elbowBend: 68 },
   },
   'partial-range': {
-    floor: { shin: 2, thigh: 33, trunk: 52 },
-    shin: { shin: 2, thigh: 28, trunk: 45 },
+    floor: { shin: 2, thigh: 31, trunk: 49 },
+    shin: { shin: 2, thigh: 27, trunk: 43 },
     knee: { shin: 2, thigh: 20, trunk: 33 },
   },
 } satisfies Record<string, Partial<Record<Stage, Partial<Posture>>>>;

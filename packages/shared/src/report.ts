@@ -11,6 +11,10 @@ export const scoreNameSchema = z.enum([
 ]);
 export type ScoreName = z.infer<typeof scoreNameSchema>;
 
+/** Where a score turns from amber to green, and from red to amber. */
+export const GOOD_SCORE_FROM = 80;
+export const FAIR_SCORE_FROM = 60;
+
 /** The most that a score can be where the back or hips could not be judged. */
 export const PARTLY_SEEN_CAP = 70;
 

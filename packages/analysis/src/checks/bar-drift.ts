@@ -3,8 +3,8 @@ import { highest, type Reading } from '../measure/reading';
 import { during } from '../series';
 import type { Check } from './check';
 
-/** A sound pull brings the bar back towards the lifter by up to this much. */
-const NORMAL_SWEEP_CM = 8;
+/** A sound pull brings the bar back towards the lifter by about this much. */
+const NORMAL_SWEEP_CM = 4;
 
 /**
  * The bar is at the legs where the pull starts or where it ends, whichever is further back. So this
@@ -12,7 +12,7 @@ const NORMAL_SWEEP_CM = 8;
  */
 function driftCm({ bar, startSeconds, lockoutSeconds }: MeasuredPull): Reading | null {
   const path = during(bar, startSeconds, lockoutSeconds);
-  const [first, last] = [path.at(0), path.at(-1)];
+  const [first, last] = [path.at(0), bar.at(-1)];
   if (!first || !last) return null;
   const lineCm = Math.min(first.forwardCm, last.forwardCm + NORMAL_SWEEP_CM);
   return highest(path.map(({ seconds, forwardCm }) => ({ seconds, value: forwardCm - lineCm })));
@@ -34,6 +34,7 @@ export const barDrift: Check = {
   subScores: ['movementPattern', 'injuryRisk'],
   words: {
     measure: 'out in front',
+    expected: 'a straight path',
     strength: 'The bar travelled in a tight line.',
     fault: (figure) => `the bar got ${figure} out in front of its line`,
     cue: 'Start with the bar over mid-foot, and keep it close with your lats.',

@@ -19,6 +19,7 @@ export const bentArms: Check = {
   subScores: ['form', 'injuryRisk'],
   words: {
     measure: 'bend',
+    expected: 'straight arms',
     strength: 'Your arms stayed long.',
     fault: (figure) => `your elbows were bent by about ${figure} as you pulled`,
     cue: 'Keep your arms long, and take the slack out before you pull.',

@@ -24,15 +24,17 @@ export interface Check {
   error: number;
   /** A reading that no coach would miss. */
   marked: number;
-  /** The points that a marked fault takes from its rep. */
+  /** The points that a marked fault takes from an otherwise clean rep. */
   cost: number;
   subScores: readonly SubScore[];
   words: CheckWords;
 }
 
 export interface CheckWords {
-  /** Follows a figure, as in "12% bulge". */
+  /** Follows a figure, as in "12% curve". */
   measure: string;
+  /** Follows "expected", as in "expected a flat back". */
+  expected: string;
   /** Left out where merely avoiding the fault is nothing to praise. */
   strength?: string;
   /** What was seen, given its figure. It starts in lower case and has no full stop. */

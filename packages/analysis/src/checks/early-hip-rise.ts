@@ -43,6 +43,7 @@ export const earlyHipRise: Check = {
   subScores: ['movementPattern', 'injuryRisk'],
   words: {
     measure: 'ahead of the shoulders',
+    expected: 'both to rise together',
     strength: 'Your chest came up without your hips shooting ahead.',
     fault: (figure) => `your hips rose ${figure} before your shoulders followed`,
     cue: 'Push the floor away, and lift your chest with your hips.',

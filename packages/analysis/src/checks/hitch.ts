@@ -53,6 +53,7 @@ export const hitch: Check = {
   subScores: ['movementPattern'],
   words: {
     measure: 'dip',
+    expected: 'no dip',
     strength: 'The pull went up in one unbroken movement.',
     fault: (figure) => `you dipped ${figure} on the way up before finishing the pull`,
     cue: 'Keep the bar moving: once it passes your knees, drive your hips forward.',

@@ -17,6 +17,7 @@ export const leanBack: Check = {
   subScores: ['form', 'injuryRisk'],
   words: {
     measure: 'past straight',
+    expected: 'an upright finish',
     fault: (figure) => `you leaned back ${figure} past straight at the top`,
     cue: 'Finish by squeezing your glutes, with your ribs down.',
     drill: 'hold each lockout for three seconds, shoulders over hips.',

@@ -20,11 +20,12 @@ export const partialRange: Check = {
   // A wide sumo stance and long arms rightly take up to about 12 cm off the pull.
   limit: 17,
   error: 5,
-  marked: 26,
+  marked: 24,
   cost: 28,
   subScores: ['rangeOfMotion'],
   words: {
     measure: 'short',
+    expected: 'a start from the floor',
     strength: 'You pulled from a good depth.',
     fault: (figure) => `the pull was about ${figure} shorter than one from the floor`,
     cue: 'Take the plates to the floor, unless you mean to pull Romanian or from blocks.',

@@ -17,6 +17,7 @@ export const roundedBack: Check = {
   subScores: ['form', 'injuryRisk'],
   words: {
     measure: 'curve',
+    expected: 'a flat back',
     strength: 'Your back stayed flat through the pull.',
     fault: (figure) => `your back rounded, curving out by ${figure} of its length`,
     cue: 'Brace and set your back before the bar moves.',

@@ -29,6 +29,7 @@ export const softLockout: Check = {
   subScores: ['rangeOfMotion'],
   words: {
     measure: 'short of straight',
+    expected: 'hips and knees locked',
     strength: 'You locked out your hips and knees.',
     fault: (figure) => `your hips or knees stopped ${figure} short of straight`,
     cue: 'Drive your hips through, lock your knees and stand tall.',

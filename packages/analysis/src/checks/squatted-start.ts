@@ -32,11 +32,12 @@ export const squattedStart: Check = {
   // Sumo and trap-bar pulls rightly start up to about 33 cm down. At 43 the thighs are level.
   limit: 40,
   error: 5,
-  marked: 47,
+  marked: 46,
   cost: 26,
   subScores: ['movementPattern'],
   words: {
     measure: 'below standing',
+    expected: 'hips above the knees',
     strength: 'You started from a hinge, not a squat.',
     fault: (figure) => `you started in a squat, with your hips ${figure} below standing height`,
     cue: 'Start with your hips higher and your shins more upright.',

@@ -1,5 +1,5 @@
 import { lerp } from '../geometry';
-import type { BarPath, BarPosition } from './bar-path';
+import type { BarPosition } from './bar-path';
 
 /** A share of the travel that is clear of the tracker's jitter and of the slack leaving the bar. */
 const CLEAR = 0.04;
@@ -15,9 +15,8 @@ function passingSeconds(positions: BarPosition[], index: number, heightCm: numbe
   return lerp(below.seconds, above.seconds, share);
 }
 
-/** The bar's travel over the time from rest to rest. Null where the scale or timing is in doubt. */
-export function meanSpeedMps({ positions, isTrueScale }: BarPath): number | null {
-  if (!isTrueScale) return null;
+/** The bar's travel over the time from rest to rest. Null where the timing is in doubt. */
+export function meanSpeedMps(positions: BarPosition[]): number | null {
   const travelCm = Math.max(...positions.map(({ heightCm }) => heightCm));
   const climb = positions.slice(positions.findIndex(({ heightCm }) => heightCm < CLEAR * travelCm));
   const secondsAt = (share: number): number => {

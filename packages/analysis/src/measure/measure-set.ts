@@ -1,6 +1,6 @@
-import type { ObservedPull, ObservedSet, PullTiming } from '../observation';
+import type { ObservedPull, ObservedSet, PlateFrame, PullTiming } from '../observation';
 import { during } from '../series';
-import { barPathOf, type BarPosition } from './bar-path';
+import { barPathOf, barScaleOf, cameraMoved, type BarPosition } from './bar-path';
 import { meanSpeedMps } from './bar-speed';
 import { postureOf, type Posture } from './posture';
 import { highest, readingsOf, typical } from './reading';
@@ -8,9 +8,7 @@ import { cmPerPixelOf } from './scale';
 import { steadied } from './steady';
 import { viewOf, type View } from './view';
 
-/** What a check has to go on. */
-export interface MeasuredPull extends PullTiming {
-  view: View;
+interface MeasuredBody extends PullTiming {
   /** From the set-up, just before lift-off, until the top is near. */
   rising: Posture[];
   /** The same stretch from the quick look: less exact, but evenly spaced, so a stall shows. */
@@ -19,8 +17,14 @@ export interface MeasuredPull extends PullTiming {
   top: Posture[];
   /** The lifter at full height. Null for a missed attempt, or with the feet out of sight. */
   standing: { ankleHeightCm: number; ankleToShoulderCm: number } | null;
+  /** Null where the shoulders were hidden or the camera moved. */
   shoulderRiseCm: number | null;
-  /** Empty where the bar could not be followed. */
+}
+
+/** What a check has to go on. */
+export interface MeasuredPull extends MeasuredBody {
+  view: View;
+  /** Empty where the bar could not be followed or the camera moved. */
   bar: BarPosition[];
   meanSpeedMps: number | null;
 }
@@ -37,38 +41,34 @@ function shoulderRiseOf(rising: Posture[], top: Posture[]): number | null {
   return standing && heights.length > 0 ? standing.value - Math.min(...heights) : null;
 }
 
-function standingOf(top: Posture[]): MeasuredPull['standing'] {
+function standingOf(top: Posture[]): MeasuredBody['standing'] {
   const shoulders = highest(readingsOf(top, 'shoulderHeightCm'));
   const ankles = typical(readingsOf(top, 'ankleHeightCm'));
   if (!shoulders || !ankles) return null;
   return { ankleHeightCm: ankles.value, ankleToShoulderCm: shoulders.value - ankles.value };
 }
 
-function measurePull(
+function measureBody(
   { frames, plate, ...timing }: ObservedPull,
   set: ObservedSet,
   cmPerPixel: number,
-): Omit<MeasuredPull, 'view'> {
+): MeasuredBody & { plate: PlateFrame[] } {
+  const { startSeconds, lockoutSeconds, completed } = timing;
   const postures = frames.map((frame) => postureOf(frame, set.facing, cmPerPixel));
-  const topFrom = timing.lockoutSeconds - FRAME_SLACK_SECONDS;
-  const rising = postures.filter(({ seconds }) => seconds < topFrom);
+  const rising = postures.filter(({ seconds }) => seconds < lockoutSeconds - FRAME_SLACK_SECONDS);
   const top = postures.slice(rising.length);
   // A lifter too hidden for a close look gives the quick look nothing but guesses.
   const quickLook = frames.length > 0 ? set.frames : [];
-  const timeline = steadied(
-    during(quickLook, timing.startSeconds - SET_UP_SECONDS, timing.lockoutSeconds),
-  ).map((frame) => postureOf({ ...frame, back: null }, set.facing, cmPerPixel));
-  const shoulderRiseCm = shoulderRiseOf(rising, top);
-  const path = shoulderRiseCm === null ? null : barPathOf(plate, set.facing, shoulderRiseCm);
+  const timeline = steadied(during(quickLook, startSeconds - SET_UP_SECONDS, lockoutSeconds));
+  const isSteady = !cameraMoved(plate, cmPerPixel);
   return {
     ...timing,
     rising,
     top,
-    timeline,
-    standing: timing.completed ? standingOf(top) : null,
-    shoulderRiseCm,
-    bar: path?.positions ?? [],
-    meanSpeedMps: path && timing.completed ? meanSpeedMps(path) : null,
+    timeline: timeline.map((frame) => postureOf({ ...frame, back: null }, set.facing, cmPerPixel)),
+    standing: completed ? standingOf(top) : null,
+    shoulderRiseCm: isSteady ? shoulderRiseOf(rising, top) : null,
+    plate: isSteady ? plate : [],
   };
 }
 
@@ -76,8 +76,13 @@ export function measureSet(set: ObservedSet): { view: View; pulls: MeasuredPull[
   const poses = set.pulls.flatMap(({ frames }) => frames.map(({ pose }) => pose));
   const view = viewOf(poses);
   const cmPerPixel = cmPerPixelOf(poses);
-  return {
-    view,
-    pulls: set.pulls.map((pull) => ({ ...measurePull(pull, set, cmPerPixel), view })),
-  };
+  const bodies = set.pulls.map((pull) => measureBody(pull, set, cmPerPixel));
+  const barScale = barScaleOf(bodies);
+
+  const pulls = bodies.map(({ plate, ...body }) => {
+    const bar = barScale ? barPathOf(plate, set.facing, barScale) : [];
+    const isTimed = barScale?.isExact && body.completed;
+    return { ...body, view, bar, meanSpeedMps: isTimed ? meanSpeedMps(bar) : null };
+  });
+  return { view, pulls };
 }

@@ -5,10 +5,11 @@ import type { MeasuredPull } from '../measure/measure-set';
 import type { Reading } from '../measure/reading';
 import type { View } from '../measure/view';
 
-/** What one check took away: from a rep, or from a set's average rep. */
+/** One check's mark against a rep, or against a set's average rep. */
 export interface Loss {
   check: Check;
-  pointsLost: number;
+  /** The points that it would take from a score of 100. */
+  penalty: number;
 }
 
 /** One check on one rep. `borderline` is short of the limit by less than the measuring error. */
@@ -30,6 +31,9 @@ export interface SetJudgement extends Loss {
   faults: { repIndex: number; value: number }[];
 }
 
+/** A smaller penalty than this is shown among the findings, but is not worth a coach's breath. */
+export const WORTH_A_WORD = 4;
+
 /** A fault can be worse than marked, but no single reading may wipe out a score. */
 const MAX_SEVERITY = 1.25;
 
@@ -47,14 +51,14 @@ export function judge(check: Check, reading: Reading, view: View): Judgement {
 
   const cleanUpTo = check.limit - check.error;
   const severity = (value - allowance - cleanUpTo) / (check.marked - cleanUpTo);
-  const pointsLost = Math.round(check.cost * clamp(severity, 0, MAX_SEVERITY));
-  const shortOfFault = pointsLost > 0 ? 'borderline' : 'clean';
+  const penalty = Math.round(check.cost * clamp(severity, 0, MAX_SEVERITY));
+  const shortOfFault = penalty > 0 ? 'borderline' : 'clean';
   // The lifter is shown whole figures, and the outcome must agree with what they read.
   const outcome = Math.round(value) >= limit ? 'fault' : shortOfFault;
-  return { check, value, seconds: reading.seconds, limit, pointsLost, outcome };
+  return { check, value, seconds: reading.seconds, limit, penalty, outcome };
 }
 
-const costliestFirst = (a: Loss, b: Loss): number => b.pointsLost - a.pointsLost;
+const costliestFirst = (a: Loss, b: Loss): number => b.penalty - a.penalty;
 
 export function judgeRep(pull: MeasuredPull, repIndex: number): JudgedRep {
   const judgements = CHECKS.flatMap((check) => {
@@ -74,7 +78,7 @@ export function judgeSet(reps: readonly JudgedRep[]): SetJudgement[] {
     if (seen.length === 0) return [];
     return {
       check,
-      pointsLost: mean(seen.map(({ pointsLost }) => pointsLost)),
+      penalty: mean(seen.map(({ penalty }) => penalty)),
       meanValue: mean(seen.map(({ value }) => value)),
       faults: seen.filter(({ outcome }) => outcome === 'fault'),
     };

@@ -1,23 +1,33 @@
-import type { Finding, RepFeedback, ScoreName } from '@chalkline/shared';
-import type { JudgedRep, Judgement } from './judge';
+import { GOOD_SCORE_FROM, type Finding, type RepFeedback, type ScoreName } from '@chalkline/shared';
+import { WORTH_A_WORD, type JudgedRep, type Judgement } from './judge';
 import { capitalised, figureOf, listOf } from './phrases';
-import { scoreOf } from './scores';
+import { scoreAfter, scoreOf } from './scores';
 
 /** More praise than this reads as a checklist. */
 const MAX_STRENGTHS = 3;
 
+const UNSEEN = 'Too little of you was in sight to judge this rep.';
 const MISSED = 'The bar left the floor but you did not reach standing, so this one is not counted.';
 
-function findingOf({ check, outcome, value, limit, seconds, pointsLost }: Judgement): Finding {
-  return {
+/** The points lost add up to exactly what the rep is short of 100. */
+function findingsOf(judgements: readonly Judgement[]): Finding[] {
+  const losses = judgements.filter(({ outcome }) => outcome !== 'clean');
+  return losses.map(({ check, outcome, value, limit, seconds }, index) => ({
     check: check.id,
-    title: outcome === 'fault' ? check.title : `${check.name} near the limit`,
+    title: outcome === 'fault' ? check.title : `${check.name}, short of a fault`,
     measured: `${figureOf(check, value)} ${check.words.measure}`,
-    expected: `under ${figureOf(check, limit)}`,
+    expected: `${check.words.expected} (a fault from ${figureOf(check, limit)})`,
     atSeconds: seconds,
     part: check.part,
-    pointsLost,
-  };
+    pointsLost: scoreAfter(losses.slice(0, index)) - scoreAfter(losses.slice(0, index + 1)),
+  }));
+}
+
+/** A slight fault on a rep that is still good gets its cue, but no warning. */
+function safetyNotesOf(faults: readonly Judgement[]): string[] {
+  if (scoreAfter(faults) >= GOOD_SCORE_FROM) return [];
+  const notes = faults.flatMap(({ check }) => check.words.safetyNote ?? []);
+  return notes.map((note) => `${note} Not medical advice.`);
 }
 
 function improvementOf({ check, value }: Judgement): string {
@@ -26,9 +36,9 @@ function improvementOf({ check, value }: Judgement): string {
 
 function nearLimitNotes(judgements: readonly Judgement[]): string[] {
   const close = judgements
-    .filter(({ outcome }) => outcome === 'borderline')
+    .filter(({ outcome, penalty }) => outcome === 'borderline' && penalty >= WORTH_A_WORD)
     .map(({ check, value }) => `${check.name.toLowerCase()} (${figureOf(check, value)})`);
-  return close.length > 0 ? [`Not a fault, but near the limit: ${listOf(close)}.`] : [];
+  return close.length > 0 ? [`Not a fault, but worth watching: ${listOf(close)}.`] : [];
 }
 
 /** Each rep takes up the list where the last one left off, so that a clean set is not one refrain. */
@@ -52,15 +62,14 @@ export function repFeedback(rep: JudgedRep, partlySeen: readonly ScoreName[]): R
     endSeconds,
     meanSpeedMps,
     faults: faults.map(({ check }) => check.id),
-    findings: rep.judgements.filter(({ outcome }) => outcome !== 'clean').map(findingOf),
+    findings: findingsOf(rep.judgements),
     strengths: strengthsOf(rep),
     improvements: [
       ...(completed ? [] : [MISSED]),
+      ...(rep.judgements.length > 0 ? [] : [UNSEEN]),
       ...faults.map(improvementOf),
       ...nearLimitNotes(rep.judgements),
     ],
-    safetyNotes: faults.flatMap(({ check: { words } }) =>
-      words.safetyNote ? [`${words.safetyNote} Not medical advice.`] : [],
-    ),
+    safetyNotes: safetyNotesOf(faults),
   };
 }

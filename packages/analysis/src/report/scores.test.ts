@@ -59,7 +59,7 @@ test('a fault lowers only the sub-scores that it belongs to', () => {
   expect(report).toMatchObject({ form: 100, movementPattern: 100, injuryRisk: 100 });
 });
 
-test("the overall score is the mean of the reps' scores", () => {
+test('a fault on half the reps costs the set half as much', () => {
   const { overall, reps } = reportOn([{}, aRepWith('lean-back')]);
 
   expect(overall).toBe(Math.round((reps[0].score + reps[1].score) / 2));
@@ -106,9 +106,7 @@ test('every point that a rep loses is in one of its findings', () => {
     fc.property(anyRep, (drawn) => {
       const [rep] = reportOn([drawn]).reps;
 
-      expect(rep.score).toBe(
-        Math.max(0, 100 - sum(rep.findings.map(({ pointsLost }) => pointsLost))),
-      );
+      expect(rep.score).toBe(100 - sum(rep.findings.map(({ pointsLost }) => pointsLost)));
     }),
     RUNS,
   );

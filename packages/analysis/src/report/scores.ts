@@ -1,4 +1,4 @@
-import { clamp, PARTLY_SEEN_CAP, scoreNameSchema, sum, type ScoreName } from '@chalkline/shared';
+import { PARTLY_SEEN_CAP, scoreNameSchema, type ScoreName } from '@chalkline/shared';
 import { ESSENTIAL_CHECKS } from '../checks';
 import type { Check } from '../checks/check';
 import type { Loss } from './judge';
@@ -20,13 +20,19 @@ export function partlySeenScores(seen: readonly Check[]): ScoreName[] {
   );
 }
 
+/** Each loss takes its share of what the others left, so that a fourth fault still shows. */
+export function scoreAfter(losses: readonly Loss[], weight = 1): number {
+  return Math.round(
+    losses.reduce((left, { penalty }) => left * (1 - (weight * penalty) / 100), 100),
+  );
+}
+
 export function scoreOf(
   name: ScoreName,
   losses: readonly Loss[],
   partlySeen: readonly ScoreName[],
 ): number {
   const own = losses.filter(({ check }) => countsTowards(check, name));
-  const weight = name === 'overall' ? 1 : SUB_SCORE_WEIGHT;
-  const lost = weight * sum(own.map(({ pointsLost }) => pointsLost));
-  return clamp(Math.round(100 - lost), 0, partlySeen.includes(name) ? PARTLY_SEEN_CAP : 100);
+  const score = scoreAfter(own, name === 'overall' ? 1 : SUB_SCORE_WEIGHT);
+  return partlySeen.includes(name) ? Math.min(score, PARTLY_SEEN_CAP) : score;
 }

@@ -1,7 +1,7 @@
 import { ESSENTIAL_CHECKS } from '../checks';
 import type { Check } from '../checks/check';
 import type { View } from '../measure/view';
-import { judgeSet, type JudgedRep, type SetJudgement } from './judge';
+import { judgeSet, WORTH_A_WORD, type JudgedRep, type SetJudgement } from './judge';
 
 /** What the scores, the verdict and the tips are drawn from. */
 export interface SetSummary {
@@ -19,9 +19,6 @@ export interface SetSummary {
   blindSpot: Check | undefined;
   speedLossPercent: number | null;
 }
-
-/** Fewer points than this, lost by an average rep, are not worth a cue. */
-const WORTH_A_CUE = 4;
 
 function speedLossPercent(reps: readonly JudgedRep[]): number | null {
   const speeds = reps.map(({ pull }) => pull.meanSpeedMps);
@@ -41,7 +38,7 @@ export function summarise(reps: JudgedRep[], view: View): SetSummary {
     missedAttempts: reps.length - completed.length,
     seen,
     faulted: seen.filter(({ faults }) => faults.length > 0),
-    nearLimit: seen.find(({ pointsLost }) => pointsLost >= WORTH_A_CUE)?.check,
+    nearLimit: seen.find(({ penalty }) => penalty >= WORTH_A_WORD)?.check,
     blindSpot: ESSENTIAL_CHECKS.find((needed) => !seen.some(({ check }) => check === needed)),
     speedLossPercent: speedLossPercent(completed),
   };

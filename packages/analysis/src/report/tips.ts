@@ -1,4 +1,5 @@
 import { median } from '@chalkline/shared';
+import type { Check } from '../checks/check';
 import type { JudgedRep, SetJudgement } from './judge';
 import { capitalised, figureOf, howToFilm, namedReps } from './phrases';
 import { fadesFromRep, type SetSummary } from './summary';
@@ -6,6 +7,10 @@ import { fadesFromRep, type SetSummary } from './summary';
 const MAX_TIPS = 3;
 /** Coaches who train by bar speed commonly end a strength set at a loss of 20 to 30%. */
 const TIRED_SPEED_LOSS_PERCENT = 25;
+
+function tip(seen: string, { words }: Check): string {
+  return `${capitalised(seen)}. ${words.cue} Drill: ${words.drill}`;
+}
 
 function whenSeen(fault: SetJudgement, reps: readonly JudgedRep[]): string {
   if (reps.length === 1) return '';
@@ -16,10 +21,9 @@ function whenSeen(fault: SetJudgement, reps: readonly JudgedRep[]): string {
 }
 
 function faultTip(fault: SetJudgement, reps: readonly JudgedRep[]): string {
-  const { words } = fault.check;
-  const figure = figureOf(fault.check, median(fault.faults.map(({ value }) => value)));
-  const seen = capitalised(whenSeen(fault, reps) + words.fault(figure));
-  return `${seen}. ${words.cue} Drill: ${words.drill}`;
+  const { check, faults } = fault;
+  const figure = figureOf(check, median(faults.map(({ value }) => value)));
+  return tip(whenSeen(fault, reps) + check.words.fault(figure), check);
 }
 
 function filmingTip({ blindSpot, view }: SetSummary): string | null {
@@ -35,20 +39,20 @@ function effortTip({ missedAttempts, speedLossPercent }: SetSummary): string | n
   return `The last rep was ${speedLossPercent}% slower than the fastest, so this was a hard set. Stay at this weight until it moves evenly. Drill: the same total reps in shorter sets.`;
 }
 
-/** For a set with nothing to fix: its weakest point, or else how to progress. */
-function cleanSetTip({ nearLimit }: SetSummary): string {
-  if (!nearLimit) {
-    return 'If you had two or more reps left in you, add the smallest plates next session. Drill: pause your warm-up reps at the knee, to keep these positions as the load rises.';
-  }
-  const { name, words } = nearLimit;
-  return `${name} was close to its limit. ${words.cue} Drill: ${words.drill}`;
+/** For a set with nothing to fix. More weight is never advised on a set that was partly seen. */
+function faultlessTip({ nearLimit, blindSpot }: SetSummary): string {
+  if (nearLimit) return tip(`${nearLimit.name} came closest to a fault`, nearLimit);
+  if (blindSpot) return tip('What the camera missed, check by feel', blindSpot);
+  return 'If you had two or more reps left in you, add the smallest plates next session. Drill: pause your warm-up reps at the knee, to keep these positions as the load rises.';
 }
 
 /** The most important first. There is always one. */
 export function tipsOf(summary: SetSummary): string[] {
-  const [worst, ...lesser] = summary.faulted.map((fault) => faultTip(fault, summary.scoredReps));
-  const tips = [worst, filmingTip(summary), ...lesser, effortTip(summary)].filter(
-    (tip) => typeof tip === 'string',
-  );
-  return tips.length > 0 ? tips.slice(0, MAX_TIPS) : [cleanSetTip(summary)];
+  const faultTips = summary.faulted.map((fault) => faultTip(fault, summary.scoredReps));
+  const coaching = [...faultTips, effortTip(summary)].filter((text) => text !== null);
+  const [first = faultlessTip(summary), ...rest] = coaching;
+  const filming = filmingTip(summary);
+  // Only a fault that was seen matters more than a camera that saw too little.
+  const tips = faultTips.length > 0 ? [first, filming, ...rest] : [filming, first];
+  return tips.filter((text) => text !== null).slice(0, MAX_TIPS);
 }

@@ -16,7 +16,12 @@ test('an improvement gives what was seen, with its figure, then one cue', () => 
 
 test('a finding sets the measured figure beside the expected one', () => {
   expect(reportOn([rounded]).reps[0].findings).toMatchObject([
-    { title: 'Rounded back', measured: '10% curve', expected: 'under 7%', part: 'back' },
+    {
+      title: 'Rounded back',
+      measured: '10% curve',
+      expected: 'a flat back (a fault from 7%)',
+      part: 'back',
+    },
   ]);
 });
 
@@ -26,12 +31,18 @@ test('a safety note says that it is not medical advice', () => {
   ]);
 });
 
+test('a slight fault on a good rep gets no safety note', () => {
+  const [rep] = reportOn([{ faults: { 'rounded-back': 0.68 } }]).reps;
+
+  expect(rep).toMatchObject({ faults: ['rounded-back'], safetyNotes: [] });
+});
+
 test('a reading near the limit is a finding but no fault', () => {
   expect(reportOn([nearlyRounded]).reps[0]).toMatchObject({
     faults: [],
     safetyNotes: [],
-    findings: [{ title: 'Back rounding near the limit' }],
-    improvements: ['Not a fault, but near the limit: back rounding (6%).'],
+    findings: [{ title: 'Back rounding, short of a fault' }],
+    improvements: ['Not a fault, but worth watching: back rounding (6%).'],
   });
 });
 
@@ -46,9 +57,11 @@ test('a back that was not seen is never faulted', () => {
 });
 
 test('a set filmed at an angle is told to film side-on', () => {
-  expect(reportOn([{}], { view: 'angled' }).tips).toEqual([
-    expect.stringContaining('Film side-on'),
-  ]);
+  expect(reportOn([{}], { view: 'angled' }).tips[0]).toContain('Film side-on');
+});
+
+test('a partly seen set is not told to add weight', () => {
+  expect(reportOn([{}], { view: 'angled' }).tips.join()).not.toContain('add the smallest plates');
 });
 
 test('one clean rep is not praised in the same words as the last', () => {
@@ -81,10 +94,7 @@ test.each([
   ['A sound pull. One to watch: back rounding.', [nearlyRounded]],
   ['Room to improve. First to fix: leaning back.', [aRepWith('lean-back')]],
   ['Form faded from rep 3: rounded back.', [{}, {}, rounded]],
-  [
-    'Fix before adding weight: rounded back and soft lockout.',
-    [aRepWith('rounded-back', 'soft-lockout')],
-  ],
+  ['Fix this before adding weight: rounded back.', [aRepWith('rounded-back', 'soft-lockout')]],
   ['A missed attempt: no lockout.', [{ completed: false }]],
 ])('the verdict can be "%s"', (verdict, reps) => {
   expect(reportOn(reps).verdict).toBe(verdict);
