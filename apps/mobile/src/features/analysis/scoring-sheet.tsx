@@ -1,4 +1,9 @@
-import { MIN_VERIFIED_SCORE, PARTLY_SEEN_CAP } from '@chalkline/shared';
+import {
+  FAIR_SCORE_FROM,
+  GOOD_SCORE_FROM,
+  MIN_VERIFIED_SCORE,
+  PARTLY_SEEN_CAP,
+} from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,8 +14,7 @@ const TOPICS: { icon: IconName; title: string; words: string }[] = [
   {
     icon: 'speedometer',
     title: 'Every rep starts at 100',
-    words:
-      'We measure your back, hips, knees, arms and bar path, and each fault costs points by its size. 80 and up is good, and below 60 needs work. Bar speed is shown, never scored.',
+    words: `We measure your back, hips, knees, arms and bar path, and each fault costs points by its size. ${GOOD_SCORE_FROM} and up is good, and below ${FAIR_SCORE_FROM} needs work. Bar speed is shown, never scored.`,
   },
   {
     icon: 'body',

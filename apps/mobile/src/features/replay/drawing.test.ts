@@ -45,6 +45,19 @@ test('no line is drawn to a joint that was not seen', () => {
   expect(draw([frame], [], 1).skeleton).toBe('');
 });
 
+test('legs stay apart where one frame has left and right the other way round', () => {
+  const [near, far] = [300, 700].map((x) => ({ knee: [x, 700], ankle: [x, 900] }));
+  const legs = (left, right) => ({
+    leftKnee: left.knee,
+    leftAnkle: left.ankle,
+    rightKnee: right.knee,
+    rightAnkle: right.ankle,
+  });
+  const frames = [aFrame(1, legs(near, far)), aFrame(1.2, legs(far, near))];
+
+  expect(draw(frames, [], 1.1).skeleton).toBe(draw(frames, [], 1).skeleton);
+});
+
 test('the part at fault moves to the warning pen', () => {
   expect(draw([aFrame(1, LEG)], [aRep(HITCH)], 1)).toMatchObject({ faults: THIGH, skeleton: '' });
 });

@@ -49,8 +49,22 @@ export function sceneOf({ frames }: Track, picture: PictureBox): Scene {
     });
 
   return {
-    joints: TRACK_JOINTS.map((_, index) => motionOf(({ joints }) => [joints[index] ?? null])),
+    joints: TRACK_JOINTS.map((_, index) => motionOf(({ joints }) => [jointBySide(joints, index)])),
     backLine: motionOf(({ backLine }) => backLine ?? []),
     bar: motionOf(({ bar }) => [bar]),
   };
+}
+
+/**
+ * The pose models swap left and right from one frame to the next, and limbs that were blended
+ * across a swap would cross in mid-air. So the joint further left in the picture counts as left.
+ */
+function jointBySide(joints: TrackFrame['joints'], index: number): TrackPoint | null {
+  const isLeft = index % 2 === 0;
+  const own = joints[index] ?? null;
+  const twin = joints[isLeft ? index + 1 : index - 1];
+  if (!own || !twin) return own;
+
+  const isSwapped = isLeft ? own[0] > twin[0] : own[0] < twin[0];
+  return isSwapped ? twin : own;
 }
