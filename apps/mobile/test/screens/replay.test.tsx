@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { nowShowing, VideoView } from '../stand-ins/video-player';
 import { createTestDevice, openAnalysis, press } from '../support';
@@ -68,6 +69,16 @@ describe('seeking', () => {
 
     await expectPlayer({ playing: false, currentTime: 4.5 });
     expect(screen.getAllByText('expected under 8 cm')).toHaveLength(2);
+  });
+
+  test('tapping a finding scrolls back to the video', async () => {
+    await openReplay();
+    await press(/^Rep 3, score/);
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+    await press(/expected under 8 cm/);
+
+    expect(scrollTo).toHaveBeenCalledTimes(1);
   });
 
   test('a screen reader steps along the timeline', async () => {
