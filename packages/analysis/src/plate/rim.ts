@@ -50,7 +50,7 @@ const MAX_RESHAPE = 0.08;
 const NUDGES = ['x', 'y', 'halfWidth', 'halfHeight'] as const;
 
 /** Nudges a rim for as long as its fit improves, keeping it close to a given shape. */
-export function snapRim(picture: Picture, start: Rim, shape: Rim = start): Rim {
+export function snapRim(picture: Picture, start: Rim, shape = start): Rim {
   const keepsShape = (rim: Rim): boolean =>
     Math.abs(rim.halfWidth - shape.halfWidth) <= MAX_RESHAPE * shape.halfHeight &&
     Math.abs(rim.halfHeight - shape.halfHeight) <= MAX_RESHAPE * shape.halfHeight;

@@ -27,9 +27,16 @@ export function decodePose(heads: Heads, crop: Crop): Pose {
     const cell = bestCell(heatmap, columns, stepFrom(centre, heads.regressions));
     const { x, y } = stepFrom(cell, heads.offsets);
     const position = fromCrop(crop, { x: x * CELL_PIXELS, y: y * CELL_PIXELS });
-    return [name, { ...position, confidence: sigmoid(heatmap[cell] ?? 0) }];
+    return [
+      crop.mirrored ? otherSide(name) : name,
+      { ...position, confidence: sigmoid(heatmap[cell] ?? 0) },
+    ];
   });
   return Object.fromEntries(joints) as Pose;
+}
+
+function otherSide(name: string): string {
+  return name.replace(/^(left|right)/, (side) => (side === 'left' ? 'right' : 'left'));
 }
 
 function bestCell(logits: Float32Array, columns: number, near: Point): number {

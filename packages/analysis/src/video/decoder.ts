@@ -1,3 +1,4 @@
+import { createWriteStream } from 'node:fs';
 import { execa } from 'execa';
 import type { Size } from '../geometry';
 import { isRefusal, safeInputArguments } from './ffmpeg';
@@ -36,8 +37,9 @@ export function decodeInto(
   video: VideoInfo,
   signal?: AbortSignal,
 ): Decoder {
+  const file = createWriteStream('', { fd: fileDescriptor, autoClose: false });
   const ffmpeg = execa('ffmpeg', decodingArguments(path, video), {
-    stdio: ['ignore', 'pipe', 'pipe', fileDescriptor],
+    stdio: ['ignore', 'pipe', 'pipe', file],
     cancelSignal: signal,
     killSignal: 'SIGKILL',
   });
