@@ -9,6 +9,7 @@ const CANVAS = { dark: '#000000', light: '#F3F3F0' };
 const CAMERA_REASON =
   'Chalkline films your set so that it can score your form. No sound is recorded.';
 const LIBRARY_REASON = 'Chalkline opens the video you choose so that it can score your form.';
+const SAVING_REASON = 'Chalkline saves your share card to your photos.';
 
 const config: ExpoConfig = {
   name: 'Chalkline',
@@ -25,8 +26,12 @@ const config: ExpoConfig = {
     usesAppleSignIn: true,
     // The only encryption is the system's HTTPS and keychain.
     config: { usesNonExemptEncryption: false },
-    // HTTPS only, but for a development server on the same network.
-    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
+    infoPlist: {
+      // HTTPS only, but for a development server on the same network.
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+      // The share sheet's Save Image runs as this app, and cannot work without this text.
+      NSPhotoLibraryAddUsageDescription: SAVING_REASON,
+    },
   },
   android: {
     package: APP_ID,

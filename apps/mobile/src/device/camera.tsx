@@ -1,8 +1,15 @@
 import { MAX_VIDEO_SECONDS } from '@chalkline/shared';
 import { Camera as Permissions, CameraView } from 'expo-camera';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useImperativeHandle, useRef, type ComponentType, type ReactNode, type Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ComponentType,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Platform, StyleSheet } from 'react-native';
 
 export interface Recorder {
   /** Resolves to the video's address once it is stopped or reaches the limit. */
@@ -30,6 +37,9 @@ const BITS_PER_SECOND = 4_000_000;
 
 function Viewfinder({ ref, facing, onReady, onFail }: ViewfinderProps): ReactNode {
   const view = useRef<CameraView>(null);
+  // iOS applies props in any order. Video mode ahead of `mute` would reach for the microphone, and
+  // the system ends an app that has no text for it. So there, video mode waits for a muted camera.
+  const [isSafeToFilm, setSafeToFilm] = useState(Platform.OS !== 'ios');
   useKeepAwake();
 
   useImperativeHandle(ref, () => ({
@@ -46,14 +56,17 @@ function Viewfinder({ ref, facing, onReady, onFail }: ViewfinderProps): ReactNod
   return (
     <CameraView
       ref={view}
-      mode="video"
+      mode={isSafeToFilm ? 'video' : 'picture'}
       mute
       facing={facing}
       videoQuality="720p"
       videoBitrate={BITS_PER_SECOND}
-      // The app is always upright, but a phone on its side must still film the right way up.
+      // An iPhone on its side then films the right way up. Android has no such setting.
       responsiveOrientationWhenOrientationLocked
-      onCameraReady={onReady}
+      onCameraReady={() => {
+        setSafeToFilm(true);
+        onReady();
+      }}
       onMountError={onFail}
       style={StyleSheet.absoluteFill}
     />

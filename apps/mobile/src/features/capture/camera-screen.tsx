@@ -55,7 +55,7 @@ export function CameraScreen({
             <TimeLeft seconds={secondsLeft} />
           ) : (
             <Text variant="small" centred style={styles.hint}>
-              Film side-on, from hip height, about 3&nbsp;m away.
+              Phone upright and side-on, at hip height, about 3&nbsp;m away.
             </Text>
           )}
           {isIdle && (
