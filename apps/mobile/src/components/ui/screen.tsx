@@ -1,22 +1,26 @@
 import { HeaderHeightContext } from 'expo-router/react-navigation';
-import { use, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { use, useRef, type PropsWithChildren, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HAIRLINE, space, usePalette } from '@/theme';
 
 import { Text } from './text';
+import { useFieldInView } from './use-field-in-view';
 
 interface ScreenProps {
   /** The main actions, held under the thumb and above the keyboard. */
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** A scrolling screen of the stack, with or without a header. */
 export function Screen({ footer, scrollRef, children }: PropsWithChildren<ScreenProps>): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const ownRef = useRef<ScrollView>(null);
+  const scroll = scrollRef ?? ownRef;
+  const { scrollProps, contentRef } = useFieldInView(scroll);
   const headerHeight = use(HeaderHeightContext) ?? 0;
   const safeArea = { paddingTop: headerHeight > 0 ? 0 : insets.top, paddingBottom: insets.bottom };
 
@@ -28,11 +32,14 @@ export function Screen({ footer, scrollRef, children }: PropsWithChildren<Screen
         style={styles.fill}
       >
         <ScrollView
-          ref={scrollRef}
+          ref={scroll}
+          {...scrollProps}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={styles.tall}
         >
-          {children}
+          <View ref={contentRef} style={[styles.tall, styles.content]}>
+            {children}
+          </View>
         </ScrollView>
         {footer && <View style={[styles.footer, { borderColor: palette.divider }]}>{footer}</View>}
       </KeyboardAvoidingView>
@@ -56,7 +63,8 @@ export function TabScreen({ title, children }: PropsWithChildren<{ title: string
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flexGrow: 1, gap: space.xl, padding: space.lg },
+  tall: { flexGrow: 1 },
+  content: { gap: space.xl, padding: space.lg },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,

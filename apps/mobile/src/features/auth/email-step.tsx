@@ -1,8 +1,8 @@
 import { CODE_DIGITS, emailStartSchema, type EmailStart } from '@chalkline/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { showFieldErrors } from '@/api/field-errors';
 import { useAttempt } from '@/api/use-attempt';
@@ -23,17 +23,10 @@ interface EmailStepProps {
 export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactNode {
   const { appleId } = useDevice();
   const signIn = useSignIn();
-  const scroll = useRef<ScrollView>(null);
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(emailStartSchema),
     defaultValues: { email: initialEmail },
   });
-
-  // The field comes last, so on a small phone the keyboard would push it out of sight.
-  useEffect(() => {
-    const shown = Keyboard.addListener('keyboardDidShow', () => scroll.current?.scrollToEnd());
-    return () => shown.remove();
-  }, []);
 
   async function sendCode({ email }: EmailStart): Promise<void> {
     try {
@@ -47,7 +40,7 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactNode {
   const { busy, attempt } = useAttempt('No code was sent', () => handleSubmit(sendCode)());
 
   return (
-    <Screen scrollRef={scroll} footer={<Button label="Send code" busy={busy} onPress={attempt} />}>
+    <Screen footer={<Button label="Send code" busy={busy} onPress={attempt} />}>
       <Welcome />
       <SignOutNotice />
       <View style={styles.options}>
