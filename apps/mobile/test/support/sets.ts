@@ -32,6 +32,12 @@ export async function saveFilmedSet() {
   await press('Save and analyse');
 }
 
+/** On the camera, films until Preview. */
+export async function record() {
+  await press('Start recording');
+  await press('Stop recording');
+}
+
 /** A set's row in Log. Its name is the set, then its marks. */
 export function findRow(name: string | RegExp) {
   return screen.findByRole('button', { name });

@@ -17,6 +17,7 @@ import { useRecording } from './use-recording';
 
 interface RecordModalProps {
   onChosen: (fileName: string) => void;
+  onTake?: (fileName: string | null) => void;
   onClose: () => void;
 }
 
@@ -26,7 +27,7 @@ interface Take {
 }
 
 /** Record, then Preview. */
-export function RecordModal({ onChosen, onClose }: RecordModalProps): ReactNode {
+export function RecordModal({ onChosen, onTake, onClose }: RecordModalProps): ReactNode {
   const { confirm } = useDevice();
   const { videos } = useLogbook();
   const insets = useSafeAreaInsets();
@@ -38,6 +39,7 @@ export function RecordModal({ onChosen, onClose }: RecordModalProps): ReactNode 
 
   async function keep(recordedUri: string): Promise<void> {
     const fileName = await videos.keep(recordedUri);
+    onTake?.(fileName);
     setTake({ fileName, uri: await videos.uriOf(fileName) });
   }
 
@@ -46,6 +48,7 @@ export function RecordModal({ onChosen, onClose }: RecordModalProps): ReactNode 
     const question = { title: 'Discard this video?', message: 'You can then record another.' };
     if (!(await confirm({ ...question, confirmLabel: 'Discard' }))) return;
     setTake(null);
+    onTake?.(null);
     await videos.remove(fileName);
   }
 

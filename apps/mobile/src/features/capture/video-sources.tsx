@@ -10,12 +10,14 @@ import { useLibrary } from './use-library';
 interface VideoSourcesProps {
   /** Given a video that is now kept on this phone. */
   onChosen: (fileName: string) => void;
+  /** Given a recording as soon as it is made, before the lifter chooses it. Null takes it back. */
+  onTake?: (fileName: string | null) => void;
   /** Whether Record is the screen's main action. */
   isMain?: boolean;
 }
 
 /** Record and Upload. The camera opens over the screen, so whatever was typed there stays. */
-export function VideoSources({ onChosen, isMain = false }: VideoSourcesProps): ReactNode {
+export function VideoSources({ onChosen, onTake, isMain = false }: VideoSourcesProps): ReactNode {
   const [isCameraOpen, setCameraOpen] = useState(false);
   const library = useLibrary(onChosen);
 
@@ -42,6 +44,7 @@ export function VideoSources({ onChosen, isMain = false }: VideoSourcesProps): R
       <LibraryProblem state={library.state} />
       {isCameraOpen && (
         <RecordModal
+          onTake={onTake}
           onClose={() => setCameraOpen(false)}
           onChosen={(fileName) => {
             setCameraOpen(false);

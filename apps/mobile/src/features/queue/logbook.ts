@@ -16,9 +16,16 @@ import { LiftsApi } from './lifts-api';
 import type { LoggedLift } from './logged-lift';
 import { mergeLog } from './merge-log';
 import { QueueStore } from './queue-store';
-import { withCreate, withDelete, withEdit, withoutVideos, withVideo } from './queue-updates';
+import {
+  withCreate,
+  withDelete,
+  withDraft,
+  withEdit,
+  withoutVideos,
+  withVideo,
+} from './queue-updates';
 import { ServerCopy } from './server-copy';
-import type { Queue } from './stored-queue';
+import type { Draft, Queue } from './stored-queue';
 import { VideoUploader } from './video-uploader';
 
 export interface LogbookParts {
@@ -76,7 +83,7 @@ export class Logbook {
     const opening = await this.queue.open();
     await this.copy.open((isFetched) => this.onCopyChange(isFetched));
     this.queue.subscribe((queue, before) => this.onQueueChange(queue, before));
-    // A video that no set names was left by a killed form, unless an unreadable queue names it.
+    // A video that the queue does not name is a leftover, unless an unreadable queue names it.
     if (!this.queue.hasUnreadable) {
       await Promise.allSettled([this.videos.keepOnly(fileNamesIn(this.queue.current))]);
     }
@@ -91,11 +98,21 @@ export class Logbook {
     if (!canSend) this.uploader.abortAll();
   }
 
-  /** Saving the same id again makes no second set. The set and its video are one write. */
+  /** The set that was begun on this phone and has been neither saved nor discarded. */
+  get draft(): Draft | undefined {
+    return this.queue.current.draft;
+  }
+
+  /** Undefined discards the draft, and its video with it. */
+  setDraft(draft: Draft | undefined): Promise<void> {
+    return this.queue.update((queue) => withDraft(queue, draft));
+  }
+
+  /** The set and its video replace the draft in one write. The same id again makes no second set. */
   save(liftId: string, fields: LiftFields, videoFileName: string | null): Promise<void> {
     const createdAt = new Date(this.parts.clock.now()).toISOString();
     return this.enqueue((queue) => {
-      const withSet = withCreate(queue, { liftId, fields, createdAt });
+      const withSet = withCreate(withDraft(queue, undefined), { liftId, fields, createdAt });
       return videoFileName === null ? withSet : withVideo(withSet, liftId, videoFileName);
     });
   }
@@ -134,6 +151,8 @@ export class Logbook {
     const dropped = fileNamesIn(before).filter((fileName) => !kept.includes(fileName));
     // A file that will not go now is swept at the next launch.
     void Promise.allSettled(dropped.map((fileName) => this.videos.remove(fileName)));
+    // A draft changes with every key, and is no part of the log.
+    if (queue.changes === before.changes && queue.videos === before.videos) return;
     this.publish();
     this.uploader.wake();
   }
@@ -169,6 +188,7 @@ export class Logbook {
   }
 }
 
-function fileNamesIn(queue: Queue): string[] {
-  return queue.videos.map(({ fileName }) => fileName);
+function fileNamesIn({ videos, draft }: Queue): string[] {
+  const queued = videos.map(({ fileName }) => fileName);
+  return draft?.fileName ? [...queued, draft.fileName] : queued;
 }

@@ -50,6 +50,7 @@ export class QueueStore {
     if (this.isClosed) return Promise.reject(new Error('The queue is closed.'));
     const write = this.lastWrite.then(async () => {
       const queue = change(this.current);
+      if (queue === this.current) return;
       await this.storage.setItem(this.key, JSON.stringify(queue));
       this.state.setState(queue, true);
     });

@@ -1,6 +1,6 @@
 import type { LiftEdit, LiftFields, Refusal } from '@chalkline/shared';
 
-import type { Change, Queue, QueuedVideo } from './stored-queue';
+import type { Change, Draft, Queue, QueuedVideo } from './stored-queue';
 
 export function withCreate(
   queue: Queue,
@@ -42,6 +42,10 @@ export function withVideo(queue: Queue, liftId: string, fileName: string): Queue
   const videos = queue.videos.filter((video) => video.liftId !== liftId);
   videos.push({ liftId, fileName, state: 'waiting', attempts: 0, nextTryAt: 0, refusal: null });
   return { ...queue, videos };
+}
+
+export function withDraft(queue: Queue, draft: Draft | undefined): Queue {
+  return draft === queue.draft ? queue : { ...queue, draft };
 }
 
 /*

@@ -37,10 +37,20 @@ const queuedVideoSchema = z.object({
 });
 export type QueuedVideo = z.infer<typeof queuedVideoSchema>;
 
+/** What New Set holds before Save: each field's text, and the unit that the weight is typed in. */
+const draftSchema = z.object({
+  values: z.record(fieldsSchema.keyof(), z.string()),
+  unit: z.string(),
+  fileName: z.string().nullable(),
+});
+export type Draft = z.infer<typeof draftSchema>;
+
 const queueSchema = z.object({
   version: z.literal(1),
   changes: z.array(changeSchema),
   videos: z.array(queuedVideoSchema),
+  /** It lies here so that one write turns it into a set, and no kill can leave both or neither. */
+  draft: draftSchema.optional(),
 });
 export type Queue = z.infer<typeof queueSchema>;
 

@@ -1,6 +1,6 @@
-import type { Day, Lift, LiftFields, Unit } from '@chalkline/shared';
+import type { LiftFields } from '@chalkline/shared';
 import { randomUUID } from 'expo-crypto';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { useDevice } from '@/device/device';
@@ -10,21 +10,25 @@ import { useToday } from '@/use-today';
 
 import { showRecordBanner } from '../record-banner';
 import { SetForm } from './set-form';
-import { unrounded, valuesOf, type SetValues } from './set-values';
+import { startingValues, unrounded } from './set-values';
+import { useDraft } from './use-draft';
 import { VideoField } from './video-field';
-
-/** Any app can open a link to this screen, so its video must be a bare name and never a path. */
-const FILE_NAME = /^[\da-f-]{36}(\.\w+)?$/;
 
 export function NewSetScreen(): ReactNode {
   const logbook = useLogbook();
   const { celebrate } = useDevice();
   const { unit } = useProfile();
   const today = useToday();
-  const { video: linked = '' } = useLocalSearchParams<{ video?: string }>();
-  const [video, setVideo] = useState(FILE_NAME.test(linked) ? linked : null);
   const [liftId] = useState(() => randomUUID());
   const [lastLift] = useState(() => logbook.log.getState().lifts[0]);
+  const { draft, isBlank, change, discard } = useDraft(startingValues(lastLift, today, unit));
+  // The draft also holds a take that is still in Preview. This is the one the lifter has chosen.
+  const [video, setVideo] = useState(draft.fileName);
+
+  function chooseVideo(fileName: string | null): void {
+    setVideo(fileName);
+    change({ fileName });
+  }
 
   function save(fields: LiftFields): Promise<void> {
     const weightKg = lastLift
@@ -39,27 +43,21 @@ export function NewSetScreen(): ReactNode {
     else router.replace(`/lifts/${liftId}/upload`);
   }
 
-  function removeVideo(): void {
-    if (video !== null) void Promise.allSettled([logbook.videos.remove(video)]);
-    setVideo(null);
-  }
-
   return (
     <SetForm
-      values={startingValues(lastLift, today, unit)}
-      hasUnsavedVideo={video !== null}
+      values={draft.values}
+      hasUnsavedWork={!isBlank}
       saveLabel={video === null ? 'Save set' : 'Save and analyse'}
       save={save}
+      onChange={(values) => change({ values })}
       onSaved={leave}
-      onDiscard={removeVideo}
+      onDiscard={discard}
     >
-      <VideoField fileName={video} onChosen={setVideo} onRemove={removeVideo} />
+      <VideoField
+        fileName={video}
+        onChange={chooseVideo}
+        onTake={(fileName) => change({ fileName })}
+      />
     </SetForm>
   );
-}
-
-/** The last set's weight and reps, so that repeating it takes two taps. */
-function startingValues(lastLift: Lift | undefined, today: Day, unit: Unit): SetValues {
-  const load = lastLift ? valuesOf(lastLift, unit) : { weightKg: '', reps: '5' };
-  return { ...load, performedAt: today, note: '' };
 }

@@ -1,10 +1,17 @@
 import { liftFieldsSchema, type LiftFields, type Refusal } from '@chalkline/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { FormProvider, useForm, type FieldErrors } from 'react-hook-form';
-import type { ScrollView } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, Screen } from '@/components/ui';
+import { Button, FormField, Screen } from '@/components/ui';
 import { useDevice } from '@/device/device';
 import { useProfile } from '@/features/profile/use-profile';
 import { DISCARD, useLeaveGuard } from '@/use-leave-guard';
@@ -13,18 +20,20 @@ import { useToday } from '@/use-today';
 import { writeToQueue } from '../write-to-queue';
 import { DayField } from './day-field';
 import { LoadCard } from './load-card';
-import { NoteField } from './note-field';
 import { setValuesSchema, type SetValues } from './set-values';
 
 interface SetFormProps {
+  /** What the form opens with. */
   values: SetValues;
   /** What the server said against these values. */
   refusal?: Refusal | null;
   filmedKg?: number;
-  hasUnsavedVideo?: boolean;
+  /** Whether leaving would lose something, even with no field changed. */
+  hasUnsavedWork?: boolean;
   saveLabel: string;
   /** Writes the set to the queue. */
   save: (fields: LiftFields) => Promise<void>;
+  onChange?: (values: SetValues) => void;
   onSaved: () => void;
   onDiscard?: () => void;
 }
@@ -34,9 +43,8 @@ export function SetForm({ children, ...props }: PropsWithChildren<SetFormProps>)
   const { confirm } = useDevice();
   const { unit } = useProfile();
   const today = useToday();
-  const scroll = useRef<ScrollView>(null);
   // A ref, since a second tap can come before the next render.
-  const stage = useRef<'editing' | 'saving' | 'saved'>('editing');
+  const stage = useRef<'editing' | 'saving' | 'finished'>('editing');
 
   // A set logged further east may be dated tomorrow, and can still be edited.
   const latestDay = props.values.performedAt > today ? props.values.performedAt : today;
@@ -47,33 +55,49 @@ export function SetForm({ children, ...props }: PropsWithChildren<SetFormProps>)
     resolver: zodResolver(setValuesSchema(unit, latestDay)),
   });
 
+  const report = useEffectEvent((values: SetValues) => {
+    // A closing keyboard can still correct a word after Save.
+    if (stage.current === 'editing') props.onChange?.({ ...values });
+  });
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: ({ values }) => report(values) }),
+    [form],
+  );
+
   async function submit(fields: LiftFields): Promise<void> {
     if (stage.current !== 'editing') return;
     stage.current = 'saving';
     const isSaved = await writeToQueue(props.save(fields), 'The set was not saved');
-    stage.current = isSaved ? 'saved' : 'editing';
+    stage.current = isSaved ? 'finished' : 'editing';
     if (isSaved) props.onSaved();
   }
 
   async function mayLeave(): Promise<boolean> {
-    if (stage.current !== 'editing') return stage.current === 'saved';
-    const isDiscarded = await confirm(DISCARD);
-    if (isDiscarded) props.onDiscard?.();
-    return isDiscarded;
+    if (stage.current !== 'editing') return stage.current === 'finished';
+    if (!(await confirm(DISCARD))) return false;
+    stage.current = 'finished';
+    props.onDiscard?.();
+    return true;
   }
 
-  useLeaveGuard(form.formState.isDirty || props.hasUnsavedVideo === true, mayLeave);
+  useLeaveGuard(form.formState.isDirty || props.hasUnsavedWork === true, mayLeave);
 
   return (
     <FormProvider {...form}>
       <Screen
-        scrollRef={scroll}
         footer={<Button label={props.saveLabel} onPress={() => void form.handleSubmit(submit)()} />}
       >
         <LoadCard unit={unit} filmedKg={props.filmedKg} />
         {children}
         <DayField today={today} />
-        <NoteField scroll={scroll} />
+        <FormField
+          control={form.control}
+          name="note"
+          label="Note"
+          placeholder="Belt, straps, how it felt (optional)"
+          multiline
+          style={styles.note}
+        />
       </Screen>
     </FormProvider>
   );
@@ -87,3 +111,7 @@ function errorsOf(refusal: Refusal | null | undefined): FieldErrors<SetValues> {
   }
   return errors;
 }
+
+const styles = StyleSheet.create({
+  note: { minHeight: 72, maxHeight: 160, textAlignVertical: 'top' },
+});

@@ -50,6 +50,12 @@ export function valuesOf({ weightKg, reps, performedAt, note }: LiftFields, unit
   };
 }
 
+/** The last set's weight and reps, so that repeating it takes two taps. */
+export function startingValues(last: LiftFields | undefined, today: Day, unit: Unit): SetValues {
+  const load = last ? valuesOf(last, unit) : { weightKg: '', reps: '5' };
+  return { ...load, performedAt: today, note: '' };
+}
+
 /** The weight and reps typed so far, or null until both can be read. */
 export function typedSet(
   weightText: string,

@@ -10,11 +10,11 @@ import { corner, space } from '@/theme';
 
 interface VideoFieldProps {
   fileName: string | null;
-  onChosen: (fileName: string) => void;
-  onRemove: () => void;
+  onChange: (fileName: string | null) => void;
+  onTake: (fileName: string | null) => void;
 }
 
-export function VideoField({ fileName, onChosen, onRemove }: VideoFieldProps): ReactNode {
+export function VideoField({ fileName, onChange, onTake }: VideoFieldProps): ReactNode {
   const { confirm } = useDevice();
 
   async function askToRemove(): Promise<void> {
@@ -23,13 +23,13 @@ export function VideoField({ fileName, onChosen, onRemove }: VideoFieldProps): R
       message: 'One that was recorded here is not kept anywhere else.',
       confirmLabel: 'Remove',
     });
-    if (isSure) onRemove();
+    if (isSure) onChange(null);
   }
 
   return (
     <Section title="Video" aside={fileName === null ? 'None. Add one for a form score' : undefined}>
       {fileName === null ? (
-        <VideoSources onChosen={onChosen} />
+        <VideoSources onChosen={onChange} onTake={onTake} />
       ) : (
         <Card style={styles.chosen}>
           <VideoThumbnail fileName={fileName} style={styles.thumbnail} />

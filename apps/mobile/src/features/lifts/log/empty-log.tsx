@@ -4,9 +4,28 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button, EmptyState } from '@/components/ui';
 import { VideoSources } from '@/features/capture/video-sources';
+import { useProfile } from '@/features/profile/use-profile';
+import { useLogbook } from '@/features/queue/logbook-provider';
 import { FLOATING_BUTTON_ROOM } from '@/theme';
+import { useToday } from '@/use-today';
+
+import { startingValues } from '../form/set-values';
+import { writeToQueue } from '../write-to-queue';
 
 export function EmptyLog(): ReactNode {
+  const logbook = useLogbook();
+  const { unit } = useProfile();
+  const values = startingValues(undefined, useToday(), unit);
+
+  function draftWith(fileName: string | null): Promise<boolean> {
+    const draft = fileName === null ? undefined : { values, unit, fileName };
+    return writeToQueue(logbook.setDraft(draft), 'The video was not added');
+  }
+
+  async function openNewSetWith(fileName: string): Promise<void> {
+    if (await draftWith(fileName)) router.navigate('/new-set');
+  }
+
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <EmptyState
@@ -16,7 +35,8 @@ export function EmptyLog(): ReactNode {
       >
         <VideoSources
           isMain
-          onChosen={(video) => router.push({ pathname: '/new-set', params: { video } })}
+          onTake={(fileName) => void draftWith(fileName)}
+          onChosen={(fileName) => void openNewSetWith(fileName)}
         />
         <Button
           label="Import from another app"

@@ -6,12 +6,14 @@ import { Button, TabScreen } from '@/components/ui';
 import { useLog } from '@/features/queue/use-log';
 import { corner, space } from '@/theme';
 
+import { useResumingDraft } from '../form/use-draft';
 import { LogNotLoaded } from '../log-not-loaded';
 import { EmptyLog } from './empty-log';
 import { SessionList } from './session-list';
 
 export function LogScreen(): ReactNode {
   const log = useLog();
+  useResumingDraft();
   const withNoLifts = log.isComplete ? <EmptyLog /> : <LogNotLoaded />;
   return (
     <TabScreen title="Log">

@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { shallow } from 'zustand/shallow';
+
+import { showToast } from '@/components/ui';
+import { useProfile } from '@/features/profile/use-profile';
+import { useLogbook } from '@/features/queue/logbook-provider';
+import type { Draft } from '@/features/queue/stored-queue';
+import { formatWeekday } from '@/wording';
+
+import type { SetValues } from './set-values';
+
+interface KeptDraft {
+  draft: Draft;
+  /** True while there is nothing to lose. */
+  isBlank: boolean;
+  change: (changes: Partial<Draft>) => void;
+  discard: () => void;
+}
+
+/**
+ * What New Set holds, kept on disk as it changes so that a killed app loses none of it. A failed
+ * write is let pass: the form still has it all, and Save reports a full disk.
+ */
+export function useDraft(blankValues: SetValues): KeptDraft {
+  const logbook = useLogbook();
+  const { unit } = useProfile();
+  const [blank] = useState<Draft>({ values: blankValues, unit, fileName: null });
+  const [draft, setDraft] = useState(() => inUnit(logbook.draft ?? blank, unit));
+  const isBlank = draft.fileName === null && shallow(draft.values, blank.values);
+
+  useEffect(() => {
+    void Promise.allSettled([logbook.setDraft(isBlank ? undefined : draft)]);
+  }, [logbook, draft, isBlank]);
+
+  return {
+    draft,
+    isBlank,
+    change: (changes) => setDraft((before) => ({ ...before, ...changes })),
+    discard: () => void Promise.allSettled([logbook.setDraft(undefined)]),
+  };
+}
+
+/** Opens New Set again where the app was closed on an unsaved set. */
+export function useResumingDraft(): void {
+  const logbook = useLogbook();
+  useEffect(() => {
+    if (!logbook.draft) return;
+    router.navigate('/new-set');
+    showToast({
+      icon: 'create-outline',
+      title: 'This set is not saved yet',
+      detail: `It is as you left it, dated ${formatWeekday(logbook.draft.values.performedAt)}.`,
+    });
+  }, [logbook]);
+}
+
+/** Another phone can change the unit, and a weight typed in the old one would then be misread. */
+function inUnit(draft: Draft, unit: string): Draft {
+  return draft.unit === unit
+    ? draft
+    : { ...draft, unit, values: { ...draft.values, weightKg: '' } };
+}
