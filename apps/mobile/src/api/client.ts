@@ -18,22 +18,30 @@ interface ApiOptions {
   baseUrl: string;
   /** A client speaks for one sign-in, so one account's work is never sent as another's. */
   token?: string;
+  onAuthorised?: () => void;
   onUnauthorised?: () => void;
   /** Told of each failed call that points to a fault in the app or the server. */
   onFault?: (error: Error) => void;
 }
 
-export function createApi({ baseUrl, token, onUnauthorised, onFault }: ApiOptions): Api {
+export function createApi(options: ApiOptions): Api {
+  const { baseUrl, token, onAuthorised, onUnauthorised, onFault } = options;
   const api = axios.create({
     baseURL: baseUrl,
     timeout: TIMEOUT_MS,
     headers: token === undefined ? {} : { Authorization: `Bearer ${token}` },
   });
-  api.interceptors.response.use(undefined, (error: AxiosError) => {
-    if (statusOf(error) === 401) onUnauthorised?.();
-    if (isFault(error)) onFault?.(error);
-    throw error;
-  });
+  api.interceptors.response.use(
+    (reply) => {
+      onAuthorised?.();
+      return reply;
+    },
+    (error: AxiosError) => {
+      if (statusOf(error) === 401) onUnauthorised?.();
+      if (isFault(error)) onFault?.(error);
+      throw error;
+    },
+  );
   return api;
 }
 

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 export interface PickedFile {
   name: string;
@@ -13,6 +13,8 @@ export interface CsvFiles {
   pick: () => Promise<PickedFile | null>;
   /** Writes a temporary file for the share sheet, and gives its URI. */
   write: (name: string, bytes: ArrayBuffer) => string;
+  /** Removes the app's own copies of the files that were picked or written. */
+  erase: () => Promise<void>;
 }
 
 /** On Android a CSV's type depends on the app that saved it, and any type left out is greyed. */
@@ -23,6 +25,10 @@ const CSV_TYPES = [
   'application/octet-stream',
 ];
 
+/** In the cache: where the picker puts its copies, and where exports go. */
+const PICKED_FOLDER = 'DocumentPicker';
+const WRITTEN_FOLDER = 'exports';
+
 export const csvFiles: CsvFiles = {
   async pick() {
     const asset = (await getDocumentAsync({ type: CSV_TYPES })).assets?.[0];
@@ -32,8 +38,18 @@ export const csvFiles: CsvFiles = {
   },
 
   write(name, bytes) {
-    const file = new File(Paths.cache, name);
+    const file = new File(Paths.cache, WRITTEN_FOLDER, name);
+    file.create({ intermediates: true, overwrite: true });
     file.write(new Uint8Array(bytes));
     return file.uri;
   },
+
+  erase: () =>
+    new Promise((resolve) => {
+      const folders = [PICKED_FOLDER, WRITTEN_FOLDER].map(
+        (name) => new Directory(Paths.cache, name),
+      );
+      for (const folder of folders) if (folder.exists) folder.delete();
+      resolve();
+    }),
 };

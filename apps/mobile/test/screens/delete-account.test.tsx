@@ -91,3 +91,31 @@ test("the phone is wiped even where the server's reply is lost", async () => {
 
   expect(everythingOn(device)).toBe('');
 });
+
+test('a deletion whose reply never came is finished at the next launch', async () => {
+  const lifter = await signUpLifter();
+  const { device } = await openApp({ lifter });
+  device.network.holdNextReply('DELETE /me');
+  await deleteAccount();
+  await waitFor(async () => expect(await statusOfAccount(lifter)).toBe(401));
+  device.network.goOffline();
+  await screen.findByText('Deleting did not finish');
+  screen.unmount();
+
+  device.network.goOnline();
+  await openApp({ device });
+  await findFarewell();
+
+  expect(everythingOn(device)).toBe('');
+});
+
+test('deleting leaves no exported log on the phone', async () => {
+  const { device } = await openApp({ lifter: await signUpLifter(), url: '/profile' });
+  await press(/Export log/);
+  await waitFor(() => expect(device.shareFile).toHaveBeenCalled());
+
+  await deleteAccount();
+  await findFarewell();
+
+  expect(device.csvFiles.read(device.shareFile.mock.lastCall[0])).toBeUndefined();
+});

@@ -9,6 +9,7 @@ export function createCsvFiles() {
       written.set(uri, Buffer.from(bytes).toString());
       return uri;
     },
+    erase: async () => written.clear(),
 
     /** What the lifter picks next. */
     offer(contents: string | Buffer) {

@@ -14,17 +14,18 @@ export function AccountProvider({
   children,
 }: PropsWithChildren<{ account: SignedIn }>): ReactNode {
   const { apiUrl, reportError } = useDevice();
-  const { expire } = useSignInState();
+  const { accept, expire } = useSignInState();
   const { token } = account;
   const api = useMemo(
     () =>
       createApi({
         baseUrl: apiUrl,
         token,
+        onAuthorised: () => void accept(token),
         onUnauthorised: () => void expire(token),
         onFault: reportError,
       }),
-    [apiUrl, token, expire, reportError],
+    [apiUrl, token, accept, expire, reportError],
   );
 
   return (

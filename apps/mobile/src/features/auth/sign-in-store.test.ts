@@ -38,3 +38,13 @@ test('a 401 that follows a chosen sign-out is not called an expiry', async () =>
 
   expect(getState().signOutReason).toBeNull();
 });
+
+test('a deletion that never arrived does not make a later 401 erase the phone', async () => {
+  const { getState } = await signedInWith(OLD);
+  await getState().setDeletion('unanswered');
+  await getState().accept(OLD.token);
+
+  await getState().expire(OLD.token);
+
+  expect(getState()).toMatchObject({ deletion: 'none', signOutReason: 'expired' });
+});

@@ -33,7 +33,7 @@ export function cacheBoard(
   return storage.setItem(keyOf(userId, choice), JSON.stringify(board));
 }
 
-export async function wipeCachedBoards(storage: KeyValueStore, userId: string): Promise<void> {
+export async function eraseCachedBoards(storage: KeyValueStore, userId: string): Promise<void> {
   const keys = boardCategorySchema.options.flatMap((category) =>
     boardPeriodSchema.options.map((period) => keyOf(userId, { category, period })),
   );

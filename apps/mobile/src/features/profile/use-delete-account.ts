@@ -1,34 +1,34 @@
 import { useApi, type Api } from '@/api/client';
 import { statusOf } from '@/api/errors';
-import { useDevice } from '@/device/device';
 import { useSignInState } from '@/features/auth/sign-in-state';
-import { wipeCachedBoards } from '@/features/leaderboard/board-cache';
-import { useWipe } from '@/features/queue/use-wipe';
 
-import { useProfile } from './use-profile';
-
-/** Deletes the account on the server, and only then what this phone holds of it. */
+/** Deletes the account on the server. `AccountEraser` then takes it off the phone. */
 export function useDeleteAccount(): () => Promise<void> {
   const api = useApi();
-  const { storage, reportError } = useDevice();
-  const { id: userId } = useProfile();
-  const { forget } = useSignInState();
-  const wipeLog = useWipe();
+  const { setDeletion } = useSignInState();
 
   return async () => {
-    await deleteOnServer(api);
-    // The account is gone either way, so a failed wipe must not keep its lifter signed in.
-    await Promise.all([wipeLog(), wipeCachedBoards(storage, userId)]).catch(reportError);
-    await forget('deleted');
+    // This shows that the token is good, so a 401 from here on means that the account has gone.
+    await api.get('/me');
+    try {
+      await setDeletion('asking');
+      await deleteOnServer(api);
+    } catch (error) {
+      await setDeletion('unanswered');
+      throw error;
+    }
+    await setDeletion('done');
   };
 }
 
 async function deleteOnServer(api: Api): Promise<void> {
+  const ask = (): Promise<unknown> =>
+    api.delete('/me', { validateStatus: (status) => status === 204 || status === 401 });
   try {
-    await api.delete('/me');
+    await ask();
   } catch (error) {
     if (statusOf(error) !== null) throw error;
-    // If only the reply was lost, the token went with the account, and a repeat is a 401.
-    await api.delete('/me', { validateStatus: (status) => status === 204 || status === 401 });
+    // It may be only the reply that was lost.
+    await ask();
   }
 }
