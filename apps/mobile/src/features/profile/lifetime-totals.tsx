@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Figure, FigureRow } from '@/components/ui';
 import { useLog } from '@/features/queue/use-log';
+import { useHeldWhileHidden } from '@/use-held-while-hidden';
 import { space } from '@/theme';
 import { formatDay } from '@/wording';
 
@@ -11,7 +12,8 @@ import { useProfile } from './use-profile';
 
 export function LifetimeTotals(): ReactNode {
   const { unit } = useProfile();
-  const { lifts, status } = useLog();
+  const { lifts: latest, status } = useLog();
+  const lifts = useHeldWhileHidden(latest);
   const totals = useMemo(() => trainingTotals(trainingDays(lifts)), [lifts]);
   const first = lifts.at(-1);
   const detail = {

@@ -4,7 +4,7 @@ import {
   type ProgressRange,
   type TrainingHistory,
 } from '@chalkline/shared';
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Choices } from '@/components/ui';
@@ -20,7 +20,10 @@ import { StrengthCard } from './strength-card';
 import { Summary } from './summary';
 import { VolumeCard } from './volume-card';
 
-export function ProgressCharts({ history }: { history: TrainingHistory }): ReactNode {
+/** Memoised, since every save and upload renders this tab, even from behind another. */
+export const ProgressCharts = memo(Charts);
+
+function Charts({ history }: { history: TrainingHistory }): ReactNode {
   const { unit, bodyweightKg } = useProfile();
   const today = useToday();
   const [chosenRange, chooseRange] = useState<ProgressRange | null>(null);

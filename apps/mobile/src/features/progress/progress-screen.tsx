@@ -1,10 +1,12 @@
 import { trainingHistory } from '@chalkline/shared';
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 
 import { Button, EmptyState, TabScreen } from '@/components/ui';
 import { LogNotLoaded } from '@/features/lifts/log-not-loaded';
 import { useLog } from '@/features/queue/use-log';
+import { useHeldWhileHidden } from '@/use-held-while-hidden';
 
 import { ProgressCharts } from './progress-charts';
 
@@ -17,18 +19,21 @@ export function ProgressScreen(): ReactNode {
 }
 
 function ProgressOfLog(): ReactNode {
-  const { lifts, status } = useLog();
+  const log = useLog();
+  const lifts = useHeldWhileHidden(log.lifts);
   const history = useMemo(() => trainingHistory(lifts), [lifts]);
 
-  if (status !== 'ready') return <LogNotLoaded />;
+  if (!log.isComplete) return <LogNotLoaded />;
   if (history) return <ProgressCharts history={history} />;
   return (
-    <EmptyState
-      icon="stats-chart"
-      title="Log a lift to see progress"
-      detail="Your strength, form and volume are charted here from the first set."
-    >
-      <Button label="Log a lift" icon="add" onPress={() => router.navigate('/new-set')} />
-    </EmptyState>
+    <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
+      <EmptyState
+        icon="stats-chart"
+        title="Log a lift to see progress"
+        detail="Your strength, form and volume are charted here from the first set."
+      >
+        <Button label="Log a lift" icon="add" onPress={() => router.navigate('/new-set')} />
+      </EmptyState>
+    </ScrollView>
   );
 }
