@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
-import { nowShowing, VideoView } from '../stand-ins/video-player';
+import { nowShowing, TestPlayer, VideoView } from '../stand-ins/video-player';
 import { createTestDevice, openAnalysis, press } from '../support';
 
 // The fixed analysis has reps from 0 to 2, 2 to 4 and 4 to 6 s, and a finding at 4.5 s.
@@ -19,6 +19,21 @@ async function openReplay(options) {
   await videoIsShown();
   return opened;
 }
+
+test('a video that is called ready before its length is known is still shown', async () => {
+  const { load } = TestPlayer.prototype;
+  const slowToMeasure = jest.spyOn(TestPlayer.prototype, 'load').mockImplementation(function () {
+    this.duration = 0;
+    return load.call(this);
+  });
+  await openAnalysis();
+  await expectPlayer({ status: 'readyToPlay' });
+  slowToMeasure.mockRestore();
+
+  act(() => player().learnLength(10));
+
+  expect(await videoIsShown()).toBeVisible();
+});
 
 describe('seeking', () => {
   test('tapping a rep plays it from its set-up', async () => {
@@ -84,7 +99,7 @@ describe('seeking', () => {
   test('a screen reader steps along the timeline', async () => {
     await openReplay();
     const nativeEvent = { actionName: 'increment' };
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent });
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent });
 
     await expectPlayer({ playing: false, currentTime: 0.5 });
   });

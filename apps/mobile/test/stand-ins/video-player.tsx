@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 export const nowShowing: { player?: TestPlayer } = {};
 
 /** Stands in for expo-video's player. It really fetches its URL, but time passes only when told. */
-class TestPlayer {
+export class TestPlayer {
   private events = new EventEmitter();
   status = 'idle';
   playing = false;
@@ -33,6 +33,11 @@ class TestPlayer {
     if (this.uri === null) return;
     const isThere = !this.uri.startsWith('http') || (await canFetch(this.uri));
     this.setStatus(isThere ? 'readyToPlay' : 'error');
+  }
+
+  learnLength(duration: number) {
+    this.duration = duration;
+    this.events.emit('sourceLoad', { duration });
   }
 
   reach(seconds: number) {

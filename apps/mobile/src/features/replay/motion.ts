@@ -1,7 +1,7 @@
 import type { StagePoint } from './framing';
 
 /** A joint, the bar or the back's outline, at one moment when it was seen. */
-export interface Sighting {
+interface Sighting {
   seconds: number;
   points: StagePoint[];
 }

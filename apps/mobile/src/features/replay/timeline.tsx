@@ -50,7 +50,8 @@ export function Timeline({ replay, reps, toneOf }: TimelineProps): ReactNode {
     <GestureDetector gesture={Gesture.Race(drag, tap)}>
       <View
         accessible
-        role="slider"
+        // VoiceOver offers its swipes for this role, and not for `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label="Position in the video"
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={step}

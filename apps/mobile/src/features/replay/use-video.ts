@@ -23,11 +23,16 @@ export function useVideo(liftId: string, onLoad: (player: VideoPlayer) => void):
   const hasFailedBefore = useRef(false);
   const isLoaded = loaded?.player === player;
 
+  // iOS can call a player ready before it knows the video's length, and not say so again.
+  function noteIfLoaded(): void {
+    if (isLoaded || player.status !== 'readyToPlay' || player.duration <= 0) return;
+    setLoaded({ player, durationSeconds: player.duration });
+    onLoad(player);
+  }
+
+  useEventListener(player, 'sourceLoad', noteIfLoaded);
   useEventListener(player, 'statusChange', ({ status }) => {
-    if (status === 'readyToPlay' && !isLoaded && player.duration > 0) {
-      setLoaded({ player, durationSeconds: player.duration });
-      onLoad(player);
-    }
+    noteIfLoaded();
     if (status === 'error') {
       // A URL that worked and then stopped has most likely expired. Twice, it is something else.
       if (isLoaded && !hasFailedBefore.current) renew();
