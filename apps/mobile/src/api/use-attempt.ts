@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { hideToast, showToast } from '@/components/ui';
+import { hideToast, showFailure } from '@/components/ui';
 
 import { explainError } from './errors';
 
@@ -23,9 +23,7 @@ export function useAttempt<Input = void>(
     try {
       await action(input);
     } catch (error) {
-      showToast({
-        icon: 'alert-circle',
-        tone: 'danger',
+      showFailure({
         title: failureTitle,
         detail: explainError(error),
         action: { label: 'Retry', onPress: () => void run(input) },

@@ -7,7 +7,7 @@ import {
   format,
 } from 'date-fns';
 
-export interface DateTick {
+interface DateTick {
   day: Day;
   label: string;
 }

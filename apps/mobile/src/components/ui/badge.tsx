@@ -17,13 +17,9 @@ interface BadgeProps {
 export function Badge({ label, spoken = label, tone = 'neutral', icon }: BadgeProps): ReactNode {
   const palette = usePalette();
   return (
-    <View
-      accessible
-      aria-label={spoken}
-      style={[styles.badge, { backgroundColor: palette.tint[tone] }]}
-    >
+    <View style={[styles.badge, { backgroundColor: palette.tint[tone] }]}>
       {icon && <Icon name={icon} ink={tone} size={14} />}
-      <Text variant="smallStrong" ink={tone}>
+      <Text aria-label={spoken} variant="smallStrong" ink={tone}>
         {label}
       </Text>
     </View>

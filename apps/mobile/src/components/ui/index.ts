@@ -15,6 +15,7 @@ export * from './rows';
 export * from './screen';
 export * from './section';
 export * from './sheet';
+export * from './spinner';
 export * from './states';
 export * from './text';
 export * from './text-field';

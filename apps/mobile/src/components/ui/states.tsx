@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { space, usePalette } from '@/theme';
+import { space } from '@/theme';
 
 import { Button } from './button';
 import { TintedIcon } from './icon';
 import type { NoticeProps } from './notice';
+import { Spinner } from './spinner';
 import { Text } from './text';
 
 /** Fills a screen that has nothing to show. Its children are the ways forward. */
@@ -49,10 +50,9 @@ export function ErrorState({ title, detail, onRetry }: ErrorStateProps): ReactNo
 }
 
 export function LoadingState({ label }: { label: string }): ReactNode {
-  const palette = usePalette();
   return (
     <View style={styles.centre}>
-      <ActivityIndicator aria-label={label} size="large" color={palette.accent} />
+      <Spinner label={label} size="large" />
     </View>
   );
 }

@@ -21,6 +21,10 @@ export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(`${content.title}. ${content.detail ?? ''}`);
 }
 
+export function showFailure(content: Omit<ToastContent, 'icon' | 'tone'>): void {
+  showToast({ icon: 'alert-circle', tone: 'danger', ...content });
+}
+
 export function hideToast(): void {
   Toast.hide();
 }

@@ -14,7 +14,8 @@ export function Toggle({ label, value, onChange }: ToggleProps): ReactNode {
   const palette = usePalette();
   return (
     <Switch
-      aria-label={label}
+      // The native switch drops an `aria-label`.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       trackColor={{ false: palette.outline, true: palette.accent }}

@@ -1,8 +1,8 @@
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { explainError } from '@/api/errors';
-import { Button, EmptyState, ErrorState, LoadingState, Screen } from '@/components/ui';
+import { NotLoaded } from '@/api/not-loaded';
+import { Button, EmptyState, Screen } from '@/components/ui';
 import { failureOf, isAwaitingResult, type LoggedLift } from '@/features/queue/logged-lift';
 
 import { AnalysisFailure } from './analysis-failure';
@@ -17,14 +17,7 @@ export function AnalysisScreen({ lift }: { lift: LoggedLift }): ReactNode {
   if (failure) return <AnalysisFailure lift={lift} reason={failure} />;
   if (lift.status === 'logged') return <NoVideo liftId={lift.id} />;
   if (isAwaitingResult(lift)) return <Redirect href={`/lifts/${lift.id}/upload`} />;
-  if (!error) return <LoadingState label="Loading the analysis" />;
-  return (
-    <ErrorState
-      title="The analysis did not load"
-      detail={explainError(error)}
-      onRetry={() => void refetch()}
-    />
-  );
+  return <NotLoaded what="the analysis" error={error} retry={refetch} />;
 }
 
 function NoVideo({ liftId }: { liftId: string }): ReactNode {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ScoreRing } from '@/components/charts/score-ring';
 import { Badge, Text, Touchable } from '@/components/ui';
+import { VERIFIED } from '@/features/lifts/marks';
 import { useProfile } from '@/features/profile/use-profile';
 import { space } from '@/theme';
 import { formatWeekday } from '@/wording';
@@ -41,7 +42,7 @@ export function ScoreSummary({ lift, analysis, onExplain }: ScoreSummaryProps): 
           <Text variant="title">{set}</Text>
           {lift.verified && (
             <Touchable aria-label="Verified: what it means" onPress={onExplain} style={styles.mark}>
-              <Badge label="Verified" icon="shield-checkmark" tone="accent" />
+              <Badge {...VERIFIED} />
             </Touchable>
           )}
         </View>

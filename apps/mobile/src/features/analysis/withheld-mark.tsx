@@ -28,7 +28,7 @@ export function WithheldMark({ lift, analysis }: WithheldMarkProps): ReactNode {
     'low-score': `The mark needs a score of ${MIN_VERIFIED_SCORE} or more.`,
     'weight-raised': 'The weight was raised after the video was sent.',
   };
-  const edit = (): void => router.push(`/lifts/${lift.id}/edit`);
+  const edit = (): void => router.navigate(`/lifts/${lift.id}/edit`);
 
   return (
     <RowGroup>

@@ -1,11 +1,11 @@
 import { CODE_DIGITS, CODE_MINUTES } from '@chalkline/shared';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { refusalOf } from '@/api/errors';
 import { useAttempt } from '@/api/use-attempt';
-import { Button, Intro, Screen, Text } from '@/components/ui';
-import { space, usePalette } from '@/theme';
+import { Button, Intro, Screen, Spinner, Text } from '@/components/ui';
+import { space } from '@/theme';
 import { useBackButton } from '@/use-back-button';
 
 import { CodeField } from './code-field';
@@ -13,7 +13,6 @@ import { ResendButton } from './resend-button';
 import { useSignIn } from './use-sign-in';
 
 export function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactNode {
-  const palette = usePalette();
   const signIn = useSignIn();
   const [code, setCode] = useState('');
   const [refusal, setRefusal] = useState<string>();
@@ -47,7 +46,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         minutes.
       </Intro>
       <CodeField code={code} error={refusal} onChange={change} />
-      {checking && <ActivityIndicator aria-label="Checking the code" color={palette.accent} />}
+      {checking && <Spinner label="Checking the code" />}
       {wentUnchecked && <Button label="Sign in" onPress={() => check(code)} />}
       <View style={styles.otherWays}>
         <ResendButton email={email} onSent={() => change('')} />

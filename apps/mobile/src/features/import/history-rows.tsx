@@ -1,17 +1,13 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { useAttempt } from '@/api/use-attempt';
-import { Row, RowGroup } from '@/components/ui';
-import { usePalette } from '@/theme';
+import { Row, RowGroup, Spinner } from '@/components/ui';
 
 import { useExport } from './use-export';
 
 /** Profile's ways to bring a history in and take it out. */
 export function HistoryRows(): ReactNode {
-  const router = useRouter();
-  const palette = usePalette();
   const { attempt: exportLog, busy } = useAttempt('Your log was not exported', useExport());
   return (
     <RowGroup>
@@ -19,13 +15,13 @@ export function HistoryRows(): ReactNode {
         icon="download-outline"
         title="Import history"
         detail="From Strong, Hevy or FitNotes"
-        onPress={() => router.push('/import')}
+        onPress={() => router.navigate('/import')}
       />
       <Row
         icon="share-outline"
         title="Export log"
         detail="Every set and score, as CSV"
-        trailing={busy && <ActivityIndicator aria-label="Exporting" color={palette.accent} />}
+        trailing={busy && <Spinner label="Exporting" />}
         onPress={busy ? undefined : () => exportLog()}
       />
     </RowGroup>

@@ -1,5 +1,5 @@
 import { MAX_NOTE_CHARACTERS, type ImportResult, type Unit } from '@chalkline/shared';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { explainError } from '@/api/errors';
@@ -25,7 +25,6 @@ export function ImportPreview({
   onChooseUnit,
   onChooseFile,
 }: ImportPreviewProps): ReactNode {
-  const router = useRouter();
   const profile = useProfile();
   const { mutate: importFile, isPending, error } = useImport();
   const sets = countOf(result.sets.length, 'set');

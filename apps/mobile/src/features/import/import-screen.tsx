@@ -2,7 +2,7 @@ import type { Unit } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 
 import { refusalOf } from '@/api/errors';
-import { LoadingState, showToast } from '@/components/ui';
+import { LoadingState, showFailure } from '@/components/ui';
 import { useDevice } from '@/device/device';
 
 import { ImportFailure } from './import-failure';
@@ -53,9 +53,7 @@ export function ImportScreen(): ReactNode {
 }
 
 function showPickerFailure(): void {
-  showToast({
-    icon: 'alert-circle',
-    tone: 'danger',
+  showFailure({
     title: 'The file could not be opened',
     detail: 'If it is in cloud storage, download it first.',
   });

@@ -22,7 +22,7 @@ export interface ImportRequest {
   unit?: Unit;
 }
 
-export type ImportCall = UseMutationResult<ImportResult, Error, ImportRequest>;
+type ImportCall = UseMutationResult<ImportResult, Error, ImportRequest>;
 
 class TooBigError extends Error {}
 

@@ -1,10 +1,10 @@
 import { format } from 'date-fns';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useOnline } from '@/api/connectivity';
-import { explainError } from '@/api/errors';
-import { Button, EmptyState, ErrorState, LoadingState, Notice, Section } from '@/components/ui';
+import { NotLoaded } from '@/api/not-loaded';
+import { Button, EmptyState, Notice, Section } from '@/components/ui';
 import { useProfile } from '@/features/profile/use-profile';
 
 import type { BoardChoice, DatedBoard } from './board-cache';
@@ -18,14 +18,7 @@ export function BoardTop({ state, choice }: { state: BoardState; choice: BoardCh
   const { board, error, refresh } = state;
 
   if (!board) {
-    if (!error) return <LoadingState label="Loading the leaderboard" />;
-    return (
-      <ErrorState
-        title="This board did not load"
-        detail={explainError(error)}
-        onRetry={() => void refresh()}
-      />
-    );
+    return <NotLoaded what="this board" error={error} retry={refresh} />;
   }
   return (
     <>
@@ -52,14 +45,18 @@ function TopThree({ board, choice }: { board: DatedBoard; choice: BoardChoice })
 }
 
 function Nobody({ category, period }: BoardChoice): ReactNode {
-  const router = useRouter();
   return (
     <EmptyState
       icon="podium-outline"
       title="Nobody is ranked yet"
       detail={`${describeWayIn(category, period)} to take first place.`}
     >
-      <Button label="New set" kind="secondary" icon="add" onPress={() => router.push('/new-set')} />
+      <Button
+        label="New set"
+        kind="secondary"
+        icon="add"
+        onPress={() => router.navigate('/new-set')}
+      />
     </EmptyState>
   );
 }

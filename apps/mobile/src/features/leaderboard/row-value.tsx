@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Icon, Text } from '@/components/ui';
+import { VERIFIED } from '@/features/lifts/marks';
 
 import { describeValue, type Measure } from './board-wording';
 
@@ -21,5 +22,5 @@ export function RowValue({ value, measure, variant = 'strong' }: RowValueProps):
 }
 
 export function VerifiedMark(): ReactNode {
-  return <Icon name="shield-checkmark" ink="accent" size={16} />;
+  return <Icon name={VERIFIED.icon} ink={VERIFIED.tone} size={16} />;
 }

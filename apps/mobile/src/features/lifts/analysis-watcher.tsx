@@ -4,7 +4,7 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useOnline } from '@/api/connectivity';
-import { showToast } from '@/components/ui';
+import { showFailure, showToast } from '@/components/ui';
 import { useProfileQuery } from '@/features/profile/use-profile';
 import type { Log } from '@/features/queue/logbook';
 import { useLogbook } from '@/features/queue/logbook-provider';
@@ -74,7 +74,7 @@ function showResult(lift: LoggedLift, unit: Unit): void {
     action: { label: 'View', onPress: () => router.push(`/lifts/${lift.id}/analysis`) },
   };
   if (failure !== null) {
-    showToast({ ...about, icon: 'alert-circle', tone: 'danger', title: `No score: ${failure}` });
+    showFailure({ ...about, title: `No score: ${failure}` });
   } else if (lift.formScore !== null) {
     const tone = scoreTone(lift.formScore, lift.partlySeen);
     showToast({ ...about, icon: 'body', tone, title: `Your form scored ${lift.formScore}` });

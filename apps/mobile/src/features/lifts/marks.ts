@@ -5,7 +5,7 @@ import { failureOf, type LoggedLift } from '@/features/queue/logged-lift';
 import { scoreTone, type Tone } from '@/theme';
 
 /** What a badge on a lift says. */
-export interface LiftMark {
+interface LiftMark {
   label: string;
   spoken?: string;
   icon?: IconName;
@@ -19,7 +19,7 @@ const STANDING_RECORD: LiftMark = {
   tone: 'record',
 };
 const BEATEN_RECORD: LiftMark = { label: 'Past PR', spoken: 'Past record' };
-export const VERIFIED: LiftMark = { label: 'Verified', icon: 'shield-checkmark', tone: 'accent' };
+export const VERIFIED = { label: 'Verified', icon: 'shield-checkmark', tone: 'accent' } as const;
 
 export function marksOf(lift: LoggedLift, holdsRecord: boolean): LiftMark[] {
   const isRecord = lift.isPrWeight || lift.isPrE1rm;

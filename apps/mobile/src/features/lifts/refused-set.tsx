@@ -13,7 +13,7 @@ export function RefusedSet({ liftId, refusal }: { liftId: string; refusal: Refus
       title="This set was not accepted"
       detail={reasonOf(refusal)}
     >
-      <Button label="Correct it" onPress={() => router.push(`/lifts/${liftId}/edit`)} />
+      <Button label="Correct it" onPress={() => router.navigate(`/lifts/${liftId}/edit`)} />
     </Notice>
   );
 }

@@ -1,4 +1,4 @@
-import { showToast } from '@/components/ui';
+import { showFailure } from '@/components/ui';
 
 /** Waits for a write to the queue. Where it fails, tells the lifter and resolves to false. */
 export async function writeToQueue(write: Promise<void>, failureTitle: string): Promise<boolean> {
@@ -6,9 +6,7 @@ export async function writeToQueue(write: Promise<void>, failureTitle: string): 
     await write;
     return true;
   } catch {
-    showToast({
-      icon: 'alert-circle',
-      tone: 'danger',
+    showFailure({
       title: failureTitle,
       detail: "This phone's storage may be full. Make some room, then try again.",
     });

@@ -2,7 +2,7 @@ import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-que
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import { useApi } from '@/api/client';
-import { ErrorState, showToast } from '@/components/ui';
+import { ErrorState, showFailure } from '@/components/ui';
 import { useDevice } from '@/device/device';
 import { useProvided } from '@/use-provided';
 
@@ -68,9 +68,7 @@ function reportConditions(logbook: Logbook): () => void {
 }
 
 function tellOfUnreadableQueue(): void {
-  showToast({
-    icon: 'warning',
-    tone: 'danger',
+  showFailure({
     title: 'Unsent sets could not be read',
     detail: 'Check that your latest sets are in the log.',
   });

@@ -28,7 +28,7 @@ import { ServerCopy } from './server-copy';
 import type { Draft, Queue } from './stored-queue';
 import { VideoUploader } from './video-uploader';
 
-export interface LogbookParts {
+interface LogbookParts {
   userId: string;
   http: AxiosInstance;
   queries: QueryClient;

@@ -3,6 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Mark } from '@/components/ui';
+import { VERIFIED } from '@/features/lifts/marks';
 import { dark, FixedPalette } from '@/theme';
 import { formatDay } from '@/wording';
 
@@ -47,7 +48,7 @@ export function ShareCard({ ref, lift, report, lifter }: ShareCardProps): ReactN
               Chalkline
             </CardText>
           </View>
-          {lift.verified && <CardPill label="Verified" icon="shield-checkmark" tone="accent" />}
+          {lift.verified && <CardPill {...VERIFIED} />}
         </View>
       </View>
     </FixedPalette>

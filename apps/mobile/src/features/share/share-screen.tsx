@@ -2,9 +2,9 @@ import type { Lift } from '@chalkline/shared';
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { explainError } from '@/api/errors';
+import { NotLoaded } from '@/api/not-loaded';
 import { useAttempt } from '@/api/use-attempt';
-import { Button, ErrorState, LoadingState, Screen, Text } from '@/components/ui';
+import { Button, Screen, Text } from '@/components/ui';
 import { useDevice } from '@/device/device';
 import { useAnalysis } from '@/features/analysis/use-analysis';
 import { useProfile } from '@/features/profile/use-profile';
@@ -24,14 +24,7 @@ export function ShareScreen({ lift }: { lift: Lift }): ReactNode {
   });
 
   if (lift.status === 'analysed' && !report) {
-    if (!error) return <LoadingState label="Loading your scores" />;
-    return (
-      <ErrorState
-        title="Your scores did not load"
-        detail={explainError(error)}
-        onRetry={() => void refetch()}
-      />
-    );
+    return <NotLoaded what="your scores" error={error} retry={refetch} />;
   }
 
   return (

@@ -37,10 +37,10 @@ export function AccountStack(): ReactNode {
           options={{ title: 'Analysis', fullScreenGestureEnabled: false }}
         />
         <Stack.Screen name="lifts/[id]/share" options={{ title: 'Share Card' }} />
-        <Stack.Screen name="import" options={{ title: 'Import history' }} />
+        <Stack.Screen name="import" options={{ title: 'Import History' }} />
         <Stack.Screen name="profile/name" options={{ title: 'Name' }} />
         <Stack.Screen name="profile/bodyweight" options={{ title: 'Bodyweight' }} />
-        <Stack.Screen name="profile/delete" options={{ title: 'Delete account' }} />
+        <Stack.Screen name="profile/delete" options={{ title: 'Delete Account' }} />
       </Stack.Protected>
       <Stack.Protected guard={profile === null}>
         <Stack.Screen name="setup" options={{ headerShown: false }} />
