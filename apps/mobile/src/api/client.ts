@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import axios, { isCancel, type AxiosError, type AxiosInstance } from 'axios';
 import { createContext } from 'react';
 
-import { useProvided } from '@/use-provided';
+import { useProvided } from '@/hooks/use-provided';
 
 import { statusOf } from './errors';
 

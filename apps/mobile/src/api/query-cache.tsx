@@ -2,7 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import { useDevice } from '@/device/device';
-import { useProvided } from '@/use-provided';
+import { useProvided } from '@/hooks/use-provided';
 
 import { KeptQueries } from './kept-queries';
 

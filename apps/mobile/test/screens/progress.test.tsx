@@ -2,7 +2,7 @@ import { localDay, shiftDay, toKg } from '@chalkline/shared';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
-import { formatDay, formatWeekday } from '@/wording';
+import { formatDay, formatWeekday } from '@/lib/wording';
 
 import {
   analyseNextAs,

@@ -8,8 +8,8 @@ import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackButton } from '@/hooks/use-back-button';
 import { MOTION_MS, space, usePalette } from '@/theme';
-import { useBackButton } from '@/use-back-button';
 
 import { IconButton } from './button';
 import { Text } from './text';

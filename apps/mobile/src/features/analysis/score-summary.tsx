@@ -6,8 +6,8 @@ import { ScoreRing } from '@/components/charts/score-ring';
 import { Badge, Text, Touchable } from '@/components/ui';
 import { VERIFIED } from '@/features/lifts/marks';
 import { useProfile } from '@/features/profile/use-profile';
+import { formatWeekday } from '@/lib/wording';
 import { space } from '@/theme';
-import { formatWeekday } from '@/wording';
 
 import { overallScore } from './scores';
 

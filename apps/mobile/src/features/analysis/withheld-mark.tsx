@@ -9,7 +9,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button, Row, RowGroup } from '@/components/ui';
-import { countOf } from '@/wording';
+import { countOf } from '@/lib/wording';
 
 interface WithheldMarkProps {
   lift: Lift;

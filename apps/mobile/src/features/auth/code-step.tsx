@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { refusalOf } from '@/api/errors';
 import { useAttempt } from '@/api/use-attempt';
 import { Button, Intro, Screen, Spinner, Text } from '@/components/ui';
+import { useBackButton } from '@/hooks/use-back-button';
 import { space } from '@/theme';
-import { useBackButton } from '@/use-back-button';
 
 import { CodeField } from './code-field';
 import { ResendButton } from './resend-button';

@@ -2,7 +2,7 @@ import { createContext, useEffect, useState, type PropsWithChildren, type ReactN
 import { useStore, type StoreApi } from 'zustand';
 
 import { useDevice } from '@/device/device';
-import { useProvided } from '@/use-provided';
+import { useProvided } from '@/hooks/use-provided';
 
 import { createSignInStore, type SignInState } from './sign-in-store';
 

@@ -2,7 +2,7 @@ import { useApi } from '@/api/client';
 import type { Question } from '@/device/confirm';
 import { useDevice } from '@/device/device';
 import { useUnsentCount } from '@/features/queue/use-log';
-import { countOf } from '@/wording';
+import { countOf } from '@/lib/wording';
 
 import { useSignInState } from './sign-in-state';
 

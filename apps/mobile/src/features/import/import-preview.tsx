@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { explainError } from '@/api/errors';
 import { Button, Choices, FieldError, Notice, Screen, Section, showToast } from '@/components/ui';
 import { useProfile } from '@/features/profile/use-profile';
-import { countOf } from '@/wording';
+import { countOf } from '@/lib/wording';
 
 import { LeftOut } from './left-out';
 import { NewSets } from './new-sets';

@@ -10,7 +10,7 @@ import {
 import type { ReactNode } from 'react';
 
 import { Figure, Row, RowGroup } from '@/components/ui';
-import { countOf, formatDay, nounFor } from '@/wording';
+import { countOf, formatDay, nounFor } from '@/lib/wording';
 
 interface NewSetsProps {
   /** At least one, oldest first. */

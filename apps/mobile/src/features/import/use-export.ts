@@ -2,7 +2,7 @@ import { useApi } from '@/api/client';
 import type { Question } from '@/device/confirm';
 import { useDevice } from '@/device/device';
 import { useLog } from '@/features/queue/use-log';
-import { countOf } from '@/wording';
+import { countOf } from '@/lib/wording';
 
 import { TRANSFER_TIMEOUT_MS } from './use-import';
 

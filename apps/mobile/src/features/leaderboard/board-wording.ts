@@ -14,7 +14,7 @@ import {
 } from '@chalkline/shared';
 import { format } from 'date-fns';
 
-import { countOf, nounFor } from '@/wording';
+import { countOf, nounFor } from '@/lib/wording';
 
 export const CATEGORY_NAMES: Record<BoardCategory, { short: string; full: string }> = {
   heaviest: { short: 'Heaviest', full: 'Heaviest lift' },

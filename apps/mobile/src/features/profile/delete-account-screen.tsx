@@ -5,7 +5,7 @@ import { Button, Notice, Row, RowGroup, Screen, Section, Text } from '@/componen
 import type { Question } from '@/device/confirm';
 import { useDevice } from '@/device/device';
 import { useLog } from '@/features/queue/use-log';
-import { countOf } from '@/wording';
+import { countOf } from '@/lib/wording';
 
 import { useDeleteAccount } from './use-delete-account';
 

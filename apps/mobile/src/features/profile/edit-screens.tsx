@@ -4,7 +4,7 @@ import { useRef, type ComponentType, type ReactNode } from 'react';
 
 import { Button, Screen } from '@/components/ui';
 import { useDevice } from '@/device/device';
-import { DISCARD, useLeaveGuard } from '@/use-leave-guard';
+import { DISCARD, useLeaveGuard } from '@/hooks/use-leave-guard';
 
 import { BodyweightField, NameField, type ProfileFieldProps } from './profile-fields';
 import { useProfile } from './use-profile';

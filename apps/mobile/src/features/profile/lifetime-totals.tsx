@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Figure, FigureRow } from '@/components/ui';
 import { useLog } from '@/features/queue/use-log';
-import { useHeldWhileHidden } from '@/use-held-while-hidden';
+import { useHeldWhileHidden } from '@/hooks/use-held-while-hidden';
+import { formatDay } from '@/lib/wording';
 import { space } from '@/theme';
-import { formatDay } from '@/wording';
 
 import { useProfile } from './use-profile';
 

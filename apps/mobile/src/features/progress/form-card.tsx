@@ -13,8 +13,8 @@ import { Legend, LegendDot, LegendLine } from '@/components/charts/legend';
 import { LineChart, MAX_LINE_POINTS } from '@/components/charts/line-chart';
 import type { LinePoint } from '@/components/charts/line-layout';
 import { Button } from '@/components/ui';
+import { countOf, formatDay } from '@/lib/wording';
 import { scoreTone } from '@/theme';
-import { countOf, formatDay } from '@/wording';
 
 import { ChartCard, PromptCard } from './chart-card';
 import type { RangedProps } from './ranges';

@@ -9,7 +9,7 @@ import {
 import { useMemo, type ReactNode } from 'react';
 
 import { Heatmap } from '@/components/charts/heatmap';
-import { formatWeekday, nounFor } from '@/wording';
+import { formatWeekday, nounFor } from '@/lib/wording';
 
 import { ChartCard } from './chart-card';
 import { useReadout, type Reading } from './use-readout';

@@ -9,8 +9,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Choices } from '@/components/ui';
 import { useProfile } from '@/features/profile/use-profile';
+import { useToday } from '@/hooks/use-today';
 import { space } from '@/theme';
-import { useToday } from '@/use-today';
 
 import { BodyweightCard } from './bodyweight-card';
 import { FormCard } from './form-card';

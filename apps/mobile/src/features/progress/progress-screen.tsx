@@ -6,7 +6,7 @@ import { ScrollView } from 'react-native';
 import { Button, EmptyState, TabScreen } from '@/components/ui';
 import { LogNotLoaded } from '@/features/lifts/log-not-loaded';
 import { useLog } from '@/features/queue/use-log';
-import { useHeldWhileHidden } from '@/use-held-while-hidden';
+import { useHeldWhileHidden } from '@/hooks/use-held-while-hidden';
 
 import { ProgressCharts } from './progress-charts';
 

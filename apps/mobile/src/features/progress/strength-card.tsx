@@ -11,7 +11,7 @@ import { useMemo, type ReactNode } from 'react';
 import type { DotStyle } from '@/components/charts/dot';
 import { Legend, LegendDot, LegendLine } from '@/components/charts/legend';
 import { LineChart, MAX_LINE_POINTS } from '@/components/charts/line-chart';
-import { formatDay } from '@/wording';
+import { formatDay } from '@/lib/wording';
 
 import { ChartCard, PromptCard } from './chart-card';
 import type { RangedProps } from './ranges';

@@ -11,8 +11,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Figure, FigureRow } from '@/components/ui';
+import { formatDay } from '@/lib/wording';
 import { space } from '@/theme';
-import { formatDay } from '@/wording';
 
 import type { RangedProps } from './ranges';
 

@@ -12,7 +12,7 @@ import { useMemo, type ReactNode } from 'react';
 
 import { BarChart, MAX_BARS } from '@/components/charts/bar-chart';
 import { Text } from '@/components/ui';
-import { formatDay } from '@/wording';
+import { formatDay } from '@/lib/wording';
 
 import { ChartCard } from './chart-card';
 import type { RangedProps } from './ranges';

@@ -4,7 +4,7 @@ import { createContext, useEffect, useState, type PropsWithChildren, type ReactN
 import { useApi } from '@/api/client';
 import { ErrorState, showFailure } from '@/components/ui';
 import { useDevice } from '@/device/device';
-import { useProvided } from '@/use-provided';
+import { useProvided } from '@/hooks/use-provided';
 
 import { systemClock } from './clock';
 import { Logbook } from './logbook';

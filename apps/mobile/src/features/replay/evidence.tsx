@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
+import { countOf } from '@/lib/wording';
 import { space } from '@/theme';
-import { countOf } from '@/wording';
 
 import { faultsOf } from './findings';
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Mark } from '@/components/ui';
 import { VERIFIED } from '@/features/lifts/marks';
+import { formatDay } from '@/lib/wording';
 import { dark, FixedPalette } from '@/theme';
-import { formatDay } from '@/wording';
 
 import { CardBackdrop } from './card-backdrop';
 import { CardHeadline } from './card-headline';

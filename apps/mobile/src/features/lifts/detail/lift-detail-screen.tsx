@@ -8,8 +8,8 @@ import { useDevice } from '@/device/device';
 import { useProfile } from '@/features/profile/use-profile';
 import { useLogbook } from '@/features/queue/logbook-provider';
 import type { LoggedLift } from '@/features/queue/logged-lift';
+import { formatWeekday } from '@/lib/wording';
 import { space } from '@/theme';
-import { formatWeekday } from '@/wording';
 
 import { sendingMark } from '../marks';
 import { RefusedSet } from '../refused-set';

@@ -5,8 +5,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { FieldError, Row, RowGroup } from '@/components/ui';
 import { useDevice } from '@/device/device';
+import { formatRecentDay } from '@/lib/wording';
 import { space } from '@/theme';
-import { formatRecentDay } from '@/wording';
 
 import type { SetValues } from './set-values';
 

@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useDevice } from '@/device/device';
 import { useProfile } from '@/features/profile/use-profile';
 import { useLogbook } from '@/features/queue/logbook-provider';
-import { useToday } from '@/use-today';
+import { useToday } from '@/hooks/use-today';
 
 import { showRecordBanner } from '../record-banner';
 import { SetForm } from './set-form';

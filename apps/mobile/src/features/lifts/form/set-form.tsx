@@ -14,8 +14,8 @@ import { StyleSheet } from 'react-native';
 import { Button, FormField, Screen } from '@/components/ui';
 import { useDevice } from '@/device/device';
 import { useProfile } from '@/features/profile/use-profile';
-import { DISCARD, useLeaveGuard } from '@/use-leave-guard';
-import { useToday } from '@/use-today';
+import { DISCARD, useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useToday } from '@/hooks/use-today';
 
 import { writeToQueue } from '../write-to-queue';
 import { DayField } from './day-field';

@@ -6,7 +6,7 @@ import { showToast } from '@/components/ui';
 import { useProfile } from '@/features/profile/use-profile';
 import { useLogbook } from '@/features/queue/logbook-provider';
 import type { Draft } from '@/features/queue/stored-queue';
-import { formatWeekday } from '@/wording';
+import { formatWeekday } from '@/lib/wording';
 
 import type { SetValues } from './set-values';
 

@@ -6,8 +6,8 @@ import { Button, EmptyState } from '@/components/ui';
 import { VideoSources } from '@/features/capture/video-sources';
 import { useProfile } from '@/features/profile/use-profile';
 import { useLogbook } from '@/features/queue/logbook-provider';
+import { useToday } from '@/hooks/use-today';
 import { FLOATING_BUTTON_ROOM } from '@/theme';
-import { useToday } from '@/use-today';
 
 import { startingValues } from '../form/set-values';
 import { writeToQueue } from '../write-to-queue';

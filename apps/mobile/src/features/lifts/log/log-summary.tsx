@@ -15,8 +15,8 @@ import { StyleSheet, View } from 'react-native';
 import { useOnline } from '@/api/connectivity';
 import { Figure, FigureRow, Notice } from '@/components/ui';
 import type { Log } from '@/features/queue/logbook';
+import { countOf, formatDay } from '@/lib/wording';
 import { scoreTone, space } from '@/theme';
-import { countOf, formatDay } from '@/wording';
 
 interface LogSummaryProps {
   log: Log;

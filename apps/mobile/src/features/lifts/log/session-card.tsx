@@ -12,8 +12,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, RowGroup, Text } from '@/components/ui';
 import type { LoggedLift } from '@/features/queue/logged-lift';
+import { formatRecentDay } from '@/lib/wording';
 import { space } from '@/theme';
-import { formatRecentDay } from '@/wording';
 
 import { scoreMark } from '../marks';
 import { SetRow } from './set-row';

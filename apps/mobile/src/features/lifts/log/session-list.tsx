@@ -10,9 +10,9 @@ import { explainError } from '@/api/errors';
 import { Section, showToast } from '@/components/ui';
 import { useProfile } from '@/features/profile/use-profile';
 import type { LogResult } from '@/features/queue/use-log';
+import { useToday } from '@/hooks/use-today';
+import { countOf } from '@/lib/wording';
 import { FLOATING_BUTTON_ROOM, space, usePalette } from '@/theme';
-import { useToday } from '@/use-today';
-import { countOf } from '@/wording';
 
 import { logItems, newestMonths, SETS_A_PAGE, type LogItem, type MonthItem } from './log-items';
 import { LogSummary } from './log-summary';
