@@ -11,7 +11,7 @@ const MAX_REPS = 12;
 
 const argumentsSchema = z.object({
   path: z.string('Name the video to write.').endsWith('.mp4', 'The name must end in .mp4.'),
-  reps: z.coerce.number().int().min(1).max(MAX_REPS).default(3),
+  reps: z.coerce.number('Give the reps as a number.').int().min(1).max(MAX_REPS).default(3),
   fault: z.array(z.enum(DRAWN_FAULTS)).default([]),
 });
 

@@ -31,7 +31,7 @@ export interface SetJudgement extends Loss {
   faults: { repIndex: number; value: number }[];
 }
 
-/** A smaller penalty than this is shown among the findings, but is not worth a coach's breath. */
+/** A smaller penalty than this is shown among the findings, but gets no cue. */
 export const WORTH_A_WORD = 4;
 
 /** A fault can be worse than marked, but no single reading may wipe out a score. */
@@ -42,8 +42,8 @@ export function errorOf(check: Check, view: View): number {
   return view === 'side' ? check.error : 2 * check.error;
 }
 
-export function judge(check: Check, reading: Reading, view: View): Judgement {
-  // Nothing is better than none: an arched back is no flatter than a flat one.
+function judge(check: Check, reading: Reading, view: View): Judgement {
+  // Zero is the best reading: an arched back is no flatter than a flat one.
   const value = Math.max(0, reading.value);
   // The further doubt of an angled view goes in the lifter's favour.
   const allowance = errorOf(check, view) - check.error;

@@ -42,7 +42,7 @@ function effortTip({ missedAttempts, speedLossPercent }: SetSummary): string | n
 /** For a set with nothing to fix. More weight is never advised on a set that was partly seen. */
 function faultlessTip({ nearLimit, blindSpot }: SetSummary): string {
   if (nearLimit) return tip(`${nearLimit.name} came closest to a fault`, nearLimit);
-  if (blindSpot) return tip('What the camera missed, check by feel', blindSpot);
+  if (blindSpot) return tip('Until the camera can see it, go by feel', blindSpot);
   return 'If you had two or more reps left in you, add the smallest plates next session. Drill: pause your warm-up reps at the knee, to keep these positions as the load rises.';
 }
 

@@ -1,8 +1,12 @@
 import { FAIR_SCORE_FROM, GOOD_SCORE_FROM } from '@chalkline/shared';
 import { fadesFromRep, type SetSummary } from './summary';
 
-function faultlessVerdict({ blindSpot, nearLimit }: SetSummary, effort: string): string {
+function faultlessVerdict(
+  { blindSpot, nearLimit, missedAttempts }: SetSummary,
+  effort: string,
+): string {
   if (blindSpot) return 'Only partly seen, so the form is not fully judged.';
+  if (missedAttempts > 0) return 'Sound form, but not every pull reached lockout.';
   if (nearLimit) return `A sound ${effort}. One to watch: ${nearLimit.name.toLowerCase()}.`;
   return `A clean ${effort}. Keep lifting like this.`;
 }

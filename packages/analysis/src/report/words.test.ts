@@ -95,6 +95,7 @@ test.each([
   ['Room to improve. First to fix: leaning back.', [aRepWith('lean-back')]],
   ['Form faded from rep 3: rounded back.', [{}, {}, rounded]],
   ['Fix this before adding weight: rounded back.', [aRepWith('rounded-back', 'soft-lockout')]],
+  ['Sound form, but not every pull reached lockout.', [{}, { completed: false }]],
   ['A missed attempt: no lockout.', [{ completed: false }]],
 ])('the verdict can be "%s"', (verdict, reps) => {
   expect(reportOn(reps).verdict).toBe(verdict);
