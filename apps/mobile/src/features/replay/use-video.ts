@@ -1,5 +1,5 @@
 import { useEventListener } from 'expo';
-import { useVideoPlayer, type VideoPlayer } from 'expo-video';
+import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
 import { useRef, useState } from 'react';
 
 import { REPORT_EVERY_SECONDS } from './use-clock';
@@ -24,15 +24,15 @@ export function useVideo(liftId: string, onLoad: (player: VideoPlayer) => void):
   const isLoaded = loaded?.player === player;
 
   // iOS can call a player ready before it knows the video's length, and not say so again.
-  function noteIfLoaded(): void {
-    if (isLoaded || player.status !== 'readyToPlay' || player.duration <= 0) return;
+  function noteIfLoaded(status: VideoPlayerStatus): void {
+    if (isLoaded || status !== 'readyToPlay' || player.duration <= 0) return;
     setLoaded({ player, durationSeconds: player.duration });
     onLoad(player);
   }
 
-  useEventListener(player, 'sourceLoad', noteIfLoaded);
+  useEventListener(player, 'sourceLoad', () => noteIfLoaded(player.status));
   useEventListener(player, 'statusChange', ({ status }) => {
-    noteIfLoaded();
+    noteIfLoaded(status);
     if (status === 'error') {
       // A URL that worked and then stopped has most likely expired. Twice, it is something else.
       if (isLoaded && !hasFailedBefore.current) renew();
