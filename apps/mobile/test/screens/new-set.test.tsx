@@ -55,6 +55,17 @@ test('each mistake is shown at its field', async () => {
   expect(screen.getByText('Enter 1 to 20 reps.')).toBeVisible();
 });
 
+test('a day in the future is refused', async () => {
+  await openLog();
+  await enterSet('140', '5');
+
+  await press(/^Date/);
+  await fillIn('Day', '2999-01-01');
+  await press('Save set');
+
+  expect(await screen.findByText('The date cannot be in the future.')).toBeVisible();
+});
+
 test('a double tap on Save saves once', async () => {
   const { lifter, device } = await openLog();
   await enterSet('140', '5');

@@ -46,11 +46,12 @@ export function SetForm({ children, ...props }: PropsWithChildren<SetFormProps>)
   // A ref, since a second tap can come before the next render.
   const stage = useRef<'editing' | 'saving' | 'finished'>('editing');
 
+  const [asOpened] = useState(props.values);
   // A set logged further east may be dated tomorrow, and can still be edited.
-  const latestDay = props.values.performedAt > today ? props.values.performedAt : today;
+  const latestDay = asOpened.performedAt > today ? asOpened.performedAt : today;
   const [errors] = useState(() => errorsOf(props.refusal));
   const form = useForm({
-    defaultValues: props.values,
+    defaultValues: asOpened,
     errors,
     resolver: zodResolver(setValuesSchema(unit, latestDay)),
   });
