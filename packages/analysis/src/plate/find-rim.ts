@@ -1,6 +1,6 @@
 import type { Point } from '../geometry';
 import { maxBy, stepsBetween } from '../series';
-import { shrink, type Picture } from '../video/picture';
+import { colourStrength, shrink, type Frame, type Picture } from '../video/picture';
 import { rimFit, snapRim, type Rim } from './rim';
 
 export type Shape = Pick<Rim, 'halfWidth' | 'halfHeight'>;
@@ -44,6 +44,15 @@ export function findRim(picture: Picture, area: Area, shapes: Shape[]): Rim | un
     .map((rim) => scaled(snapRim(small, scaled(rim, 1 / factor)), factor))
     .map((rim) => snapRim(picture, rim));
   return maxBy(shortlist, (rim) => meritOf(picture, rim));
+}
+
+/** A red plate in a dark gym has hardly any edge in brightness, but a plain one in colour. */
+export function findRimInColour(frame: Frame, area: Area, shapes: Shape[]): Rim | undefined {
+  const finds = [frame, colourStrength(frame)].flatMap((picture) => {
+    const rim = findRim(picture, area, shapes);
+    return rim ? [{ rim, merit: meritOf(picture, rim) }] : [];
+  });
+  return maxBy(finds, ({ merit }) => merit)?.rim;
 }
 
 /** A long rim fits by chance less often than a short one. This also puts the plate before its hub. */

@@ -6,7 +6,7 @@ import { findRises, overlap, type Rise } from '../pulls/rises';
 import { densestCluster, during, nearest } from '../series';
 import type { Footage } from '../video/footage';
 import type { FrameStore } from '../video/frame-store';
-import { findRim, shapesBetween, type Area, type Shape } from './find-rim';
+import { findRim, findRimInColour, shapesBetween, type Area, type Shape } from './find-rim';
 import { followRim, heightsOf, staysRound, type RimSighting } from './follow-rim';
 import { rimFit, type Rim } from './rim';
 
@@ -48,8 +48,10 @@ export async function trackPlate(
   const { bodyLength } = movement.platform;
   for (const { centre, widths } of placesToLook(movement, carried)) {
     const frame = await footage.frames.frameAt(movement.rise.secondsAt(NEAR_TOP));
-    const shapes = known ? [known] : plateShapes(bodyLength, widths);
-    const rim = findRim(frame, areaAround(centre, bodyLength), shapes);
+    const area = areaAround(centre, bodyLength);
+    const rim = known
+      ? findRim(frame, area, [known])
+      : findRimInColour(frame, area, plateShapes(bodyLength, widths));
     const track = rim && (await trackFrom(footage, movement.rise, { seconds: frame.seconds, rim }));
     if (track) return track;
   }

@@ -1,5 +1,5 @@
 import type { Point, Size } from '../geometry';
-import { brightnessAt, isInside, type Picture } from '../video/picture';
+import { brightnessAt, isInside, type Frame } from '../video/picture';
 
 /**
  * The part of a picture that a model is shown. Its size is that of the model's input, and it may
@@ -37,7 +37,7 @@ export function toCrop(crop: Crop, point: Point): Point {
 }
 
 /** A red, a green and a blue plane, from 0 to `white`. What lies outside the picture is black. */
-export function paintCrop(frame: Picture, crop: Crop, white: number): Float32Array {
+export function paintCrop(frame: Frame, crop: Crop, white: number): Float32Array {
   const { width, height, pixels } = frame;
   const area = crop.width * crop.height;
   const planes = new Float32Array(3 * area);

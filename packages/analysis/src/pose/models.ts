@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { BLAZEPOSE, LIGHTNING, THUNDER } from '@chalkline/pose-models';
 import type { BodyMask, Pose } from '../observation';
-import type { Frame } from '../video/frame-store';
+import type { Frame } from '../video/picture';
 import { decodeMask, maskCrop } from './body-mask';
 import type { Crop } from './crop';
 import { decodePose } from './movenet';

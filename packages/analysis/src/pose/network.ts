@@ -1,11 +1,11 @@
 import { existsSync } from 'node:fs';
 import { INPUT_NAME, modelPath, type PoseModel } from '@chalkline/pose-models';
-import type { Picture } from '../video/picture';
+import type { Frame } from '../video/picture';
 import { paintCrop, type Crop } from './crop';
 
 /** Shows a model one crop of a frame, and gives back its raw outputs. */
 export type Network<Output extends string> = (
-  frame: Picture,
+  frame: Frame,
   crop: Crop,
 ) => Promise<Record<Output, Float32Array>>;
 

@@ -1,7 +1,7 @@
 import { middleOf } from '../body';
 import { distance, pointBetween, type Point } from '../geometry';
 import type { Pose } from '../observation';
-import { evenlySpaced, nearest, stepsBetween } from '../series';
+import { during, evenlySpaced, nearest, stepsBetween } from '../series';
 import type { Footage } from '../video/footage';
 import { followPatch, hasTexture } from '../video/patch';
 import { shrink, type Picture } from '../video/picture';
@@ -9,11 +9,11 @@ import type { Movement } from './movement';
 
 /** The share of a rise up to which things are followed. */
 export const NEAR_TOP = 0.9;
-const KNEE_SHARE = 0.35;
+const KNEE_SHARE = 0.45;
 const SHARES = evenlySpaced(0, NEAR_TOP, 9);
 const REACH = { up: 12, down: 2, sideways: 2 };
 
-/** A loaded barbell gives 15 to 70 patches. Shadows and clothes give up to about 5. */
+/** A loaded barbell gives 20 to 90 patches. Shadows and clothes give up to about 5. */
 export const PLAIN_LOAD = 10;
 
 /** Frames are shrunk until the body is about this long, so a patch is the size of a fist. */
@@ -21,7 +21,8 @@ const BODY_PIXELS = 100;
 
 // In body lengths.
 /** Around the hands, wide enough for a whole barbell. The near plate looks lower than they do. */
-const BAND = { above: 0.06, below: 0.37, sideways: 1.1, spacing: 0.06 };
+const BAND = { above: 0.06, below: 0.37, sideways: 1.1 };
+const SPACING = { plate: 0.06, bareBar: 0.04 };
 /** Forearms and hips rise with or without a load, so patches this near them prove nothing. */
 const CLEARANCE = { forearm: 0.08, hip: 0.2 };
 
@@ -51,7 +52,7 @@ export async function findCarried(footage: Footage, movement: Movement): Promise
 async function carriedFrom(
   firstShare: number,
   { frames, drift }: Footage,
-  { rise, climb, platform: { bodyLength } }: Movement,
+  { rise, climb, top, platform: { bodyLength } }: Movement,
   choosePoints: (grip: Pose, bodyLength: number) => Point[],
 ): Promise<Point[]> {
   const factor = Math.max(1, Math.round(bodyLength / BODY_PIXELS));
@@ -64,13 +65,14 @@ async function carriedFrom(
     drift: toSmall(drift(seconds)),
   });
 
-  const grip = nearest(climb, rise.secondsAt(firstShare));
-  let before = await lookAt(grip.seconds);
+  const firstSeconds = rise.secondsAt(firstShare);
+  const grip = nearest(during([...climb, ...top], firstSeconds, Infinity), firstSeconds);
+  let before = await lookAt(firstSeconds);
   let patches = choosePoints(grip.pose, bodyLength)
     .map((point) => ({ at: toSmall(point), risen: 0 }))
     .filter(({ at }) => hasTexture(before.picture, at));
 
-  for (const share of SHARES.filter((later) => rise.secondsAt(later) > grip.seconds)) {
+  for (const share of SHARES.filter((later) => later > firstShare)) {
     const after = await lookAt(rise.secondsAt(share));
     patches = patches
       .map((patch) => follow(patch, before, after))
@@ -94,7 +96,7 @@ function keepsUp(patchRise: number, bodyRise: number): boolean {
   return patchRise >= 0.75 * bodyRise - 0.2;
 }
 
-function aroundHands(grip: Pose, bodyLength: number): Point[] {
+function aroundHands(grip: Pose, bodyLength: number, spacing = SPACING.plate): Point[] {
   const hands = middleOf(grip, 'Wrist');
   const hip = middleOf(grip, 'Hip');
   const elbowsToFingertips = evenlySpaced(0, 1.5, 7).flatMap((share) => [
@@ -105,8 +107,8 @@ function aroundHands(grip: Pose, bodyLength: number): Point[] {
     distance(hip, point) > CLEARANCE.hip * bodyLength &&
     elbowsToFingertips.every((arm) => distance(arm, point) > CLEARANCE.forearm * bodyLength);
 
-  const columns = stepsBetween(-BAND.sideways, BAND.sideways, BAND.spacing);
-  return stepsBetween(-BAND.above, BAND.below, BAND.spacing)
+  const columns = stepsBetween(-BAND.sideways, BAND.sideways, spacing);
+  return stepsBetween(-BAND.above, BAND.below, spacing)
     .flatMap((down) =>
       columns.map((right) => ({ x: hands.x + right * bodyLength, y: hands.y + down * bodyLength })),
     )
@@ -117,7 +119,7 @@ function aroundHands(grip: Pose, bodyLength: number): Point[] {
 function besideBody(grip: Pose, bodyLength: number): Point[] {
   const jointXs = Object.values(grip).map(({ x }) => x);
   const margin = CLEARANCE.forearm * bodyLength;
-  return aroundHands(grip, bodyLength).filter(
+  return aroundHands(grip, bodyLength, SPACING.bareBar).filter(
     ({ x }) => x < Math.min(...jointXs) - margin || x > Math.max(...jointXs) + margin,
   );
 }

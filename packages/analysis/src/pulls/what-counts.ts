@@ -18,7 +18,7 @@ interface OtherWork {
 }
 
 /** Reps of one set carry the same bar. A rise with under this share of the most was made without. */
-const SAME_LOAD_SHARE = 0.2;
+const SAME_LOAD_SHARE = 0.16;
 
 /** Up to this many can be a stretch, a cheer or a second try. More are a set of something else. */
 const INCIDENTAL_LIFTS = 2;

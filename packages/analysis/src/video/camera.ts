@@ -2,7 +2,7 @@ import { clamp, median } from '@chalkline/shared';
 import { distance, pointBetween, type Point } from '../geometry';
 import { densestCluster, evenlySpaced, stepsBetween } from '../series';
 import type { FrameStore } from './frame-store';
-import { followPatch, type Reach } from './patch';
+import { followPatch } from './patch';
 import { shrink, type Picture } from './picture';
 
 /** How far the room has slid across the picture by a moment. Always zero on a tripod. */
@@ -10,13 +10,15 @@ export type CameraDrift = (seconds: number) => Point;
 
 const SECONDS_APART = 0.2;
 const SHRINK = 4;
-const REACH = { up: 12, down: 12, sideways: 8 };
-const NEARBY = { up: 2, down: 2, sideways: 2 };
+
+/** In shrunk pixels. Near things slide further than far ones, so large moves agree less closely. */
+const NEARBY = { up: 2, down: 2, sideways: 2, agreeingWithin: 1.5 };
+const FAR = { up: 12, down: 12, sideways: 8, agreeingWithin: 2.5 };
+
 const GRID = evenlySpaced(0.1, 0.9, 6);
 
 /** A lifter never fills this share of the picture with one and the same movement. */
 const AGREEING_SHARE = 0.4;
-const AGREEING_PIXELS = 1.5;
 
 /** Frames are held against one reference until it has slid this far, or a slow pan would be lost. */
 const NEW_REFERENCE_PIXELS = 3;
@@ -49,18 +51,18 @@ export async function measureCameraDrift(frames: FrameStore): Promise<CameraDrif
 function slideBetween(before: Picture, after: Picture): Point | null {
   // Most cameras stand still, and a short search is enough to show that.
   const nearby = commonMove(before, after, NEARBY);
-  return nearby && distance(nearby, STILL) === 0 ? nearby : commonMove(before, after, REACH);
+  return nearby && distance(nearby, STILL) === 0 ? nearby : commonMove(before, after, FAR);
 }
 
-function commonMove(before: Picture, after: Picture, reach: Reach): Point | null {
+function commonMove(before: Picture, after: Picture, search: typeof FAR): Point | null {
   const moves = GRID.flatMap((down) =>
     GRID.map((right) => {
       const from = { x: Math.round(right * before.width), y: Math.round(down * before.height) };
-      const to = followPatch(before, from, after, from, reach);
+      const to = followPatch(before, from, after, from, search);
       return { x: to.x - from.x, y: to.y - from.y };
     }),
   );
-  const agreeing = densestCluster(moves, AGREEING_PIXELS);
+  const agreeing = densestCluster(moves, search.agreeingWithin);
   if (agreeing.length < AGREEING_SHARE * moves.length) return null;
   return { x: median(agreeing.map(({ x }) => x)), y: median(agreeing.map(({ y }) => y)) };
 }

@@ -5,14 +5,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Size } from '../geometry';
 import { decodeInto, keptSize, type Decoder } from './decoder';
-import type { Picture } from './picture';
+import type { Frame } from './picture';
 import type { VideoInfo } from './probe';
 import { UnreadableVideoError } from './unreadable';
-
-/** An upright picture in planar YUV 4:2:0: brightness, then two half-size colour planes. */
-export interface Frame extends Picture {
-  seconds: number;
-}
 
 /**
  * A clip's frames, decoded once and readable in any order while the decoding goes on. They are kept
@@ -39,7 +34,7 @@ export class FrameStore {
   }
 
   /** The frame nearest to a moment. Its pixels last only until the next frame is asked for. */
-  async frameAt(seconds: number): Promise<Frame> {
+  async frameAt(seconds: number): Promise<Frame & { seconds: number }> {
     await this.decodePast(seconds);
     const gaps = this.times.map((time) => Math.abs(time - seconds));
     const index = gaps.indexOf(Math.min(...gaps));

@@ -43,19 +43,27 @@ export function followPatch(
   return best;
 }
 
-/** The mean difference in brightness between two patches. It gives up once past `limit`. */
+/**
+ * How unlike two patches are, leaving out any even change of brightness, such as a camera makes
+ * when it adjusts its exposure. It gives up once past `limit`.
+ */
 function difference(a: Picture, inA: Point, b: Picture, inB: Point, limit = Infinity): number {
   if (!fits(a, inA) || !fits(b, inB)) return Infinity;
-  const area = (2 * HALF_SIDE) ** 2;
+  const side = 2 * HALF_SIDE;
   let total = 0;
-  for (let down = -HALF_SIDE; down < HALF_SIDE && total <= limit * area; down++) {
-    const rowA = (inA.y + down) * a.width + inA.x;
-    const rowB = (inB.y + down) * b.width + inB.x;
-    for (let right = -HALF_SIDE; right < HALF_SIDE; right++) {
-      total += Math.abs((a.pixels[rowA + right] ?? 0) - (b.pixels[rowB + right] ?? 0));
+  let squares = 0;
+  let spread = 0;
+  for (let row = 0; row < side && spread <= (limit * side) ** 2; row++) {
+    const startA = (inA.y - HALF_SIDE + row) * a.width + inA.x - HALF_SIDE;
+    const startB = (inB.y - HALF_SIDE + row) * b.width + inB.x - HALF_SIDE;
+    for (let column = 0; column < side; column++) {
+      const change = (a.pixels[startA + column] ?? 0) - (b.pixels[startB + column] ?? 0);
+      total += change;
+      squares += change * change;
     }
+    spread = squares - (total * total) / (side * (row + 1));
   }
-  return total / area;
+  return Math.sqrt(spread) / side;
 }
 
 function fits({ width, height }: Picture, { x, y }: Point): boolean {

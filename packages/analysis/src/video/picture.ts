@@ -5,6 +5,9 @@ export interface Picture extends Size {
   pixels: Uint8Array;
 }
 
+/** A picture whose brightness is followed by two half-size colour planes: YUV 4:2:0. */
+export type Frame = Picture;
+
 // These run for every pixel that is looked at, so they take plain numbers and make no objects.
 
 export function isInside({ width, height }: Size, x: number, y: number): boolean {
@@ -38,4 +41,18 @@ export function shrink(picture: Picture, factor: number): Picture {
     }
   }
   return { width, height, pixels };
+}
+
+/** How far each pixel is from grey, as a picture of the same size. */
+export function colourStrength({ width, height, pixels }: Frame): Picture {
+  const area = width * height;
+  const strengths = new Uint8ClampedArray(area);
+  for (let y = 0, index = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, index++) {
+      const blue = area + (y >> 1) * (width >> 1) + (x >> 1);
+      const red = blue + (area >> 2);
+      strengths[index] = Math.abs((pixels[blue] ?? 0) - 128) + Math.abs((pixels[red] ?? 0) - 128);
+    }
+  }
+  return { width, height, pixels: new Uint8Array(strengths.buffer) };
 }
