@@ -7,7 +7,7 @@ import { usePalette } from '@/theme';
 export function Spinner({ label, size }: { label: string; size?: 'large' }): ReactNode {
   const palette = usePalette();
   return (
-    <View accessible aria-label={label}>
+    <View accessible role="progressbar" aria-label={label}>
       <ActivityIndicator size={size} color={palette.accent} />
     </View>
   );
