@@ -13,7 +13,10 @@ const ONE_WAY_IMPORTS = [
   { target: ['./apps', './packages'], from: ['./dev', './test', './bench'] },
   { target: './packages', from: './apps' },
   { target: app('features'), from: app('app') },
-  { target: ['components', 'api', 'device', 'theme'].map(app), from: ['app', 'features'].map(app) },
+  {
+    target: ['components', 'api', 'device', 'hooks', 'lib', 'theme'].map(app),
+    from: ['app', 'features'].map(app),
+  },
   { target: app('theme'), from: app('components') },
 ];
 
