@@ -6,7 +6,7 @@ import { JOINT_NAMES } from '../../packages/analysis/src/observation';
 import { during, evenlySpaced } from '../../packages/analysis/src/series';
 
 const FPS = 15;
-const SHOULDER_GAP_CM = { side: 0, angled: 30, front: 50 };
+const BREADTH_CM = { side: 0, angled: 30, front: 58 };
 
 /**
  * The drawn lifter as flawless models would see it, with no video made.
@@ -21,7 +21,7 @@ export function anObservedSet(
   function jointOf(lifter, name) {
     const part = name.replace(/left|right/, '').toLowerCase();
     const { x, y } = { ...lifter, wrist: lifter.hand }[part] ?? lifter.shoulder;
-    const aside = (SHOULDER_GAP_CM[view] / 2) * (name.startsWith('left') ? 1 : -1);
+    const aside = (BREADTH_CM[view] / 2) * (name.startsWith('left') ? 1 : -1);
     return { ...inPicture({ x: x + aside, y }), confidence: hidden.includes(part) ? 0.1 : 0.9 };
   }
 

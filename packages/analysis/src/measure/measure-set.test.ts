@@ -11,12 +11,9 @@ function aPullWithPlate(change) {
 
 const shrunk = (plate) => plate.map((frame) => ({ ...frame, radius: frame.radius * 0.6 }));
 
-test.each(['side', 'angled', 'front'])(
-  'the gap between the shoulders shows the %s view',
-  (view) => {
-    expect(measureSet(anObservedSet([{}], { view })).view).toBe(view);
-  },
-);
+test.each(['side', 'angled', 'front'])('the gap between the arms shows the %s view', (view) => {
+  expect(measureSet(anObservedSet([{}], { view })).view).toBe(view);
+});
 
 test('mean bar speed is within 5% at any pace', () => {
   fc.assert(
