@@ -23,8 +23,31 @@ test.each([{ performedAt: '2025-02-18' }, { reps: 4 }, { weightKg: 141 }])(
   },
 );
 
+test.each([
+  [140.25, 140],
+  [143, 142.5],
+  [toKg(220, 'lb'), 100],
+])('%d kg in a file is not the %d kg that was typed that day', (weightKg, typedKg) => {
+  const typed = aSet({ liftId: 'a', weightKg: typedKg });
+
+  expect(newSets([aSet({ weightKg })], [typed])).toHaveLength(1);
+});
+
+test('in a file that has decimals, 143 kg is not a rounding of an imported 142.5 kg', () => {
+  const imported = [aSet({ liftId: 'a', weightKg: 142.5 })];
+  const file = [aSet({ weightKg: 143 }), aSet({ weightKg: 152.5 })];
+
+  expect(newSets(file, imported, imported)).toEqual(file);
+});
+
+test('102.1 kg in a file is the 225 lb that was typed', () => {
+  const typed = aSet({ liftId: 'a', weightKg: toKg(225, 'lb') });
+
+  expect(newSets([aSet({ weightKg: 102.1 })], [typed])).toEqual([]);
+});
+
 test('an exact weight is paired before a nearby one', () => {
-  const nearby = aSet({ weightKg: 140.25 });
+  const nearby = aSet({ weightKg: 140.02 });
 
   expect(newSets([nearby, aSet()], [aSet({ liftId: 'a' })])).toEqual([nearby]);
 });
@@ -42,21 +65,22 @@ test('a set corrected in both apps is not added again', () => {
   expect(newSets([aSet({ reps: 6 })], [corrected], [aSet({ liftId: 'a' })])).toEqual([]);
 });
 
-test('rounding a day’s weights, in either unit and to any decimals, makes none of them new', () => {
+test('rounding an imported day’s weights, in either unit and to any decimals, makes none of them new', () => {
   const units = fc.constantFrom<Unit>('kg', 'lb');
   const loads = fc.array(fc.integer({ min: 16, max: 120 }).map((steps) => steps * 2.5));
 
   fc.assert(
     fc.property(loads, units, units, fc.nat(3), (values, liftedIn, savedIn, decimals) => {
-      const logged = values.map((value, id) =>
+      const imported = values.map((value, id) =>
         aSet({ liftId: `${id}`, weightKg: toKg(value, liftedIn) }),
       );
-      const rounded = logged.map(({ weightKg }) => {
-        const cell = fromKg(weightKg, savedIn).toFixed(decimals);
+      const rounded = imported.map(({ weightKg }) => {
+        const exported = Number(fromKg(weightKg, savedIn).toFixed(8));
+        const cell = exported.toFixed(decimals);
         return aSet({ weightKg: toKg(Number(cell), savedIn) });
       });
 
-      expect(newSets(rounded, logged)).toEqual([]);
+      expect(newSets(rounded, imported, imported)).toEqual([]);
     }),
     { seed: 1, numRuns: 1000 },
   );

@@ -1,4 +1,11 @@
-import { fromKg, type LiftFields, type SkippedRows, type Unit } from '@chalkline/shared';
+import {
+  fromKg,
+  shownWeight,
+  unitSchema,
+  type LiftFields,
+  type SkippedRows,
+  type Unit,
+} from '@chalkline/shared';
 import { groupBy } from 'es-toolkit';
 
 export type IdentifiedSet = Pick<LiftFields, 'performedAt' | 'weightKg' | 'reps'> & {
@@ -19,16 +26,14 @@ export interface MatchedSets<T> extends Pick<SkippedRows, 'alreadyLogged' | 'del
 type KeyOf = (set: IdentifiedSet) => string;
 
 /**
- * The ways that two sets can be the same, surest first. The time of day is no part of any, and the
- * later ones forgive more and more rounding, because a spreadsheet changes both.
+ * The ways that two sets can be the same, surest first. Apps round a converted weight to one or two
+ * decimals, and no plate is as light as that. The time of day plays no part: a spreadsheet changes it.
  */
 const LIKENESSES: KeyOf[] = [
   (set) => set.liftId,
   withWeightTo(0.01, 'kg'),
   withWeightTo(0.1, 'lb'),
   withWeightTo(0.1, 'kg'),
-  withWeightTo(1, 'lb'),
-  withWeightTo(1, 'kg'),
 ];
 
 /** Pairs a file's sets off with known lifts, one for one, so that identical rows stay separate sets. */
@@ -38,6 +43,11 @@ export function matchSets<T extends IdentifiedSet>(sets: T[], known: KnownSets):
   for (const keyOf of LIKENESSES) {
     newSets = pairOff(newSets, known.imported, keyOf, pairedIds);
     newSets = pairOff(newSets, known.logged, keyOf, pairedIds);
+  }
+  // A file with no decimals at all may be an earlier one that a spreadsheet has rounded.
+  for (const unit of unitSchema.options) {
+    if (!sets.every((set) => Number.isInteger(shownWeight(set.weightKg, unit)))) continue;
+    newSets = pairOff(newSets, known.imported, withWeightTo(1, unit), pairedIds);
   }
   const alreadyLogged = known.logged.filter((lift) => pairedIds.has(lift.liftId)).length;
   return { newSets, alreadyLogged, deleted: pairedIds.size - alreadyLogged };
