@@ -31,6 +31,24 @@ test.each([
   expect(read(cell).day).toBe('2025-10-19');
 });
 
+test.each(['en-US', 'en-GB', 'de-DE', 'de-AT', 'fr-FR', 'fr-CA', 'es', 'it', 'pt', 'nl'])(
+  'every month is read as %s writes it, after a weekday',
+  (locale) => {
+    const dates = Array.from({ length: 12 }, (_, month) => new Date(2025, month, 19));
+
+    for (const month of ['2-digit', 'short', 'long'] as const) {
+      const style = { weekday: 'short', day: 'numeric', month, year: 'numeric' } as const;
+      const cells = dates.map((date) => date.toLocaleDateString(locale, style));
+
+      expect(cells.map((cell) => read(cell).day)).toEqual(dates.map(localDay));
+    }
+  },
+);
+
+test('German Excel’s “Mrz” is March', () => {
+  expect(read('19. Mrz 25').day).toBe('2025-03-19');
+});
+
 test.each(['', 'yesterday', '2025-02-30', '19 Oct', '19 Oct 18:05', '25-10-19', '19 Foo 2025'])(
   '“%s” cannot be read',
   (cell) => {

@@ -12,16 +12,18 @@ export interface Moment {
   minuteOfDay: number;
 }
 
+// Each spelling may follow a weekday, in any language.
+
 /** 31/01/2026, 1/31/26 or 31-01-2026. Not 26-01-31, whose year could be at either end. */
-const EITHER_ORDER = /^(\d\d?)[/-](\d\d?)(?:[/-](\d{4})|\/(\d\d))(?![\d:])/;
+const EITHER_ORDER = /^\D*(\d\d?)[/-](\d\d?)(?:[/-](\d{4})|\/(\d\d))(?![\d:])/;
 
 const PLAIN_SPELLINGS = [
   // 2026-01-31, 2026/1/31
-  /^(?<year>\d{4})[-/.] ?(?<month>\d\d?)[-/.] ?(?<day>\d\d?)(?!\d)/,
+  /^\D*(?<year>\d{4})[-/.] ?(?<month>\d\d?)[-/.] ?(?<day>\d\d?)(?!\d)/,
   // 31.01.2026: everywhere that uses dots puts the day first.
-  /^(?<day>\d\d?)\. ?(?<month>\d\d?)\. ?(?<year>\d{4}|\d\d)(?![\d:])/,
-  // 31 Jan 2026, 31-Jan-26, Saturday, 31 January 2026
-  /^(\p{L}+,? )?(?<day>\d\d?)\.?[ -](de )?(?<month>\p{L}+)\.?[ -](de )?(?<year>\d{4}|\d\d)(?![\d:])/u,
+  /^\D*(?<day>\d\d?)\. ?(?<month>\d\d?)\. ?(?<year>\d{4}|\d\d)(?![\d:])/,
+  // 31 Jan 2026, 31-Jan-26, 31. Januar 2026
+  /^\D*(?<day>\d\d?)\.?[ /-](de )?(?<month>\p{L}+)\.?[ /-](de )?(?<year>\d{4}|\d\d)(?![\d:])/u,
   // Jan 31, 2026
   /^(\p{L}+,? )?(?<month>\p{L}+)\.? (?<day>\d\d?),? (?<year>\d{4})(?!\d)/u,
 ];

@@ -12,7 +12,7 @@ const MAX_HEADINGS = 100;
 /** Where a file keeps each column. */
 export interface Header {
   layout: Layout;
-  width: number;
+  headings: string[];
   columns: Map<Column, number>;
   weights: { index: number; unit: Unit | null }[];
   /** What no set can do without, and this file lacks. */
@@ -45,5 +45,5 @@ function locateColumns(layout: Layout, cells: string[]): Header {
 
   const missing: string[] = REQUIRED_COLUMNS.filter((column) => !columns.has(column));
   if (weights.length === 0) missing.push('weight');
-  return { layout, width: cells.length, columns, weights, missing };
+  return { layout, headings: cells, columns, weights, missing };
 }

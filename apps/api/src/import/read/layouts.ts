@@ -32,7 +32,14 @@ export const LAYOUTS: Record<string, Layout> = {
       kind: ['Set Order', 'Reihenfolge festlegen', 'Ordre de la série'],
       note: ['Notes', 'Notizen'],
     },
-    weights: { ...COMMON_WEIGHTS, 'Weight (lb)': 'lb', Gewicht: null, Poids: null },
+    weights: {
+      ...COMMON_WEIGHTS,
+      'Weight (lb)': 'lb',
+      Gewicht: null,
+      'Gewicht (kg)': 'kg',
+      Poids: null,
+      'Poids (kg)': 'kg',
+    },
   },
   hevy: {
     headings: {
@@ -73,8 +80,11 @@ export const DEADLIFT_NAMES = [
   'Deadlifts',
   'Deadlift (Barbell)',
   'Barbell Deadlift',
+  'Barbell Deadlifts',
   'Conventional Deadlift',
   'Conventional Deadlift (Barbell)',
+  'Conventional Deadlifts',
+  'Conventional Barbell Deadlift',
   'Deadlift (Conventional)',
   'Sumo Deadlift',
   'Sumo Deadlifts',
@@ -89,13 +99,25 @@ export const DEADLIFT_NAMES = [
   'Soulevé de terre (barre)',
   'Soulevé de terre sumo',
   'Soulevé de terre sumo (barre)',
+  'Peso muerto',
+  'Peso muerto (barra)',
+  'Peso muerto sumo',
+  'Peso muerto sumo (barra)',
+  'Stacco da terra',
+  'Stacco da terra (bilanciere)',
+  'Stacco da terra sumo',
+  'Stacco da terra sumo (bilanciere)',
+  'Levantamento terra',
+  'Levantamento terra (barra)',
+  'Levantamento terra sumô',
+  'Levantamento terra sumô (barra)',
 ];
 
 export const WARM_UP_KINDS = ['W', 'warmup'];
 
 // Strong lists these under an exercise's name, although they are not sets.
 export const NOTE_KINDS = ['Note'];
-export const REST_KINDS = ['Rest Timer'];
+export const REST_KINDS = ['Rest Timer', 'Ruhezeit'];
 
 export const UNIT_NAMES: Record<Unit, string[]> = {
   kg: ['kg', 'kgs', 'kilograms'],

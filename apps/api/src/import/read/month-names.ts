@@ -1,9 +1,10 @@
 import { plainName } from './names';
 
 /** Hevy and spreadsheets name the month in the lifter's language. */
-const LANGUAGES = ['en-US', 'en-GB', 'de', 'fr', 'es', 'it', 'pt', 'nl'];
+const LANGUAGES = ['en-US', 'en-GB', 'de', 'de-AT', 'fr', 'fr-CA', 'es', 'it', 'pt', 'nl'];
 
-const MONTHS = new Map<string, number>();
+/** German Excel has its own short name for März. */
+const MONTHS = new Map([['mrz', 3]]);
 for (const language of LANGUAGES) {
   for (const length of ['short', 'long'] as const) {
     const format = new Intl.DateTimeFormat(language, { month: length });

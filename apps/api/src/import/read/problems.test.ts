@@ -52,3 +52,15 @@ test('a damaged file is read or refused, and never crashes the reader', async ()
     { seed: 1, numRuns: 300 },
   );
 });
+
+test('a second export in another unit, pasted below the first, is refused', async () => {
+  const file = [FITNOTES, aRow(), FITNOTES.replace('kgs', 'lbs'), aRow()];
+
+  await expect(read(file)).rejects.toThrow('Row 3 starts a table with other headings');
+});
+
+test('a deadlift whose cells have run together is refused, not counted as another lift', async () => {
+  const file = [FITNOTES, '"2025-02-17,Deadlift,Back,170,3,""two"', '"lines"""'];
+
+  await expect(read(file)).rejects.toThrow('Row 2 has fewer cells');
+});

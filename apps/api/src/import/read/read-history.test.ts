@@ -17,6 +17,7 @@ describe('layouts', () => {
       '2025-02-17,Soulevé de terre (barre),170,3',
     ],
     ['Hevy', HEVY, 'Back,"17 Feb 2025, 18:00",Sumo Deadlift,,normal,170,3'],
+    ['Hevy in Spanish', HEVY, 'Espalda,"17 feb 2025, 18:00",Peso Muerto (Barra),,normal,170,3'],
     ['FitNotes', FITNOTES, aRow()],
   ])('%s is read', async (_app, header, row) => {
     expect(await setsIn([header, row], 'kg')).toEqual(['2025-02-17 170 × 3']);
@@ -68,6 +69,7 @@ describe('what is left out', () => {
     'Deadlift (Trap bar)',
     'Deadlift (Smith Machine)',
     'Sumo Deadlift High Pull',
+    'Rumänisches Kreuzheben (Langhantel)',
   ])('%s is another lift, and is named', async (exercise) => {
     expect(await read([FITNOTES, aRow({ exercise })])).toMatchObject({
       sets: [],
@@ -77,7 +79,7 @@ describe('what is left out', () => {
   });
 
   test('warm-ups are counted, and rest timers and notes are not sets at all', async () => {
-    const kinds = ['W', '1', 'D', 'F', 'Rest Timer', 'Note'];
+    const kinds = ['W', '1', 'D', 'F', 'Rest Timer', 'Ruhezeit', 'Note'];
 
     const { sets, skipped } = await read([
       STRONG,
@@ -121,6 +123,9 @@ describe('a file saved by a spreadsheet', () => {
     ['capital letters', clean.toUpperCase()],
     ['empty rows', clean.replaceAll('\n', '\n\n,,,,,\n')],
     ['a title', `Sam’s "big" lifts, 2025\n\n${withSemicolons}`],
+    ['the headings repeated', `${clean}\n${FITNOTES}`],
+    ['an empty first column', clean.replace(/^/gm, ',')],
+    ['each line in one cell', clean.replaceAll('Back', '""Back, legs""').replace(/.+/g, '"$&"')],
     ['a row of totals', `${clean}\nTotal,,,342.5,5,`],
   ])('gives the same sets with %s', async (_change, file) => {
     expect(await setsIn(file)).toEqual(['2025-02-17 172.5 × 3', '2025-02-17 170 × 2']);

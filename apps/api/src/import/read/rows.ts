@@ -4,6 +4,8 @@ import { setImmediate as otherWork } from 'node:timers/promises';
 
 import { formatFigure } from '@chalkline/shared';
 import { CsvError, parse, type Options } from 'csv-parse';
+import { parse as parseText } from 'csv-parse/sync';
+import { isEqual } from 'es-toolkit';
 
 import { readHeader, type Header } from './header';
 import type { Column } from './layouts';
@@ -46,18 +48,28 @@ export function cellOf({ cells, header }: Row, column: Column): string {
 
 /** The rows below the headings. */
 export async function* readRows(file: Buffer): AsyncGenerator<Row> {
+  let header: Header | undefined;
+  for await (const { number, cells } of readTable(file)) {
+    if (!header) {
+      header = requireHeader(cells);
+    } else if (cells[0] !== header.headings[0] || cells[0] === '') {
+      yield { number, cells, header };
+    } else if (!isEqual(cells, header.headings)) {
+      // Two exports were pasted together, and the second may well be in another unit.
+      throw badFile(`Row ${number} starts a table with other headings. Import each on its own.`);
+    }
+  }
+}
+
+/** The headings and every row below them. */
+async function* readTable(file: Buffer): AsyncGenerator<Omit<Row, 'header'>> {
   const { delimiter, linesAbove, start } = findTable(file);
   const parser = parse({ ...CSV_OPTIONS, delimiter });
   const records: AsyncIterable<string[]> = Readable.from(inChunks(file, start)).pipe(parser);
 
-  let header: Header | undefined;
   let number = linesAbove;
   try {
-    for await (const cells of records) {
-      number++;
-      if (header) yield { number, cells, header };
-      else header = requireHeader(cells);
-    }
+    for await (const cells of records) yield { number: ++number, cells: unfold(cells, delimiter) };
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     // The parser runs ahead of the loop, so only its own count is right here.
@@ -66,6 +78,14 @@ export async function* readRows(file: Buffer): AsyncGenerator<Row> {
       `A quotation mark in row ${row} is never closed. The file may be cut short: export it again.`,
     );
   }
+}
+
+/** A spreadsheet that expects another delimiter puts each line in one cell, and saves it quoted. */
+function unfold(cells: string[], delimiter: string): string[] {
+  const [line = ''] = cells;
+  if (cells.length > 1 || !line.includes(delimiter)) return cells;
+  const [unfolded] = parseText(line, { delimiter, skip_records_with_error: true });
+  return unfolded ?? cells;
 }
 
 function findTable(file: Buffer): { delimiter: string; linesAbove: number; start: number } {

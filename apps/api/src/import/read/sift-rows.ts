@@ -2,11 +2,12 @@ import { formatFigure, MAX_LIFTS_PER_ACCOUNT } from '@chalkline/shared';
 
 import { orderShownBy, type DateOrder } from './dates';
 import { DEADLIFT_NAMES, NOTE_KINDS, REST_KINDS, WARM_UP_KINDS } from './layouts';
-import { isOneOf } from './names';
+import { holdsOneOf, isOneOf } from './names';
 import { badFile, excerpt } from './problems';
 import { cellOf, readRows, type Row } from './rows';
 
 const isDeadlift = isOneOf(DEADLIFT_NAMES);
+const mentionsDeadlift = holdsOneOf(DEADLIFT_NAMES);
 const isWarmUp = isOneOf(WARM_UP_KINDS);
 const isNote = isOneOf(NOTE_KINDS);
 const isRest = isOneOf(REST_KINDS);
@@ -46,9 +47,13 @@ export async function siftRows(file: Buffer): Promise<SiftedRows> {
 
 /** An unquoted 142,5 shifts the cells after it, and would be read as 142 for 5 reps. */
 function requireCellsInPlace({ number, cells, header }: Row): void {
-  if (cells.length > header.width && cells.slice(0, header.width).some(isDeadlift)) {
+  const width = header.headings.length;
+  const isTooLong = cells.length > width && cells.slice(0, width).some(isDeadlift);
+  const [first = ''] = cells;
+  const isRunTogether = cells.length < width && first.includes('"') && mentionsDeadlift(first);
+  if (isTooLong || isRunTogether) {
     throw badFile(
-      `Row ${number} has more cells than there are headings. Look there for a stray comma or quotation mark.`,
+      `Row ${number} has ${isTooLong ? 'more' : 'fewer'} cells than there are headings. Look there for a stray comma or quotation mark.`,
     );
   }
 }
@@ -67,7 +72,7 @@ function sift(row: Row, sifted: SiftedRows): void {
     if (isDeadlift(exercise)) sifted.noteRows.set(date, row);
   } else if (!isDeadlift(exercise)) {
     sifted.otherLifts++;
-    if (/deadlift/i.test(exercise)) sifted.variations.add(excerpt(exercise));
+    if (mentionsDeadlift(exercise)) sifted.variations.add(excerpt(exercise));
   } else if (isWarmUp(kind)) {
     sifted.warmUps++;
   } else {
