@@ -27,7 +27,7 @@ function RecordRow({ title, isStanding }: { title: string; isStanding: boolean }
       icon={isStanding ? 'trophy' : 'trophy-outline'}
       tone={isStanding ? 'record' : 'neutral'}
       title={title}
-      detail={isStanding ? 'Your record today' : 'A record then, since beaten'}
+      detail={isStanding ? 'Still your record' : 'A record then, since beaten'}
       trailing={<Badge {...recordMark(isStanding)} icon={undefined} />}
     />
   );
