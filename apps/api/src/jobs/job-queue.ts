@@ -23,6 +23,7 @@ const RETRY_LIMIT = 1_000_000;
 const SCHEDULE_POLL_MS = 5000;
 
 export interface JobTiming {
+  startAfterSeconds?: number;
   retryDelaySeconds: number;
   /** Doubles the delay after each failure. */
   retryBackoff?: boolean;
@@ -63,6 +64,7 @@ export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy, OnAppl
   async enqueue(tx: Transaction, queue: string, data: object, timing: JobTiming): Promise<void> {
     const options: PgBoss.SendOptions = {
       db: { executeSql: (text, values) => tx.$client.query(text, values) },
+      startAfter: timing.startAfterSeconds,
       retryLimit: RETRY_LIMIT,
       retryDelay: timing.retryDelaySeconds,
       retryBackoff: timing.retryBackoff ?? false,

@@ -10,7 +10,12 @@ import { staleLifters } from './leaderboard.tables';
 import { writeEntries } from './write-entries';
 
 const REFRESH_QUEUE = 'leaderboard-refresh';
-const REFRESH_TIMING: JobTiming = { retryDelaySeconds: 30, expireInSeconds: 60 };
+/** A refresh holds up its lifter's writes, so a phone's run of queued sets shares one. */
+const REFRESH_TIMING: JobTiming = {
+  startAfterSeconds: 0.5,
+  retryDelaySeconds: 30,
+  expireInSeconds: 60,
+};
 const refreshJobSchema = z.object({ userId: z.string() });
 
 const EVERY_FIVE_MINUTES = '*/5 * * * *';
@@ -52,14 +57,15 @@ export class EntryRefresher implements OnModuleInit {
 
   private async markStale(tx: Transaction, { userId, kind }: LifterChange): Promise<void> {
     const changedAt = this.clock.now();
+    const hasJob = (await tx.$count(staleLifters, eq(staleLifters.userId, userId))) > 0;
     await tx
       .insert(staleLifters)
       .values({ userId, changedAt })
       .onConflictDoUpdate({ target: staleLifters.userId, set: { changedAt } });
 
     // Saving a set does not wait for the board. Opting out and deleting must show at once.
-    if (kind === 'lifts') await this.jobs.enqueue(tx, REFRESH_QUEUE, { userId }, REFRESH_TIMING);
-    else await refreshIfStale(tx, userId);
+    if (kind !== 'lifts') await refreshIfStale(tx, userId);
+    else if (!hasJob) await this.jobs.enqueue(tx, REFRESH_QUEUE, { userId }, REFRESH_TIMING);
   }
 
   private refresh(userId: string): Promise<void> {
