@@ -41,6 +41,14 @@ test('no body at all is a 422', async () => {
   expect((await sam.post('/lifts')).status).toBe(422);
 });
 
+test('JSON sent as a form, which is curl’s default, is told which type to use', async () => {
+  const asForm = { 'content-type': 'application/x-www-form-urlencoded' };
+
+  const { body } = await sam.post('/lifts', JSON.stringify(aLift()), asForm);
+
+  expect(body.message).toContain('application/json');
+});
+
 test.each([
   ['a NUL', 'Belt\0on'],
   ['half an emoji', 'Belt \ud83d'],

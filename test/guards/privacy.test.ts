@@ -54,6 +54,15 @@ describe('the log', () => {
   });
 });
 
+test('a phone’s HTTP cache is told to keep no answer, not even a video', async () => {
+  const { id } = await anUploadedLift(sam);
+  const { pathname, search } = new URL((await sam.waitForPlayback(id)).url);
+
+  for (const path of ['/me', '/lifts', '/lifts/export', pathname + search]) {
+    expect((await sam.get(path)).headers.get('cache-control')).toBe('no-store');
+  }
+});
+
 test.each([
   [
     'an Android phone',

@@ -26,7 +26,8 @@ const validation = new StandardSchemaValidationPipe({
     const fields: Record<string, string> = {};
     for (const { path, message } of issues) {
       const name = path?.[0];
-      fields[typeof name === 'string' ? name : 'body'] ??= message;
+      if (typeof name === 'string') fields[name] ??= message;
+      else fields.body = 'Send a JSON object, as application/json.';
     }
     return invalidFields(fields);
   },
@@ -44,15 +45,15 @@ export function configureHttp(
   server.keepAliveTimeout = KEEP_ALIVE_MS;
 
   app.set('trust proxy', settings.TRUST_PROXY);
-  app.use(logRequests(logger), helmet(), keepPrivate, compression());
+  app.use(logRequests(logger), helmet(), forbidCaching, compression());
   app.useBodyParser('json', { limit: MAX_JSON_BYTES });
   app.useGlobalPipes(validation);
   app.useGlobalFilters(new RefusalFilter());
   serveOpenApi(app);
 }
 
-/** No proxy may keep an answer, and a phone must check its own copy's ETag before using it. */
-function keepPrivate(_request: Request, response: Response, next: NextFunction): void {
-  response.setHeader('Cache-Control', 'private, no-cache');
+/** A phone's HTTP cache would keep notes after their account is gone. The app has its own copy. */
+function forbidCaching(_request: Request, response: Response, next: NextFunction): void {
+  response.setHeader('Cache-Control', 'no-store');
   next();
 }
