@@ -67,6 +67,16 @@ test('a changed log is sent again', async () => {
   expect((await sam.getUnlessUnchanged('/lifts', etag)).status).toBe(200);
 });
 
+test('an ETag never comes round again, since a phone may hold a set that has come and gone', async () => {
+  const sam = await server.signUp();
+  const etag = await etagOf(sam);
+
+  const { id } = await sam.saveLift();
+  await sam.delete(`/lifts/${id}`);
+
+  expect(await etagOf(sam)).not.toBe(etag);
+});
+
 test("one lifter's ETag does not pass for another's on a shared phone", async () => {
   const [sam, alex] = [await server.signUp(), await server.signUp()];
   await Promise.all([sam.saveLift(), alex.saveLift()]);

@@ -25,9 +25,8 @@ export function httpClient(url: string, token?: string) {
   return {
     send,
     get: (path: string, headers = {}) => send('GET', path, undefined, headers),
-    /** Left to itself, fetch would add `no-cache`, which asks for the body whatever the ETag. */
     getUnlessUnchanged: (path: string, etag: string | null) =>
-      send('GET', path, undefined, { 'if-none-match': etag, 'cache-control': 'max-age=0' }),
+      send('GET', path, undefined, { 'if-none-match': etag }),
     post: (path: string, body?: unknown, headers = {}) => send('POST', path, body, headers),
     patch: (path: string, body: unknown) => send('PATCH', path, body),
     delete: (path: string) => send('DELETE', path),

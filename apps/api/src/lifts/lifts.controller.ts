@@ -25,9 +25,12 @@ export class LiftsController {
     @Req() request: Request,
     @Res({ passthrough: true }) response: Response,
   ): Promise<Lift[] | undefined> {
-    response.setHeader('ETag', `W/"${await this.lifts.version(userId)}"`);
-    // Express answers 304 where the caller already holds this version.
-    return request.fresh ? undefined : this.lifts.list(userId);
+    const version = await this.lifts.version(userId);
+    response.setHeader('ETag', `W/"${version}"`);
+    // Not `request.fresh`, which gives up at the `no-cache` that fetch adds to such a request.
+    const isUnchanged = request.get('if-none-match')?.includes(version);
+    if (isUnchanged) response.status(HttpStatus.NOT_MODIFIED);
+    return isUnchanged ? undefined : this.lifts.list(userId);
   }
 
   @Post()

@@ -6,7 +6,7 @@ import { and, desc, eq, getTableColumns, sql, sum, type SQL } from 'drizzle-orm'
 
 import { analyses } from '../analysis/analysis.tables';
 import type { Orm } from '../db/database';
-import { lifts, type LiftRow } from './lifts.tables';
+import { deletedLifts, lifts, type LiftRow } from './lifts.tables';
 
 export function noSuchLift(): HttpException {
   return new NotFoundException('That lift is not in your log.');
@@ -31,7 +31,10 @@ export async function readLogVersion(orm: Orm, userId: string): Promise<string> 
     .select({ total: sum(sql`uuid_hash_extended(${lifts.id}, (${stamp} * 1000)::bigint)`) })
     .from(lifts)
     .where(eq(lifts.userId, userId));
-  return hash('sha256', JSON.stringify([totals, Object.keys(liftSchema.shape)]), 'base64url');
+  // Without these, a lift that came and went would bring the version before it back.
+  const deletions = await orm.$count(deletedLifts, eq(deletedLifts.userId, userId));
+  const fields = Object.keys(liftSchema.shape);
+  return hash('sha256', JSON.stringify([totals, deletions, fields]), 'base64url');
 }
 
 /** Another lifter's lift is a 404, like one that never existed. */
