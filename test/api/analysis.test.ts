@@ -125,6 +125,14 @@ describe('Verified', () => {
     });
   });
 
+  test('does not follow a weight that creeps up in steps too small to count as raises', async () => {
+    const lift = await aFilmedLift(sam, { weightKg: 140 });
+
+    await edit(lift, { weightKg: 140.008 });
+
+    expect((await edit(lift, { weightKg: 140.016 })).verified).toBe(false);
+  });
+
   test('is not given to a weight that was raised during the analysis', async () => {
     const analysis = holdNextAnalysis(server);
     const lift = await anUploadedLift(sam, { weightKg: 140 });

@@ -66,15 +66,14 @@ export class LiftsService {
     if (edit.performedAt) this.refuseFutureDay(edit.performedAt);
     return this.changes.apply({ userId, kind: 'lifts' }, async (tx) => {
       const before = await readLift(tx, userId, id);
-      const after = { ...before, ...edit };
-      const raisesFilmedWeight =
-        before.videoKey !== null && isHeavier(after.weightKg, before.weightKg);
+      const weight = editWeight(before, edit.weightKg ?? before.weightKg);
+      const after = { ...before, ...edit, ...weight };
       await tx
         .update(lifts)
         .set({
           ...edit,
+          ...weight,
           ...figuresOf(after),
-          weightRaised: before.weightRaised || raisesFilmedWeight,
           updatedAt: nextUpdatedAt(this.clock.now()),
         })
         .where(eq(lifts.id, id));
@@ -103,6 +102,13 @@ export class LiftsService {
       throw invalidFields({ performedAt: FUTURE_DAY_MESSAGE });
     }
   }
+}
+
+/** A rise too small to count is not stored on a filmed lift, or many of them would add up to one. */
+function editWeight(lift: Lift, weightKg: number): Pick<Lift, 'weightKg' | 'weightRaised'> {
+  if (lift.videoKey === null) return { weightKg, weightRaised: false };
+  if (isHeavier(weightKg, lift.weightKg)) return { weightKg, weightRaised: true };
+  return { weightKg: Math.min(weightKg, lift.weightKg), weightRaised: lift.weightRaised };
 }
 
 async function wasDeleted(tx: Transaction, userId: string, id: string): Promise<boolean> {
