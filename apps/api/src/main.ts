@@ -20,6 +20,8 @@ const COMMANDS: Record<string, (settings: Settings) => Promise<void>> = {
 async function serve(settings: Settings, roles: { api: boolean; worker: boolean }): Promise<void> {
   await Promise.all(['ffmpeg', 'ffprobe'].map(requireProgram));
   const logger = createLogger('info');
+  // pg-boss's scheduler leaves its last query unawaited, so a dropped connection would be fatal.
+  process.on('unhandledRejection', (err) => logger.error({ err }, 'Work in the background failed'));
   const entry = new URL('analyser-process.js', import.meta.url);
   const analyser = new AnalyserPool({ entry, size: settings.ANALYSERS, logger });
   const server = await createServer(settings, {

@@ -5,6 +5,7 @@ import {
   type OnApplicationShutdown,
   type OnModuleDestroy,
 } from '@nestjs/common';
+import { minutesInYear } from 'date-fns/constants';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 
@@ -19,6 +20,8 @@ import { JobWorker, type JobHandler } from './job-worker';
 const POOL_SIZE = 2;
 /** A handler decides when to give up, since giving up has to be recorded too, and that can fail. */
 const RETRY_LIMIT = 1_000_000;
+/** pg-boss would drop a job that has waited a fortnight, as those in an old backup have. */
+const RETENTION_MINUTES = 10 * minutesInYear;
 /** pg-boss itself looks at the schedules only twice a minute. */
 const SCHEDULE_POLL_MS = 5000;
 
@@ -89,7 +92,11 @@ export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy, OnAppl
       await this.boss.start();
       for (const { queue, cron } of this.handlers) {
         // A short queue holds one waiting job at most, so missed times do not pile up.
-        await this.boss.createQueue(queue, { name: queue, policy: cron ? 'short' : 'standard' });
+        await this.boss.createQueue(queue, {
+          name: queue,
+          policy: cron ? 'short' : 'standard',
+          retentionMinutes: RETENTION_MINUTES,
+        });
         if (cron) await this.boss.schedule(queue, cron);
       }
     });
