@@ -189,6 +189,18 @@ describe('limits', () => {
     expect(await json(reply)).toEqual({ message: IMPORT_TOO_BIG_MESSAGE });
   });
 
+  test('a file over 20 MB that does not announce its size is told the same', async () => {
+    const { token } = await server.signUp();
+    const headers = { authorization: `Bearer ${token}`, 'content-type': 'text/csv' };
+
+    const upload = request(`${server.url}/lifts/import`, { method: 'POST', headers });
+    onTestFinished(() => void upload.destroy());
+    upload.write(Buffer.alloc(MAX_IMPORT_BYTES + 1));
+    const [reply] = await once(upload, 'response');
+
+    expect(await json(reply)).toEqual({ message: IMPORT_TOO_BIG_MESSAGE });
+  });
+
   test('a body that is not CSV is a 415', async () => {
     expect((await (await server.signUp()).post('/lifts/import', { sets: [] })).status).toBe(415);
   });

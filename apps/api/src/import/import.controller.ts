@@ -23,18 +23,10 @@ import readBody from 'raw-body';
 
 import { UserId } from '../auth/auth.guard';
 import { Answers } from '../http/open-api';
-import type { Limit } from '../limits/limits';
+import { IMPORTS_PER_LIFTER } from '../limits/limits';
 import { RateLimiter } from '../limits/rate-limiter';
 import { ExportService } from './export.service';
 import { ImportService } from './import.service';
-
-/** One import is up to four requests, and the largest file costs the server a few seconds. */
-const IMPORTS_PER_LIFTER: Limit = {
-  name: 'imports',
-  uses: 240,
-  hours: 1,
-  problem: 'Too many files have been sent.',
-};
 
 @Controller('lifts')
 export class ImportController {
@@ -72,8 +64,9 @@ function readCsvBody(request: Request): Promise<Buffer> {
   if (request.is('text/csv') === false) {
     throw new UnsupportedMediaTypeException('Send the file as text/csv.');
   }
-  if (Number(request.get('content-length')) > MAX_IMPORT_BYTES) {
-    throw new PayloadTooLargeException(IMPORT_TOO_BIG_MESSAGE);
-  }
-  return readBody(request, { limit: MAX_IMPORT_BYTES });
+  const size = { length: request.get('content-length'), limit: MAX_IMPORT_BYTES };
+  return readBody(request, size).catch((error: unknown) => {
+    const isTooBig = error instanceof Error && 'limit' in error;
+    throw isTooBig ? new PayloadTooLargeException(IMPORT_TOO_BIG_MESSAGE) : error;
+  });
 }

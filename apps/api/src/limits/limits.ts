@@ -46,3 +46,11 @@ export const UPLOADS_PER_LIFTER: Limit = {
   hours: 1,
   problem: 'Too many videos have been sent.',
 };
+
+/** One import is up to four requests, and the largest file costs the server a few seconds. */
+export const IMPORTS_PER_LIFTER: Limit = {
+  name: 'imports',
+  uses: 240,
+  hours: 1,
+  problem: 'Too many files have been sent.',
+};
