@@ -63,8 +63,8 @@ export class EntryRefresher implements OnModuleInit {
       .values({ userId, changedAt })
       .onConflictDoUpdate({ target: staleLifters.userId, set: { changedAt } });
 
-    // Saving a set does not wait for the board. Opting out and deleting must show at once.
-    if (kind !== 'lifts') await refreshIfStale(tx, userId);
+    // A refresh reads the whole log, so only the changes that must show at once wait for one.
+    if (kind === 'opt-in' || kind === 'lift-deleted') await refreshIfStale(tx, userId);
     else if (!hasJob) await this.jobs.enqueue(tx, REFRESH_QUEUE, { userId }, REFRESH_TIMING);
   }
 

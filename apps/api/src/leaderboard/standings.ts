@@ -31,7 +31,7 @@ export interface Standing extends Result {
 const RESULT_IN: Record<BoardCategory, (lifts: BoardLift[]) => Result | null> = {
   heaviest: (lifts) => best(lifts, (lift) => lift.weightKg),
   e1rm: (lifts) => best(lifts, (lift) => lift.est1rmKg),
-  form: (lifts) => best(lifts, (lift) => lift.formScore),
+  form: bestForm,
   volume: (lifts) => total(lifts, sum(lifts.map((lift) => lift.volumeKg))),
   consistency: (lifts) => total(lifts, new Set(lifts.map((lift) => lift.performedAt)).size),
 };
@@ -72,16 +72,15 @@ function isPlausible(lift: BoardLift, bodyweightKg: number | null): boolean {
 }
 
 /** Where several lifts share the best value, one verified lift earns the mark. */
-function best(lifts: BoardLift[], valueOf: (lift: BoardLift) => number | null): Result | null {
-  const results = lifts.flatMap((lift) => {
-    const value = valueOf(lift);
-    return value === null ? [] : { value, verified: lift.verified };
-  });
-  if (results.length === 0) return null;
+function best(lifts: BoardLift[], valueOf: (lift: BoardLift) => number): Result {
+  const value = Math.max(...lifts.map(valueOf));
+  const isBest = (lift: BoardLift): boolean => sortKeyOf(valueOf(lift)) === sortKeyOf(value);
+  return { value, verified: lifts.some((lift) => lift.verified && isBest(lift)) };
+}
 
-  const value = Math.max(...results.map((result) => result.value));
-  const tied = results.filter((result) => sortKeyOf(result.value) === sortKeyOf(value));
-  return { value, verified: tied.some((result) => result.verified) };
+function bestForm(lifts: BoardLift[]): Result | null {
+  const scored = lifts.filter((lift) => lift.formScore !== null);
+  return scored.length === 0 ? null : best(scored, (lift) => lift.formScore ?? 0);
 }
 
 function total(lifts: BoardLift[], value: number): Result {

@@ -7,7 +7,7 @@ import { notSignedIn } from '../http/refusals';
 
 export interface LifterChange {
   userId: string;
-  kind: 'profile' | 'lifts' | 'lift-deleted';
+  kind: 'profile' | 'opt-in' | 'lifts' | 'lift-deleted';
 }
 
 type Listener = (tx: Transaction, change: LifterChange) => Promise<void>;

@@ -26,7 +26,8 @@ export class ProfileService {
 
   /** The first edit completes Setup, for which only the name has no default. */
   edit(userId: string, edit: ProfileEdit): Promise<UserProfile> {
-    return this.changes.apply({ userId, kind: 'profile' }, async (tx) => {
+    const kind = edit.leaderboardOptIn === undefined ? 'profile' : 'opt-in';
+    return this.changes.apply({ userId, kind }, async (tx) => {
       const [before] = await tx.select().from(profiles).where(eq(profiles.userId, userId));
       const displayName = edit.displayName ?? before?.displayName;
       if (!displayName) throw invalidFields({ displayName: 'Enter a name.' });

@@ -14,8 +14,9 @@ beforeEach(() => setFontScale(1));
 /** Saves the sets, and waits until the server has ranked them. */
 async function saveRanked(lifter, ...sets) {
   for (const set of sets) await lifter.saveLift({ performedAt: today, ...set });
-  // A change to the profile is ranked before it is answered, along with all that came before.
-  await lifter.patch('/me', {});
+  // Opting in or out is ranked before it is answered, along with all that came before.
+  const { leaderboardOptIn } = (await lifter.get('/me')).body;
+  await lifter.patch('/me', { leaderboardOptIn });
 }
 
 async function openBoardAfter(sets, profile = {}) {
