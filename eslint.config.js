@@ -55,6 +55,11 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-deprecated': 'off' },
   },
   {
+    // Nest declares its plain options object as a class.
+    files: ['apps/api/src/server.ts'],
+    rules: { '@typescript-eslint/no-unsafe-class-instance-assignment': 'off' },
+  },
+  {
     // Tests and tool settings carry no types, so they get the rules that need none.
     files: [...TESTS, '**/*.js'],
     extends: [tseslint.configs.disableTypeChecked],
