@@ -10,8 +10,7 @@ import { drawLifterVideo } from '../../dev/drawn-lifter';
 import { anEmail } from '../support/lifter';
 import { startTestServer } from '../support/test-server';
 import { scratchPath } from '../support/videos';
-
-const COLD_BUNDLE_MS = 600_000;
+import { COLD_BUNDLE_MS } from '../support/wait-for';
 
 const deadlifts = scratchPath();
 const squats = scratchPath();
