@@ -2,7 +2,7 @@ import type { Models } from '../pose/models';
 import { stepsBetween } from '../series';
 import type { FrameStore } from '../video/frame-store';
 import { figureOf, type Figure } from './figure';
-import { cropAround, findPlatform, isSamePlatform, type Platform } from './platform';
+import { cropAround, type Platform } from './platform';
 
 /** The fastest pull lasts longer than this, so none can pass unnoticed. */
 const SECONDS_APART = 0.4;
@@ -19,26 +19,12 @@ export interface Lifter {
   figures: Figure[];
 }
 
-/** The quick look: whoever is on the platform, through the whole clip. */
+/** The quick look: whoever is on the platform, twice as often around anything that rises. */
 export async function followLifter(
   frames: FrameStore,
   models: Models,
-  guess: Platform,
-): Promise<Lifter> {
-  const figures = await watchPlatform(frames, models, guess);
-  const platform = findPlatform(figures) ?? guess;
-  if (isSamePlatform(guess, platform)) return { platform, figures };
-
-  // A distant lifter is only a few pixels tall in the survey, so its guess can be well off.
-  return { platform, figures: await watchPlatform(frames, models, platform) };
-}
-
-/** Looks at an even pace, then twice as often around anything that rose. */
-async function watchPlatform(
-  frames: FrameStore,
-  models: Models,
   platform: Platform,
-): Promise<Figure[]> {
+): Promise<Lifter> {
   const crop = cropAround(platform, INPUT);
   const seen = new Map<number, Figure>();
 
@@ -55,7 +41,7 @@ async function watchPlatform(
   const first = await lookAt(
     stepsBetween(0, frames.durationSeconds + SECONDS_APART, SECONDS_APART),
   );
-  return lookAt(momentsAroundRises(first, platform.bodyLength));
+  return { platform, figures: await lookAt(momentsAroundRises(first, platform.bodyLength)) };
 }
 
 function momentsAroundRises(figures: Figure[], bodyLength: number): number[] {

@@ -1,4 +1,3 @@
-import { median } from '@chalkline/shared';
 import type { Size } from '../geometry';
 import type { Crop } from '../pose/crop';
 import type { Models } from '../pose/models';
@@ -7,10 +6,9 @@ import type { FrameStore } from '../video/frame-store';
 import { shrink, type Picture } from '../video/picture';
 import { figureOf, type Figure } from './figure';
 
-/** A first look at the whole picture, a few times over the clip. */
-export interface Survey {
-  figures: Figure[];
-  /** The bright end of a typical frame, from video's black of 16 to its white of 235. */
+/** One look at the whole picture. */
+export interface Glance extends Figure {
+  /** The bright end of the frame, from video's black of 16 to its white of 235. */
   highlights: number;
 }
 
@@ -21,17 +19,24 @@ const MIN_LOOKS = 8;
 const INPUT_PIXELS = 200 * 200;
 const STRIDE = 32;
 
-export async function surveyClip(frames: FrameStore, models: Models): Promise<Survey> {
+export function surveyMoments(durationSeconds: number): number[] {
+  const looks = Math.max(MIN_LOOKS, Math.round(durationSeconds / SECONDS_APART));
+  return evenlySpaced(0, durationSeconds, looks);
+}
+
+export async function survey(
+  frames: FrameStore,
+  models: Models,
+  moments: number[],
+): Promise<Glance[]> {
   const crop = wholePicture(frames.size);
-  const looks = Math.max(MIN_LOOKS, Math.round(frames.durationSeconds / SECONDS_APART));
-  const figures: Figure[] = [];
-  const highlights: number[] = [];
-  for (const seconds of evenlySpaced(0, frames.durationSeconds, looks)) {
+  const glances: Glance[] = [];
+  for (const seconds of moments) {
     const frame = await frames.frameAt(seconds);
-    highlights.push(highlightsOf(frame));
-    figures.push(figureOf({ seconds, pose: await models.quickPose(frame, crop) }));
+    const figure = figureOf({ seconds, pose: await models.quickPose(frame, crop) });
+    glances.push({ ...figure, highlights: highlightsOf(frame) });
   }
-  return { figures, highlights: median(highlights) };
+  return glances;
 }
 
 function wholePicture(picture: Size): Crop {

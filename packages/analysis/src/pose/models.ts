@@ -19,7 +19,8 @@ const MAX_THREADS = 2;
 
 export async function loadModels(modelsDir: string): Promise<Models> {
   const threads = Math.min(MAX_THREADS, availableParallelism());
-  const lightning = await loadNetwork(LIGHTNING, modelsDir, threads);
+  // Lightning runs while ffmpeg has the other core.
+  const lightning = await loadNetwork(LIGHTNING, modelsDir, 1);
   const thunder = await loadNetwork(THUNDER, modelsDir, threads);
   const blazePose = await loadNetwork(BLAZEPOSE, modelsDir, threads);
 
