@@ -15,6 +15,7 @@ test.each([
   ['21 characters', 'x'.repeat(21)],
   ['a line break', 'Sam\nLee'],
   ['a direction override', 'Sam\u202EeeL'],
+  ['only blank letters', '\u3164\u3164\u3164'],
   ['nothing visible', '\u200B\u200B\u200B'],
 ])('a name with %s is refused', (_, name) => {
   expect(displayNameSchema.safeParse(name).success).toBe(false);

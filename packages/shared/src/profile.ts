@@ -8,7 +8,8 @@ export const BODYWEIGHT_RANGE: WeightRange = { minKg: 20, maxKg: 400 };
 
 /** Controls, line breaks and direction overrides could garble the rows around a name. */
 const DISRUPTIVE = /[\p{Cc}\p{Cs}\u2028-\u202E\u2066-\u2069]/u;
-const VISIBLE = /[\p{L}\p{N}\p{P}\p{S}]/u;
+/** A few letters, such as the Hangul filler, are drawn as nothing. */
+const VISIBLE = /(?!\p{Default_Ignorable_Code_Point})[\p{L}\p{N}\p{P}\p{S}]/u;
 
 export const displayNameSchema = z
   .string('Enter a name.')
