@@ -29,7 +29,7 @@ export async function dropDatabase(name: string): Promise<void> {
 }
 
 /** Not done with `URL`, which refuses a socket's address such as `postgres://me@/db?host=/run`. */
-export function withDatabase(serverUrl: string, name: string): string {
+function withDatabase(serverUrl: string, name: string): string {
   return serverUrl.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
 

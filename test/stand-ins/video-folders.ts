@@ -1,6 +1,5 @@
-import { Blob } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
+import { openAsBlob } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import type { VideoFolder } from '../../apps/mobile/src/device/video-folder';
@@ -25,7 +24,7 @@ export function createVideoFolders() {
         const uri = uriOf(name);
         if (!uri) return null;
         const form = new FormData();
-        form.append('video', new Blob([await readFile(fileURLToPath(uri))]), name);
+        form.append('video', await openAsBlob(fileURLToPath(uri)), name);
         return form;
       },
       uriOf: async (name) => String(uriOf(name)),

@@ -45,7 +45,7 @@ export const liftEditSchema = liftFieldsSchema.partial();
 export type LiftEdit = z.infer<typeof liftEditSchema>;
 
 /** `pending_upload` and `uploading` are known only to the phone. */
-export const liftStatusSchema = z.enum([
+const liftStatusSchema = z.enum([
   'logged',
   'pending_upload',
   'uploading',
@@ -53,7 +53,6 @@ export const liftStatusSchema = z.enum([
   'analysed',
   'failed',
 ]);
-export type LiftStatus = z.infer<typeof liftStatusSchema>;
 
 export const liftSchema = z.object({
   id: z.string(),

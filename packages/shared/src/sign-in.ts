@@ -5,7 +5,7 @@ export const CODE_MINUTES = 10;
 
 const EMAIL_MESSAGE = 'Enter an e-mail address, such as sam@example.com.';
 
-export const emailSchema = z
+const emailSchema = z
   .string(EMAIL_MESSAGE)
   .trim()
   .toLowerCase()
