@@ -15,6 +15,9 @@ const THOUSAND_OR_DECIMAL = /^1[.,]\d{3}$/;
 /** A spreadsheet's number format can write the unit into each cell. */
 const TRAILING_UNIT = /(?<=\d\s?)(kgs?|lbs?)$/i;
 
+/** In kilograms and in pounds alike. */
+const SMALLEST_PLATE = 1.25;
+
 interface Weight {
   /** As the file writes it. */
   figure: string;
@@ -27,8 +30,9 @@ export function readWeightKg(row: Row, givenUnit: Unit | undefined): number {
   const weights = row.header.weights
     .map(({ index, unit }) => readWeight(row, row.cells[index] ?? '', unit))
     .filter(({ value }) => value !== 0);
-  // Of one weight in both units, the figure with fewer decimals is the one that was typed.
-  const weight = minBy(weights, ({ value }) => decimalsOf(value));
+  // Of one weight in both units, the typed figure is the one that plates make, or else the rounder.
+  const loadable = weights.filter(({ value }) => value % SMALLEST_PLATE === 0);
+  const weight = minBy(loadable.length > 0 ? loadable : weights, ({ value }) => decimalsOf(value));
   if (!weight) return 0;
 
   const unit = weight.unit ?? readUnit(row, cellOf(row, 'unit')) ?? givenUnit;

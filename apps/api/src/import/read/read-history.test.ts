@@ -49,6 +49,14 @@ describe('units', () => {
     expect(sets).toMatchObject([{ weightKg: toKg(315, 'lb') }]);
   });
 
+  test('a converted column that a spreadsheet rounded gives way to the typed one', async () => {
+    const file = ['Date,Exercise,Reps,Weight (kg),Weight (lbs)', '2025-02-17,Deadlift,3,142.5,314'];
+
+    const { sets } = await read(file);
+
+    expect(sets).toMatchObject([{ weightKg: 142.5 }]);
+  });
+
   test('1,005 lb is refused, since its comma could mean two things', async () => {
     const file = ['Date;Exercise;Reps;Weight', '2025-02-17;Deadlift;1;1,005'];
 
