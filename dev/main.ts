@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 
 import { addressForPhones } from './address-for-phones';
 import { DEMO_LIFTER } from './demo/lifters';
-import { seedDemo } from './demo/seed';
+import { filmSets, seedLogs } from './demo/seed';
 import { startDevServer } from './dev-server';
 import { PHONE_APP, PREVIEW_APP, runExpo } from './expo';
 import { requireDatabase, requireFfmpeg } from './requirements';
@@ -25,10 +25,12 @@ async function develop(stop: AbortController): Promise<void> {
   });
 
   try {
-    await seedDemo(server.app);
-    if (stop.signal.aborted) return;
+    const toFilm = await seedLogs(server.app);
     printWelcome(host, apiUrl);
-    await serveApps(apiUrl, stop);
+    const filming = filmSets(server.app, toFilm, stop.signal).catch((error: unknown) => {
+      if (!stop.signal.aborted) console.error('The demo is missing some videos:', error);
+    });
+    await Promise.all([serveApps(apiUrl, stop), filming]);
   } finally {
     await server.close();
   }

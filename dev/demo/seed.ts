@@ -1,5 +1,3 @@
-import { rename } from 'node:fs/promises';
-
 import type { SignedIn } from '@chalkline/shared';
 import type { INestApplication } from '@nestjs/common';
 
@@ -9,18 +7,40 @@ import { addLifts } from '../../apps/api/src/lifts/add-lifts';
 import { LiftsService } from '../../apps/api/src/lifts/lifts.service';
 import { ProfileService } from '../../apps/api/src/profile/profile.service';
 import { UploadService } from '../../apps/api/src/upload/upload.service';
-import { drawLifterVideo } from '../drawn-lifter';
+import { drawLifterVideo, type DrawingOptions } from '../drawn-lifter';
 import { DEMO_LIFTER, RIVALS, type DemoLifter } from './lifters';
 import { trainingOf } from './training';
 
 const SESSIONS_PER_VIDEO = 5;
 
-/** Fills each demo lifter's empty log. Their videos are queued for the analyser like any other. */
-export async function seedDemo(app: INestApplication): Promise<void> {
+interface SetToFilm {
+  userId: string;
+  liftId: string;
+  video: DrawingOptions;
+}
+
+/** Fills each demo lifter's empty log, and gives the new sets that are to have a video. */
+export async function seedLogs(app: INestApplication): Promise<SetToFilm[]> {
+  const toFilm: SetToFilm[] = [];
   for (const lifter of [DEMO_LIFTER, ...RIVALS]) {
     const { userId } = await signInAs(app, lifter.email);
     const log = await app.get(LiftsService).list(userId);
-    if (log.length === 0) await seedLifter(app, userId, lifter);
+    if (log.length === 0) toFilm.push(...(await seedLog(app, userId, lifter)));
+  }
+  return toFilm;
+}
+
+/** Draws each video and uploads it, so that the real analyser scores it like any other. */
+export async function filmSets(
+  app: INestApplication,
+  sets: SetToFilm[],
+  signal?: AbortSignal,
+): Promise<void> {
+  for (const { userId, liftId, video } of sets) {
+    if (signal?.aborted) return;
+    await app.get(UploadService).upload(userId, liftId, async (path) => {
+      await drawLifterVideo(path, video);
+    });
   }
 }
 
@@ -29,13 +49,12 @@ export async function signInAs(app: INestApplication, email: string): Promise<Si
   return sessions.startWithCode({ email, code: await sessions.createCode(email) });
 }
 
-async function seedLifter(
+async function seedLog(
   app: INestApplication,
   userId: string,
   lifter: DemoLifter,
-): Promise<void> {
+): Promise<SetToFilm[]> {
   const { displayName, bodyweightKg, videos } = lifter;
-  console.log(`Writing the demo log of ${displayName}…`);
   const now = new Date();
   const sessions = trainingOf(lifter, now);
 
@@ -44,12 +63,8 @@ async function seedLifter(
     .get(LifterChanges)
     .apply({ userId, kind: 'lifts' }, (tx) => addLifts(tx, userId, sessions.flat(), now));
 
-  for (const [index, video] of videos.entries()) {
+  return videos.flatMap((video, index) => {
     const topSet = sessions[index * SESSIONS_PER_VIDEO]?.[0];
-    if (!topSet) break;
-    await app.get(UploadService).upload(userId, topSet.id, async (path) => {
-      await drawLifterVideo(`${path}.mp4`, { ...video, reps: topSet.reps });
-      await rename(`${path}.mp4`, path);
-    });
-  }
+    return topSet ? { userId, liftId: topSet.id, video: { ...video, reps: topSet.reps } } : [];
+  });
 }

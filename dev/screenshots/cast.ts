@@ -9,7 +9,7 @@ import { LiftsService } from '../../apps/api/src/lifts/lifts.service';
 import { lifts } from '../../apps/api/src/lifts/lifts.tables';
 import { ProfileService } from '../../apps/api/src/profile/profile.service';
 import { DEMO_LIFTER } from '../demo/lifters';
-import { seedDemo, signInAs } from '../demo/seed';
+import { filmSets, seedLogs, signInAs } from '../demo/seed';
 import type { Scene } from './scenes';
 
 export interface Cast {
@@ -19,7 +19,7 @@ export interface Cast {
 
 /** Fills an empty server with the lifters that the scenes need. */
 export async function prepareCast(app: INestApplication): Promise<Cast> {
-  await seedDemo(app);
+  await filmSets(app, await seedLogs(app));
   const { orm } = app.get(Database);
   while ((await orm.$count(lifts, eq(lifts.playback, 'pending'))) > 0) await sleep(500);
 
