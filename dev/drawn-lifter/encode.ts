@@ -26,5 +26,5 @@ export async function encodeVideo(
   const input = Readable.from(pixelsOf(pictures), { objectMode: false });
   await execa({ input })`ffmpeg -v error -y
     -f rawvideo -pixel_format rgba -video_size ${width}x${height} -framerate ${fps} -i pipe:0
-    -c:v libx264 -preset superfast -crf 20 -pix_fmt yuv420p -movflags +faststart -f mp4 -f mp4 file:${path}`;
+    -c:v libx264 -preset superfast -crf 20 -pix_fmt yuv420p -movflags +faststart -f mp4 file:${path}`;
 }
