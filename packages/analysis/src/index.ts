@@ -4,4 +4,3 @@ export {
   type Analyser,
   type AnalysisResult,
 } from './analyser';
-export { UnreadableVideoError } from './video';

@@ -1,3 +1,4 @@
+import { TRACK_JOINTS } from '@chalkline/shared';
 import type { Circle, Point, Size } from './geometry';
 
 /** In the order that MoveNet gives them. */
@@ -7,18 +8,7 @@ export const JOINT_NAMES = [
   'rightEye',
   'leftEar',
   'rightEar',
-  'leftShoulder',
-  'rightShoulder',
-  'leftElbow',
-  'rightElbow',
-  'leftWrist',
-  'rightWrist',
-  'leftHip',
-  'rightHip',
-  'leftKnee',
-  'rightKnee',
-  'leftAnkle',
-  'rightAnkle',
+  ...TRACK_JOINTS,
 ] as const;
 export type JointName = (typeof JOINT_NAMES)[number];
 

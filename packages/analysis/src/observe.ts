@@ -20,7 +20,7 @@ export async function observeSet(
   models: Models,
   onProgress?: (share: number) => void,
 ): Promise<ObservedSet | FailureReason> {
-  onProgress?.(0);
+  frames.onAdvance = (share) => onProgress?.(SHARE_BEFORE_CLOSE_LOOK * share);
   const { glances, lifter } = await findLifter(frames, models);
   const highlights = median(glances.map((glance) => glance.highlights));
   const whyUnseen = highlights < HIGHLIGHTS.poor ? 'video too dark' : 'no lifter detected';

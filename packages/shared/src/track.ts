@@ -3,7 +3,7 @@ import { z } from 'zod';
 /** Points are whole thousandths of the upright picture, which keeps a minute's track small. */
 export const TRACK_SCALE = 1000;
 
-/** The order of each frame's `joints`. */
+/** The order of each frame's `joints`, which is also MoveNet's. */
 export const TRACK_JOINTS = [
   'leftShoulder',
   'rightShoulder',

@@ -15,6 +15,9 @@ const FRAMES_TO_SPARE = 48;
 /** Every clip is scaled to this area. It leaves a lifter about as tall as the models' input. */
 const KEPT_PIXELS = 768 * 432;
 
+/** Enough to keep two cores busy. Each further one holds more 4K frames in memory. */
+const DECODING_THREADS = '4';
+
 export interface Decoder {
   /** The time of the next frame, once it is in the file. Null after the last. */
   nextFrame(): Promise<number | null>;
@@ -67,7 +70,7 @@ function decodingArguments(path: string, video: VideoInfo): string[] {
   const frames = '[f=rawvideo:flush_packets=1:onfail=abort]pipe:3';
   const milliseconds = '[f=mkvtimestamp_v2:flush_packets=1:onfail=abort]pipe:1';
   return [
-    ...['-v', 'error', '-threads', '2', '-filter_threads', '1'],
+    ...['-v', 'error', '-threads', DECODING_THREADS, '-filter_threads', '1'],
     ...(video.framesPerSecond >= FRAMES_TO_SPARE ? ['-skip_frame', 'noref'] : []),
     // Turning a frame costs far less once it has been chosen and made small.
     '-noautorotate',

@@ -14,6 +14,9 @@ import { UnreadableVideoError } from './unreadable';
  * in a scratch file, so memory does not grow with the clip's length.
  */
 export class FrameStore {
+  /** Told what share of the clip has been read so far. */
+  onAdvance?: (share: number) => void;
+
   private readonly times: number[] = [];
   private readonly pixels: Uint8Array;
 
@@ -50,7 +53,8 @@ export class FrameStore {
 
   async close(): Promise<void> {
     await this.decoder.stop();
-    await this.file.close();
+    // The system can take a fifth of a second to free the file, and no result need wait for that.
+    void Promise.allSettled([this.file.close()]);
   }
 
   private async decodePast(seconds: number): Promise<void> {
@@ -59,6 +63,7 @@ export class FrameStore {
       const time = await this.decoder.nextFrame();
       if (time === null) break;
       this.times.push(time);
+      this.onAdvance?.(Math.min(1, time / this.durationSeconds));
     }
     if (this.times.length === 0) throw new UnreadableVideoError('damaged');
   }
