@@ -1,10 +1,9 @@
-import { formatFigure, MAX_LIFTS_PER_ACCOUNT, type NewLift } from '@chalkline/shared';
+import { figuresOf, formatFigure, MAX_LIFTS_PER_ACCOUNT, type NewLift } from '@chalkline/shared';
 import { eq } from 'drizzle-orm';
 
 import { inBatches } from '../db/batches';
 import type { Transaction } from '../db/database';
 import { invalidFields } from '../http/refusals';
-import { figuresOf } from './computed-fields';
 import { lifts } from './lifts.tables';
 import { refreshRecords } from './refresh-records';
 

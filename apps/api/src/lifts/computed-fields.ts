@@ -1,16 +1,9 @@
-import { estimatedMaxKg, isVerified, volumeKg, type Lift } from '@chalkline/shared';
+import { isVerified } from '@chalkline/shared';
 import { eq, sql, type SQL } from 'drizzle-orm';
 
 import { analyses } from '../analysis/analysis.tables';
 import type { Transaction } from '../db/database';
 import { lifts } from './lifts.tables';
-
-export function figuresOf({
-  weightKg,
-  reps,
-}: Pick<Lift, 'weightKg' | 'reps'>): Pick<Lift, 'est1rmKg' | 'volumeKg'> {
-  return { est1rmKg: estimatedMaxKg(weightKg, reps), volumeKg: volumeKg(weightKg, reps) };
-}
 
 /** Phones tell a lift's versions apart by `updatedAt`, so it advances even if clocks disagree. */
 export function nextUpdatedAt(now: Date): SQL {

@@ -1,5 +1,6 @@
 import {
   EARLIEST_DAY,
+  figuresOf,
   FUTURE_DAY_MESSAGE,
   isHeavier,
   latestTodayOnEarth,
@@ -18,7 +19,7 @@ import { LifterChanges } from '../lifters/lifter-changes';
 import { MediaStore } from '../media/media-store';
 import { Clock } from '../parts';
 import { addLifts } from './add-lifts';
-import { figuresOf, nextUpdatedAt, refreshVerified } from './computed-fields';
+import { nextUpdatedAt, refreshVerified } from './computed-fields';
 import { deletedLifts, lifts } from './lifts.tables';
 import { noSuchLift, readLift, readLog, readLogVersion } from './read-lifts';
 import { refreshRecords } from './refresh-records';

@@ -1,11 +1,4 @@
-import {
-  createRecordJudge,
-  estimatedMaxKg,
-  isHeavier,
-  volumeKg,
-  type Lift,
-  type LiftFields,
-} from '@chalkline/shared';
+import { createRecordJudge, figuresOf, isHeavier, type Lift } from '@chalkline/shared';
 
 import { hasVideoOnServer, replaceLift, type LoggedLift } from './logged-lift';
 import type { Change, Queue, QueuedVideo } from './stored-queue';
@@ -96,8 +89,4 @@ function filmed(lift: LoggedLift, video: QueuedVideo, isUploading: boolean): Log
   const onItsWay = isUploading ? 'uploading' : 'pending_upload';
   const status = video.state === 'failed' ? 'failed' : onItsWay;
   return { ...lift, video, status, errorReason: null };
-}
-
-function figuresOf({ weightKg, reps }: LiftFields): Pick<Lift, 'est1rmKg' | 'volumeKg'> {
-  return { est1rmKg: estimatedMaxKg(weightKg, reps), volumeKg: volumeKg(weightKg, reps) };
 }
