@@ -1,6 +1,4 @@
-import { createAnalyser } from '@chalkline/analysis';
-
-import type { AnalysisResult } from './parts';
+import { createAnalyser, type AnalysisResult } from '@chalkline/analysis';
 
 // The entry point of each process in the AnalyserPool, which calls these exports by name.
 

@@ -1,4 +1,4 @@
-import type { Report, Track } from '@chalkline/shared';
+import type { AnalysisResult } from '@chalkline/analysis';
 import { Global, Module, type DynamicModule } from '@nestjs/common';
 import type { JWTVerifyGetKey } from 'jose';
 import type { Logger } from 'pino';
@@ -7,11 +7,6 @@ import type { Settings } from './settings';
 
 export interface Mailer {
   sendSignInCode(email: string, code: string): Promise<void>;
-}
-
-export interface AnalysisResult {
-  report: Report;
-  track: Track | null;
 }
 
 export interface Analyser {

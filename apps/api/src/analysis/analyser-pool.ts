@@ -1,9 +1,10 @@
 import { tmpdir } from 'node:os';
 
+import type { AnalysisResult } from '@chalkline/analysis';
 import type { Logger } from 'pino';
 import { Tinypool } from 'tinypool';
 
-import type { Analyser, AnalysisResult } from '../parts';
+import type { Analyser } from '../parts';
 
 export interface AnalyserPoolOptions {
   /** What each process runs: analyser-process.ts, or its build. */

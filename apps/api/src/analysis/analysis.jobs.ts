@@ -1,3 +1,4 @@
+import type { AnalysisResult } from '@chalkline/analysis';
 import type { VideoInfo } from '@chalkline/analysis/video';
 import { failedReport } from '@chalkline/shared';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
@@ -10,7 +11,7 @@ import { LifterChanges } from '../lifters/lifter-changes';
 import { lifts } from '../lifts/lifts.tables';
 import { MediaStore } from '../media/media-store';
 import { findLiftOfJob } from '../media/video-job';
-import { ANALYSER, Clock, SETTINGS, type Analyser, type AnalysisResult } from '../parts';
+import { ANALYSER, Clock, SETTINGS, type Analyser } from '../parts';
 import { PlaybackJobs } from '../playback/playback.jobs';
 import type { Settings } from '../settings';
 import { storeAnalysis } from './store-analysis';

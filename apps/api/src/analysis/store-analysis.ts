@@ -1,9 +1,9 @@
+import type { AnalysisResult } from '@chalkline/analysis';
 import { eq } from 'drizzle-orm';
 
 import type { Transaction } from '../db/database';
 import { nextUpdatedAt, refreshVerified } from '../lifts/computed-fields';
 import { lifts } from '../lifts/lifts.tables';
-import type { AnalysisResult } from '../parts';
 import { analyses } from './analysis.tables';
 
 /** Gives a lift its analysis, and the status and mark that follow. `tx` comes from `LifterChanges`. */
