@@ -1,7 +1,22 @@
-import type { RepFeedback, ScoredReport, Track, TrackFrame, TrackPoint } from '@chalkline/shared';
+import {
+  ANALYSER_VERSION,
+  tipText,
+  type RepFeedback,
+  type ScoredReport,
+  type Tip,
+  type Track,
+  type TrackFrame,
+  type TrackPoint,
+} from '@chalkline/shared';
 
 const REP_SECONDS = 2;
 const CUE = 'Drag the bar up your legs.';
+const TIP: Tip = {
+  check: 'bar-drift',
+  seen: 'On the last rep, the bar swung away from you.',
+  cue: CUE,
+  drill: 'pause just below the knee.',
+};
 
 /** A plausible set whose last rep lets the bar drift. */
 export function fixedAnalysis(detectedReps: number, changes: Partial<ScoredReport> = {}) {
@@ -9,6 +24,7 @@ export function fixedAnalysis(detectedReps: number, changes: Partial<ScoredRepor
     index === detectedReps - 1 ? driftingRep(index) : cleanRep(index),
   );
   const report: ScoredReport = {
+    analyserVersion: ANALYSER_VERSION,
     errorReason: null,
     overall: 86,
     form: 88,
@@ -17,14 +33,28 @@ export function fixedAnalysis(detectedReps: number, changes: Partial<ScoredRepor
     injuryRisk: 90,
     partlySeen: [],
     view: 'side',
+    cameraDegrees: 5,
+    stance: 'conventional',
+    loadedBar: 'seen',
     verdict: 'A solid set. The bar drifted forward on the last rep.',
     detectedReps,
     reps,
     checks: [
-      { check: 'bar-drift', name: 'Bar drift', value: 6, unit: ' cm', error: 2, howToFilm: null },
+      {
+        check: 'bar-drift',
+        name: 'Bar drift',
+        outcome: 'fault',
+        pointsLost: 14,
+        value: 6,
+        unit: ' cm',
+        error: 2,
+        howToFilm: null,
+      },
       {
         check: 'rounded-back',
         name: 'Back rounding',
+        outcome: 'sound',
+        pointsLost: 0,
         value: 4,
         unit: '%',
         error: 2,
@@ -32,7 +62,8 @@ export function fixedAnalysis(detectedReps: number, changes: Partial<ScoredRepor
       },
     ],
     speedLossPercent: detectedReps > 1 ? 20 : null,
-    tips: [CUE],
+    coaching: [TIP],
+    tips: [tipText(TIP)],
     focus: { check: 'bar-drift', cue: CUE },
     ...changes,
   };
@@ -52,7 +83,11 @@ function cleanRep(index: number): RepFeedback {
     startSeconds,
     lockoutSeconds: startSeconds + 1,
     endSeconds: startSeconds + REP_SECONDS,
+    pullSeconds: 1,
     meanSpeedMps: 0.5,
+    peakSpeedMps: 0.8,
+    distanceM: 0.5,
+    slowestAtPercent: 60,
     faults: [],
     findings: [],
     strengths: ['Your back held its shape from floor to lockout.'],

@@ -30,13 +30,13 @@ function section(heading: string, lines: string[]): string {
 function scoreLines(report: ScoredReport): string[] {
   return SCORES.map(([name, label]) => {
     const note = report.partlySeen.includes(name) ? '  partly seen' : '';
-    return `${label.padEnd(LABEL_WIDTH)} ${String(report[name]).padStart(3)}${note}`;
+    return `${label.padEnd(LABEL_WIDTH)} ${String(report[name] ?? '–').padStart(3)}${note}`;
   });
 }
 
 function repHeading(rep: RepFeedback): string {
   const facts = [
-    rep.completed ? `score ${rep.score}` : 'missed',
+    rep.completed ? `score ${rep.score ?? '–'}` : 'missed',
     `${rep.startSeconds.toFixed(1)} to ${rep.lockoutSeconds.toFixed(1)} s`,
     ...(rep.meanSpeedMps === null ? [] : [`${rep.meanSpeedMps.toFixed(2)} m/s`]),
   ];

@@ -11,6 +11,7 @@ export * from './report';
 export * from './sessions';
 export * from './sign-in';
 export * from './statistics';
+export * from './stored-report';
 export * from './strength';
 export * from './text';
 export * from './track';

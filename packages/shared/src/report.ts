@@ -1,5 +1,10 @@
 import { z } from 'zod';
 
+/** Raised whenever the same video would get other values, since those cannot be compared. */
+export const ANALYSER_VERSION = 2;
+
+export const MAX_TIPS = 3;
+
 export const scoreSchema = z.int().min(0).max(100);
 
 export const scoreNameSchema = z.enum([
@@ -14,9 +19,6 @@ export type ScoreName = z.infer<typeof scoreNameSchema>;
 /** Where a score turns from amber to green, and from red to amber. */
 export const GOOD_SCORE_FROM = 80;
 export const FAIR_SCORE_FROM = 60;
-
-/** The most that a score can be where the back or hips could not be judged. */
-export const PARTLY_SEEN_CAP = 70;
 
 export const failureReasonSchema = z.enum([
   'no lifter detected',
@@ -44,11 +46,15 @@ export type Finding = z.infer<typeof findingSchema>;
 export const repFeedbackSchema = z.object({
   repIndex: z.int().describe('From 1, missed attempts included.'),
   completed: z.boolean(),
-  score: scoreSchema,
+  score: scoreSchema.nullable().describe('Null for a missed attempt, or with nothing judged.'),
   startSeconds: z.number(),
   lockoutSeconds: z.number().describe('For a missed attempt, its highest point.'),
   endSeconds: z.number(),
+  pullSeconds: z.number().describe('From lift-off to lockout.'),
   meanSpeedMps: z.number().nullable(),
+  peakSpeedMps: z.number().nullable(),
+  distanceM: z.number().nullable().describe('How far the bar rose.'),
+  slowestAtPercent: z.number().nullable().describe('Where the bar was slowest, of the way up.'),
   faults: z.array(checkIdSchema),
   findings: z.array(findingSchema),
   strengths: z.array(z.string()),
@@ -61,6 +67,8 @@ export type RepFeedback = z.infer<typeof repFeedbackSchema>;
 export const setCheckSchema = z.object({
   check: checkIdSchema,
   name: z.string().describe('What is measured, such as "Back rounding".'),
+  outcome: z.enum(['sound', 'unclear', 'fault', 'unseen']),
+  pointsLost: z.number().describe('From the overall score. For an unseen check, its allowance.'),
   value: z.number().nullable().describe('Typical of the set. Higher is worse. Null if not seen.'),
   unit: z.string().describe('Written straight after a value, such as "°" or " cm".'),
   error: z.number().describe('A smaller change than this is measurement error.'),
@@ -68,26 +76,46 @@ export const setCheckSchema = z.object({
 });
 export type SetCheck = z.infer<typeof setCheckSchema>;
 
+export const tipSchema = z.object({
+  check: checkIdSchema.nullable().describe('Null for a tip on effort, load or filming.'),
+  seen: z.string().describe('What was seen, as a sentence.'),
+  cue: z.string().describe('The one thing to do about it, as a sentence.'),
+  drill: z.string().nullable().describe('Written to follow "Drill:".'),
+});
+export type Tip = z.infer<typeof tipSchema>;
+
+/** A tip as a report's `tips` holds it. */
+export function tipText({ seen, cue, drill }: Tip): string {
+  return [seen, cue, drill && `Drill: ${drill}`].filter(Boolean).join(' ');
+}
+
+/** A deadlift that was analysed. A score is null where nothing behind it could be judged. */
 export const scoredReportSchema = z.object({
+  analyserVersion: z.int(),
   errorReason: z.null(),
-  overall: scoreSchema,
-  form: scoreSchema,
-  rangeOfMotion: scoreSchema,
-  movementPattern: scoreSchema,
-  injuryRisk: scoreSchema.describe('Higher is safer.'),
-  partlySeen: z.array(scoreNameSchema).describe('The scores that the camera angle capped.'),
+  overall: scoreSchema.nullable().describe('Null with nothing judged, or no rep completed.'),
+  form: scoreSchema.nullable(),
+  rangeOfMotion: scoreSchema.nullable(),
+  movementPattern: scoreSchema.nullable(),
+  injuryRisk: scoreSchema.nullable().describe('Higher is safer.'),
+  partlySeen: z.array(scoreNameSchema).describe('The scores that paid for an unseen check.'),
   view: z.enum(['side', 'angled', 'front']),
+  cameraDegrees: z.number().nullable().describe('0 is side-on, and 90 in line with the lifter.'),
+  stance: z.enum(['conventional', 'sumo']).nullable(),
+  loadedBar: z.enum(['seen', 'absent', 'doubtful']),
   verdict: z.string(),
   detectedReps: z.int(),
   reps: z.array(repFeedbackSchema),
-  checks: z.array(setCheckSchema),
+  checks: z.array(setCheckSchema).describe("Those that apply to the lift's variant."),
   speedLossPercent: z.number().nullable().describe('From the fastest rep to the last.'),
-  tips: z.array(z.string()),
+  coaching: z.array(tipSchema).max(MAX_TIPS).describe('The tips, the most important first.'),
+  tips: z.array(z.string()).describe('`coaching` as sentences.'),
   focus: z.object({ check: checkIdSchema, cue: z.string() }).nullable().describe('The top cue.'),
 });
 export type ScoredReport = z.infer<typeof scoredReportSchema>;
 
 export const failedReportSchema = z.object({
+  analyserVersion: z.int(),
   errorReason: failureReasonSchema,
   overall: z.null(),
   form: z.null(),
@@ -105,6 +133,7 @@ export type Report = z.infer<typeof reportSchema>;
 
 export function failedReport(errorReason: FailureReason): FailedReport {
   return {
+    analyserVersion: ANALYSER_VERSION,
     errorReason,
     overall: null,
     form: null,

@@ -12,6 +12,7 @@ test.each([
   [{ detectedReps: 4 }, 'rep-count'],
   [{ detectedReps: 6 }, 'rep-count'],
   [{ overall: 39 }, 'low-score'],
+  [{ overall: null }, 'no-score'],
   [{ weightRaised: true }, 'weight-raised'],
 ])('%o withholds the mark as %s', (change, reason) => {
   expect(whyNotVerified({ ...earned, ...change })).toBe(reason);

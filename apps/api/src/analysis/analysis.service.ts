@@ -1,4 +1,4 @@
-import type { Analysis, Track } from '@chalkline/shared';
+import { upgradeReport, type Analysis, type Track } from '@chalkline/shared';
 import { Injectable, NotFoundException } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 
@@ -18,7 +18,13 @@ export class AnalysisService {
       .innerJoin(lifts, eq(lifts.id, analyses.liftId))
       .where(isOwnLift(userId, liftId));
     if (!row) throw new NotFoundException('That lift has no analysis.');
-    return { id: row.id, liftId, userId, ...row.report, createdAt: row.createdAt.toISOString() };
+    return {
+      id: row.id,
+      liftId,
+      userId,
+      ...upgradeReport(row.report),
+      createdAt: row.createdAt.toISOString(),
+    };
   }
 
   async getTrack(userId: string, liftId: string): Promise<Track> {

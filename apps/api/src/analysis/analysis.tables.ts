@@ -1,4 +1,4 @@
-import type { FailureReason, Report, Track } from '@chalkline/shared';
+import type { FailureReason, StoredReport, Track } from '@chalkline/shared';
 import { boolean, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { moment } from '../db/columns';
@@ -16,7 +16,7 @@ export const analyses = pgTable('analyses', {
   partlySeen: boolean().notNull(),
   errorReason: text().$type<FailureReason>(),
   /** The scores, the tips and each rep's feedback, which are only ever read together. */
-  report: json().$type<Report>().notNull(),
+  report: json().$type<StoredReport>().notNull(),
   track: json().$type<Track>(),
   createdAt: moment(),
 });

@@ -23,7 +23,6 @@ export async function refreshVerified(tx: Transaction, liftId: string): Promise<
     .innerJoin(analyses, eq(analyses.liftId, lifts.id))
     .where(eq(lifts.id, liftId));
   if (!facts) return;
-  const { overall } = facts;
-  const verified = overall !== null && isVerified({ ...facts, overall });
+  const verified = isVerified(facts);
   await tx.update(lifts).set({ verified }).where(eq(lifts.id, liftId));
 }

@@ -1,4 +1,4 @@
-import { PARTLY_SEEN_CAP, scoredReportSchema, sum } from '@chalkline/shared';
+import { scoredReportSchema, sum } from '@chalkline/shared';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { anObservedSet, aRepWith } from '../../../../test/support/observed-sets';
@@ -76,8 +76,8 @@ test('a missed attempt is listed, but neither counted nor held against the set',
 test('an unseen back caps the scores that depend on it', () => {
   expect(reportOn([{}], { hidden: ['back'] })).toMatchObject({
     partlySeen: ['overall', 'form', 'injuryRisk'],
-    overall: PARTLY_SEEN_CAP,
-    form: PARTLY_SEEN_CAP,
+    overall: 70,
+    form: 70,
     rangeOfMotion: 100,
   });
 });

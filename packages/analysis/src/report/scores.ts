@@ -1,7 +1,10 @@
-import { PARTLY_SEEN_CAP, scoreNameSchema, type ScoreName } from '@chalkline/shared';
+import { scoreNameSchema, type ScoreName } from '@chalkline/shared';
 import { ESSENTIAL_CHECKS } from '../checks';
 import type { Check } from '../checks/check';
 import type { Loss } from './judge';
+
+/** The most that a score can be where the back or hips could not be judged. */
+const PARTLY_SEEN_CAP = 70;
 
 /** A sub-score covers only a few checks, so each of them weighs more there. */
 const SUB_SCORE_WEIGHT = 1.5;

@@ -59,7 +59,7 @@ export function AnalysisReport({ lift, analysis }: AnalysisReportProps): ReactNo
       />
       <RepList analysis={analysis} replay={replay} onWatch={scrollToReplay} />
       <SetAtAGlance analysis={analysis} />
-      <Tips tips={analysis.tips} />
+      <Tips tips={analysis.coaching} />
       <UnseenChecks checks={analysis.checks} />
       <RowGroup>
         <Row

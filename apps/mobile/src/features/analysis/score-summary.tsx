@@ -29,8 +29,8 @@ export function ScoreSummary({ lift, analysis, onExplain }: ScoreSummaryProps): 
   return (
     <View style={styles.summary}>
       <View style={styles.top}>
-        <ScoreRing label={spoken} score={score} tone={tone} size={RING_SIZE}>
-          <Text variant="hero">{score}</Text>
+        <ScoreRing label={spoken} score={score ?? 0} tone={tone} size={RING_SIZE}>
+          <Text variant="hero">{score ?? '–'}</Text>
           <Text variant="label" ink="muted" allowFontScaling={false}>
             {caveats[0] ?? 'Overall'}
           </Text>

@@ -5,7 +5,7 @@ import { scoreTone, type Tone } from '@/theme';
 /** One of a report's five scores, as Analysis and the share card both show it. */
 export interface ShownScore {
   label: string;
-  score: number;
+  score: number | null;
   tone: Tone;
   /** What the number needs beside it to be read rightly. */
   caveats: string[];
@@ -44,6 +44,9 @@ function shownScore(report: ScoredReport, name: ScoreName): ShownScore {
     ...(name === 'injuryRisk' ? ['Higher is safer'] : []),
     ...(partlySeen ? ['Partly seen'] : []),
   ];
-  const spoken = [`${label} ${score} out of 100`, ...caveats].join('. ');
+  const spoken = [
+    score === null ? `${label} not judged` : `${label} ${score} out of 100`,
+    ...caveats,
+  ].join('. ');
   return { label, score, tone: scoreTone(score, partlySeen), caveats, spoken };
 }

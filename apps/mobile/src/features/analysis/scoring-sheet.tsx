@@ -1,9 +1,4 @@
-import {
-  FAIR_SCORE_FROM,
-  GOOD_SCORE_FROM,
-  MIN_VERIFIED_SCORE,
-  PARTLY_SEEN_CAP,
-} from '@chalkline/shared';
+import { FAIR_SCORE_FROM, GOOD_SCORE_FROM, MIN_VERIFIED_SCORE } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,7 +20,8 @@ const TOPICS: { icon: IconName; title: string; words: string }[] = [
   {
     icon: 'eye-off',
     title: 'Partly seen',
-    words: `What the camera missed is neither praised nor faulted. Without your back or hips in sight, a score stops at ${PARTLY_SEEN_CAP}.`,
+    words:
+      'What the camera missed is neither praised nor faulted. It costs a few points, so that a lift in full view scores best.',
   },
   {
     icon: 'shield-checkmark',

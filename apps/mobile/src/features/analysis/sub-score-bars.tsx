@@ -20,10 +20,10 @@ export function SubScoreBars({ analysis }: { analysis: ScoredAnalysis }): ReactN
               </Text>
             </Text>
             <Text variant="strong" ink={tone} style={styles.score}>
-              {score}
+              {score ?? '–'}
             </Text>
           </View>
-          <Meter label={spoken} percent={score} tone={tone} />
+          <Meter label={spoken} percent={score ?? 0} tone={tone} />
         </View>
       ))}
     </Card>

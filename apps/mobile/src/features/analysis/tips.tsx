@@ -1,14 +1,15 @@
+import type { Tip } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Section, Text } from '@/components/ui';
 import { space } from '@/theme';
 
-export function Tips({ tips }: { tips: string[] }): ReactNode {
+export function Tips({ tips }: { tips: Tip[] }): ReactNode {
   return (
     <Section title="Tips for next session">
       {tips.map((tip, index) => (
-        <Tip key={tip} tip={tip} rank={index + 1} />
+        <TipCard key={tip.cue} tip={tip} rank={index + 1} />
       ))}
       <Text variant="small" ink="muted">
         Coaching guidance only. Not medical advice.
@@ -17,17 +18,17 @@ export function Tips({ tips }: { tips: string[] }): ReactNode {
   );
 }
 
-/** A tip is plain text, which may end in a drill. */
-function Tip({ tip, rank }: { tip: string; rank: number }): ReactNode {
-  const [advice, drill] = tip.split(' Drill: ');
+function TipCard({ tip, rank }: { tip: Tip; rank: number }): ReactNode {
+  const { seen, cue, drill } = tip;
   return (
     <Card style={styles.tip}>
       <Text variant="strong" ink="accent">
         {rank}
       </Text>
       <View accessible style={styles.words}>
-        <Text>{advice}</Text>
-        {drill !== undefined && (
+        {seen !== '' && <Text>{seen}</Text>}
+        <Text variant="strong">{cue}</Text>
+        {drill !== null && (
           <Text variant="small" ink="neutral">
             <Text variant="smallStrong" ink="accent">
               Drill:

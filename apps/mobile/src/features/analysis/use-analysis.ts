@@ -1,4 +1,10 @@
-import { analysisSchema, type Lift, type ScoredAnalysis } from '@chalkline/shared';
+import {
+  analysisSchema,
+  upgradeReport,
+  type Lift,
+  type ScoredAnalysis,
+  type StoredReport,
+} from '@chalkline/shared';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApi, type Api } from '@/api/client';
@@ -10,6 +16,8 @@ export function useAnalysis(lift: Lift | undefined): UseQueryResult<ScoredAnalys
   return useQuery({
     queryKey: ['analysis', lift?.id, lift?.analysisId],
     queryFn: lift?.status === 'analysed' ? () => fetchAnalysis(api, lift.id) : skipToken,
+    // The copy on the phone's disk may be from an earlier release.
+    select: readAnalysis,
     // A stored analysis never changes: a new one has a new id.
     staleTime: Infinity,
     ...KEPT_OFFLINE,
@@ -17,7 +25,11 @@ export function useAnalysis(lift: Lift | undefined): UseQueryResult<ScoredAnalys
 }
 
 async function fetchAnalysis(api: Api, liftId: string): Promise<ScoredAnalysis> {
-  const analysis = analysisSchema.parse((await api.get(`/lifts/${liftId}/analysis`)).data);
+  return readAnalysis((await api.get<StoredReport>(`/lifts/${liftId}/analysis`)).data);
+}
+
+function readAnalysis(stored: StoredReport): ScoredAnalysis {
+  const analysis = analysisSchema.parse(upgradeReport(stored));
   if (analysis.errorReason !== null) throw new Error('An analysed lift has no scores.');
   return analysis;
 }

@@ -24,6 +24,7 @@ export function WithheldMark({ lift, analysis }: WithheldMarkProps): ReactNode {
   if (reason === null) return null;
 
   const explanations: Record<WithheldReason, string> = {
+    'no-score': 'The mark needs a form score.',
     'rep-count': `We counted ${countOf(detectedReps, 'rep')}; you logged ${loggedReps}.`,
     'low-score': `The mark needs a score of ${MIN_VERIFIED_SCORE} or more.`,
     'weight-raised': 'The weight was raised after the video was sent.',

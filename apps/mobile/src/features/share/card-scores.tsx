@@ -13,9 +13,9 @@ export function CardScores({ report }: { report: ScoredReport }): ReactNode {
   const { score, tone, caveats, spoken } = overallScore(report);
   return (
     <View style={styles.panel}>
-      <ScoreRing label={spoken} score={score} tone={tone} size={px(320)}>
+      <ScoreRing label={spoken} score={score ?? 0} tone={tone} size={px(320)}>
         <CardText variant="hero" size={120}>
-          {score}
+          {score ?? '–'}
         </CardText>
         <CardText variant="label" ink="muted" size={24}>
           {caveats[0] ?? 'Overall'}
@@ -39,11 +39,11 @@ function ScoreBar({ label, score, tone, caveats: [caveat] }: ShownScore): ReactN
           {caveat !== undefined && <CardText ink="muted" size={24}>{`  ${caveat}`}</CardText>}
         </CardText>
         <CardText variant="hero" ink={tone} size={40}>
-          {score}
+          {score ?? '–'}
         </CardText>
       </View>
       <View style={styles.track}>
-        <View style={[styles.track, { width: `${score}%`, backgroundColor: dark[tone] }]} />
+        <View style={[styles.track, { width: `${score ?? 0}%`, backgroundColor: dark[tone] }]} />
       </View>
     </View>
   );
