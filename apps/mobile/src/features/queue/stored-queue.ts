@@ -40,7 +40,7 @@ export type QueuedVideo = z.infer<typeof queuedVideoSchema>;
 /** What New Set holds before Save: each field's text, and the unit that the weight is typed in. */
 const draftSchema = z.object({
   values: z.record(fieldsSchema.keyof(), z.string()),
-  unit: z.string(),
+  unit: z.enum(['kg', 'lb']),
   fileName: z.string().nullable(),
 });
 export type Draft = z.infer<typeof draftSchema>;

@@ -11,7 +11,7 @@ import { editBetween, valuesOf } from './set-values';
 
 export function EditSetScreen({ lift }: { lift: LoggedLift }): ReactNode {
   const logbook = useLogbook();
-  const { unit } = useProfile();
+  const [unit] = useState(useProfile().unit);
   const [asOpened] = useState(lift);
   const refusal = lift.unsent?.refusal;
   const isFilmed = lift.videoKey !== null || lift.status === 'uploading';
@@ -25,6 +25,7 @@ export function EditSetScreen({ lift }: { lift: LoggedLift }): ReactNode {
   return (
     <SetForm
       values={valuesOf(asOpened, unit)}
+      unit={unit}
       refusal={refusal}
       filmedKg={isFilmed && !lift.weightRaised ? lift.weightKg : undefined}
       saveLabel="Save changes"

@@ -32,7 +32,7 @@ export function NewSetScreen(): ReactNode {
 
   function save(fields: LiftFields): Promise<void> {
     const weightKg = lastLift
-      ? unrounded(fields.weightKg, lastLift.weightKg, unit)
+      ? unrounded(fields.weightKg, lastLift.weightKg, draft.unit)
       : fields.weightKg;
     return logbook.save(liftId, { ...fields, weightKg }, video);
   }
@@ -46,6 +46,7 @@ export function NewSetScreen(): ReactNode {
   return (
     <SetForm
       values={draft.values}
+      unit={draft.unit}
       hasUnsavedWork={!isBlank}
       saveLabel={video === null ? 'Save set' : 'Save and analyse'}
       save={save}

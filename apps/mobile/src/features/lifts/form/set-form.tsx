@@ -1,4 +1,4 @@
-import { liftFieldsSchema, type LiftFields, type Refusal } from '@chalkline/shared';
+import { liftFieldsSchema, type LiftFields, type Refusal, type Unit } from '@chalkline/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   useEffect,
@@ -13,7 +13,6 @@ import { StyleSheet } from 'react-native';
 
 import { Button, FormField, Screen } from '@/components/ui';
 import { useDevice } from '@/device/device';
-import { useProfile } from '@/features/profile/use-profile';
 import { DISCARD, useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useToday } from '@/hooks/use-today';
 
@@ -25,6 +24,8 @@ import { setValuesSchema, type SetValues } from './set-values';
 interface SetFormProps {
   /** What the form opens with. */
   values: SetValues;
+  /** The unit that the weight is written in. The profile's can change under an open form. */
+  unit: Unit;
   /** What the server said against these values. */
   refusal?: Refusal | null;
   filmedKg?: number;
@@ -39,9 +40,8 @@ interface SetFormProps {
 }
 
 /** The form of New Set and of Edit. Its children stand under the weight and reps. */
-export function SetForm({ children, ...props }: PropsWithChildren<SetFormProps>): ReactNode {
+export function SetForm({ unit, children, ...props }: PropsWithChildren<SetFormProps>): ReactNode {
   const { confirm } = useDevice();
-  const { unit } = useProfile();
   const today = useToday();
   // A ref, since a second tap can come before the next render.
   const stage = useRef<'editing' | 'saving' | 'finished'>('editing');

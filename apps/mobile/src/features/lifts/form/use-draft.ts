@@ -26,7 +26,7 @@ export function useDraft(blankValues: SetValues): KeptDraft {
   const logbook = useLogbook();
   const { unit } = useProfile();
   const [blank] = useState<Draft>({ values: blankValues, unit, fileName: null });
-  const [draft, setDraft] = useState(() => inUnit(logbook.draft ?? blank, unit));
+  const [draft, setDraft] = useState(logbook.draft ?? blank);
   const isBlank = draft.fileName === null && shallow(draft.values, blank.values);
 
   useEffect(() => {
@@ -53,11 +53,4 @@ export function useResumingDraft(): void {
       detail: `It is as you left it, dated ${formatWeekday(logbook.draft.values.performedAt)}.`,
     });
   }, [logbook]);
-}
-
-/** Another phone can change the unit, and a weight typed in the old one would then be misread. */
-function inUnit(draft: Draft, unit: string): Draft {
-  return draft.unit === unit
-    ? draft
-    : { ...draft, unit, values: { ...draft.values, weightKg: '' } };
 }
