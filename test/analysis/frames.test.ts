@@ -1,7 +1,7 @@
 import { probeVideo } from '@chalkline/analysis/video';
 import { mean } from '@chalkline/shared';
 import { expect, onTestFinished, test } from 'vitest';
-import { measureCameraDrift } from '../../packages/analysis/src/video/camera';
+import { measureCameraDrift } from '../../packages/analysis/src/tracking/camera';
 import { FrameStore } from '../../packages/analysis/src/video/frame-store';
 import { setDisplayMatrix } from '../support/video-formats';
 import { aVideo, ffmpeg } from '../support/videos';

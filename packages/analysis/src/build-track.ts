@@ -8,7 +8,7 @@ import {
 } from '@chalkline/shared';
 import { isSeen, middleOf } from './body';
 import type { Point } from './geometry';
-import type { CloseFrame, ObservedSet, Pose } from './observation';
+import type { FineFrame, ObservedSet, Pose } from './observation';
 
 /** The two models differ a little, so a quick pose this near a close one would only add jitter. */
 const CROWDING_SECONDS = 0.15;
@@ -43,7 +43,7 @@ export function buildTrack(set: ObservedSet, view: ScoredReport['view']): Track 
   return { aspectRatio: width / height, frames: moments.map(frameAt) };
 }
 
-function bestPoses({ frames, pulls }: ObservedSet): CloseFrame[] {
+function bestPoses({ frames, pulls }: ObservedSet): FineFrame[] {
   const close = pulls.flatMap((pull) => pull.frames);
   const quick = frames.filter((frame) =>
     close.every(({ seconds }) => Math.abs(seconds - frame.seconds) > CROWDING_SECONDS),

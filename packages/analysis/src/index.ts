@@ -1,6 +1,3 @@
-export {
-  createAnalyser,
-  type AnalyseOptions,
-  type Analyser,
-  type AnalysisResult,
-} from './analyser';
+export { createAnalyser, type AnalyseOptions, type Analyser } from './analyser';
+export { judgeTracks, observeSet, type AnalysisResult } from './judge-tracks';
+export type { Tracks } from './tracks';

@@ -25,13 +25,16 @@ export interface PoseFrame {
   pose: Pose;
 }
 
-export interface CloseFrame extends PoseFrame {
+export interface FineFrame extends PoseFrame {
   /** The back's outline from hips to shoulders. Null where it was not traced. */
   back: Point[] | null;
 }
 
 export interface PlateFrame extends Circle {
   seconds: number;
+  /** Of its outline, which an angle narrows. `radius` is the larger of the two. */
+  halfWidth: number;
+  halfHeight: number;
   /** How far the room has slid across the picture. Take it off to get the bar's own path. */
   cameraDrift: Point;
 }
@@ -54,8 +57,8 @@ export interface PullTiming {
 }
 
 export interface ObservedPull extends PullTiming {
-  /** The close look: a handful of unevenly spaced frames from lift-off into the hold at the top. */
-  frames: CloseFrame[];
+  /** Fine poses: a handful of unevenly spaced frames from lift-off into the hold at the top. */
+  frames: FineFrame[];
   /**
    * The near plate in every kept frame from just before lift-off to just after lockout. Empty where
    * no plate was followed. Its size is as seen: it may not be a full-size plate.
@@ -67,7 +70,9 @@ export interface ObservedPull extends PullTiming {
 export interface ObservedSet {
   picture: Size;
   facing: Facing;
-  /** The quick look: the lifter through the whole clip, a few times a second, less exactly. */
+  /** The kind of deadlift that the lifter logged, if it is known. */
+  variant?: 'conventional' | 'sumo' | 'trap-bar' | 'romanian' | 'deficit' | 'block' | 'paused';
+  /** Coarse poses: the lifter through the whole clip, a few times a second, less exactly. */
   frames: PoseFrame[];
   /** At least one, in time order. */
   pulls: ObservedPull[];

@@ -1,7 +1,7 @@
 import { bulgeOf } from '../back/bulge';
 import { isSeen, middleOf, type PairedJoint } from '../body';
 import { toDegrees, toRadians } from '../geometry';
-import type { CloseFrame, Facing } from '../observation';
+import type { FineFrame, Facing } from '../observation';
 import { BODY_CM, torsoPixels } from './scale';
 
 /** One frame in a coach's terms. Angles are in degrees. Whatever was not seen is null. */
@@ -23,7 +23,7 @@ export interface Posture {
   backBulge: number | null;
 }
 
-export function postureOf(frame: CloseFrame, facing: Facing, cmPerPixel: number): Posture {
+export function postureOf(frame: FineFrame, facing: Facing, cmPerPixel: number): Posture {
   const { seconds, pose, back } = frame;
 
   /** How far `upper` leans ahead of straight above `lower`. */

@@ -2,10 +2,11 @@ import { middleOf } from '../body';
 import { distance, pointBetween, type Point } from '../geometry';
 import type { Pose } from '../observation';
 import { during, evenlySpaced, nearest, stepsBetween } from '../series';
-import type { Footage } from '../video/footage';
-import { followPatch, hasTexture } from '../video/patch';
+import type { Footage } from './footage';
+import { followPatch, hasTexture } from './patch';
 import { shrink, type Picture } from '../video/picture';
-import type { Movement } from './movement';
+import { secondsAt } from '../reps/rises';
+import type { Movement } from '../reps/movement';
 
 /** The share of a rise up to which things are followed. */
 export const NEAR_TOP = 0.9;
@@ -65,7 +66,7 @@ async function carriedFrom(
     drift: toSmall(drift(seconds)),
   });
 
-  const firstSeconds = rise.secondsAt(firstShare);
+  const firstSeconds = secondsAt(rise, firstShare);
   const grip = nearest(during([...climb, ...top], firstSeconds, Infinity), firstSeconds);
   let before = await lookAt(firstSeconds);
   let patches = choosePoints(grip.pose, bodyLength)
@@ -73,7 +74,7 @@ async function carriedFrom(
     .filter(({ at }) => hasTexture(before.picture, at));
 
   for (const share of SHARES.filter((later) => later > firstShare)) {
-    const after = await lookAt(rise.secondsAt(share));
+    const after = await lookAt(secondsAt(rise, share));
     patches = patches
       .map((patch) => follow(patch, before, after))
       .filter(({ risen }) => keepsUp((risen * factor) / rise.travel, share - firstShare));

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { distance } from '../geometry';
+import { distance } from '../../geometry';
 import { findRim, shapesBetween } from './find-rim';
 import { rimFit } from './rim';
 

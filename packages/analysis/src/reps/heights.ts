@@ -1,6 +1,6 @@
-import { isUpright, type Figure } from '../lifter/figure';
+import { isUpright, type Skeleton } from '../skeleton';
 import { nearest, withoutSpikes } from '../series';
-import type { CameraDrift } from '../video/camera';
+import type { CameraDrift } from '../tracking/camera';
 import { findRises, type Height } from './rises';
 
 // In body lengths.
@@ -20,38 +20,44 @@ const SETTLED_LOOKS = 4;
  * How far the pull has got at each moment. Shoulders are seen best, but they also move while the
  * bar lies still. Hands follow the bar, but they also wave, so they count only while they hang.
  */
-export function pullHeights(figures: Figure[], drift: CameraDrift, bodyLength: number): Height[] {
-  const heights = smoothHeights(figures, drift, ({ shoulder, wrist }) => {
+export function pullHeights(
+  skeletons: Skeleton[],
+  drift: CameraDrift,
+  bodyLength: number,
+): Height[] {
+  const heights = smoothHeights(skeletons, drift, ({ shoulder, wrist }) => {
     const shoulderByHands = Math.max(shoulder.y, wrist.y - SHOULDER_TO_WRIST * bodyLength);
     return (shoulder.y + shoulderByHands) / 2;
   });
   return withHitchesFilled(
-    levelledOnceErect(heights, figures),
-    handHeights(figures, drift),
+    levelledOnceErect(heights, skeletons),
+    handHeights(skeletons, drift),
     bodyLength,
   );
 }
 
-export function handHeights(figures: Figure[], drift: CameraDrift): Height[] {
-  return smoothHeights(figures, drift, ({ wrist }) => wrist.y);
+export function handHeights(skeletons: Skeleton[], drift: CameraDrift): Height[] {
+  return smoothHeights(skeletons, drift, ({ wrist }) => wrist.y);
 }
 
 function smoothHeights(
-  figures: Figure[],
+  skeletons: Skeleton[],
   drift: CameraDrift,
-  yOf: (figure: Figure) => number,
+  yOf: (skeleton: Skeleton) => number,
 ): Height[] {
-  const smooth = withoutSpikes(figures.map((figure) => drift(figure.seconds).y - yOf(figure)));
-  return figures.map(({ seconds }, index) => ({ seconds, height: smooth[index] ?? NaN }));
+  const smooth = withoutSpikes(
+    skeletons.map((skeleton) => drift(skeleton.seconds).y - yOf(skeleton)),
+  );
+  return skeletons.map(({ seconds }, index) => ({ seconds, height: smooth[index] ?? NaN }));
 }
 
 /** Someone who stands erect can rise no further: that is only a walk towards the camera. */
-function levelledOnceErect(heights: Height[], figures: Figure[]): Height[] {
+function levelledOnceErect(heights: Height[], skeletons: Skeleton[]): Height[] {
   let ceiling = Infinity;
   return heights.map(({ seconds, height }, index) => {
-    const recent = figures.slice(Math.max(0, index + 1 - SETTLED_LOOKS), index + 1);
-    const isErect = recent.every((figure) => isUpright(figure, ERECT_DEGREES));
-    const hasBent = recent.slice(-2).every((figure) => !isUpright(figure, BENT_DEGREES));
+    const recent = skeletons.slice(Math.max(0, index + 1 - SETTLED_LOOKS), index + 1);
+    const isErect = recent.every((skeleton) => isUpright(skeleton, ERECT_DEGREES));
+    const hasBent = recent.slice(-2).every((skeleton) => !isUpright(skeleton, BENT_DEGREES));
     if (isErect && ceiling === Infinity) ceiling = height;
     if (hasBent) ceiling = Infinity;
     return { seconds, height: Math.min(height, ceiling) };

@@ -1,9 +1,9 @@
 import { clamp, median } from '@chalkline/shared';
 import { distance, pointBetween, type Point } from '../geometry';
 import { densestCluster, evenlySpaced, stepsBetween } from '../series';
-import type { FrameStore } from './frame-store';
+import type { FrameStore } from '../video/frame-store';
 import { followPatch } from './patch';
-import { shrink, type Picture } from './picture';
+import { shrink, type Picture } from '../video/picture';
 
 /** How far the room has slid across the picture by a moment. Always zero on a tripod. */
 export type CameraDrift = (seconds: number) => Point;

@@ -4,10 +4,10 @@ import type { Models } from '../pose/models';
 import { evenlySpaced, quantile } from '../series';
 import type { FrameStore } from '../video/frame-store';
 import { shrink, type Picture } from '../video/picture';
-import { figureOf, type Figure } from './figure';
+import { skeletonOf, type Skeleton } from '../skeleton';
 
 /** One look at the whole picture. */
-export interface Glance extends Figure {
+export interface Glance extends Skeleton {
   /** The bright end of the frame, from video's black of 16 to its white of 235. */
   highlights: number;
 }
@@ -33,8 +33,8 @@ export async function survey(
   const glances: Glance[] = [];
   for (const seconds of moments) {
     const frame = await frames.frameAt(seconds);
-    const figure = figureOf({ seconds, pose: await models.quickPose(frame, crop) });
-    glances.push({ ...figure, highlights: highlightsOf(frame) });
+    const skeleton = skeletonOf({ seconds, pose: await models.quickPose(frame, crop) });
+    glances.push({ ...skeleton, highlights: highlightsOf(frame) });
   }
   return glances;
 }

@@ -1,8 +1,9 @@
 import type { Models } from '../pose/models';
 import { stepsBetween } from '../series';
 import type { FrameStore } from '../video/frame-store';
-import { figureOf, type Figure } from './figure';
-import { cropAround, type Platform } from './platform';
+import { skeletonOf, type Skeleton } from '../skeleton';
+import type { Platform } from '../reps/platform';
+import { cropAround } from './platform-crop';
 
 /** The fastest pull lasts longer than this, so none can pass unnoticed. */
 const SECONDS_APART = 0.4;
@@ -16,7 +17,7 @@ const RISING = { shoulder: 0.03, wrist: 0.08 };
 export interface Lifter {
   platform: Platform;
   /** Through the whole clip, in time order. */
-  figures: Figure[];
+  skeletons: Skeleton[];
 }
 
 /** The quick look: whoever is on the platform, twice as often around anything that rises. */
@@ -26,14 +27,14 @@ export async function followLifter(
   platform: Platform,
 ): Promise<Lifter> {
   const crop = cropAround(platform, INPUT);
-  const seen = new Map<number, Figure>();
+  const seen = new Map<number, Skeleton>();
 
-  async function lookAt(moments: number[]): Promise<Figure[]> {
+  async function lookAt(moments: number[]): Promise<Skeleton[]> {
     for (const moment of moments) {
       const frame = await frames.frameAt(moment);
       const { seconds } = frame;
       if (seen.has(seconds)) continue;
-      seen.set(seconds, figureOf({ seconds, pose: await models.quickPose(frame, crop) }));
+      seen.set(seconds, skeletonOf({ seconds, pose: await models.quickPose(frame, crop) }));
     }
     return [...seen.values()].sort((a, b) => a.seconds - b.seconds);
   }
@@ -41,12 +42,12 @@ export async function followLifter(
   const first = await lookAt(
     stepsBetween(0, frames.durationSeconds + SECONDS_APART, SECONDS_APART),
   );
-  return { platform, figures: await lookAt(momentsAroundRises(first, platform.bodyLength)) };
+  return { platform, skeletons: await lookAt(momentsAroundRises(first, platform.bodyLength)) };
 }
 
-function momentsAroundRises(figures: Figure[], bodyLength: number): number[] {
-  return figures.flatMap((now, index) => {
-    const before = figures[index - 1] ?? now;
+function momentsAroundRises(skeletons: Skeleton[], bodyLength: number): number[] {
+  return skeletons.flatMap((now, index) => {
+    const before = skeletons[index - 1] ?? now;
     const rose = (joint: keyof typeof RISING): boolean =>
       before[joint].y - now[joint].y > RISING[joint] * bodyLength;
     if (!rose('shoulder') && !rose('wrist')) return [];

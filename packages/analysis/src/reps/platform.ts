@@ -1,8 +1,7 @@
 import { median, sum } from '@chalkline/shared';
-import { distance, type Point, type Size } from '../geometry';
-import type { Crop } from '../pose/crop';
+import { distance, type Point } from '../geometry';
 import { maxBy, quantile } from '../series';
-import { isPerson, isUpright, reachesDown, STANDING_DEGREES, type Figure } from './figure';
+import { isPerson, isUpright, reachesDown, STANDING_DEGREES, type Skeleton } from '../skeleton';
 
 /** Where the lifter stands to lift, and how large they look there. */
 export interface Platform {
@@ -18,45 +17,35 @@ const SAME_SPOT = 0.4;
 const REACHING_WEIGHT = 5;
 
 /** The spot at which someone is most often seen to reach down. Null where no one is seen. */
-export function findPlatform(figures: Figure[]): Platform | null {
-  const people = figures.filter(isPerson);
+export function findPlatform(skeletons: Skeleton[]): Platform | null {
+  const people = skeletons.filter(isPerson);
   const spots = people.map((person) => people.filter((other) => shareSpot(person, other)));
   const busiest = maxBy(spots, (spot) => sum(spot.map(weightOf)));
   return busiest ? platformUnder(busiest) : null;
 }
 
-function shareSpot(a: Figure, b: Figure): boolean {
+function shareSpot(a: Skeleton, b: Skeleton): boolean {
   return distance(a.ankle, b.ankle) <= (SAME_SPOT * (a.length + b.length)) / 2;
 }
 
 /** The camera is aimed at the lifter, so people in the background look small. */
-function weightOf(figure: Figure): number {
-  return figure.confidence * figure.length * (reachesDown(figure) ? REACHING_WEIGHT : 1);
+function weightOf(skeleton: Skeleton): number {
+  return skeleton.confidence * skeleton.length * (reachesDown(skeleton) ? REACHING_WEIGHT : 1);
 }
 
 /** Bending, or shins behind a plate, can only make a body look shorter, so the high end is right. */
 const HIGH_END = 0.85;
 
-export function platformUnder(figures: Figure[]): Platform {
+export function platformUnder(skeletons: Skeleton[]): Platform {
   // A lifter who resets between reps may stand for only a small part of the clip.
-  const standing = figures.filter((figure) => isUpright(figure, STANDING_DEGREES));
-  const groups = standing.length > 0 ? [figures, standing] : [figures];
-  const highEnd = (measure: (figure: Figure) => number): number =>
+  const standing = skeletons.filter((skeleton) => isUpright(skeleton, STANDING_DEGREES));
+  const groups = standing.length > 0 ? [skeletons, standing] : [skeletons];
+  const highEnd = (measure: (skeleton: Skeleton) => number): number =>
     Math.max(...groups.map((group) => quantile(group.map(measure), HIGH_END)));
   return {
-    feet: { x: median(figures.map(({ ankle }) => ankle.x)), y: highEnd(({ ankle }) => ankle.y) },
+    feet: { x: median(skeletons.map(({ ankle }) => ankle.x)), y: highEnd(({ ankle }) => ankle.y) },
     bodyLength: highEnd(({ length }) => length),
   };
-}
-
-/** In body lengths: the lifter standing, head included, with a margin. */
-const CROP_HEIGHT = 1.7;
-const CROP_CENTRE = 0.57;
-
-/** One steady crop, since a crop that follows each pose can shrink onto clutter. */
-export function cropAround({ feet, bodyLength }: Platform, input: Size): Crop {
-  const centre = { x: feet.x, y: feet.y - CROP_CENTRE * bodyLength };
-  return { ...input, centre, scale: (CROP_HEIGHT * bodyLength) / input.height, turn: 0 };
 }
 
 /** In body lengths: what the crop's margin can take up. */

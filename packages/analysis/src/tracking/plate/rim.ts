@@ -1,6 +1,6 @@
-import type { Point } from '../geometry';
-import { maxBy } from '../series';
-import type { Picture } from '../video/picture';
+import type { Point } from '../../geometry';
+import { maxBy } from '../../series';
+import type { Picture } from '../../video/picture';
 
 /** A plate's outline: a circle from the side, an upright ellipse from any other angle. */
 export interface Rim extends Point {

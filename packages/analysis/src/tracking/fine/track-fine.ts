@@ -1,10 +1,12 @@
-import { traceBack } from '../back/trace-back';
-import { cropAround, type Platform } from '../lifter/platform';
-import type { CloseFrame, Facing } from '../observation';
-import type { Models } from '../pose/models';
-import { evenlySpaced, nearest } from '../series';
-import type { FrameStore } from '../video/frame-store';
-import type { Rise } from './rises';
+import { traceBack } from '../../back/trace-back';
+import { viewOf } from '../../measure/view';
+import type { FineFrame, Facing } from '../../observation';
+import type { Models } from '../../pose/models';
+import { evenlySpaced, nearest } from '../../series';
+import type { FrameStore } from '../../video/frame-store';
+import { secondsAt, type Rise } from '../../reps/rises';
+import type { Candidate } from '../candidate';
+import { cropAround } from '../platform-crop';
 
 const INPUT = { width: 192, height: 256 };
 
@@ -18,15 +20,27 @@ const FINISHING_SHARES = [0.7, 0.85];
 /** Leaning back comes just after arriving. Later in a long hold there is nothing new to see. */
 const HOLD_SECONDS = 1.2;
 
-/** Exact poses at the moments of a pull that the checks need. */
-export async function lookClosely(
+/** Exact poses, and the back's outline, at the moments of a pull that the checks need. */
+export async function trackFine(
   frames: FrameStore,
   models: Models,
-  { rise, platform }: { rise: Rise; platform: Platform },
+  candidate: Candidate,
   facing: Facing,
-): Promise<CloseFrame[]> {
+): Promise<FineFrame[]> {
+  const looks = await lookClosely(frames, models, candidate, facing);
+  // From any other angle, the body's outline is not the spine's.
+  const isSideOn = viewOf(looks.map(({ pose }) => pose)) === 'side';
+  return isSideOn ? withBacks(frames, models, { rise: candidate.rise, looks }, facing) : looks;
+}
+
+async function lookClosely(
+  frames: FrameStore,
+  models: Models,
+  { rise, platform }: Candidate,
+  facing: Facing,
+): Promise<FineFrame[]> {
   const crop = { ...cropAround(platform, INPUT), mirrored: needsMirror(facing) };
-  const looks: CloseFrame[] = [];
+  const looks: FineFrame[] = [];
   for (const moment of momentsOf(rise)) {
     const frame = await frames.frameAt(moment);
     if (frame.seconds === looks.at(-1)?.seconds) continue;
@@ -36,14 +50,14 @@ export async function lookClosely(
 }
 
 /** Adds the back's outline to the looks in which the back is most loaded. */
-export async function withBacks(
+async function withBacks(
   frames: FrameStore,
   models: Models,
-  { rise, looks }: { rise: Rise; looks: CloseFrame[] },
+  { rise, looks }: { rise: Rise; looks: FineFrame[] },
   facing: Facing,
-): Promise<CloseFrame[]> {
-  const loaded = new Set(LOADED_BACK_SHARES.map((share) => nearest(looks, rise.secondsAt(share))));
-  const backs = new Map<CloseFrame, CloseFrame['back']>();
+): Promise<FineFrame[]> {
+  const loaded = new Set(LOADED_BACK_SHARES.map((share) => nearest(looks, secondsAt(rise, share))));
+  const backs = new Map<FineFrame, FineFrame['back']>();
   for (const look of loaded) {
     const frame = await frames.frameAt(look.seconds);
     const mask = await models.bodyMask(frame, look.pose, needsMirror(facing));
@@ -59,7 +73,7 @@ function needsMirror(facing: Facing): boolean {
 
 function momentsOf(rise: Rise): number[] {
   const setUp = Math.max(0, rise.startSeconds - BEFORE_LIFT_OFF_SECONDS);
-  const wayUp = [...LOADED_BACK_SHARES, ...FINISHING_SHARES].map(rise.secondsAt);
+  const wayUp = [...LOADED_BACK_SHARES, ...FINISHING_SHARES].map((share) => secondsAt(rise, share));
   const holdEnd = Math.min(rise.leaveSeconds, rise.topSeconds + HOLD_SECONDS);
   const hold = evenlySpaced(rise.topSeconds, holdEnd, 5).slice(1, -1);
   return [setUp, ...wayUp, ...hold];

@@ -1,7 +1,8 @@
 import type { Models } from '../pose/models';
 import type { FrameStore } from '../video/frame-store';
-import { figureOf, type Figure } from './figure';
-import { cropAround, platformUnder } from './platform';
+import { skeletonOf, type Skeleton } from '../skeleton';
+import { platformUnder } from '../reps/platform';
+import { cropAround } from './platform-crop';
 
 /** Square, since whoever it is may be lying down. */
 const INPUT = { width: 256, height: 256 };
@@ -13,14 +14,14 @@ const CONFIRMED = { confidence: 0.35, sightings: 2 };
 export async function isAnyoneThere(
   frames: FrameStore,
   models: Models,
-  sightings: Figure[],
+  sightings: Skeleton[],
 ): Promise<boolean> {
   const likeliest = sightings.toSorted((a, b) => b.confidence - a.confidence).slice(0, LIKELIEST);
   let confirmed = 0;
   for (const sighting of likeliest) {
     const frame = await frames.frameAt(sighting.seconds);
     const pose = await models.closePose(frame, cropAround(platformUnder([sighting]), INPUT));
-    if (figureOf({ seconds: frame.seconds, pose }).confidence >= CONFIRMED.confidence)
+    if (skeletonOf({ seconds: frame.seconds, pose }).confidence >= CONFIRMED.confidence)
       confirmed += 1;
     if (confirmed === CONFIRMED.sightings) return true;
   }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { lerp } from '../geometry';
-import { figureOf } from '../lifter/figure';
+import { skeletonOf } from '../skeleton';
 import { pullHeights } from './heights';
 import { handsEndHigh, isCaught, looksLikePull, movementOf, reachesStanding } from './movement';
 import { findRises } from './rises';
@@ -20,14 +20,14 @@ const DEEP_SQUAT = { ...FLOOR, Hip: [-22, 35], Shoulder: [2, 80], Wrist: [12, 78
 
 /** The rises of a lifter who passes through these positions, one a second. */
 function movementsThrough(positions) {
-  const figures = Array.from({ length: 5 * (positions.length - 1) + 1 }, (_, look) => {
+  const skeletons = Array.from({ length: 5 * (positions.length - 1) + 1 }, (_, look) => {
     const seconds = look / 5;
     const [from, to] = [positions[Math.floor(seconds)], positions[Math.ceil(seconds)]];
-    return figureOf({ seconds, pose: poseBetween(from, to, seconds % 1) });
+    return skeletonOf({ seconds, pose: poseBetween(from, to, seconds % 1) });
   });
   const tripod = () => ({ x: 0, y: 0 });
-  const rises = findRises(pullHeights(figures, tripod, 135), 20);
-  return rises.map((rise) => movementOf(rise, figures, tripod));
+  const rises = findRises(pullHeights(skeletons, tripod, 135), 20);
+  return rises.map((rise) => movementOf(rise, skeletons, tripod));
 }
 
 const moving = (...positions) => movementsThrough(positions)[0];

@@ -1,5 +1,5 @@
 import type { Point } from '../geometry';
-import type { Picture } from './picture';
+import type { Picture } from '../video/picture';
 
 /** A patch is the square of pixels within this distance of a point. */
 const HALF_SIDE = 4;

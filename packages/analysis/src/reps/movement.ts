@@ -1,19 +1,19 @@
 import { median } from '@chalkline/shared';
 import type { Point } from '../geometry';
-import { isUpright, STANDING_DEGREES, tilt, type Figure } from '../lifter/figure';
-import { platformUnder, type Platform } from '../lifter/platform';
+import { isUpright, STANDING_DEGREES, tilt, type Skeleton } from '../skeleton';
+import { platformUnder, type Platform } from './platform';
 import { during, nearestTo } from '../series';
-import type { CameraDrift } from '../video/camera';
+import type { CameraDrift } from '../tracking/camera';
 import type { Rise } from './rises';
 
-/** The body through one rise. Each phase holds a few figures, since any one may be wrong. */
+/** The body through one rise. Each phase holds a few skeletons, since any one may be wrong. */
 export interface Movement {
   rise: Rise;
   /** Where the lifter is during this rise: a hand-held camera moves between reps. */
   platform: Platform;
-  bottom: Figure[];
-  climb: Figure[];
-  top: Figure[];
+  bottom: Skeleton[];
+  climb: Skeleton[];
+  top: Skeleton[];
   cameraShift: Point;
 }
 
@@ -40,10 +40,10 @@ const MAX_TRAVEL = 0.7;
 /** Arms lie by the thighs at lockout. A swing or a clean ends with them level. */
 const MAX_ARM_DEGREES = 55;
 
-export function movementOf(rise: Rise, figures: Figure[], drift: CameraDrift): Movement {
-  const bottom = nearestTo(figures, rise.startSeconds, LOOKS_A_PHASE);
-  const top = during(figures, rise.topSeconds, rise.leaveSeconds).slice(0, LOOKS_A_PHASE);
-  const climb = during(figures, rise.startSeconds, rise.topSeconds);
+export function movementOf(rise: Rise, skeletons: Skeleton[], drift: CameraDrift): Movement {
+  const bottom = nearestTo(skeletons, rise.startSeconds, LOOKS_A_PHASE);
+  const top = during(skeletons, rise.topSeconds, rise.leaveSeconds).slice(0, LOOKS_A_PHASE);
+  const climb = during(skeletons, rise.startSeconds, rise.topSeconds);
   const [from, to] = [drift(rise.startSeconds), drift(rise.topSeconds)];
   const cameraShift = { x: to.x - from.x, y: to.y - from.y };
   return { rise, platform: platformUnder([...climb, ...top]), bottom, climb, top, cameraShift };
@@ -71,7 +71,7 @@ export function handsEndHigh({ top, platform }: Movement): boolean {
 export function reachesStanding({ rise, climb, top, platform }: Movement): boolean {
   const finish = [...climb.slice(-1), ...top];
   return (
-    finish.some((figure) => isUpright(figure, STANDING_DEGREES)) ||
+    finish.some((skeleton) => isUpright(skeleton, STANDING_DEGREES)) ||
     rise.travel >= WHOLE_PULL * platform.bodyLength
   );
 }
@@ -109,10 +109,10 @@ function handsHang({ climb, platform }: Movement): boolean {
   return handDrop(climb) >= HANGING * platform.bodyLength;
 }
 
-function handDrop(phase: Figure[]): number {
+function handDrop(phase: Skeleton[]): number {
   return typical(phase, ({ shoulder, wrist }) => wrist.y - shoulder.y);
 }
 
-function typical(phase: Figure[], measure: (figure: Figure) => number): number {
+function typical(phase: Skeleton[], measure: (skeleton: Skeleton) => number): number {
   return median(phase.map(measure));
 }

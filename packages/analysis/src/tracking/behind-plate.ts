@@ -1,15 +1,16 @@
 import { median } from '@chalkline/shared';
-import { figureOf, STANDING_DEGREES, tilt, type Figure } from '../lifter/figure';
-import { cropAround } from '../lifter/platform';
-import { findRim, shapesBetween } from '../plate/find-rim';
-import { followRim, heightsOf, staysRound, type RimSighting } from '../plate/follow-rim';
-import { rimFit, type Rim } from '../plate/rim';
-import type { PlateTrack } from '../plate/track-plate';
+import { skeletonOf, STANDING_DEGREES, tilt, type Skeleton } from '../skeleton';
+import { cropAround } from './platform-crop';
+import { findRim, shapesBetween } from './plate/find-rim';
+import { followRim, heightsOf, staysRound, type RimSighting } from './plate/follow-rim';
+import { rimFit, type Rim } from './plate/rim';
+import { aroundRise, plateFramesOf } from './plate/track-plate';
+import type { TrackedPull } from '../tracks';
 import type { Models } from '../pose/models';
 import { during, evenlySpaced, maxBy, nearest } from '../series';
-import type { Footage } from '../video/footage';
+import type { Footage } from './footage';
 import type { FrameStore } from '../video/frame-store';
-import { findRises, type Rise } from './rises';
+import { findRises, type Rise } from '../reps/rises';
 
 /** As shares of the picture's shorter side. A smaller plate could not hide a lifter. */
 const RADIUS = { min: 0.09, max: 0.35 };
@@ -32,12 +33,12 @@ const INPUT = { width: 192, height: 192 };
 interface Lift {
   rise: Rise;
   plate: Rim;
-  bottom: Figure;
-  top: Figure;
+  bottom: Skeleton;
+  top: Skeleton;
 }
 
-export function isHiddenDuring(figures: Figure[], rises: Rise[]): boolean {
-  const rising = rises.flatMap((rise) => during(figures, rise.startSeconds, rise.topSeconds));
+export function isHiddenDuring(skeletons: Skeleton[], rises: Rise[]): boolean {
+  const rising = rises.flatMap((rise) => during(skeletons, rise.startSeconds, rise.topSeconds));
   return median(rising.map(({ confidence }) => confidence)) < HIDDEN_CONFIDENCE;
 }
 
@@ -48,7 +49,7 @@ export function isHiddenDuring(figures: Figure[], rises: Rise[]): boolean {
 export async function findPullsBehindPlate(
   { frames, drift }: Footage,
   models: Models,
-): Promise<PlateTrack[]> {
+): Promise<TrackedPull[]> {
   const found = await findLargePlate(frames);
   if (!found || !staysRound([found])) return [];
 
@@ -63,7 +64,14 @@ export async function findPullsBehindPlate(
 
   const isDeadlift =
     staysRound(path) && standsUp(lifts) && startsOnFloor(lifts, nearest(path, 0).rim);
-  return isDeadlift ? rises.map((rise) => ({ shape: found.rim, path, rise })) : [];
+  if (!isDeadlift) return [];
+  const plate = plateFramesOf({ frames, drift }, path);
+  return rises.map((rise) => ({
+    rise,
+    completed: true,
+    plate: aroundRise(plate, rise),
+    frames: [],
+  }));
 }
 
 async function findLargePlate(frames: FrameStore): Promise<RimSighting | undefined> {
@@ -91,13 +99,13 @@ async function lookAtLift(
 ): Promise<Lift> {
   const feet = { x: plate.x, y: plate.y + plate.halfHeight };
   const crop = cropAround({ feet, bodyLength: BODY_RADII * plate.halfHeight }, INPUT);
-  const figureAt = async (seconds: number): Promise<Figure> =>
-    figureOf({ seconds, pose: await models.quickPose(await frames.frameAt(seconds), crop) });
+  const skeletonAt = async (seconds: number): Promise<Skeleton> =>
+    skeletonOf({ seconds, pose: await models.quickPose(await frames.frameAt(seconds), crop) });
   return {
     rise,
     plate,
-    bottom: await figureAt(rise.startSeconds),
-    top: await figureAt(rise.topSeconds),
+    bottom: await skeletonAt(rise.startSeconds),
+    top: await skeletonAt(rise.topSeconds),
   };
 }
 

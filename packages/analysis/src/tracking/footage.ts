@@ -1,5 +1,5 @@
 import type { CameraDrift } from './camera';
-import type { FrameStore } from './frame-store';
+import type { FrameStore } from '../video/frame-store';
 
 /** A clip's frames, and how the camera moved while it took them. */
 export interface Footage {

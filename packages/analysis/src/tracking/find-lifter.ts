@@ -1,8 +1,8 @@
 import type { Models } from '../pose/models';
 import type { FrameStore } from '../video/frame-store';
-import type { Figure } from './figure';
+import type { Skeleton } from '../skeleton';
 import { followLifter, type Lifter } from './follow';
-import { findPlatform, isSamePlatform } from './platform';
+import { findPlatform, isSamePlatform } from '../reps/platform';
 import { survey, surveyMoments, type Glance } from './survey';
 
 /** Most lifters are at the bar by now, so following can begin while the rest is being decoded. */
@@ -14,7 +14,7 @@ export async function findLifter(
   models: Models,
 ): Promise<{ glances: Glance[]; lifter: Lifter | null }> {
   /** Follows afresh only where these sightings show that the wrong spot was watched. */
-  async function corrected(lifter: Lifter | null, sightings: Figure[]): Promise<Lifter | null> {
+  async function corrected(lifter: Lifter | null, sightings: Skeleton[]): Promise<Lifter | null> {
     const platform = findPlatform(sightings);
     if (!platform || (lifter && isSamePlatform(lifter.platform, platform))) return lifter;
     return followLifter(frames, models, platform);
@@ -32,5 +32,5 @@ export async function findLifter(
   const bySurvey = await corrected(byOpening, glances);
 
   // A distant lifter is only a few pixels tall in the survey, and is measured better in the crop.
-  return { glances, lifter: await corrected(bySurvey, bySurvey?.figures ?? []) };
+  return { glances, lifter: await corrected(bySurvey, bySurvey?.skeletons ?? []) };
 }

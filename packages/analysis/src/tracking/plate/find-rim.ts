@@ -1,6 +1,6 @@
-import type { Point } from '../geometry';
-import { maxBy, stepsBetween } from '../series';
-import { colourStrength, shrink, type Frame, type Picture } from '../video/picture';
+import type { Point } from '../../geometry';
+import { maxBy, stepsBetween } from '../../series';
+import { colourStrength, shrink, type Frame, type Picture } from '../../video/picture';
 import { rimFit, snapRim, type Rim } from './rim';
 
 export type Shape = Pick<Rim, 'halfWidth' | 'halfHeight'>;

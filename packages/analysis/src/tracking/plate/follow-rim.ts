@@ -1,9 +1,9 @@
 import { mean } from '@chalkline/shared';
-import type { Point } from '../geometry';
-import type { Height } from '../pulls/rises';
-import type { CameraDrift } from '../video/camera';
-import type { FrameStore } from '../video/frame-store';
-import { isInside, type Picture } from '../video/picture';
+import type { Point } from '../../geometry';
+import type { Height } from '../../reps/rises';
+import type { CameraDrift } from '../camera';
+import type { FrameStore } from '../../video/frame-store';
+import { isInside, type Picture } from '../../video/picture';
 import { bestPlace } from './find-rim';
 import { rimFit, snapRim, type Rim } from './rim';
 

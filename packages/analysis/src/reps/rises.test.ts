@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { findRises } from './rises';
+import { secondsAt, findRises } from './rises';
 
 const MIN_TRAVEL = 15;
 const REP = [0, 0, 10, 20, 30, 40, 40, 20];
@@ -38,7 +38,7 @@ test('a rise that the clip cuts off at the top does not come down', () => {
 });
 
 test('a moment between two looks is interpolated', () => {
-  expect(risesOf([0, 10, 30, 40])[0].secondsAt(0.5)).toBe(1.5);
+  expect(secondsAt(risesOf([0, 10, 30, 40])[0], 0.5)).toBe(1.5);
 });
 
 test('jitter changes no count', () => {
@@ -58,7 +58,7 @@ test('whatever the heights, the moments of all rises are in time order', () => {
     fc.property(fc.array(fc.integer({ min: -50, max: 50 }), { size: 'medium' }), (heights) => {
       const moments = risesOf(heights).flatMap((rise) => [
         rise.startSeconds,
-        rise.secondsAt(0.5),
+        secondsAt(rise, 0.5),
         rise.topSeconds,
         rise.leaveSeconds,
         rise.endSeconds,

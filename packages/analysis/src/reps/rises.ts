@@ -19,8 +19,14 @@ export interface Rise {
   travel: number;
   /** False where the clip ends at the top. */
   comesDown: boolean;
-  /** The moment at which a share of the travel has been made. */
-  secondsAt: (share: number) => number;
+  /** From the start to the highest point. */
+  climb: Height[];
+}
+
+/** The moment at which a share of the travel has been made. */
+export function secondsAt({ climb }: Pick<Rise, 'climb'>, share: number): number {
+  const [bottom, top] = rangeOf(climb);
+  return crossingSeconds(climb, lerp(bottom, top, share));
 }
 
 /** Shares of the travel. Joints jitter, so the very ends cannot be timed. */
@@ -69,15 +75,14 @@ function riseOver(wholeClimb: Height[], descent: Height[]): Rise {
   const [lowest] = rangeOf(descent);
   const comesDown = lowest <= lerp(bottom, top, 0.5);
   const landing = comesDown ? Math.max(lowest, bottom) : bottom;
-  const secondsAt = (share: number): number => crossingSeconds(climb, lerp(bottom, top, share));
   return {
-    startSeconds: secondsAt(0),
-    topSeconds: secondsAt(ARRIVED),
+    startSeconds: secondsAt({ climb }, 0),
+    topSeconds: secondsAt({ climb }, ARRIVED),
     leaveSeconds: crossingSeconds(descent, lerp(bottom, top, LEAVING)),
     endSeconds: crossingSeconds(descent, lerp(landing, top, DOWN_AGAIN)),
     travel: top - bottom,
     comesDown,
-    secondsAt,
+    climb,
   };
 }
 

@@ -1,10 +1,10 @@
 import { mean } from '@chalkline/shared';
-import { middleOf } from '../body';
-import { distance, toDegrees, type Point } from '../geometry';
-import type { Joint, PoseFrame } from '../observation';
+import { middleOf } from './body';
+import { distance, toDegrees, type Point } from './geometry';
+import type { Joint, PoseFrame } from './observation';
 
 /** A pose as one stick figure, which reads the same from the side and from the front. */
-export interface Figure extends PoseFrame {
+export interface Skeleton extends PoseFrame {
   shoulder: Joint;
   elbow: Joint;
   wrist: Joint;
@@ -16,7 +16,7 @@ export interface Figure extends PoseFrame {
   confidence: number;
 }
 
-export function figureOf({ seconds, pose }: PoseFrame): Figure {
+export function skeletonOf({ seconds, pose }: PoseFrame): Skeleton {
   const joints = {
     shoulder: middleOf(pose, 'Shoulder'),
     elbow: middleOf(pose, 'Elbow'),
@@ -41,11 +41,11 @@ const MIN_PERSON_CONFIDENCE = 0.2;
 /** Anyone smaller is across the gym, and too small to judge. */
 const MIN_LENGTH_PIXELS = 75;
 
-export function isPerson({ confidence, length }: Figure): boolean {
+export function isPerson({ confidence, length }: Skeleton): boolean {
   return confidence >= MIN_PERSON_CONFIDENCE && length >= MIN_LENGTH_PIXELS;
 }
 
-export function reachesDown({ wrist, hip, knee }: Figure): boolean {
+export function reachesDown({ wrist, hip, knee }: Skeleton): boolean {
   return wrist.y > knee.y && knee.y > hip.y;
 }
 
@@ -61,7 +61,7 @@ export const STANDING_DEGREES = 30;
  * Trunk and thighs within `degrees` of upright. From the front they always look so, but there the
  * hands tell: they are well up the thighs only when standing.
  */
-export function isUpright({ shoulder, wrist, hip, knee }: Figure, degrees: number): boolean {
+export function isUpright({ shoulder, wrist, hip, knee }: Skeleton, degrees: number): boolean {
   const handsAreUp = wrist.y < (hip.y + knee.y) / 2;
   return handsAreUp && tilt(shoulder, hip) <= degrees && tilt(hip, knee) <= degrees;
 }
