@@ -1,9 +1,9 @@
-import { AnalyserPool } from '../apps/api/src/analysis/analyser-pool';
 import { publishedAppleKeys } from '../apps/api/src/auth/apple-tokens';
-import { createLogger } from '../apps/api/src/logging';
-import { systemClock, type Mailer } from '../apps/api/src/parts';
+import { systemClock, type Mailer } from '../apps/api/src/infrastructure/dependencies';
+import { createLogger } from '../apps/api/src/infrastructure/logging';
+import { readSettings } from '../apps/api/src/infrastructure/settings';
 import { createServer, type Server } from '../apps/api/src/server';
-import { readSettings } from '../apps/api/src/settings';
+import { AnalyserPool } from '../apps/api/src/videos/analysis/analyser-pool';
 import { allowBrowsers } from './allow-browsers';
 
 type DevSettings = Record<'DATABASE_URL' | 'MEDIA_DIR' | 'PUBLIC_URL' | 'HOST' | 'PORT', string>;

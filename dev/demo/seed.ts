@@ -2,11 +2,11 @@ import type { SignedIn } from '@chalkline/shared';
 import type { INestApplication } from '@nestjs/common';
 
 import { Sessions } from '../../apps/api/src/auth/sessions';
-import { LifterChanges } from '../../apps/api/src/lifters/lifter-changes';
-import { addLifts } from '../../apps/api/src/lifts/add-lifts';
+import { LifterChanges } from '../../apps/api/src/lifts/lifter-changes';
+import { addLifts } from '../../apps/api/src/lifts/lifts.repository';
 import { LiftsService } from '../../apps/api/src/lifts/lifts.service';
 import { ProfileService } from '../../apps/api/src/profile/profile.service';
-import { UploadService } from '../../apps/api/src/upload/upload.service';
+import { UploadService } from '../../apps/api/src/videos/upload/upload.service';
 import { drawLifterVideo, type DrawingOptions } from '../drawn-lifter';
 import { DEMO_LIFTER, RIVALS, type DemoLifter } from './lifters';
 import { trainingOf } from './training';

@@ -4,7 +4,7 @@ import type { SignedIn } from '@chalkline/shared';
 import type { INestApplication } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 
-import { Database } from '../../apps/api/src/db/database';
+import { Database } from '../../apps/api/src/infrastructure/database/database';
 import { LiftsService } from '../../apps/api/src/lifts/lifts.service';
 import { lifts } from '../../apps/api/src/lifts/lifts.tables';
 import { ProfileService } from '../../apps/api/src/profile/profile.service';

@@ -1,6 +1,6 @@
 import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
 
-import { JobQueue } from '../../apps/api/src/jobs/job-queue';
+import { JobQueue } from '../../apps/api/src/infrastructure/jobs/job-queue';
 import { boardRightNow, boardsOf } from '../support/boards';
 import { aFilmedLift } from '../support/filmed-lift';
 import { startTestServer } from '../support/test-server';

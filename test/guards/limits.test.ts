@@ -1,6 +1,6 @@
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 
-import * as limits from '../../apps/api/src/limits/limits';
+import * as limits from '../../apps/api/src/infrastructure/rate-limits/limits';
 import { createDeployment } from '../support/deployment';
 import { anEmail, lifterAt } from '../support/lifter';
 import { build } from '../support/test-deployment';

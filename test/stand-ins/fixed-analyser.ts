@@ -1,6 +1,6 @@
 import { basename } from 'node:path';
 
-import type { Analyser } from '../../apps/api/src/parts';
+import type { Analyser } from '../../apps/api/src/infrastructure/dependencies';
 import { queryOnce } from '../../dev/database';
 import { fixedAnalysis } from './fixed-analysis';
 

@@ -1,4 +1,4 @@
-import type { Mailer } from '../../apps/api/src/parts';
+import type { Mailer } from '../../apps/api/src/infrastructure/dependencies';
 
 /** A mailer that keeps each address's latest code instead of sending it. */
 export class KeptMail implements Mailer {

@@ -1,4 +1,4 @@
-import { Clock } from '../../apps/api/src/parts';
+import { Clock } from '../../apps/api/src/infrastructure/dependencies';
 
 /** Tells the real time until it is set, and runs on from there. */
 export class SettableClock extends Clock {

@@ -1,7 +1,7 @@
-import { createLogger } from '../../apps/api/src/logging';
-import type { ServerParts } from '../../apps/api/src/parts';
+import type { Dependencies } from '../../apps/api/src/infrastructure/dependencies';
+import { createLogger } from '../../apps/api/src/infrastructure/logging';
+import { readSettings, type Settings } from '../../apps/api/src/infrastructure/settings';
 import { createServer } from '../../apps/api/src/server';
-import { readSettings, type Settings } from '../../apps/api/src/settings';
 import { allowBrowsers } from '../../dev/allow-browsers';
 import { createAppleStandIn } from '../stand-ins/apple';
 import { createFixedAnalyser } from '../stand-ins/fixed-analyser';
@@ -12,7 +12,7 @@ import { signUp, type SignUpOptions } from './lifter';
 import { createTestSite } from './test-site';
 
 export interface TestServerOptions extends Partial<
-  Pick<ServerParts, 'analyser' | 'mailer' | 'appleKeys'>
+  Pick<Dependencies, 'analyser' | 'mailer' | 'appleKeys'>
 > {
   settings?: Partial<Settings>;
   /** Answers the browser preview, which has another origin. */
@@ -25,13 +25,13 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export async function startTestServer({
   settings: changes,
   cors,
-  ...parts
+  ...dependencies
 }: TestServerOptions = {}) {
   const [site, apple] = await Promise.all([createTestSite(), createAppleStandIn()]);
   const settings = { ...readSettings(site.environment), ...changes };
   const mail = new KeptMail();
   const clock = new SettableClock();
-  const analyser = parts.analyser ?? createFixedAnalyser(site.databaseUrl);
+  const analyser = dependencies.analyser ?? createFixedAnalyser(site.databaseUrl);
   const logLines: string[] = [];
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
 
@@ -41,7 +41,7 @@ export async function startTestServer({
     clock,
     appleKeys: apple.keys,
     logger,
-    ...parts,
+    ...dependencies,
   });
   if (cors) allowBrowsers(server);
   const url = await server.listen();

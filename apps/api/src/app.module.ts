@@ -1,29 +1,29 @@
-import { Module } from '@nestjs/common';
+import { Module, type DynamicModule } from '@nestjs/common';
 
-import { AnalysisModule } from './analysis/analysis.module';
 import { AuthModule } from './auth/auth.module';
-import { DatabaseModule } from './db/database.module';
-import { HealthModule } from './health/health.module';
 import { ImportModule } from './import/import.module';
+import { Database } from './infrastructure/database/database';
+import { providersOf, type Dependencies } from './infrastructure/dependencies';
+import { JobQueue } from './infrastructure/jobs/job-queue';
+import { MediaStore } from './infrastructure/media/media-store';
+import { HealthController } from './infrastructure/monitoring/health.controller';
+import { RateLimiter } from './infrastructure/rate-limits/rate-limiter';
+import type { Settings } from './infrastructure/settings';
 import { LeaderboardModule } from './leaderboard/leaderboard.module';
 import { LiftsModule } from './lifts/lifts.module';
-import { PlaybackModule } from './playback/playback.module';
 import { ProfileModule } from './profile/profile.module';
-import { UploadModule } from './upload/upload.module';
+import { VideosModule } from './videos/videos.module';
+
+const INFRASTRUCTURE = [Database, JobQueue, MediaStore, RateLimiter];
 
 @Module({
-  imports: [
-    DatabaseModule,
-    // The features.
-    HealthModule,
-    AuthModule,
-    ProfileModule,
-    LiftsModule,
-    UploadModule,
-    AnalysisModule,
-    LeaderboardModule,
-    ImportModule,
-    PlaybackModule,
-  ],
+  imports: [AuthModule, LiftsModule, ProfileModule, VideosModule, LeaderboardModule, ImportModule],
+  controllers: [HealthController],
 })
-export class AppModule {}
+export class AppModule {
+  /** Global, so that any feature can inject the settings, a dependency or the infrastructure. */
+  static of(settings: Settings, dependencies: Dependencies): DynamicModule {
+    const providers = [...providersOf(settings, dependencies), ...INFRASTRUCTURE];
+    return { module: AppModule, global: true, providers, exports: providers };
+  }
+}

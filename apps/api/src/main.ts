@@ -1,13 +1,13 @@
 import { execa } from 'execa';
 
-import { AnalyserPool } from './analysis/analyser-pool';
 import { publishedAppleKeys } from './auth/apple-tokens';
 import { createSmtpMailer } from './auth/smtp-mailer';
-import { createLogger, describeError } from './logging';
+import { systemClock } from './infrastructure/dependencies';
+import { createLogger, describeError } from './infrastructure/logging';
+import { readSettings, type Settings } from './infrastructure/settings';
 import { migrateDatabase } from './migrate';
-import { systemClock } from './parts';
 import { createServer } from './server';
-import { readSettings, type Settings } from './settings';
+import { AnalyserPool } from './videos/analysis/analyser-pool';
 
 const COMMANDS: Record<string, (settings: Settings) => Promise<void>> = {
   all: (settings) => serve(settings, { api: true, worker: true }),

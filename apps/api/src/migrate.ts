@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 
-import { withStartUpLock } from './db/start-up-lock';
+import { withStartUpLock } from './infrastructure/database/start-up-lock';
 
 /** Beside both src/ and dist/, so the one path serves the source and the build. */
 const MIGRATIONS_FOLDER = fileURLToPath(new URL('../drizzle', import.meta.url));

@@ -5,11 +5,11 @@ import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 
 import { AppModule } from './app.module';
-import { configureHttp } from './http/configure-http';
-import { JobQueue } from './jobs/job-queue';
+import type { Dependencies } from './infrastructure/dependencies';
+import { configureHttp } from './infrastructure/http/configure-http';
+import { JobQueue } from './infrastructure/jobs/job-queue';
+import type { Settings } from './infrastructure/settings';
 import { migrateDatabase } from './migrate';
-import { PartsModule, type ServerParts } from './parts';
-import type { Settings } from './settings';
 
 /** A paused player can hold its request open for ever, so closing waits only this long. */
 const CLOSE_GRACE_MS = 8000;
@@ -29,18 +29,21 @@ export interface Server {
   listen(): Promise<string>;
   /** Starts taking jobs from the queue. */
   work(): Promise<void>;
-  /** Finishes the requests in hand, and hands unfinished jobs back. */
+  /** Finishes open requests, and returns unfinished jobs to the queue. */
   close(): Promise<void>;
 }
 
 /** Migrates the database and builds a server on it, which does nothing until it is told to. */
-export async function createServer(settings: Settings, parts: ServerParts): Promise<Server> {
+export async function createServer(
+  settings: Settings,
+  dependencies: Dependencies,
+): Promise<Server> {
   await migrateDatabase(settings.DATABASE_URL);
   const app = await NestFactory.create<NestExpressApplication>(
-    { module: AppModule, imports: [PartsModule.of(settings, parts)] },
+    AppModule.of(settings, dependencies),
     NEST_OPTIONS,
   );
-  configureHttp(app, settings, parts.logger);
+  configureHttp(app, settings, dependencies.logger);
 
   return {
     app,

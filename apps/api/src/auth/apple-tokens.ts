@@ -8,9 +8,9 @@ import {
 } from '@nestjs/common';
 import { createRemoteJWKSet, errors, jwtVerify, type JWTPayload, type JWTVerifyGetKey } from 'jose';
 
-import { invalidFields, unavailable } from '../http/refusals';
-import { APPLE_KEYS, Clock, SETTINGS } from '../parts';
-import type { Settings } from '../settings';
+import { APPLE_KEYS, Clock, SETTINGS } from '../infrastructure/dependencies';
+import { invalidFields, unavailable } from '../infrastructure/http/refusals';
+import type { Settings } from '../infrastructure/settings';
 
 const APPLE = 'https://appleid.apple.com';
 

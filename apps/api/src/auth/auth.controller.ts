@@ -10,9 +10,9 @@ import {
 } from '@chalkline/shared';
 import { Body, Controller, Headers, HttpStatus, Post } from '@nestjs/common';
 
-import { Answers } from '../http/open-api';
-import { CallerNetwork } from '../limits/network';
-import { Public } from './auth.guard';
+import { Answers } from '../infrastructure/http/open-api';
+import { Public } from '../infrastructure/http/public';
+import { CallerNetwork } from '../infrastructure/rate-limits/network';
 import { AuthService } from './auth.service';
 import { Sessions } from './sessions';
 

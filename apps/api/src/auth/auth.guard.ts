@@ -1,27 +1,18 @@
 import {
-  applyDecorators,
   createParamDecorator,
   Injectable,
-  SetMetadata,
   type CanActivate,
   type ExecutionContext,
 } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import { ApiSecurity } from '@nestjs/swagger';
 import type { Request } from 'express';
 
-import { notSignedIn } from '../http/refusals';
+import { IS_PUBLIC } from '../infrastructure/http/public';
+import { notSignedIn } from '../infrastructure/http/refusals';
 import { Sessions } from './sessions';
-
-const IS_PUBLIC = Symbol('public');
 
 interface LifterRequest extends Request {
   userId?: string;
-}
-
-/** Opens a route to callers with no token. Every other route needs one. */
-export function Public(): MethodDecorator {
-  return applyDecorators(SetMetadata(IS_PUBLIC, true), ApiSecurity({}));
 }
 
 /** The id of the lifter whose token came with the request. */

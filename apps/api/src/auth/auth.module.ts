@@ -1,7 +1,6 @@
 import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 
-import { LimitsModule } from '../limits/limits.module';
 import { AppleTokens } from './apple-tokens';
 import { AuthController } from './auth.controller';
 import { AuthGuard } from './auth.guard';
@@ -9,7 +8,6 @@ import { AuthService } from './auth.service';
 import { Sessions } from './sessions';
 
 @Module({
-  imports: [LimitsModule],
   controllers: [AuthController],
   providers: [AppleTokens, Sessions, AuthService, { provide: APP_GUARD, useClass: AuthGuard }],
 })

@@ -1,15 +1,15 @@
 import type { AppleSignIn, EmailVerify, SignedIn } from '@chalkline/shared';
 import { Inject, Injectable } from '@nestjs/common';
 
-import { unavailable } from '../http/refusals';
+import { MAILER, type Mailer } from '../infrastructure/dependencies';
+import { unavailable } from '../infrastructure/http/refusals';
 import {
   CODES_PER_ADDRESS,
   CODES_PER_NETWORK,
   GUESSES_PER_ADDRESS,
   GUESSES_PER_NETWORK,
-} from '../limits/limits';
-import { RateLimiter } from '../limits/rate-limiter';
-import { MAILER, type Mailer } from '../parts';
+} from '../infrastructure/rate-limits/limits';
+import { RateLimiter } from '../infrastructure/rate-limits/rate-limiter';
 import { appleTokenRefused, AppleTokens, MAX_TOKEN_AGE_HOURS } from './apple-tokens';
 import { Sessions } from './sessions';
 

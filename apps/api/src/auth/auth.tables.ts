@@ -1,6 +1,6 @@
 import { boolean, index, pgTable, text, timestamp, unique } from 'drizzle-orm/pg-core';
 
-import { moment } from '../db/columns';
+import { moment } from '../infrastructure/database/columns';
 
 // These four tables are better-auth's, with every column that it expects.
 

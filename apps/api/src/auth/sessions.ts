@@ -14,11 +14,11 @@ import { bearer } from 'better-auth/plugins/bearer';
 import { emailOTP } from 'better-auth/plugins/email-otp';
 import { hoursToSeconds, minutesToSeconds } from 'date-fns';
 
-import { Database } from '../db/database';
-import { invalidFields, unavailable } from '../http/refusals';
-import { keyedHash } from '../keyed-hash';
-import { SETTINGS } from '../parts';
-import type { Settings } from '../settings';
+import { Database } from '../infrastructure/database/database';
+import { SETTINGS } from '../infrastructure/dependencies';
+import { invalidFields, unavailable } from '../infrastructure/http/refusals';
+import { keyedHash } from '../infrastructure/keyed-hash';
+import type { Settings } from '../infrastructure/settings';
 import { AppleTokens } from './apple-tokens';
 import * as schema from './auth.tables';
 

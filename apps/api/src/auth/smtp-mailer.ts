@@ -1,8 +1,8 @@
 import { CODE_MINUTES } from '@chalkline/shared';
 import { createTransport } from 'nodemailer';
 
-import type { Mailer } from '../parts';
-import type { Settings } from '../settings';
+import type { Mailer } from '../infrastructure/dependencies';
+import type { Settings } from '../infrastructure/settings';
 
 /** A lifter is watching a spinner. Nodemailer would wait for minutes. */
 const TIMEOUT_MS = 8000;

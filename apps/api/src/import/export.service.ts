@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
 
-import { analyses } from '../analysis/analysis.tables';
-import { Database } from '../db/database';
+import { Database } from '../infrastructure/database/database';
+import { analyses } from '../lifts/analyses.tables';
 import { lifts } from '../lifts/lifts.tables';
 import { exportCsv, type ExportedLift } from './export-csv';
 

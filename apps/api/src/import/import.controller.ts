@@ -22,11 +22,13 @@ import type { Request } from 'express';
 import readBody from 'raw-body';
 
 import { UserId } from '../auth/auth.guard';
-import { Answers } from '../http/open-api';
-import { IMPORTS_PER_LIFTER } from '../limits/limits';
-import { RateLimiter } from '../limits/rate-limiter';
+import { Answers } from '../infrastructure/http/open-api';
+import { invalidFields } from '../infrastructure/http/refusals';
+import { IMPORTS_PER_LIFTER } from '../infrastructure/rate-limits/limits';
+import { RateLimiter } from '../infrastructure/rate-limits/rate-limiter';
 import { ExportService } from './export.service';
 import { ImportService } from './import.service';
+import { ImportError } from './read/problems';
 
 @Controller('lifts')
 export class ImportController {
@@ -46,7 +48,7 @@ export class ImportController {
     @Req() request: Request,
   ): Promise<ImportResult> {
     await this.limiter.spend(IMPORTS_PER_LIFTER, userId);
-    return this.importer.import(userId, await readCsvBody(request), query);
+    return this.importer.import(userId, await readCsvBody(request), query).catch(refuse);
   }
 
   @Get('export')
@@ -57,6 +59,10 @@ export class ImportController {
   export(@UserId() userId: string): Promise<string> {
     return this.exporter.export(userId);
   }
+}
+
+function refuse(error: unknown): never {
+  throw error instanceof ImportError ? invalidFields({ [error.field]: error.message }) : error;
 }
 
 /** Read here and not in middleware, so that only a signed-in lifter's file is held in memory. */

@@ -1,13 +1,12 @@
 import { Module } from '@nestjs/common';
 
-import { LiftersModule } from '../lifters/lifters.module';
-import { LimitsModule } from '../limits/limits.module';
+import { LiftsModule } from '../lifts/lifts.module';
 import { ExportService } from './export.service';
 import { ImportController } from './import.controller';
 import { ImportService } from './import.service';
 
 @Module({
-  imports: [LiftersModule, LimitsModule],
+  imports: [LiftsModule],
   controllers: [ImportController],
   providers: [ImportService, ExportService],
 })

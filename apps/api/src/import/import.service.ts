@@ -10,12 +10,12 @@ import {
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 
-import { inBatches } from '../db/batches';
-import { Database, type Orm, type Transaction } from '../db/database';
-import { LifterChanges } from '../lifters/lifter-changes';
-import { addLifts } from '../lifts/add-lifts';
+import { inBatches } from '../infrastructure/database/batches';
+import { Database, type Orm, type Transaction } from '../infrastructure/database/database';
+import { Clock } from '../infrastructure/dependencies';
+import { LifterChanges } from '../lifts/lifter-changes';
+import { addLifts } from '../lifts/lifts.repository';
 import { lifts } from '../lifts/lifts.tables';
-import { Clock } from '../parts';
 import { importedSets } from './import.tables';
 import { matchSets, type KnownSets, type MatchedSets } from './match-sets';
 import { badFile } from './read/problems';

@@ -2,10 +2,10 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { Database, type Transaction } from '../db/database';
-import { JobQueue, type JobTiming } from '../jobs/job-queue';
-import { LifterChanges, lockLifter, type LifterChange } from '../lifters/lifter-changes';
-import { Clock } from '../parts';
+import { Database, type Transaction } from '../infrastructure/database/database';
+import { Clock } from '../infrastructure/dependencies';
+import { JobQueue, type JobTiming } from '../infrastructure/jobs/job-queue';
+import { LifterChanges, lockLifter, type LifterChange } from '../lifts/lifter-changes';
 import { staleLifters } from './leaderboard.tables';
 import { writeEntries } from './write-entries';
 

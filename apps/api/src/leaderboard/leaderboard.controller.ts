@@ -2,7 +2,7 @@ import { boardQuerySchema, boardSchema, type Board, type BoardQuery } from '@cha
 import { Controller, Get, HttpStatus, Query } from '@nestjs/common';
 
 import { UserId } from '../auth/auth.guard';
-import { Answers } from '../http/open-api';
+import { Answers } from '../infrastructure/http/open-api';
 import { LeaderboardService } from './leaderboard.service';
 
 @Controller('leaderboard')

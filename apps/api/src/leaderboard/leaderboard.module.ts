@@ -1,13 +1,12 @@
 import { Module } from '@nestjs/common';
 
-import { JobsModule } from '../jobs/jobs.module';
-import { LiftersModule } from '../lifters/lifters.module';
+import { LiftsModule } from '../lifts/lifts.module';
 import { EntryRefresher } from './entry-refresher';
 import { LeaderboardController } from './leaderboard.controller';
 import { LeaderboardService } from './leaderboard.service';
 
 @Module({
-  imports: [JobsModule, LiftersModule],
+  imports: [LiftsModule],
   controllers: [LeaderboardController],
   providers: [EntryRefresher, LeaderboardService],
 })

@@ -8,8 +8,8 @@ import {
 import { Injectable } from '@nestjs/common';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
-import { Database, type Orm } from '../db/database';
-import { Clock } from '../parts';
+import { Database, type Orm } from '../infrastructure/database/database';
+import { Clock } from '../infrastructure/dependencies';
 import { profiles } from '../profile/profile.tables';
 import { leaderboardEntries as entries, type EntryRow } from './leaderboard.tables';
 

@@ -10,7 +10,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { users } from '../auth/auth.tables';
-import { moment } from '../db/columns';
+import { moment } from '../infrastructure/database/columns';
 import { profiles } from '../profile/profile.tables';
 
 /** The name is read from the profile, so that a new one rewrites no entry. */

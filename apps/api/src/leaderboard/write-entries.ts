@@ -1,9 +1,9 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
 
-import { analyses } from '../analysis/analysis.tables';
-import { inBatches } from '../db/batches';
-import type { Transaction } from '../db/database';
+import { inBatches } from '../infrastructure/database/batches';
+import type { Transaction } from '../infrastructure/database/database';
+import { analyses } from '../lifts/analyses.tables';
 import { lifts } from '../lifts/lifts.tables';
 import { profiles } from '../profile/profile.tables';
 import { leaderboardEntries as entries, type EntryRow } from './leaderboard.tables';

@@ -10,7 +10,7 @@ import { Body, Controller, Delete, Get, HttpStatus, Patch, Post, Req, Res } from
 import type { Request, Response } from 'express';
 
 import { UserId } from '../auth/auth.guard';
-import { Answers } from '../http/open-api';
+import { Answers } from '../infrastructure/http/open-api';
 import { LiftId } from './lift-id';
 import { LiftsService } from './lifts.service';
 

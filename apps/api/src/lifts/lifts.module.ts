@@ -1,13 +1,12 @@
 import { Module } from '@nestjs/common';
 
-import { LiftersModule } from '../lifters/lifters.module';
-import { MediaModule } from '../media/media.module';
+import { LifterChanges } from './lifter-changes';
 import { LiftsController } from './lifts.controller';
 import { LiftsService } from './lifts.service';
 
 @Module({
-  imports: [LiftersModule, MediaModule],
   controllers: [LiftsController],
-  providers: [LiftsService],
+  providers: [LiftsService, LifterChanges],
+  exports: [LifterChanges],
 })
 export class LiftsModule {}

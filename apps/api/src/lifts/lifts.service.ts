@@ -11,17 +11,23 @@ import {
 } from '@chalkline/shared';
 import { ConflictException, GoneException, Injectable } from '@nestjs/common';
 import { isWithinInterval } from 'date-fns';
-import { and, eq } from 'drizzle-orm';
 
-import { Database, type Transaction } from '../db/database';
-import { invalidFields } from '../http/refusals';
-import { LifterChanges } from '../lifters/lifter-changes';
-import { MediaStore } from '../media/media-store';
-import { Clock } from '../parts';
-import { addLifts } from './add-lifts';
-import { nextUpdatedAt, refreshVerified } from './computed-fields';
-import { deletedLifts, lifts } from './lifts.tables';
-import { noSuchLift, readLift, readLog, readLogVersion } from './read-lifts';
+import { Database } from '../infrastructure/database/database';
+import { Clock } from '../infrastructure/dependencies';
+import { invalidFields } from '../infrastructure/http/refusals';
+import { MediaStore } from '../infrastructure/media/media-store';
+import { LifterChanges } from './lifter-changes';
+import {
+  addLifts,
+  deleteLift,
+  findLift,
+  noSuchLift,
+  readLift,
+  readLog,
+  readLogVersion,
+  updateLift,
+  wasDeleted,
+} from './lifts.repository';
 import { refreshRecords } from './refresh-records';
 
 /** A phone's clock may be wrong by any amount, so only what cannot be stored is refused. */
@@ -56,9 +62,10 @@ export class LiftsService {
     }
     return this.changes.apply({ userId, kind: 'lifts' }, async (tx) => {
       if (await wasDeleted(tx, userId, lift.id)) throw new GoneException('That lift was deleted.');
-      const [held] = await tx.select().from(lifts).where(eq(lifts.id, lift.id));
-      if (held && held.userId !== userId) throw new ConflictException('That lift id is taken.');
-      if (!held) await addLifts(tx, userId, [lift], this.clock.now());
+      const existing = await findLift(tx, lift.id);
+      if (existing && existing.userId !== userId)
+        throw new ConflictException('That lift id is taken.');
+      if (!existing) await addLifts(tx, userId, [lift], this.clock.now());
       return readLift(tx, userId, lift.id);
     });
   }
@@ -69,32 +76,20 @@ export class LiftsService {
       const before = await readLift(tx, userId, id);
       const weight = editWeight(before, edit.weightKg ?? before.weightKg);
       const after = { ...before, ...edit, ...weight };
-      await tx
-        .update(lifts)
-        .set({
-          ...edit,
-          ...weight,
-          ...figuresOf(after),
-          updatedAt: nextUpdatedAt(this.clock.now()),
-        })
-        .where(eq(lifts.id, id));
-      await refreshVerified(tx, id);
+      await updateLift(tx, id, { ...edit, ...weight, ...figuresOf(after) }, this.clock.now());
       await refreshRecords(tx, userId, earlierOf(before.performedAt, after.performedAt));
       return readLift(tx, userId, id);
     });
   }
 
-  /** An id that nobody holds is remembered too, since its create may still be on the way. */
+  /** An unknown id is remembered too, since its create may still be on the way. */
   delete(userId: string, id: string): Promise<void> {
     return this.changes.apply({ userId, kind: 'lift-deleted' }, async (tx) => {
-      const [held] = await tx.select().from(lifts).where(eq(lifts.id, id));
-      if (held && held.userId !== userId) throw noSuchLift();
-      await tx.insert(deletedLifts).values({ userId, id }).onConflictDoNothing();
-      if (!held) return;
-      await tx.delete(lifts).where(eq(lifts.id, id));
-      if (held.isPrWeight || held.isPrE1rm) await refreshRecords(tx, userId, held.performedAt);
+      const existing = await findLift(tx, id);
+      if (existing && existing.userId !== userId) throw noSuchLift();
+      await deleteLift(tx, userId, id);
       // Before the commit: should either fail, the phone asks again, and no file is orphaned.
-      if (held.videoKey) await this.media.removeVideo(held.videoKey);
+      if (existing?.videoKey) await this.media.removeVideo(existing.videoKey);
     });
   }
 
@@ -110,11 +105,6 @@ function editWeight(lift: Lift, weightKg: number): Pick<Lift, 'weightKg' | 'weig
   if (lift.videoKey === null) return { weightKg, weightRaised: false };
   if (isHeavier(weightKg, lift.weightKg)) return { weightKg, weightRaised: true };
   return { weightKg: Math.min(weightKg, lift.weightKg), weightRaised: lift.weightRaised };
-}
-
-async function wasDeleted(tx: Transaction, userId: string, id: string): Promise<boolean> {
-  const isThisLift = and(eq(deletedLifts.userId, userId), eq(deletedLifts.id, id));
-  return (await tx.$count(deletedLifts, isThisLift)) > 0;
 }
 
 function earlierOf(a: Day, b: Day): Day {

@@ -13,7 +13,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { users } from '../auth/auth.tables';
-import { moment } from '../db/columns';
+import { moment } from '../infrastructure/database/columns';
 
 export const lifts = pgTable(
   'lifts',

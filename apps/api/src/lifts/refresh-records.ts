@@ -1,7 +1,7 @@
 import { markRecords, type Day, type RankedLift, type RecordFlags } from '@chalkline/shared';
 import { and, eq, gte, inArray, or, sql } from 'drizzle-orm';
 
-import type { Transaction } from '../db/database';
+import type { Transaction } from '../infrastructure/database/database';
 import { lifts } from './lifts.tables';
 
 type Contender = RankedLift & { stored: RecordFlags };

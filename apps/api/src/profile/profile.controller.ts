@@ -7,7 +7,7 @@ import {
 import { Body, Controller, Delete, Get, HttpStatus, Patch } from '@nestjs/common';
 
 import { UserId } from '../auth/auth.guard';
-import { Answers } from '../http/open-api';
+import { Answers } from '../infrastructure/http/open-api';
 import { ProfileService } from './profile.service';
 
 @Controller('me')

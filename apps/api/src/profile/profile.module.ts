@@ -1,12 +1,11 @@
 import { Module } from '@nestjs/common';
 
-import { LiftersModule } from '../lifters/lifters.module';
-import { MediaModule } from '../media/media.module';
+import { LiftsModule } from '../lifts/lifts.module';
 import { ProfileController } from './profile.controller';
 import { ProfileService } from './profile.service';
 
 @Module({
-  imports: [LiftersModule, MediaModule],
+  imports: [LiftsModule],
   controllers: [ProfileController],
   providers: [ProfileService],
 })

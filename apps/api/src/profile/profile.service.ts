@@ -3,12 +3,12 @@ import { Injectable, NotFoundException } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 
 import { users, verifications } from '../auth/auth.tables';
-import { Database, type Orm } from '../db/database';
-import { invalidFields } from '../http/refusals';
-import { LifterChanges, lockLifter } from '../lifters/lifter-changes';
-import { lifts } from '../lifts/lifts.tables';
-import { MediaStore } from '../media/media-store';
-import { Clock } from '../parts';
+import { Database, type Orm } from '../infrastructure/database/database';
+import { Clock } from '../infrastructure/dependencies';
+import { invalidFields } from '../infrastructure/http/refusals';
+import { MediaStore } from '../infrastructure/media/media-store';
+import { LifterChanges, lockLifter } from '../lifts/lifter-changes';
+import { readVideoKeys } from '../lifts/lifts.repository';
 import { profiles } from './profile.tables';
 
 @Injectable()
@@ -44,17 +44,14 @@ export class ProfileService {
   deleteAccount(userId: string): Promise<void> {
     return this.database.transaction(async (tx) => {
       await lockLifter(tx, userId);
-      const videos = await tx
-        .selectDistinct({ key: lifts.videoKey })
-        .from(lifts)
-        .where(eq(lifts.userId, userId));
+      const videoKeys = await readVideoKeys(tx, userId);
       const [user] = await tx.delete(users).where(eq(users.id, userId)).returning();
       if (!user) return;
       // better-auth files an unused code under the address, with no link to the user.
       await tx
         .delete(verifications)
         .where(eq(verifications.identifier, `sign-in-otp-${user.email}`));
-      for (const { key } of videos) if (key) await this.media.removeVideo(key);
+      for (const key of videoKeys) await this.media.removeVideo(key);
     });
   }
 }

@@ -2,7 +2,7 @@ import type { Unit } from '@chalkline/shared';
 import { boolean, doublePrecision, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { users } from '../auth/auth.tables';
-import { moment } from '../db/columns';
+import { moment } from '../infrastructure/database/columns';
 
 /** A user has one from Setup on. */
 export const profiles = pgTable('profiles', {

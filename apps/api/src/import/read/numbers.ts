@@ -1,10 +1,9 @@
 import { toKg, unitSchema, type Unit } from '@chalkline/shared';
 import { minBy } from 'es-toolkit';
 
-import { invalidFields } from '../../http/refusals';
 import { UNIT_NAMES } from './layouts';
 import { plainName } from './names';
-import { badFile, unreadableCell } from './problems';
+import { badFile, ImportError, unreadableCell } from './problems';
 import { cellOf, type Row } from './rows';
 
 const NUMBER = /^-?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
@@ -36,7 +35,7 @@ export function readWeightKg(row: Row, givenUnit: Unit | undefined): number {
   if (!weight) return 0;
 
   const unit = weight.unit ?? readUnit(row, cellOf(row, 'unit')) ?? givenUnit;
-  if (!unit) throw invalidFields({ unit: 'The file does not say whether it is in kg or lb.' });
+  if (!unit) throw new ImportError('unit', 'The file does not say whether it is in kg or lb.');
   if (unit === 'lb' && THOUSAND_OR_DECIMAL.test(weight.figure)) {
     throw badFile(
       `The mark in ${weight.figure}, in row ${row.number}, could be for thousands or decimals. Leave out the thousands mark, or use two decimals at most.`,

@@ -1,7 +1,7 @@
-import { HttpException } from '@nestjs/common';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { ImportError } from './problems';
 import { aRow, FITNOTES, read, setsIn } from './test/files';
 
 test.each([
@@ -47,7 +47,7 @@ test('a damaged file is read or refused, and never crashes the reader', async ()
     fc.asyncProperty(fc.nat(file.length), damage, async (at, text) => {
       const outcome = await read(file.slice(0, at) + text + file.slice(at)).catch((error) => error);
 
-      return outcome instanceof HttpException || Array.isArray(outcome.sets);
+      return outcome instanceof ImportError || Array.isArray(outcome.sets);
     }),
     { seed: 1, numRuns: 300 },
   );

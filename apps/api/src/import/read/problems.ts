@@ -1,15 +1,21 @@
-import type { HttpException } from '@nestjs/common';
-
-import { invalidFields } from '../../http/refusals';
-
 /** Enough of a cell for the lifter to recognise it. */
 const QUOTED_CHARACTERS = 40;
 
-export function badFile(message: string): HttpException {
-  return invalidFields({ file: message });
+/** Why a file cannot be imported, in words for the lifter. `field` is what they have to change. */
+export class ImportError extends Error {
+  constructor(
+    readonly field: 'file' | 'unit',
+    message: string,
+  ) {
+    super(message);
+  }
 }
 
-export function unreadableCell(row: number, what: string, cell: string): HttpException {
+export function badFile(message: string): ImportError {
+  return new ImportError('file', message);
+}
+
+export function unreadableCell(row: number, what: string, cell: string): ImportError {
   return badFile(
     `The ${what} in row ${row}, “${excerpt(cell)}”, cannot be read. Correct it, or export the file again.`,
   );

@@ -36,7 +36,7 @@ interface ReadOptions {
   today: Day;
 }
 
-/** The deadlift sets in an app's CSV export. A file that cannot be read for sure is a 422. */
+/** The deadlift sets in an app's CSV export. Throws `ImportError` where it would have to guess. */
 export async function readHistory(file: Buffer, { unit, today }: ReadOptions): Promise<History> {
   const sifted = await siftRows(file);
   const { rows, otherLifts, warmUps, variations } = sifted;

@@ -1,0 +1,19 @@
+import { Controller, Get, HttpStatus } from '@nestjs/common';
+import { sql } from 'drizzle-orm';
+
+import { Database } from '../database/database';
+import { Answers } from '../http/open-api';
+import { Public } from '../http/public';
+
+@Controller('health')
+export class HealthController {
+  constructor(private readonly database: Database) {}
+
+  @Get()
+  @Public()
+  @Answers(HttpStatus.OK, 'The database answers.')
+  async check(): Promise<{ status: 'ok' }> {
+    await this.database.orm.execute(sql`select 1`);
+    return { status: 'ok' };
+  }
+}

@@ -1,0 +1,22 @@
+import type { AnalysisResult } from '@chalkline/analysis';
+import { eq } from 'drizzle-orm';
+
+import type { Transaction } from '../infrastructure/database/database';
+import { analyses } from './analyses.tables';
+
+export async function addAnalysis(
+  tx: Transaction,
+  liftId: string,
+  { report, track }: AnalysisResult,
+  createdAt: Date,
+): Promise<void> {
+  const { overall, detectedReps, errorReason } = report;
+  const partlySeen = report.errorReason === null && report.partlySeen.includes('overall');
+  await tx
+    .insert(analyses)
+    .values({ liftId, overall, detectedReps, partlySeen, errorReason, report, track, createdAt });
+}
+
+export async function deleteAnalysis(tx: Transaction, liftId: string): Promise<void> {
+  await tx.delete(analyses).where(eq(analyses.liftId, liftId));
+}

@@ -1,0 +1,58 @@
+import { tmpdir } from 'node:os';
+
+import type { AnalysisResult } from '@chalkline/analysis';
+import type { Logger } from 'pino';
+import { Tinypool } from 'tinypool';
+
+import type { Analyser } from '../../infrastructure/dependencies';
+
+export interface AnalyserPoolOptions {
+  /** What each process runs: analyser-process.ts, or its build. */
+  entry: URL;
+  size: number;
+  logger: Logger;
+  /** Node's flags, such as a TypeScript loader. They default to this process's own. */
+  nodeArguments?: string[];
+}
+
+/**
+ * Analyses in child processes that keep the models loaded. The server stays responsive, and a
+ * process that crashes or is aborted is replaced.
+ */
+export class AnalyserPool implements Analyser {
+  private pool: Tinypool | undefined;
+
+  constructor(private readonly options: AnalyserPoolOptions) {}
+
+  /** Starts the processes before the first video needs them. Rejects if the models do not load. */
+  async warmUp(): Promise<void> {
+    await this.processes().run(null, { name: 'isReady' });
+  }
+
+  analyse(path: string, { signal }: { signal: AbortSignal }): Promise<AnalysisResult> {
+    return this.processes().run(path, { signal }) as Promise<AnalysisResult>;
+  }
+
+  async close(): Promise<void> {
+    await this.pool?.destroy();
+  }
+
+  private processes(): Tinypool {
+    return (this.pool ??= startProcesses(this.options));
+  }
+}
+
+function startProcesses({ entry, size, logger, nodeArguments }: AnalyserPoolOptions): Tinypool {
+  const pool = new Tinypool({
+    runtime: 'child_process',
+    filename: entry.href,
+    name: 'analyse',
+    minThreads: size,
+    maxThreads: size,
+    execArgv: nodeArguments,
+    // They open files from strangers, so they are given none of the server's secrets.
+    env: { PATH: process.env.PATH ?? '', TMPDIR: tmpdir() },
+  });
+  pool.on('error', (err: unknown) => logger.warn({ err }, 'An idle analyser process ended'));
+  return pool;
+}

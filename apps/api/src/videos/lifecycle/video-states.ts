@@ -1,0 +1,113 @@
+import type { AnalysisResult } from '@chalkline/analysis';
+import type { VideoInfo } from '@chalkline/analysis/video';
+import { failedReport } from '@chalkline/shared';
+import { Inject, Injectable } from '@nestjs/common';
+
+import { Database, type Transaction } from '../../infrastructure/database/database';
+import { Clock, SETTINGS } from '../../infrastructure/dependencies';
+import { JobQueue } from '../../infrastructure/jobs/job-queue';
+import { MediaStore } from '../../infrastructure/media/media-store';
+import type { Settings } from '../../infrastructure/settings';
+import { addAnalysis, deleteAnalysis } from '../../lifts/analyses.repository';
+import { LifterChanges, lockLifter } from '../../lifts/lifter-changes';
+import {
+  countAnalysing,
+  findLiftByVideo,
+  readLift,
+  setPlayback,
+  updateLift,
+} from '../../lifts/lifts.repository';
+import { timeLimitSeconds } from './time-limit';
+import { ANALYSIS_QUEUE, COPY_QUEUE } from './video-queues';
+
+/** A minute of 4K HDR takes several minutes on a small, busy machine. */
+const COPY_TIMING = { retryDelaySeconds: 5, retryBackoff: true, expireInSeconds: 15 * 60 };
+
+export const SERVICE_BUSY: AnalysisResult = { report: failedReport('service busy'), track: null };
+
+interface LiftVideo {
+  id: string;
+  userId: string;
+  videoKey: string;
+}
+
+/**
+ * Every change in a video's state, which is its lift's `status` and `playback`. Each takes the
+ * lifter's lock and looks again, since the lift may be gone or another attempt may have finished.
+ *
+ *   attach       status: logged or failed → analysing     queues the analysis
+ *   storeResult  status: analysing → analysed or failed   queues the playback copy
+ *   storeCopy    playback: pending → ready                deletes the original
+ *   giveUpCopy   playback: pending → failed
+ */
+@Injectable()
+export class VideoStates {
+  constructor(
+    @Inject(SETTINGS) private readonly settings: Settings,
+    private readonly database: Database,
+    private readonly changes: LifterChanges,
+    private readonly jobs: JobQueue,
+    private readonly media: MediaStore,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Gives the lift's video key. Only a failed video is replaced, so a repeat changes nothing. */
+  attach({ id, userId, videoKey }: LiftVideo, video: VideoInfo): Promise<string> {
+    return this.changes.apply({ userId, kind: 'lifts' }, async (tx) => {
+      const before = await readLift(tx, userId, id);
+      if (before.videoKey && before.status !== 'failed') return before.videoKey;
+
+      await deleteAnalysis(tx, id);
+      const state = { status: 'analysing', playback: 'pending', weightRaised: false } as const;
+      await updateLift(tx, id, { videoKey, ...state }, this.clock.now());
+      await this.queueAnalysis(tx, { id, userId, videoKey }, video);
+      if (before.videoKey) await this.media.removeVideo(before.videoKey);
+      return videoKey;
+    });
+  }
+
+  storeResult({ userId, videoKey }: LiftVideo, result: AnalysisResult): Promise<void> {
+    return this.changes.apply({ userId, kind: 'lifts' }, async (tx) => {
+      const lift = await findLiftByVideo(tx, videoKey);
+      if (lift?.status === 'analysing') await this.finishAnalysis(tx, lift, result);
+    });
+  }
+
+  async storeCopy({ id, userId, videoKey }: LiftVideo, copyName: string): Promise<void> {
+    await this.database.transaction(async (tx) => {
+      await lockLifter(tx, userId);
+      if (!(await findLiftByVideo(tx, videoKey))) return;
+      await setPlayback(tx, id, 'ready');
+      await this.media.keepForPlayback(copyName, videoKey);
+    });
+    await this.media.removeWork(videoKey);
+  }
+
+  giveUpCopy({ id, userId, videoKey }: LiftVideo): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      await lockLifter(tx, userId);
+      if (await findLiftByVideo(tx, videoKey)) await setPlayback(tx, id, 'failed');
+    });
+  }
+
+  private async queueAnalysis(tx: Transaction, lift: LiftVideo, video: VideoInfo): Promise<void> {
+    if ((await countAnalysing(tx)) > this.settings.ANALYSIS_QUEUE_DEPTH) {
+      return this.finishAnalysis(tx, lift, SERVICE_BUSY);
+    }
+    const expireInSeconds = timeLimitSeconds(video, this.settings.ANALYSIS_TIMEOUT_SECONDS);
+    const timing = { retryDelaySeconds: 1, expireInSeconds };
+    await this.jobs.enqueue(tx, ANALYSIS_QUEUE, { videoKey: lift.videoKey }, timing);
+  }
+
+  /** The playback copy is queued only now, so that it never delays the result. */
+  private async finishAnalysis(
+    tx: Transaction,
+    lift: LiftVideo,
+    result: AnalysisResult,
+  ): Promise<void> {
+    const status = result.report.errorReason === null ? 'analysed' : 'failed';
+    await addAnalysis(tx, lift.id, result, this.clock.now());
+    await updateLift(tx, lift.id, { status }, this.clock.now());
+    await this.jobs.enqueue(tx, COPY_QUEUE, { videoKey: lift.videoKey }, COPY_TIMING);
+  }
+}

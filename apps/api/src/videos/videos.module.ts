@@ -1,0 +1,28 @@
+import { Module } from '@nestjs/common';
+
+import { LiftsModule } from '../lifts/lifts.module';
+import { AnalysisController } from './analysis/analysis.controller';
+import { AnalysisJobs } from './analysis/analysis.jobs';
+import { AnalysisService } from './analysis/analysis.service';
+import { VideoStates } from './lifecycle/video-states';
+import { WorkSweeper } from './lifecycle/work-sweeper';
+import { PlaybackController } from './playback/playback.controller';
+import { PlaybackJobs } from './playback/playback.jobs';
+import { PlaybackService } from './playback/playback.service';
+import { UploadController } from './upload/upload.controller';
+import { UploadService } from './upload/upload.service';
+
+@Module({
+  imports: [LiftsModule],
+  controllers: [UploadController, AnalysisController, PlaybackController],
+  providers: [
+    VideoStates,
+    WorkSweeper,
+    UploadService,
+    AnalysisService,
+    AnalysisJobs,
+    PlaybackService,
+    PlaybackJobs,
+  ],
+})
+export class VideosModule {}
