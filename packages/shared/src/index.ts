@@ -16,6 +16,7 @@ export * from './strength';
 export * from './text';
 export * from './track';
 export * from './units';
+export * from './variants';
 export * from './verified';
 export * from './video';
 export * from './weight-input';

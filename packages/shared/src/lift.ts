@@ -5,7 +5,8 @@ import { failureReasonSchema, scoreSchema } from './report';
 import { characterCount } from './text';
 import { weightKgSchema, type WeightRange } from './weight-input';
 
-export const LIFT_WEIGHT_RANGE: WeightRange = { minKg: 0, maxKg: 600 };
+/** Weights are shown to two decimals, so anything lighter would read as 0. */
+export const LIFT_WEIGHT_RANGE: WeightRange = { minKg: 0.01, maxKg: 600 };
 export const MAX_REPS = 20;
 export const MAX_NOTE_CHARACTERS = 500;
 export const MAX_LIFTS_PER_ACCOUNT = 20_000;

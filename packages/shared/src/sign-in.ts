@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { toAsciiDigits } from './text';
+
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
 
@@ -19,6 +21,7 @@ export const emailVerifySchema = emailStartSchema.extend({
   code: z
     .string('Enter the code.')
     .trim()
+    .overwrite(toAsciiDigits)
     .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), `The code has ${CODE_DIGITS} digits.`),
 });
 export type EmailVerify = z.infer<typeof emailVerifySchema>;

@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { estimatedMaxKg, volumeKg } from './strength';
+import { estimatedMaxKg, formatEstimate, shownEstimate, volumeKg } from './strength';
+import { toKg } from './units';
+
+const poundSet = (pounds, reps) => ({ weightKg: toKg(pounds, 'lb'), reps });
 
 test('140 kg × 5 estimates 163.5 kg', () => {
   expect(estimatedMaxKg(140, 5)).toBe(163.5);
@@ -29,4 +32,26 @@ test("an estimate is within a quarter kilo of Epley's formula", () => {
 
 test('140 kg × 5 is 700 kg of volume', () => {
   expect(volumeKg(140, 5)).toBe(700);
+});
+
+test.each([
+  [405, 1, '405 lb'],
+  [402.5, 1, '402.5 lb'],
+  [225, 10, '300 lb'],
+  [300, 5, '350 lb'],
+  [315, 5, '368 lb'],
+])('the estimate of %d lb × %i is %s', (pounds, reps, estimate) => {
+  expect(formatEstimate(poundSet(pounds, reps), 'lb')).toBe(estimate);
+});
+
+test('an estimate in pounds is what the formula gives in pounds', () => {
+  const sets = fc.tuple(fc.integer({ min: 45, max: 1000 }), fc.integer({ min: 2, max: 20 }));
+  fc.assert(
+    fc.property(sets, ([pounds, reps]) => {
+      expect(shownEstimate(poundSet(pounds, reps), 'lb')).toBe(
+        Math.round((pounds * (30 + reps)) / 30),
+      );
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
 });

@@ -29,14 +29,14 @@ export function shownWeight(kg: number, unit: Unit): number {
   return Math.round(fromKg(kg, unit) * 100) / 100;
 }
 
-/** A computed weight, such as volume. Fractions of a pound would only be conversion noise. */
+/** A computed weight, such as a set's volume. Fractions of a pound would be conversion noise. */
 export function shownTotal(kg: number, unit: Unit): number {
   return unit === 'lb' ? Math.round(fromKg(kg, unit)) : shownWeight(kg, unit);
 }
 
-/** A single's estimate is the load itself, so it reads exactly as the load does. */
-export function shownEstimate(lift: { est1rmKg: number; reps: number }, unit: Unit): number {
-  return lift.reps === 1 ? shownWeight(lift.est1rmKg, unit) : shownTotal(lift.est1rmKg, unit);
+/** The volume of many sets, in whole units. */
+export function shownVolume(kg: number, unit: Unit): number {
+  return Math.round(fromKg(kg, unit));
 }
 
 const figureFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 2 });
@@ -53,8 +53,8 @@ export function formatTotal(kg: number, unit: Unit): string {
   return `${formatFigure(shownTotal(kg, unit))} ${unit}`;
 }
 
-export function formatEstimate(lift: { est1rmKg: number; reps: number }, unit: Unit): string {
-  return `${formatFigure(shownEstimate(lift, unit))} ${unit}`;
+export function formatVolume(kg: number, unit: Unit): string {
+  return `${formatFigure(shownVolume(kg, unit))} ${unit}`;
 }
 
 export function formatSet(lift: { weightKg: number; reps: number }, unit: Unit): string {

@@ -13,6 +13,14 @@ test.each(['65,5', '65.5', ' 65.50 '])('"%s" is 65.5', (text) => {
   expect(read(text).data).toBe(65.5);
 });
 
+test.each(['١٤٢٫٥', '۱۴۲٫۵', '१४२.५', '１４２．５'])('"%s" is 142.5', (text) => {
+  expect(read(text).data).toBe(142.5);
+});
+
+test('a weight that would read as 0 is refused', () => {
+  expect(messagesFor('0.001', 'lb')).toEqual(['Enter at least 0.03 lb.']);
+});
+
 test.each(['1,000', '1.000'])('%s is refused with both of its readings', (text) => {
   expect(messagesFor(text, 'lb')).toEqual([expect.stringContaining('could mean 1 or 1000')]);
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { toAsciiDigits } from './text';
 import { fromKg, toKg, type Unit } from './units';
 
 export interface WeightRange {
@@ -19,6 +20,10 @@ export function weightKgSchema(range: WeightRange, unit: Unit = 'kg'): z.ZodNumb
     .max(range.maxKg, `Enter at most ${max} ${unit}.`);
 }
 
+/** As Arabic and full-width keypads type them. */
+const OTHER_POINTS = /[\u066B\uFF0E]/g;
+const OTHER_COMMAS = /[\u060C\uFF0C]/g;
+
 const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const THOUSANDS_OR_DECIMAL = /^[1-9][.,]\d{3}$/;
 
@@ -26,6 +31,7 @@ const THOUSANDS_OR_DECIMAL = /^[1-9][.,]\d{3}$/;
 export const typedNumberSchema = z
   .string()
   .trim()
+  .overwrite((text) => toAsciiDigits(text).replace(OTHER_POINTS, '.').replace(OTHER_COMMAS, ','))
   .min(1, { error: 'Enter a weight.', abort: true })
   .regex(DECIMAL, { error: 'Enter a number, such as 102.5.', abort: true })
   .refine((text) => !THOUSANDS_OR_DECIMAL.test(text), {

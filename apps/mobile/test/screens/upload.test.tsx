@@ -7,6 +7,7 @@ import {
   findRow,
   holdAnalyses,
   openApp,
+  leaveUploadProgress,
   openLog,
   press,
   restartApp,
@@ -25,7 +26,7 @@ test('acceptance check 7: a video saved offline waits, then is analysed on recon
   device.network.goOffline();
   await saveFilmedSet();
   await screen.findByText(/They will send when you are back online/);
-  await press('Back to Log');
+  await leaveUploadProgress();
   await findRow('140 kg × 5, Waiting to upload');
 
   device.network.goOnline();
@@ -65,7 +66,7 @@ test('a toast brings the result to a lifter who has left', async () => {
   const { lifter } = await openLog();
   const finishAnalysis = await holdAnalyses(lifter);
   await saveFilmedSet();
-  await press('Back to Log');
+  await leaveUploadProgress();
   await findRow(/Analysing/);
 
   await finishAnalysis();

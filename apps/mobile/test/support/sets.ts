@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { fillIn, press } from './actions';
 import { openApp } from './app';
@@ -30,6 +31,11 @@ export async function saveFilmedSet() {
   await enterSet('140', '5');
   await press('Upload');
   await press('Save and analyse');
+}
+
+export async function leaveUploadProgress() {
+  await screen.findByText(/^You can leave this screen/);
+  router.dismissTo('/');
 }
 
 /** On the camera, films until Preview. */

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { fillIn, press } from './actions';
 import { openApp } from './app';
 import { signUpLifter } from './server';
+import { leaveUploadProgress } from './sets';
 
 /** Leaves the app offline on Log, with 140 kg × 5 on the server and a filmed 150 kg set unsent. */
 export async function openWithUnsentSet() {
@@ -16,6 +17,6 @@ export async function openWithUnsentSet() {
   await fillIn('Weight (kg)', '150');
   await press('Upload');
   await press('Save and analyse');
-  await press('Back to Log');
+  await leaveUploadProgress();
   return { lifter, device };
 }

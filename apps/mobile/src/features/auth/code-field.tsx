@@ -1,4 +1,4 @@
-import { CODE_DIGITS } from '@chalkline/shared';
+import { CODE_DIGITS, toAsciiDigits } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -42,7 +42,9 @@ export function CodeField({ code, error, onChange }: CodeFieldProps): ReactNode 
           caretHidden
           value={code}
           // No maxLength: it would cut a pasted "123 456" short before the space was dropped.
-          onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_DIGITS))}
+          onChangeText={(text) =>
+            onChange(toAsciiDigits(text).replace(/\D/g, '').slice(0, CODE_DIGITS))
+          }
           style={[StyleSheet.absoluteFill, styles.input, { color: palette.card }]}
         />
       </View>

@@ -1,5 +1,4 @@
 import {
-  estimatedMaxKg,
   formatFigure,
   shownEstimate,
   shownTotal,
@@ -19,12 +18,11 @@ interface SetFiguresProps {
 }
 
 export function SetFigures({ set, unit, centred }: SetFiguresProps): ReactNode {
-  const estimate = set && { reps: set.reps, est1rmKg: estimatedMaxKg(set.weightKg, set.reps) };
   return (
     <>
       <Figure
         label="Estimated 1RM"
-        value={estimate ? formatFigure(shownEstimate(estimate, unit)) : '–'}
+        value={set ? formatFigure(shownEstimate(set, unit)) : '–'}
         unit={unit}
         centred={centred}
       />

@@ -2,10 +2,10 @@ import type { Unit } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { plateScale, platesFor } from '@/lib/plates';
 import { dark } from '@/theme';
 
 import { px } from './card-size';
-import { platesFor } from './plates';
 
 /** In the picture's pixels. Plates grow thinner where a heavy bar needs the room. */
 const FULL_PLATE = { width: 32, height: 300 };
@@ -15,8 +15,8 @@ export function LoadedBar({ weightKg, unit }: { weightKg: number; unit: Unit }):
   const end = (
     <>
       <View style={styles.collar} />
-      {platesFor(weightKg, unit).map((share, index) => {
-        const scale = Math.sqrt(share);
+      {platesFor(weightKg, unit).map((plate, index) => {
+        const scale = plateScale(plate, unit);
         const size = { width: px(FULL_PLATE.width * scale), height: px(FULL_PLATE.height * scale) };
         return <View key={index} style={[styles.plate, size]} />;
       })}

@@ -33,6 +33,10 @@ test.each(['', '0', '21', '2.5', 'five', '1e1', '0x5'])('"%s" reps are refused',
   expect(read({ reps }).error.issues[0].message).toBe('Enter 1 to 20 reps.');
 });
 
+test("reps can be typed in another script's digits", () => {
+  expect(read({ reps: '٥' }).data.reps).toBe(5);
+});
+
 test("a day after the phone's own today is refused", () => {
   expect(read({ performedAt: '2025-04-02' }).error.issues[0].message).toBe(FUTURE_DAY_MESSAGE);
 });

@@ -7,6 +7,7 @@ import {
   noteSchema,
   repsSchema,
   shownWeight,
+  toAsciiDigits,
   typedNumberSchema,
   typedWeightSchema,
   type Day,
@@ -25,6 +26,7 @@ const EMPTY_BAR: Record<Unit, number> = { kg: 20, lb: 45 };
 
 const typedRepsSchema = z
   .string()
+  .overwrite(toAsciiDigits)
   .transform((text) => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN))
   .pipe(repsSchema);
 
@@ -93,5 +95,5 @@ export function steppedWeight(text: string, direction: 1 | -1, unit: Unit): stri
 }
 
 export function steppedReps(text: string, direction: 1 | -1): string {
-  return String(clamp((Number.parseInt(text, 10) || 0) + direction, 1, MAX_REPS));
+  return String(clamp((Number.parseInt(toAsciiDigits(text), 10) || 0) + direction, 1, MAX_REPS));
 }

@@ -1,9 +1,9 @@
 import { formatSet } from '@chalkline/shared';
-import { Redirect, router } from 'expo-router';
+import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Meter, RowGroup, Screen, Text } from '@/components/ui';
+import { Meter, RowGroup, Screen, Text } from '@/components/ui';
 import { VideoThumbnail } from '@/features/capture/video-thumbnail';
 import { useProfile } from '@/features/profile/use-profile';
 import { isAwaitingResult, type LoggedLift } from '@/features/queue/logged-lift';
@@ -16,13 +16,11 @@ export function UploadScreen({ lift }: { lift: LoggedLift }): ReactNode {
   const { unit } = useProfile();
   if (!isAwaitingResult(lift)) return <Redirect href={`/lifts/${lift.id}/analysis`} />;
 
+  // No button: the second tap of a double tap on Save would land on it.
   const footer = (
-    <>
-      <Text variant="small" ink="muted" centred>
-        You can leave this screen. We will tell you the result.
-      </Text>
-      <Button label="Back to Log" kind="secondary" onPress={() => router.dismissTo('/')} />
-    </>
+    <Text variant="small" ink="muted" centred>
+      You can leave this screen. We will tell you the result.
+    </Text>
   );
 
   return (

@@ -3,11 +3,11 @@ import { toKg } from '@chalkline/shared';
 import { platesFor } from './plates';
 
 test('405 lb is four full plates a side', () => {
-  expect(platesFor(toKg(405, 'lb'), 'lb')).toEqual([1, 1, 1, 1]);
+  expect(platesFor(toKg(405, 'lb'), 'lb')).toEqual([45, 45, 45, 45]);
 });
 
 test('the heaviest plates go on first', () => {
-  expect(platesFor(130, 'kg')).toEqual([1, 1, 0.5, 0.25]);
+  expect(platesFor(130, 'kg')).toEqual([20, 20, 10, 5]);
 });
 
 test('a load lighter than the bar takes no plates', () => {
