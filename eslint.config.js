@@ -14,7 +14,7 @@ const ONE_WAY_IMPORTS = [
   { target: './packages', from: './apps' },
   { target: app('features'), from: app('app') },
   {
-    target: ['components', 'api', 'device', 'hooks', 'lib', 'theme'].map(app),
+    target: ['components', 'data', 'device', 'hooks', 'lib', 'theme'].map(app),
     from: ['app', 'features'].map(app),
   },
   { target: app('theme'), from: app('components') },

@@ -5,6 +5,8 @@ const COMPILED = ['@?react-native', '@?expo', 'standard-navigation', 'd3-', 'int
 
 module.exports = {
   preset: 'jest-expo',
+  // These need no React Native, so Vitest runs them.
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/lib/'],
   globalSetup: './test/support/global-setup.ts',
   globalTeardown: './test/support/global-teardown.ts',
   setupFilesAfterEnv: ['./test/support/native-modules.ts', './test/support/each-test.ts'],

@@ -16,3 +16,8 @@ body {
   max-width: 430px;
   margin: 0 auto;
 }
+
+/* A browser would not scroll the page from a chart, which takes touches of its own. */
+[style*='touch-action: none'] {
+  touch-action: pan-y !important;
+}

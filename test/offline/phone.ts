@@ -4,7 +4,7 @@ import { pathToFileURL } from 'node:url';
 import { QueryClient } from '@tanstack/react-query';
 import { onTestFinished } from 'vitest';
 
-import { Logbook } from '../../apps/mobile/src/features/queue/logbook';
+import { Logbook } from '../../apps/mobile/src/data/log/logbook';
 import { createVideoFolders } from '../stand-ins/video-folders';
 import type { Lifter } from '../support/lifter';
 import { waitFor } from '../support/wait-for';

@@ -1,5 +1,5 @@
 import type { Lift, LiftFields } from './lift';
-import { formatFigure, fromKg, isHeavier, shownWeight, type Unit } from './units';
+import { formatValue, fromKg, isHeavier, shownWeight, type Unit } from './units';
 
 export type WeightAndReps = Pick<LiftFields, 'weightKg' | 'reps'>;
 
@@ -33,13 +33,13 @@ export function shownEstimate(set: WeightAndReps, unit: Unit): number {
 }
 
 export function formatEstimate(set: WeightAndReps, unit: Unit): string {
-  return `${formatFigure(shownEstimate(set, unit))} ${unit}`;
+  return `${formatValue(shownEstimate(set, unit))} ${unit}`;
 }
 
 export function volumeKg(weightKg: number, reps: number): number {
   return weightKg * reps;
 }
 
-export function figuresOf({ weightKg, reps }: WeightAndReps): Pick<Lift, 'est1rmKg' | 'volumeKg'> {
+export function liftTotals({ weightKg, reps }: WeightAndReps): Pick<Lift, 'est1rmKg' | 'volumeKg'> {
   return { est1rmKg: estimatedMaxKg(weightKg, reps), volumeKg: volumeKg(weightKg, reps) };
 }

@@ -39,22 +39,22 @@ export function shownVolume(kg: number, unit: Unit): number {
   return Math.round(fromKg(kg, unit));
 }
 
-const figureFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 2 });
+const valueFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 2 });
 
-export function formatFigure(value: number): string {
-  return figureFormat.format(value);
+export function formatValue(value: number): string {
+  return valueFormat.format(value);
 }
 
 export function formatWeight(kg: number, unit: Unit): string {
-  return `${formatFigure(shownWeight(kg, unit))} ${unit}`;
+  return `${formatValue(shownWeight(kg, unit))} ${unit}`;
 }
 
 export function formatTotal(kg: number, unit: Unit): string {
-  return `${formatFigure(shownTotal(kg, unit))} ${unit}`;
+  return `${formatValue(shownTotal(kg, unit))} ${unit}`;
 }
 
 export function formatVolume(kg: number, unit: Unit): string {
-  return `${formatFigure(shownVolume(kg, unit))} ${unit}`;
+  return `${formatValue(shownVolume(kg, unit))} ${unit}`;
 }
 
 export function formatSet(lift: { weightKg: number; reps: number }, unit: Unit): string {

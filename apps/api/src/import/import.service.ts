@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
-  formatFigure,
+  formatValue,
   latestTodayOnEarth,
   MAX_LIFTS_PER_ACCOUNT,
   type ImportQuery,
@@ -62,7 +62,7 @@ async function findNewSets(
   const total = known.logged.length + matched.newSets.length;
   if (total > MAX_LIFTS_PER_ACCOUNT) {
     throw badFile(
-      `A log holds ${formatFigure(MAX_LIFTS_PER_ACCOUNT)} sets at most, and this file would bring yours to ${formatFigure(total)}.`,
+      `A log holds ${formatValue(MAX_LIFTS_PER_ACCOUNT)} sets at most, and this file would bring yours to ${formatValue(total)}.`,
     );
   }
   return matched;

@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
 
 import {
-  figuresOf,
-  formatFigure,
+  liftTotals,
+  formatValue,
   liftSchema,
   MAX_LIFTS_PER_ACCOUNT,
   type Lift,
@@ -94,13 +94,13 @@ export async function addLifts(
   const count = await tx.$count(lifts, eq(lifts.userId, userId));
   if (count + newLifts.length > MAX_LIFTS_PER_ACCOUNT) {
     throw invalidFields({
-      id: `A log holds ${formatFigure(MAX_LIFTS_PER_ACCOUNT)} sets at most. Delete some to make room.`,
+      id: `A log holds ${formatValue(MAX_LIFTS_PER_ACCOUNT)} sets at most. Delete some to make room.`,
     });
   }
 
   const rows = newLifts.map((lift) => ({
     ...lift,
-    ...figuresOf(lift),
+    ...liftTotals(lift),
     userId,
     createdAt: lift.createdAt ? new Date(lift.createdAt) : now,
     updatedAt: now,

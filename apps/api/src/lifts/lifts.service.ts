@@ -1,6 +1,6 @@
 import {
   EARLIEST_DAY,
-  figuresOf,
+  liftTotals,
   FUTURE_DAY_MESSAGE,
   isHeavier,
   latestTodayOnEarth,
@@ -76,7 +76,7 @@ export class LiftsService {
       const before = await readLift(tx, userId, id);
       const weight = editWeight(before, edit.weightKg ?? before.weightKg);
       const after = { ...before, ...edit, ...weight };
-      await updateLift(tx, id, { ...edit, ...weight, ...figuresOf(after) }, this.clock.now());
+      await updateLift(tx, id, { ...edit, ...weight, ...liftTotals(after) }, this.clock.now());
       await refreshRecords(tx, userId, earlierOf(before.performedAt, after.performedAt));
       return readLift(tx, userId, id);
     });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { SignInProvider } from '@/features/auth/sign-in-state';
+import { SignInProvider } from '@/data/sign-in/sign-in-state';
 import { AppFrame } from '@/features/shell/app-frame';
 import { RootStack } from '@/features/shell/root-stack';
 

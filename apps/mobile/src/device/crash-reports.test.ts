@@ -1,7 +1,7 @@
 import Bugsnag from '@bugsnag/expo';
 import NetInfo from '@react-native-community/netinfo';
 
-import { createApi } from '@/api/client';
+import { createApi } from '@/data/api/client';
 
 import { aLift, createTestDevice } from '../../test/support';
 import { startCrashReports } from './crash-reports';

@@ -1,6 +1,6 @@
 import { createContext, type ComponentType } from 'react';
 
-import { useProvided } from '@/hooks/use-provided';
+import { useProvided } from '@/lib/use-provided';
 
 import type { AppleId } from './apple-sign-in';
 import type { Camera } from './camera';

@@ -1,5 +1,7 @@
-import { dayToDate, formatFigure, shiftDay, type Day } from '@chalkline/shared';
+import { dayToDate, formatValue, type Day } from '@chalkline/shared';
 import { format } from 'date-fns';
+
+import { shiftDay } from './progress';
 
 /** Such as "7 Jan 2027". */
 export function formatDay(day: Day): string {
@@ -19,7 +21,7 @@ export function formatRecentDay(day: Day, today: Day, pattern: string): string {
 
 /** Such as "1 set" or "1,200 sets". */
 export function countOf(count: number, noun: string): string {
-  return `${formatFigure(count)} ${nounFor(count, noun)}`;
+  return `${formatValue(count)} ${nounFor(count, noun)}`;
 }
 
 export function nounFor(count: number, noun: string): string {

@@ -1,6 +1,8 @@
-import { localDay, shiftDay, toKg } from '@chalkline/shared';
+import { localDay, toKg } from '@chalkline/shared';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions, RefreshControl } from 'react-native';
+
+import { shiftDay } from '@/lib/progress';
 
 import { createTestDevice, openApp, openTab, press, restartApp, signUpLifter } from '../support';
 

@@ -1,7 +1,8 @@
-import { localDay, shiftDay, toKg } from '@chalkline/shared';
+import { localDay, toKg } from '@chalkline/shared';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
+import { shiftDay } from '@/lib/progress';
 import { formatDay, formatWeekday } from '@/lib/wording';
 
 import {

@@ -4,8 +4,8 @@ import path from 'node:path';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 
+import { KEYCHAIN_KEY } from '@/data/sign-in/sign-in-store';
 import { DeviceContext } from '@/device/device';
-import { KEYCHAIN_KEY } from '@/features/auth/sign-in-store';
 
 import type { Lifter } from './server';
 import { createTestDevice, type TestDevice } from './test-device';

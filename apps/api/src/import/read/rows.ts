@@ -2,7 +2,7 @@ import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { setImmediate as otherWork } from 'node:timers/promises';
 
-import { formatFigure } from '@chalkline/shared';
+import { formatValue } from '@chalkline/shared';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseText } from 'csv-parse/sync';
 import { isEqual } from 'es-toolkit';
@@ -104,10 +104,10 @@ function readLines(file: Buffer): string[] {
   }
   const lines = file.toString().split(/\r\n|\n|\r/, MAX_LINES + 1);
   if (lines.length > MAX_LINES) {
-    throw badFile(`The file has over ${formatFigure(MAX_LINES)} lines.`);
+    throw badFile(`The file has over ${formatValue(MAX_LINES)} lines.`);
   }
   if (lines.some((line) => line.length > MAX_LINE_LENGTH)) {
-    throw badFile(`The file has a line of over ${formatFigure(MAX_LINE_LENGTH)} characters.`);
+    throw badFile(`The file has a line of over ${formatValue(MAX_LINE_LENGTH)} characters.`);
   }
   return lines;
 }

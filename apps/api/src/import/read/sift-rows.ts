@@ -1,4 +1,4 @@
-import { formatFigure, MAX_LIFTS_PER_ACCOUNT } from '@chalkline/shared';
+import { formatValue, MAX_LIFTS_PER_ACCOUNT } from '@chalkline/shared';
 
 import { orderShownBy, type DateOrder } from './dates';
 import { DEADLIFT_NAMES, NOTE_KINDS, REST_KINDS, WARM_UP_KINDS } from './layouts';
@@ -38,7 +38,7 @@ export async function siftRows(file: Buffer): Promise<SiftedRows> {
     sift(row, sifted);
     if (sifted.rows.length > MAX_LIFTS_PER_ACCOUNT) {
       throw badFile(
-        `The file has more than the ${formatFigure(MAX_LIFTS_PER_ACCOUNT)} deadlift sets that a log holds.`,
+        `The file has more than the ${formatValue(MAX_LIFTS_PER_ACCOUNT)} deadlift sets that a log holds.`,
       );
     }
   }

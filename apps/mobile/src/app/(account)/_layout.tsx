@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { AccountProvider } from '@/features/auth/account-provider';
-import { useSignInState } from '@/features/auth/sign-in-state';
+import { AccountEraser } from '@/data/account/account-eraser';
+import { useSignInState } from '@/data/sign-in/sign-in-state';
 import { AnalysisWatcher } from '@/features/lifts/analysis-watcher';
-import { AccountEraser } from '@/features/profile/account-eraser';
+import { AccountProvider } from '@/features/shell/account-provider';
 import { AccountStack } from '@/features/shell/account-stack';
 
 /** A screen opened by a link still has the tabs to go back to. */

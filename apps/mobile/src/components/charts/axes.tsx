@@ -1,7 +1,8 @@
-import { dayNumber, formatFigure } from '@chalkline/shared';
+import { formatValue } from '@chalkline/shared';
 import { Fragment, type ReactNode } from 'react';
 import { Line } from 'react-native-svg';
 
+import { dayNumber } from '@/lib/progress';
 import { space, usePalette } from '@/theme';
 
 import { ChartLabel } from './chart-label';
@@ -22,7 +23,7 @@ export function ValueAxis({ plot }: { plot: Plot }): ReactNode {
       <Fragment key={value}>
         <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={palette.divider} />
         <ChartLabel x={0} y={y} anchor="start">
-          {value >= 1000 ? `${formatFigure(value / 1000)}k` : formatFigure(value)}
+          {value >= 1000 ? `${formatValue(value / 1000)}k` : formatValue(value)}
         </ChartLabel>
       </Fragment>
     );

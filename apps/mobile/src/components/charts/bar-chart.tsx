@@ -1,7 +1,7 @@
-import { dayNumber, type DaySpan } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { Rect } from 'react-native-svg';
 
+import { dayNumber, type DaySpan } from '@/lib/progress';
 import { usePalette } from '@/theme';
 
 import { steppingProps, type Cursor } from './cursor';

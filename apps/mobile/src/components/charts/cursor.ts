@@ -1,4 +1,4 @@
-import { clamp } from '@chalkline/shared';
+import { clamp } from 'es-toolkit';
 import type { ViewProps } from 'react-native';
 
 /** Which mark of a chart is being read. */

@@ -1,4 +1,4 @@
-import { dayToDate, lengthInDays, localDay, type Day, type DaySpan } from '@chalkline/shared';
+import { dayToDate, localDay, type Day } from '@chalkline/shared';
 import {
   eachMonthOfInterval,
   eachQuarterOfInterval,
@@ -6,6 +6,8 @@ import {
   eachYearOfInterval,
   format,
 } from 'date-fns';
+
+import { lengthInDays, type DaySpan } from '@/lib/progress';
 
 interface DateTick {
   day: Day;

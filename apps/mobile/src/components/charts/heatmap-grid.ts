@@ -1,4 +1,6 @@
-import { clamp, DAYS_IN_WEEK } from '@chalkline/shared';
+import { clamp } from 'es-toolkit';
+
+import { DAYS_IN_WEEK } from '@/lib/progress';
 
 export const CELL = 15;
 const CELL_CORNER = 4;

@@ -46,7 +46,7 @@ export function Heatmap({ label, cells, shadeLabels, cursor }: HeatmapProps): Re
           showsHorizontalScrollIndicator={false}
           onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
         >
-          <GestureDetector gesture={tap} touchAction="manipulation">
+          <GestureDetector gesture={tap}>
             <View>
               <Grid cells={cells} outlined={cursor.index ?? cells.length - 1} />
             </View>

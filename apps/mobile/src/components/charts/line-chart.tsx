@@ -1,8 +1,8 @@
-import type { DaySpan } from '@chalkline/shared';
 import { area } from 'd3-shape';
 import type { ReactNode } from 'react';
 import { Circle, G, Line, Path } from 'react-native-svg';
 
+import type { DaySpan } from '@/lib/progress';
 import { usePalette, type Ink } from '@/theme';
 
 import { steppingProps, type Cursor } from './cursor';

@@ -1,4 +1,4 @@
-import { dayNumber } from '@chalkline/shared';
+import { dayNumber } from '@/lib/progress';
 
 import { nearestIndex, placePoints, splitAtLayOffs, uncrowded } from './line-layout';
 

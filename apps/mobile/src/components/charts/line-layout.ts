@@ -1,4 +1,6 @@
-import { dayNumber, type Day } from '@chalkline/shared';
+import type { Day } from '@chalkline/shared';
+
+import { dayNumber } from '@/lib/progress';
 
 import type { DotStyle } from './dot';
 import type { Plot } from './plot';

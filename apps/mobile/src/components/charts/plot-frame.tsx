@@ -30,7 +30,7 @@ export function PlotFrame({
   const hold = Gesture.LongPress().runOnJS(true).onStart(onRead);
 
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(drag, tap, hold)} touchAction="pan-y">
+    <GestureDetector gesture={Gesture.Simultaneous(drag, tap, hold)}>
       <View {...props}>
         <Svg width={plot.width} height={plot.height}>
           <ValueAxis plot={plot} />

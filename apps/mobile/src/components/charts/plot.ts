@@ -1,7 +1,7 @@
-import { dayNumber, type DaySpan } from '@chalkline/shared';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { useWindowDimensions } from 'react-native';
 
+import { dayNumber, type DaySpan } from '@/lib/progress';
 import { space } from '@/theme';
 
 const HEIGHT = 176;

@@ -2,9 +2,9 @@ import { formatSet } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 
 import { EmptyState, Screen, Text, type IconName } from '@/components/ui';
+import type { Failure, LoggedLift } from '@/data/log/logged-lift';
+import { useProfile } from '@/data/profile/use-profile';
 import { RetryVideo } from '@/features/lifts/retry-video';
-import { useProfile } from '@/features/profile/use-profile';
-import type { Failure, LoggedLift } from '@/features/queue/logged-lift';
 
 const WHAT_TO_CHANGE: Record<Failure, { icon: IconName; advice: string }> = {
   'no lifter detected': {

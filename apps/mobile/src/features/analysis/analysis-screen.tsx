@@ -1,13 +1,12 @@
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { NotLoaded } from '@/api/not-loaded';
-import { Button, EmptyState, Screen } from '@/components/ui';
-import { failureOf, isAwaitingResult, type LoggedLift } from '@/features/queue/logged-lift';
+import { Button, EmptyState, NotLoaded, Screen } from '@/components/ui';
+import { useAnalysis } from '@/data/analyses/use-analysis';
+import { failureOf, isAwaitingResult, type LoggedLift } from '@/data/log/logged-lift';
 
 import { AnalysisFailure } from './analysis-failure';
 import { AnalysisReport } from './analysis-report';
-import { useAnalysis } from './use-analysis';
 
 export function AnalysisScreen({ lift }: { lift: LoggedLift }): ReactNode {
   const { data: analysis, error, refetch } = useAnalysis(lift);

@@ -1,9 +1,9 @@
-import type { FocusChange, Lift } from '@chalkline/shared';
+import type { Lift } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 
 import { Notice, type NoticeProps } from '@/components/ui';
-
-import { useFocusChange } from './use-focus';
+import { useFocusChange } from '@/data/analyses/use-focus';
+import type { FocusChange } from '@/lib/focus';
 
 const OUTCOMES: Record<FocusChange['outcome'], NoticeProps> = {
   better: { title: 'Your focus got better', icon: 'checkmark-circle', tone: 'good' },

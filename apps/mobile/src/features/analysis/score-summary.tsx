@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ScoreRing } from '@/components/charts/score-ring';
 import { Badge, Text, Touchable } from '@/components/ui';
+import { useProfile } from '@/data/profile/use-profile';
 import { VERIFIED } from '@/features/lifts/marks';
-import { useProfile } from '@/features/profile/use-profile';
 import { formatWeekday } from '@/lib/wording';
 import { space } from '@/theme';
 

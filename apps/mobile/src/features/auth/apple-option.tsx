@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAttempt } from '@/api/use-attempt';
-import { Button, Divider, Text } from '@/components/ui';
+import { Button, Divider, Text, useAttempt } from '@/components/ui';
+import { useSignIn } from '@/data/sign-in/use-sign-in';
 import type { AppleId } from '@/device/apple-sign-in';
 import { space } from '@/theme';
-
-import { useSignIn } from './use-sign-in';
 
 /** Apple asks that its button be no smaller than the other ways to sign in. */
 const BUTTON_HEIGHT = 52;

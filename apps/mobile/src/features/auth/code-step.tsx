@@ -2,15 +2,14 @@ import { CODE_DIGITS, CODE_MINUTES } from '@chalkline/shared';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { refusalOf } from '@/api/errors';
-import { useAttempt } from '@/api/use-attempt';
-import { Button, Intro, Screen, Spinner, Text } from '@/components/ui';
+import { Button, Intro, Screen, Spinner, Text, useAttempt } from '@/components/ui';
+import { useSignIn } from '@/data/sign-in/use-sign-in';
 import { useBackButton } from '@/hooks/use-back-button';
+import { refusalOf } from '@/lib/api-errors';
 import { space } from '@/theme';
 
 import { CodeField } from './code-field';
 import { ResendButton } from './resend-button';
-import { useSignIn } from './use-sign-in';
 
 export function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactNode {
   const signIn = useSignIn();

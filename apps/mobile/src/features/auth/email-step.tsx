@@ -4,15 +4,14 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { showFieldErrors } from '@/api/field-errors';
-import { useAttempt } from '@/api/use-attempt';
-import { Button, FormField, Screen } from '@/components/ui';
+import { Button, FormField, Screen, useAttempt } from '@/components/ui';
+import { useSignIn } from '@/data/sign-in/use-sign-in';
 import { useDevice } from '@/device/device';
+import { showFieldErrors } from '@/lib/field-errors';
 import { space } from '@/theme';
 
 import { AppleOption } from './apple-option';
 import { SignOutNotice } from './sign-out-notice';
-import { useSignIn } from './use-sign-in';
 import { Welcome } from './welcome';
 
 interface EmailStepProps {

@@ -1,9 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { useAttempt } from '@/api/use-attempt';
-import { Button, Notice, showToast } from '@/components/ui';
-
-import { useSignIn } from './use-sign-in';
+import { Button, Notice, showToast, useAttempt } from '@/components/ui';
+import { useSignIn } from '@/data/sign-in/use-sign-in';
 
 /** A new code cancels the last one, so that one is given time to arrive. */
 const WAIT_SECONDS = 30;

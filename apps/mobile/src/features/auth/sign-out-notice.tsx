@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Notice, type NoticeProps } from '@/components/ui';
-
-import { useSignInState } from './sign-in-state';
-import type { SignOutReason } from './sign-in-store';
+import { useSignInState } from '@/data/sign-in/sign-in-state';
+import type { SignOutReason } from '@/data/sign-in/sign-in-store';
 
 const NOTICES: Record<SignOutReason, NoticeProps> = {
   expired: {

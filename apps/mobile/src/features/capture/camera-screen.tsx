@@ -5,9 +5,9 @@ import { create } from 'zustand';
 import { Choices, IconButton, Notice, Text, type Choice } from '@/components/ui';
 import type { Recorder, ViewfinderProps } from '@/device/camera';
 import { useDevice } from '@/device/device';
-import { FocusLine } from '@/features/analysis/focus-line';
 import { corner, dark, space, TOUCH_TARGET } from '@/theme';
 
+import { FocusLine } from './focus-line';
 import { FramingGuide } from './framing-guide';
 import { Countdown, TimeLeft } from './recording-clocks';
 import { Shutter } from './shutter';

@@ -4,9 +4,9 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LoadingState } from '@/components/ui';
+import { useLogbook } from '@/data/log/logbook-provider';
 import type { Recorder } from '@/device/camera';
 import { useDevice } from '@/device/device';
-import { useLogbook } from '@/features/queue/logbook-provider';
 import { dark, FixedPalette } from '@/theme';
 
 import { CameraScreen } from './camera-screen';

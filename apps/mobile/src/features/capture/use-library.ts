@@ -6,9 +6,9 @@ import {
 } from '@chalkline/shared';
 import { useState } from 'react';
 
+import { useLogbook } from '@/data/log/logbook-provider';
 import { useDevice } from '@/device/device';
 import type { PickedVideo } from '@/device/video-library';
-import { useLogbook } from '@/features/queue/logbook-provider';
 
 export type LibraryState =
   { name: 'idle' | 'picking' | 'denied' } | { name: 'refused'; reason: string };

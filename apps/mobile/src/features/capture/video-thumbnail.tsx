@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui';
-import { useLogbook } from '@/features/queue/logbook-provider';
+import { useLogbook } from '@/data/log/logbook-provider';
 import { corner, usePalette } from '@/theme';
 
 interface VideoThumbnailProps {

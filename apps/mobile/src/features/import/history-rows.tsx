@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useAttempt } from '@/api/use-attempt';
-import { Row, RowGroup, Spinner } from '@/components/ui';
+import { Row, RowGroup, Spinner, useAttempt } from '@/components/ui';
 
 import { useExport } from './use-export';
 

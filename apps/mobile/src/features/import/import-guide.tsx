@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useOnline } from '@/api/connectivity';
 import { Button, Notice, Row, RowGroup, Screen, Section, Text, TintedIcon } from '@/components/ui';
+import { useOnline } from '@/data/api/connectivity';
 import { space } from '@/theme';
 
 const WHERE_TO_EXPORT = {

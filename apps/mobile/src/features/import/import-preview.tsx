@@ -2,9 +2,9 @@ import { MAX_NOTE_CHARACTERS, type ImportResult, type Unit } from '@chalkline/sh
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { explainError } from '@/api/errors';
 import { Button, Choices, FieldError, Notice, Screen, Section, showToast } from '@/components/ui';
-import { useProfile } from '@/features/profile/use-profile';
+import { useProfile } from '@/data/profile/use-profile';
+import { explainError } from '@/lib/api-errors';
 import { countOf } from '@/lib/wording';
 
 import { LeftOut } from './left-out';

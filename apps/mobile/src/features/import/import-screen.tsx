@@ -1,9 +1,9 @@
 import type { Unit } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 
-import { refusalOf } from '@/api/errors';
 import { LoadingState, showFailure } from '@/components/ui';
 import { useDevice } from '@/device/device';
+import { refusalOf } from '@/lib/api-errors';
 
 import { ImportFailure } from './import-failure';
 import { ImportGuide } from './import-guide';

@@ -1,5 +1,5 @@
 import {
-  formatFigure,
+  formatValue,
   formatWeight,
   LIFT_WEIGHT_RANGE,
   MAX_REPS,
@@ -11,7 +11,7 @@ import {
 import type { ReactNode } from 'react';
 
 import { Row, RowGroup, Section } from '@/components/ui';
-import { useProfile } from '@/features/profile/use-profile';
+import { useProfile } from '@/data/profile/use-profile';
 
 const REASONS = skippedRowsSchema.keyof().options;
 
@@ -25,7 +25,7 @@ export function LeftOut({ result }: { result: ImportResult }): ReactNode {
     <Section title="Sets left out">
       <RowGroup>
         {reasons.map((reason) => (
-          <Row key={reason} {...wording[reason]} value={formatFigure(result.skipped[reason])} />
+          <Row key={reason} {...wording[reason]} value={formatValue(result.skipped[reason])} />
         ))}
       </RowGroup>
     </Section>

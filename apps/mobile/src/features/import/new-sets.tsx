@@ -1,15 +1,15 @@
 import {
   estimatedMaxKg,
   formatEstimate,
-  formatFigure,
+  formatValue,
   formatSet,
-  topSetOf,
   type ImportResult,
   type Unit,
 } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 
-import { Figure, Row, RowGroup } from '@/components/ui';
+import { Stat, Row, RowGroup } from '@/components/ui';
+import { topSetOf } from '@/lib/sessions';
 import { countOf, formatDay, nounFor } from '@/lib/wording';
 
 interface NewSetsProps {
@@ -27,10 +27,10 @@ export function NewSets({ sets, fileName, unit }: NewSetsProps): ReactNode {
 
   return (
     <>
-      <Figure
+      <Stat
         hero
         label="Ready to import"
-        value={formatFigure(sets.length)}
+        value={formatValue(sets.length)}
         unit={nounFor(sets.length, 'set')}
         detail={`From ${fileName}`}
       />

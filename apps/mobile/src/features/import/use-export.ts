@@ -1,7 +1,7 @@
-import { useApi } from '@/api/client';
+import { useApi } from '@/data/api/client';
+import { useLog } from '@/data/log/use-log';
 import type { Question } from '@/device/confirm';
 import { useDevice } from '@/device/device';
-import { useLog } from '@/features/queue/use-log';
 import { countOf } from '@/lib/wording';
 
 import { TRANSFER_TIMEOUT_MS } from './use-import';

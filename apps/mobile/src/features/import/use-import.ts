@@ -8,10 +8,10 @@ import {
 } from '@chalkline/shared';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { useApi, type Api } from '@/api/client';
-import { explainError, statusOf } from '@/api/errors';
+import { useApi, type Api } from '@/data/api/client';
+import { useLog } from '@/data/log/use-log';
 import type { PickedFile } from '@/device/csv-files';
-import { useLog } from '@/features/queue/use-log';
+import { explainError, statusOf } from '@/lib/api-errors';
 
 /** Time for the largest file over a gym's 1 Mbit/s. */
 export const TRANSFER_TIMEOUT_MS = 3 * 60 * 1000;

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Choices } from '@/components/ui';
+import type { BoardChoice } from '@/data/boards/board-cache';
 import { space } from '@/theme';
 
-import type { BoardChoice } from './board-cache';
 import { CATEGORY_NAMES, PERIOD_NAMES } from './board-wording';
 
 const CATEGORIES = boardCategorySchema.options.map((value) => ({

@@ -2,15 +2,14 @@ import { format } from 'date-fns';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useOnline } from '@/api/connectivity';
-import { NotLoaded } from '@/api/not-loaded';
-import { Button, EmptyState, Notice, Section } from '@/components/ui';
-import { useProfile } from '@/features/profile/use-profile';
+import { Button, EmptyState, Notice, NotLoaded, Section } from '@/components/ui';
+import { useOnline } from '@/data/api/connectivity';
+import type { BoardChoice, DatedBoard } from '@/data/boards/board-cache';
+import type { BoardState } from '@/data/boards/use-board';
+import { useProfile } from '@/data/profile/use-profile';
 
-import type { BoardChoice, DatedBoard } from './board-cache';
 import { CATEGORY_NAMES, describePeriod, describeWayIn } from './board-wording';
 import { Podium } from './podium';
-import type { BoardState } from './use-board';
 
 /** The top three, or the reason that there is nobody to show. */
 export function BoardTop({ state, choice }: { state: BoardState; choice: BoardChoice }): ReactNode {

@@ -16,9 +16,9 @@ test.each([
   ['form', 91, 'lb', '91 / 100'],
   ['consistency', 1, 'lb', '1 day'],
 ] as const)('%s of %d, for a viewer in %s, reads %s', (category, value, viewerUnit, expected) => {
-  const { figure, unit } = describeValue(value, { category, unit: viewerUnit });
+  const { amount, unit } = describeValue(value, { category, unit: viewerUnit });
 
-  expect(`${figure} ${unit}`).toBe(expected);
+  expect(`${amount} ${unit}`).toBe(expected);
 });
 
 test.each([

@@ -1,11 +1,8 @@
 import {
   dayToDate,
-  DAYS_IN_WEEK,
-  formatFigure,
-  shiftDay,
+  formatValue,
   shownTotal,
   shownWeight,
-  weekStart,
   type BoardCategory,
   type BoardPeriod,
   type BoardRow,
@@ -14,6 +11,7 @@ import {
 } from '@chalkline/shared';
 import { format } from 'date-fns';
 
+import { DAYS_IN_WEEK, shiftDay, weekStart } from '@/lib/progress';
 import { countOf, nounFor } from '@/lib/wording';
 
 export const CATEGORY_NAMES: Record<BoardCategory, { short: string; full: string }> = {
@@ -39,20 +37,20 @@ export interface Measure {
 /** From here on, a fraction of a kilogram is only clutter. */
 const WHOLE_VOLUME_FROM = 10_000;
 
-export function describeValue(value: number, measure: Measure): { figure: string; unit: string } {
+export function describeValue(value: number, measure: Measure): { amount: string; unit: string } {
   const shown = shownValue(value, measure);
   const otherUnits: Partial<Record<BoardCategory, string>> = {
     form: '/ 100',
     consistency: nounFor(shown, 'day'),
   };
-  return { figure: formatFigure(shown), unit: otherUnits[measure.category] ?? measure.unit };
+  return { amount: formatValue(shown), unit: otherUnits[measure.category] ?? measure.unit };
 }
 
 /** A row in one sentence, for a screen reader. */
 export function speakRow(row: BoardRow, measure: Measure, isOwn: boolean): string {
-  const { figure, unit } = describeValue(row.value, measure);
+  const { amount, unit } = describeValue(row.value, measure);
   const name = isOwn ? `${row.displayName} (you)` : row.displayName;
-  const value = `${figure} ${unit.replace('/', 'out of')}`;
+  const value = `${amount} ${unit.replace('/', 'out of')}`;
   return `Rank ${row.rank}, ${name}, ${value}${row.verified ? ', verified' : ''}`;
 }
 
@@ -67,7 +65,7 @@ export function describeGap(me: BoardRow, rows: BoardRow[], measure: Measure): s
     form: countOf(gap, 'point'),
     consistency: countOf(gap, 'day'),
   };
-  const distance = otherGaps[measure.category] ?? `${formatFigure(gap)} ${measure.unit}`;
+  const distance = otherGaps[measure.category] ?? `${formatValue(gap)} ${measure.unit}`;
   return `${distance} behind #${rival.rank}`;
 }
 

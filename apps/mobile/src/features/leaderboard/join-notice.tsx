@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { explainError } from '@/api/errors';
 import { Button, FieldError, Notice } from '@/components/ui';
-import { useProfile, useSaveProfile } from '@/features/profile/use-profile';
+import { useProfile, useSaveProfile } from '@/data/profile/use-profile';
+import { explainError } from '@/lib/api-errors';
 
 /** For a lifter who has opted out. */
 export function JoinNotice(): ReactNode {

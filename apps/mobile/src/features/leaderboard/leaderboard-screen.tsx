@@ -6,10 +6,11 @@ import { useRef, useState, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { TabScreen } from '@/components/ui';
-import { useProfile } from '@/features/profile/use-profile';
+import type { BoardChoice } from '@/data/boards/board-cache';
+import { useBoard } from '@/data/boards/use-board';
+import { useProfile } from '@/data/profile/use-profile';
 import { space, usePalette } from '@/theme';
 
-import type { BoardChoice } from './board-cache';
 import { BoardPicker } from './board-picker';
 import { BoardRules } from './board-rules';
 import { BoardTop } from './board-top';
@@ -17,7 +18,6 @@ import { JoinNotice } from './join-notice';
 import { ListedRow } from './listed-row';
 import { OwnStanding } from './own-standing';
 import { PODIUM_PLACES } from './podium';
-import { useBoard } from './use-board';
 
 export function LeaderboardScreen(): ReactNode {
   const palette = usePalette();

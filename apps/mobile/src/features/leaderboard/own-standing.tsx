@@ -3,10 +3,10 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/ui';
-import { useProfile } from '@/features/profile/use-profile';
+import type { BoardChoice } from '@/data/boards/board-cache';
+import { useProfile } from '@/data/profile/use-profile';
 import { corner, HAIRLINE, space, usePalette } from '@/theme';
 
-import type { BoardChoice } from './board-cache';
 import { describeGap, describeWayIn } from './board-wording';
 import { RankedRow } from './ranked-row';
 import { useLargeText } from './use-large-text';

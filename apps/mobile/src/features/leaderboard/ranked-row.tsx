@@ -1,4 +1,4 @@
-import { formatFigure, type BoardRow } from '@chalkline/shared';
+import { formatValue, type BoardRow } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,7 +24,7 @@ export function RankedRow({ row, measure, isOwn, detail }: RankedRowProps): Reac
   return (
     <View accessible aria-label={detail ? `${spoken}. ${detail}` : spoken} style={styles.row}>
       <Text variant="strong" ink={isOwn ? 'accent' : 'muted'} centred style={styles.rank}>
-        {formatFigure(row.rank)}
+        {formatValue(row.rank)}
       </Text>
       {hasRoomForAvatar && <Avatar name={row.displayName} size="row" isOwn={isOwn} />}
       <View style={[styles.body, isStacked ? styles.stacked : styles.sideBySide]}>

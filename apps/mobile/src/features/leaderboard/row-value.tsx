@@ -12,10 +12,10 @@ interface RowValueProps {
 }
 
 export function RowValue({ value, measure, variant = 'strong' }: RowValueProps): ReactNode {
-  const { figure, unit } = describeValue(value, measure);
+  const { amount, unit } = describeValue(value, measure);
   return (
     <Text variant={variant} centred>
-      {figure}
+      {amount}
       <Text variant="small" ink="muted">{` ${unit}`}</Text>
     </Text>
   );

@@ -3,13 +3,13 @@ import { useQueries, useQueryClient } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useOnline } from '@/api/connectivity';
 import { showFailure, showToast } from '@/components/ui';
-import { useProfileQuery } from '@/features/profile/use-profile';
-import type { Log } from '@/features/queue/logbook';
-import { useLogbook } from '@/features/queue/logbook-provider';
-import { failureOf, isAwaitingResult, type LoggedLift } from '@/features/queue/logged-lift';
-import { useLog } from '@/features/queue/use-log';
+import { useOnline } from '@/data/api/connectivity';
+import type { Log } from '@/data/log/logbook';
+import { useLogbook } from '@/data/log/logbook-provider';
+import { failureOf, isAwaitingResult, type LoggedLift } from '@/data/log/logged-lift';
+import { useLog } from '@/data/log/use-log';
+import { useProfileQuery } from '@/data/profile/use-profile';
 import { scoreTone } from '@/theme';
 
 const POLL_MS = 2000;

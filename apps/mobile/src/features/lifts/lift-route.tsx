@@ -2,8 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button, EmptyState } from '@/components/ui';
-import type { LoggedLift } from '@/features/queue/logged-lift';
-import { useLift, useLog } from '@/features/queue/use-log';
+import type { LoggedLift } from '@/data/log/logged-lift';
+import { useLift, useLog } from '@/data/log/use-log';
 
 import { LogNotLoaded } from './log-not-loaded';
 

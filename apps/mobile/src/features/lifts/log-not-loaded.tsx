@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { NotLoaded } from '@/api/not-loaded';
-import { useLog } from '@/features/queue/use-log';
+import { NotLoaded } from '@/components/ui';
+import { useLog } from '@/data/log/use-log';
 
 /** Stands in for a screen until this phone has fetched the log once. */
 export function LogNotLoaded(): ReactNode {

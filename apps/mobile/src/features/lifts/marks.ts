@@ -1,7 +1,7 @@
 import type { Lift } from '@chalkline/shared';
 
 import type { IconName } from '@/components/ui';
-import { failureOf, type LoggedLift } from '@/features/queue/logged-lift';
+import { failureOf, type LoggedLift } from '@/data/log/logged-lift';
 import { scoreTone, type Tone } from '@/theme';
 
 /** What a badge on a lift says. */

@@ -2,7 +2,7 @@ import { formatEstimate, formatSet, type Unit } from '@chalkline/shared';
 import { router } from 'expo-router';
 
 import { showToast } from '@/components/ui';
-import type { Log } from '@/features/queue/logbook';
+import type { Log } from '@/data/log/logbook';
 
 /**
  * Shows the banner where a set just saved is an all-time best, and says whether it did. A

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button, Notice } from '@/components/ui';
-import { reasonOf } from '@/features/queue/logged-lift';
+import { reasonOf } from '@/data/log/logged-lift';
 
 export function RefusedSet({ liftId, refusal }: { liftId: string; refusal: Refusal }): ReactNode {
   return (

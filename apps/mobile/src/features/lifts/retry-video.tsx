@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Button, FieldError, Text } from '@/components/ui';
+import { reasonOf, type LoggedLift } from '@/data/log/logged-lift';
 import { VideoSources } from '@/features/capture/video-sources';
-import { reasonOf, type LoggedLift } from '@/features/queue/logged-lift';
 
 import { useSendVideo } from './use-send-video';
 

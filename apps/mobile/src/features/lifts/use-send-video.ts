@@ -1,4 +1,4 @@
-import { useLogbook } from '@/features/queue/logbook-provider';
+import { useLogbook } from '@/data/log/logbook-provider';
 
 import { writeToQueue } from './write-to-queue';
 

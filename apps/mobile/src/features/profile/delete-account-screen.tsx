@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { useAttempt } from '@/api/use-attempt';
-import { Button, Notice, Row, RowGroup, Screen, Section, Text } from '@/components/ui';
+import { Button, Notice, Row, RowGroup, Screen, Section, Text, useAttempt } from '@/components/ui';
+import { useDeleteAccount } from '@/data/account/use-delete-account';
+import { useLog } from '@/data/log/use-log';
 import type { Question } from '@/device/confirm';
 import { useDevice } from '@/device/device';
-import { useLog } from '@/features/queue/use-log';
 import { countOf } from '@/lib/wording';
-
-import { useDeleteAccount } from './use-delete-account';
 
 const LAST_QUESTION: Question = {
   title: 'Delete your account?',

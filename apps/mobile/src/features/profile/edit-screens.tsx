@@ -3,11 +3,11 @@ import { router } from 'expo-router';
 import { useRef, type ComponentType, type ReactNode } from 'react';
 
 import { Button, Screen } from '@/components/ui';
+import { useProfile } from '@/data/profile/use-profile';
 import { useDevice } from '@/device/device';
 import { DISCARD, useLeaveGuard } from '@/hooks/use-leave-guard';
 
 import { BodyweightField, NameField, type ProfileFieldProps } from './profile-fields';
-import { useProfile } from './use-profile';
 import { useProfileForm } from './use-profile-form';
 
 export function NameScreen(): ReactNode {

@@ -1,14 +1,14 @@
-import { formatFigure, shownTotal, trainingDays, trainingTotals } from '@chalkline/shared';
+import { formatValue, shownTotal } from '@chalkline/shared';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Figure, FigureRow } from '@/components/ui';
-import { useLog } from '@/features/queue/use-log';
+import { Stat, StatRow } from '@/components/ui';
+import { useLog } from '@/data/log/use-log';
+import { useProfile } from '@/data/profile/use-profile';
 import { useHeldWhileHidden } from '@/hooks/use-held-while-hidden';
+import { trainingDays, trainingTotals } from '@/lib/progress';
 import { formatDay } from '@/lib/wording';
 import { space } from '@/theme';
-
-import { useProfile } from './use-profile';
 
 export function LifetimeTotals(): ReactNode {
   const { unit } = useProfile();
@@ -21,26 +21,23 @@ export function LifetimeTotals(): ReactNode {
     error: 'Your log did not load',
     ready: first ? `Since ${formatDay(first.performedAt)}` : 'Every set you log adds to this',
   }[status];
-  // Without the whole log, any figure would be too low.
-  const figure = (value: number): string => (status === 'ready' ? formatFigure(value) : '–');
+  // Without the whole log, any total would be too low.
+  const shown = (value: number): string => (status === 'ready' ? formatValue(value) : '–');
 
   return (
     <View style={styles.totals}>
-      <Figure
+      <Stat
         hero
         label="Lifetime volume"
-        value={figure(shownTotal(totals.volumeKg, unit))}
+        value={shown(shownTotal(totals.volumeKg, unit))}
         unit={unit}
         detail={detail}
       />
-      <FigureRow>
-        <Figure label="Sessions" value={figure(totals.sessions)} />
-        <Figure label="Sets" value={figure(totals.sets)} />
-        <Figure
-          label="Verified sets"
-          value={figure(lifts.filter((lift) => lift.verified).length)}
-        />
-      </FigureRow>
+      <StatRow>
+        <Stat label="Sessions" value={shown(totals.sessions)} />
+        <Stat label="Sets" value={shown(totals.sets)} />
+        <Stat label="Verified sets" value={shown(lifts.filter((lift) => lift.verified).length)} />
+      </StatRow>
     </View>
   );
 }

@@ -2,11 +2,10 @@ import { formatWeight, type ProfileEdit } from '@chalkline/shared';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useAttempt } from '@/api/use-attempt';
-import { Row, RowGroup } from '@/components/ui';
+import { Row, RowGroup, useAttempt } from '@/components/ui';
+import { useProfile, useSaveProfile } from '@/data/profile/use-profile';
 
 import { LeaderboardRow, UnitRow } from './profile-fields';
-import { useProfile, useSaveProfile } from './use-profile';
 
 export function ProfileRows(): ReactNode {
   const profile = useProfile();

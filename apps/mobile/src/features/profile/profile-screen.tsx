@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Mark, Row, RowGroup, Section, TabScreen, Text } from '@/components/ui';
-import { useSignOut } from '@/features/auth/use-sign-out';
+import { useSignOut } from '@/data/account/use-sign-out';
 import { HistoryRows } from '@/features/import/history-rows';
 import { space } from '@/theme';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { Button, Intro, RowGroup, Screen } from '@/components/ui';
-import { useSignOut } from '@/features/auth/use-sign-out';
+import { useSignOut } from '@/data/account/use-sign-out';
 
 import { BodyweightField, LeaderboardRow, NameField, UnitRow } from './profile-fields';
 import { useProfileForm } from './use-profile-form';

@@ -11,10 +11,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control, type Resolver } from 'react-hook-form';
 import { z } from 'zod';
 
-import { showFieldErrors } from '@/api/field-errors';
-import { useAttempt } from '@/api/use-attempt';
-
-import { useSaveProfile } from './use-profile';
+import { useAttempt } from '@/components/ui';
+import { useSaveProfile } from '@/data/profile/use-profile';
+import { showFieldErrors } from '@/lib/field-errors';
 
 /** The profile as it is typed: bodyweight is text, in the lifter's unit. */
 interface TypedProfile extends Omit<ProfileFields, 'bodyweightKg'> {

@@ -1,17 +1,10 @@
-import {
-  bodyweightStanding,
-  formatEstimate,
-  formatTotal,
-  formatWeight,
-  type BodyweightStanding,
-  type EstimatedSet,
-  type Unit,
-} from '@chalkline/shared';
+import { formatEstimate, formatTotal, formatWeight, type Unit } from '@chalkline/shared';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Gauge } from '@/components/charts/gauge';
-import { Button, Card, Figure, Text } from '@/components/ui';
+import { Button, Card, Stat, Text } from '@/components/ui';
+import { bodyweightStanding, type BodyweightStanding, type EstimatedSet } from '@/lib/progress';
 
 import { PromptCard } from './chart-card';
 
@@ -42,7 +35,7 @@ export function BodyweightCard({ best, bodyweightKg, unit }: BodyweightCardProps
 
   return (
     <Card>
-      <Figure
+      <Stat
         label={TITLE}
         value={ratio.toFixed(2)}
         unit="× bodyweight"

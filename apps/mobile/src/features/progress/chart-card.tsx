@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, Figure, IconButton, Text } from '@/components/ui';
+import { Card, Stat, IconButton, Text } from '@/components/ui';
 import { space } from '@/theme';
 
 import type { Readout } from './use-readout';
@@ -15,7 +15,7 @@ export function ChartCard({
   const isBeingRead = readout.cursor.index !== null;
   return (
     <Card>
-      <Figure label={title} ink={isBeingRead ? 'accent' : 'text'} {...readout.reading} />
+      <Stat label={title} ink={isBeingRead ? 'accent' : 'text'} {...readout.reading} />
       {children}
       {isBeingRead && (
         <IconButton

@@ -1,11 +1,4 @@
-import {
-  formatSet,
-  formPoints,
-  ROLLING_SCORES,
-  withinSpan,
-  type FormPoint,
-  type Unit,
-} from '@chalkline/shared';
+import { formatSet, type Unit } from '@chalkline/shared';
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 
@@ -13,6 +6,7 @@ import { Legend, LegendDot, LegendLine } from '@/components/charts/legend';
 import { LineChart, MAX_LINE_POINTS } from '@/components/charts/line-chart';
 import type { LinePoint } from '@/components/charts/line-layout';
 import { Button } from '@/components/ui';
+import { formPoints, ROLLING_SCORES, withinSpan, type FormPoint } from '@/lib/progress';
 import { countOf, formatDay } from '@/lib/wording';
 import { scoreTone } from '@/theme';
 

@@ -1,14 +1,14 @@
+import type { Day } from '@chalkline/shared';
+import { useMemo, type ReactNode } from 'react';
+
+import { Heatmap } from '@/components/charts/heatmap';
 import {
   HEATMAP_WEEKS,
   heatmapDays,
   weekStreak,
-  type Day,
   type HeatmapDay,
   type TrainingDay,
-} from '@chalkline/shared';
-import { useMemo, type ReactNode } from 'react';
-
-import { Heatmap } from '@/components/charts/heatmap';
+} from '@/lib/progress';
 import { formatWeekday, nounFor } from '@/lib/wording';
 
 import { ChartCard } from './chart-card';

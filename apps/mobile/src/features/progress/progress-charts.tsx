@@ -1,15 +1,10 @@
-import {
-  openingRange,
-  rangeSpan,
-  type ProgressRange,
-  type TrainingHistory,
-} from '@chalkline/shared';
 import { memo, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Choices } from '@/components/ui';
-import { useProfile } from '@/features/profile/use-profile';
+import { useProfile } from '@/data/profile/use-profile';
 import { useToday } from '@/hooks/use-today';
+import { openingRange, rangeSpan, type ProgressRange, type TrainingHistory } from '@/lib/progress';
 import { space } from '@/theme';
 
 import { BodyweightCard } from './bodyweight-card';

@@ -1,12 +1,12 @@
-import { trainingHistory } from '@chalkline/shared';
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Button, EmptyState, TabScreen } from '@/components/ui';
+import { useLog } from '@/data/log/use-log';
 import { LogNotLoaded } from '@/features/lifts/log-not-loaded';
-import { useLog } from '@/features/queue/use-log';
 import { useHeldWhileHidden } from '@/hooks/use-held-while-hidden';
+import { trainingHistory } from '@/lib/progress';
 
 import { ProgressCharts } from './progress-charts';
 

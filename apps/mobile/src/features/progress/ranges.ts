@@ -1,6 +1,7 @@
-import type { DaySpan, ProgressRange, TrainingHistory, Unit } from '@chalkline/shared';
+import type { Unit } from '@chalkline/shared';
 
 import type { Choice } from '@/components/ui';
+import type { DaySpan, ProgressRange, TrainingHistory } from '@/lib/progress';
 
 export const RANGE_CHOICES: Choice<ProgressRange>[] = [
   { value: '3M', label: '3M', spoken: '3 months' },

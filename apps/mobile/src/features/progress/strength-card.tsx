@@ -1,16 +1,10 @@
-import {
-  formatFigure,
-  formatSet,
-  shownEstimate,
-  strengthPoints,
-  type TrainingDay,
-  type Unit,
-} from '@chalkline/shared';
+import { formatValue, formatSet, shownEstimate, type Unit } from '@chalkline/shared';
 import { useMemo, type ReactNode } from 'react';
 
 import type { DotStyle } from '@/components/charts/dot';
 import { Legend, LegendDot, LegendLine } from '@/components/charts/legend';
 import { LineChart, MAX_LINE_POINTS } from '@/components/charts/line-chart';
+import { strengthPoints, type TrainingDay } from '@/lib/progress';
 import { formatDay } from '@/lib/wording';
 
 import { ChartCard, PromptCard } from './chart-card';
@@ -45,7 +39,7 @@ export function StrengthCard({ history, span, during, unit }: RangedProps): Reac
   return (
     <ChartCard title={TITLE} readout={readout}>
       <LineChart
-        label={`${TITLE} ${during}: highest ${formatFigure(high)} ${unit}`}
+        label={`${TITLE} ${during}: highest ${formatValue(high)} ${unit}`}
         span={span}
         values={[Math.max(0, low - HEADROOM), high + HEADROOM]}
         points={points}
@@ -70,7 +64,7 @@ function recordDot(day: TrainingDay, standing: TrainingDay): DotStyle | null {
 function describeDay({ day, best, isRecord }: TrainingDay, unit: Unit): Reading {
   const source = `${formatDay(day)} · ${formatSet(best, unit)}`;
   return {
-    value: formatFigure(shownEstimate(best, unit)),
+    value: formatValue(shownEstimate(best, unit)),
     unit,
     detail: isRecord ? `${source} · Record` : source,
   };

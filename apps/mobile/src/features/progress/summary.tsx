@@ -1,16 +1,9 @@
-import {
-  formatEstimate,
-  formatFigure,
-  shownEstimate,
-  shownGain,
-  shownTotal,
-  trainingTotals,
-  withinSpan,
-} from '@chalkline/shared';
+import { formatEstimate, formatValue, shownEstimate, shownTotal } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Figure, FigureRow } from '@/components/ui';
+import { Stat, StatRow } from '@/components/ui';
+import { shownGain, trainingTotals, withinSpan } from '@/lib/progress';
 import { formatDay } from '@/lib/wording';
 import { space } from '@/theme';
 
@@ -22,11 +15,11 @@ export function Summary(props: RangedProps): ReactNode {
   return (
     <View style={styles.summary}>
       <Headline {...props} />
-      <FigureRow>
-        <Figure label="Sessions" value={formatFigure(sessions)} />
-        <Figure label="Sets" value={formatFigure(sets)} />
-        <Figure label="Volume" value={formatFigure(shownTotal(volumeKg, unit))} unit={unit} />
-      </FigureRow>
+      <StatRow>
+        <Stat label="Sessions" value={formatValue(sessions)} />
+        <Stat label="Sets" value={formatValue(sets)} />
+        <Stat label="Volume" value={formatValue(shownTotal(volumeKg, unit))} unit={unit} />
+      </StatRow>
     </View>
   );
 }
@@ -37,15 +30,15 @@ function Headline({ history, span, during, unit }: RangedProps): ReactNode {
   const gain = shownGain(history, span, unit);
   const gained = {
     label: `Gained ${during}`,
-    value: `+${formatFigure(gain)}`,
+    value: `+${formatValue(gain)}`,
     detail: `Your best estimated 1RM is ${formatEstimate(best, unit)}`,
   };
   const standing = {
     label: 'Estimated 1RM to beat',
-    value: formatFigure(shownEstimate(best, unit)),
+    value: formatValue(shownEstimate(best, unit)),
     detail: `Your best, from ${formatDay(day)}`,
   };
-  return <Figure hero unit={unit} {...(gain > 0 ? gained : standing)} />;
+  return <Stat hero unit={unit} {...(gain > 0 ? gained : standing)} />;
 }
 
 const styles = StyleSheet.create({

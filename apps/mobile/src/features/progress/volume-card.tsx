@@ -1,17 +1,9 @@
-import {
-  formatFigure,
-  fromKg,
-  meanWeeklyVolumeKg,
-  shownTotal,
-  weeklyVolume,
-  wholeWeeks,
-  type Unit,
-  type VolumePeriod,
-} from '@chalkline/shared';
+import { formatValue, fromKg, shownTotal, type Unit } from '@chalkline/shared';
 import { useMemo, type ReactNode } from 'react';
 
 import { BarChart, MAX_BARS } from '@/components/charts/bar-chart';
 import { Text } from '@/components/ui';
+import { meanWeeklyVolumeKg, weeklyVolume, wholeWeeks, type VolumePeriod } from '@/lib/progress';
 import { formatDay } from '@/lib/wording';
 
 import { ChartCard } from './chart-card';
@@ -25,9 +17,9 @@ export function VolumeCard({ history: { days }, span, during, unit }: RangedProp
   const thisWeekKg = meanWeeklyVolumeKg(days, { from: span.to, to: span.to });
   const average = Math.round(fromKg(meanWeeklyVolumeKg(days, span), unit));
   const readout = useReadout(periods, (period) => describePeriod(period, unit), {
-    value: formatFigure(shownTotal(thisWeekKg, unit)),
+    value: formatValue(shownTotal(thisWeekKg, unit)),
     unit: `${unit} this week`,
-    detail: `Averaging ${formatFigure(average)} ${unit} a week`,
+    detail: `Averaging ${formatValue(average)} ${unit} a week`,
   });
   const weeksInBar = periods.at(-1)?.weeks ?? 1;
 
@@ -55,6 +47,6 @@ export function VolumeCard({ history: { days }, span, during, unit }: RangedProp
 function describePeriod({ from, to, weeks, weeklyKg }: VolumePeriod, unit: Unit): Reading {
   const total = shownTotal(weeklyKg, unit);
   const detail = `${formatDay(from)} to ${formatDay(to)}`;
-  if (weeks === 1) return { value: formatFigure(total), unit, detail };
-  return { value: formatFigure(Math.round(total)), unit: `${unit} a week`, detail };
+  if (weeks === 1) return { value: formatValue(total), unit, detail };
+  return { value: formatValue(Math.round(total)), unit: `${unit} a week`, detail };
 }

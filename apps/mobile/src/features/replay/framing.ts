@@ -1,10 +1,5 @@
-import {
-  clamp,
-  TRACK_SCALE,
-  type RepFeedback,
-  type Track,
-  type TrackPoint,
-} from '@chalkline/shared';
+import { TRACK_SCALE, type RepFeedback, type Track, type TrackPoint } from '@chalkline/shared';
+import { clamp } from 'es-toolkit';
 
 import { repAt } from './rep-times';
 

@@ -2,8 +2,8 @@ import type { RepFeedback } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useOnline } from '@/api/connectivity';
 import { Button, Card, Divider, IconButton, Notice } from '@/components/ui';
+import { useOnline } from '@/data/api/connectivity';
 import { space, type Tone } from '@/theme';
 
 import { Evidence } from './evidence';

@@ -3,13 +3,13 @@ import { VideoView } from 'expo-video';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTrack } from '@/data/analyses/use-track';
 import { dark, FixedPalette } from '@/theme';
 
 import { Annotations } from './annotations';
 import { frameLifter } from './framing';
 import { StageMessage } from './stage-message';
 import type { Replay } from './use-replay';
-import { useTrack } from './use-track';
 
 interface StageProps {
   replay: Replay;

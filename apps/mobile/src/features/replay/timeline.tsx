@@ -1,4 +1,5 @@
-import { clamp, type RepFeedback } from '@chalkline/shared';
+import type { RepFeedback } from '@chalkline/shared';
+import { clamp } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';

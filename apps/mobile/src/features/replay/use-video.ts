@@ -2,8 +2,9 @@ import { useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
 import { useRef, useState } from 'react';
 
+import { usePlaybackUrl } from '@/data/analyses/use-playback-url';
+
 import { REPORT_EVERY_SECONDS } from './use-clock';
-import { usePlaybackUrl } from './use-playback-url';
 
 export interface Video {
   /** Each playback URL gets a new one. */

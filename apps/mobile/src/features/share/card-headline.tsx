@@ -1,4 +1,4 @@
-import { formatEstimate, formatFigure, shownWeight, type Lift, type Unit } from '@chalkline/shared';
+import { formatEstimate, formatValue, shownWeight, type Lift, type Unit } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { CardText } from './card-text';
 
 /** The lift itself: weight × reps, its estimate, and the record that it set. */
 export function CardHeadline({ lift, unit }: { lift: Lift; unit: Unit }): ReactNode {
-  const weight = formatFigure(shownWeight(lift.weightKg, unit));
+  const weight = formatValue(shownWeight(lift.weightKg, unit));
   const size = sizeToFit(weight);
   const record = recordLabel(lift);
 

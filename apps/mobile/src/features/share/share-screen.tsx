@@ -2,12 +2,10 @@ import type { Lift } from '@chalkline/shared';
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { NotLoaded } from '@/api/not-loaded';
-import { useAttempt } from '@/api/use-attempt';
-import { Button, Screen, Text } from '@/components/ui';
+import { Button, NotLoaded, Screen, Text, useAttempt } from '@/components/ui';
+import { useAnalysis } from '@/data/analyses/use-analysis';
+import { useProfile } from '@/data/profile/use-profile';
 import { useDevice } from '@/device/device';
-import { useAnalysis } from '@/features/analysis/use-analysis';
-import { useProfile } from '@/features/profile/use-profile';
 import { corner, dark, space, usePalette } from '@/theme';
 
 import { CARD_PIXELS, CARD_POINTS } from './card-size';

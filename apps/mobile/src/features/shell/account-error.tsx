@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { explainError } from '@/api/errors';
 import { Button, ErrorState, Screen } from '@/components/ui';
-import { useSignOut } from '@/features/auth/use-sign-out';
+import { useSignOut } from '@/data/account/use-sign-out';
+import { explainError } from '@/lib/api-errors';
 
 /** For a lifter whose profile is neither on this phone nor to be had from the server. */
 export function AccountError({ error, onRetry }: { error: Error; onRetry: () => void }): ReactNode {

@@ -2,7 +2,7 @@ import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { LoadingState } from '@/components/ui';
-import { useProfileQuery } from '@/features/profile/use-profile';
+import { useProfileQuery } from '@/data/profile/use-profile';
 import { typeface } from '@/theme';
 
 import { AccountError } from './account-error';

@@ -4,8 +4,8 @@ import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { useConnectivityReports } from '@/api/connectivity';
 import { ToastHost } from '@/components/ui';
+import { useConnectivityReports } from '@/data/api/connectivity';
 import { dark, usePalette, useTypefaceReady, type Palette } from '@/theme';
 
 /** What every screen stands on: fonts, colours, gestures, sheets and toasts. */

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button, EmptyState, Screen } from '@/components/ui';
-import { useSignInState } from '@/features/auth/sign-in-state';
+import { useSignInState } from '@/data/sign-in/sign-in-state';
 
 export function NotFoundScreen(): ReactNode {
   const { account } = useSignInState();

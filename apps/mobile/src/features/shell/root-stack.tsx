@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
-import { useSignInState } from '@/features/auth/sign-in-state';
+import { useSignInState } from '@/data/sign-in/sign-in-state';
 
 /** Mounted once the fonts and the keychain have been read. */
 export function RootStack(): ReactNode {

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ScoreRing } from '@/components/charts/score-ring';
 import { Badge, Button, Card, Notice, Row, RowGroup, Section, Text } from '@/components/ui';
+import { failureOf, type LoggedLift } from '@/data/log/logged-lift';
 import { VideoSources } from '@/features/capture/video-sources';
-import { failureOf, type LoggedLift } from '@/features/queue/logged-lift';
 import { scoreTone, space } from '@/theme';
 
 import { VERIFIED, videoMark } from '../marks';

@@ -1,19 +1,19 @@
-import { formatFigure, formatSet, shownWeight } from '@chalkline/shared';
+import { formatValue, formatSet, shownWeight } from '@chalkline/shared';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Button, ButtonRow, Card, FigureRow, Screen, Section, Text } from '@/components/ui';
+import { Badge, Button, ButtonRow, Card, StatRow, Screen, Section, Text } from '@/components/ui';
+import { useLogbook } from '@/data/log/logbook-provider';
+import type { LoggedLift } from '@/data/log/logged-lift';
+import { useProfile } from '@/data/profile/use-profile';
 import { useDevice } from '@/device/device';
-import { useProfile } from '@/features/profile/use-profile';
-import { useLogbook } from '@/features/queue/logbook-provider';
-import type { LoggedLift } from '@/features/queue/logged-lift';
 import { formatWeekday } from '@/lib/wording';
 import { space } from '@/theme';
 
 import { sendingMark } from '../marks';
 import { RefusedSet } from '../refused-set';
-import { SetFigures } from '../set-figures';
+import { SetStats } from '../set-stats';
 import { writeToQueue } from '../write-to-queue';
 import { FormSection } from './form-section';
 import { RecordSection } from './record-section';
@@ -66,7 +66,7 @@ export function LiftDetailScreen({ lift }: { lift: LoggedLift }): ReactNode {
             {sending && <Badge {...sending} />}
           </View>
           <Text variant="hero">
-            {formatFigure(shownWeight(lift.weightKg, unit))}
+            {formatValue(shownWeight(lift.weightKg, unit))}
             <Text variant="heading" ink="muted">{` ${unit}`}</Text>
             <Text variant="hero" ink="muted">
               {' × '}
@@ -74,9 +74,9 @@ export function LiftDetailScreen({ lift }: { lift: LoggedLift }): ReactNode {
             {lift.reps}
           </Text>
         </View>
-        <FigureRow>
-          <SetFigures set={lift} unit={unit} />
-        </FigureRow>
+        <StatRow>
+          <SetStats set={lift} unit={unit} />
+        </StatRow>
       </View>
       {refusal && <RefusedSet liftId={lift.id} refusal={refusal} />}
       <FormSection lift={lift} />

@@ -2,7 +2,7 @@ import type { Lift } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 
 import { Badge, Row, RowGroup, Section } from '@/components/ui';
-import { useLog } from '@/features/queue/use-log';
+import { useLog } from '@/data/log/use-log';
 
 import { recordMark } from '../marks';
 

@@ -2,9 +2,9 @@ import type { LiftFields } from '@chalkline/shared';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { useProfile } from '@/features/profile/use-profile';
-import { useLogbook } from '@/features/queue/logbook-provider';
-import type { LoggedLift } from '@/features/queue/logged-lift';
+import { useLogbook } from '@/data/log/logbook-provider';
+import type { LoggedLift } from '@/data/log/logged-lift';
+import { useProfile } from '@/data/profile/use-profile';
 
 import { SetForm } from './set-form';
 import { editBetween, valuesOf } from './set-values';

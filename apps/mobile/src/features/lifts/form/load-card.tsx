@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Notice } from '@/components/ui';
 import { space } from '@/theme';
 
-import { SetFigures } from '../set-figures';
+import { SetStats } from '../set-stats';
 import { steppedReps, steppedWeight, typedSet, WEIGHT_STEP, type SetValues } from './set-values';
 import { Stepper } from './stepper';
 
@@ -39,8 +39,8 @@ export function LoadCard({ unit, filmedKg }: LoadCardProps): ReactNode {
         />
       )}
       <Stepper name="reps" label="Reps" step="a rep" inputMode="numeric" stepped={steppedReps} />
-      <View style={styles.figures}>
-        <SetFigures set={set} unit={unit} centred />
+      <View style={styles.stats}>
+        <SetStats set={set} unit={unit} centred />
       </View>
     </Card>
   );
@@ -48,7 +48,7 @@ export function LoadCard({ unit, filmedKg }: LoadCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: space.lg },
-  figures: {
+  stats: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-evenly',

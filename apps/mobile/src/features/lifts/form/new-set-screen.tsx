@@ -3,9 +3,9 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import { useLogbook } from '@/data/log/logbook-provider';
+import { useProfile } from '@/data/profile/use-profile';
 import { useDevice } from '@/device/device';
-import { useProfile } from '@/features/profile/use-profile';
-import { useLogbook } from '@/features/queue/logbook-provider';
 import { useToday } from '@/hooks/use-today';
 
 import { showRecordBanner } from '../record-banner';

@@ -12,6 +12,7 @@ import { FormProvider, useForm, type FieldErrors } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Button, FormField, Screen } from '@/components/ui';
+import { useProfile } from '@/data/profile/use-profile';
 import { useDevice } from '@/device/device';
 import { DISCARD, useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useToday } from '@/hooks/use-today';

@@ -1,5 +1,4 @@
 import {
-  clamp,
   daySchema,
   FUTURE_DAY_MESSAGE,
   LIFT_WEIGHT_RANGE,
@@ -15,6 +14,7 @@ import {
   type LiftFields,
   type Unit,
 } from '@chalkline/shared';
+import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 
 /** A set as it is typed. Each text keeps the name of the field that it is read into. */

@@ -3,9 +3,9 @@ import { useEffect, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import { showToast } from '@/components/ui';
-import { useProfile } from '@/features/profile/use-profile';
-import { useLogbook } from '@/features/queue/logbook-provider';
-import type { Draft } from '@/features/queue/stored-queue';
+import { useLogbook } from '@/data/log/logbook-provider';
+import type { Draft } from '@/data/log/stored-queue';
+import { useProfile } from '@/data/profile/use-profile';
 import { formatWeekday } from '@/lib/wording';
 
 import type { SetValues } from './set-values';

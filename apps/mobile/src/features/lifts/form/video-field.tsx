@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, IconButton, Section, Text } from '@/components/ui';
 import { useDevice } from '@/device/device';
-import { FocusLine } from '@/features/analysis/focus-line';
+import { FocusLine } from '@/features/capture/focus-line';
 import { VideoSources } from '@/features/capture/video-sources';
 import { VideoThumbnail } from '@/features/capture/video-thumbnail';
 import { corner, space } from '@/theme';

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button, EmptyState } from '@/components/ui';
+import { useLogbook } from '@/data/log/logbook-provider';
+import { useProfile } from '@/data/profile/use-profile';
 import { VideoSources } from '@/features/capture/video-sources';
-import { useProfile } from '@/features/profile/use-profile';
-import { useLogbook } from '@/features/queue/logbook-provider';
 import { useToday } from '@/hooks/use-today';
 import { FLOATING_BUTTON_ROOM } from '@/theme';
 

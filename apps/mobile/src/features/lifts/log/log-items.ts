@@ -1,6 +1,7 @@
-import { groupSessions, monthKey, type Day, type Session } from '@chalkline/shared';
+import { monthKey, type Day } from '@chalkline/shared';
 
-import type { LoggedLift } from '../../queue/logged-lift';
+import type { LoggedLift } from '../../../data/log/logged-lift';
+import { groupSessions, type Session } from '../../../lib/sessions';
 
 export interface MonthItem {
   kind: 'month';

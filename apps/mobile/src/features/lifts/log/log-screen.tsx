@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, TabScreen } from '@/components/ui';
-import { useLog } from '@/features/queue/use-log';
+import { useLog } from '@/data/log/use-log';
 import { corner, space } from '@/theme';
 
 import { useResumingDraft } from '../form/use-draft';

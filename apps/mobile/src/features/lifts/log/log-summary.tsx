@@ -1,20 +1,20 @@
 import {
-  formatFigure,
+  formatValue,
   formatSet,
   shownEstimate,
   shownTotal,
   shownWeight,
-  sum,
-  weekStart,
   type Day,
   type Unit,
 } from '@chalkline/shared';
+import { sum } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useOnline } from '@/api/connectivity';
-import { Figure, FigureRow, Notice } from '@/components/ui';
-import type { Log } from '@/features/queue/logbook';
+import { Stat, StatRow, Notice } from '@/components/ui';
+import { useOnline } from '@/data/api/connectivity';
+import type { Log } from '@/data/log/logbook';
+import { weekStart } from '@/lib/progress';
 import { countOf, formatDay } from '@/lib/wording';
 import { scoreTone, space } from '@/theme';
 
@@ -64,28 +64,28 @@ function Bests({ log: { lifts, records }, unit, today }: LogSummaryProps): React
 
   return (
     <>
-      <Figure
+      <Stat
         hero
         label="Best estimated 1RM"
-        value={formatFigure(shownEstimate(estimate, unit))}
+        value={formatValue(shownEstimate(estimate, unit))}
         unit={unit}
         detail={`From ${formatSet(estimate, unit)} on ${formatDay(estimate.performedAt)}`}
       />
-      <FigureRow>
-        <Figure
+      <StatRow>
+        <Stat
           label="Heaviest"
-          value={formatFigure(shownWeight(weight.weightKg, unit))}
+          value={formatValue(shownWeight(weight.weightKg, unit))}
           unit={unit}
         />
-        <Figure label="This week" value={formatFigure(shownTotal(weekKg, unit))} unit={unit} />
+        <Stat label="This week" value={formatValue(shownTotal(weekKg, unit))} unit={unit} />
         {scored && scored.formScore !== null && (
-          <Figure
+          <Stat
             label="Latest form"
             value={String(scored.formScore)}
             ink={scoreTone(scored.formScore, scored.partlySeen)}
           />
         )}
-      </FigureRow>
+      </StatRow>
     </>
   );
 }

@@ -1,9 +1,7 @@
 import {
   formatEstimate,
   formatSet,
-  summariseSession,
   type Day,
-  type Session,
   type StandingRecords,
   type Unit,
 } from '@chalkline/shared';
@@ -11,7 +9,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, RowGroup, Text } from '@/components/ui';
-import type { LoggedLift } from '@/features/queue/logged-lift';
+import type { LoggedLift } from '@/data/log/logged-lift';
+import { summariseSession, type Session } from '@/lib/sessions';
 import { formatRecentDay } from '@/lib/wording';
 import { space } from '@/theme';
 

@@ -1,16 +1,17 @@
-import { dayToDate, formatTotal, sum, type Unit } from '@chalkline/shared';
+import { dayToDate, formatTotal, type Unit } from '@chalkline/shared';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { format } from 'date-fns';
+import { sum } from 'es-toolkit';
 import { useNavigation, useScrollToTop } from 'expo-router';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
-import { explainError } from '@/api/errors';
 import { Section, showToast } from '@/components/ui';
-import { useProfile } from '@/features/profile/use-profile';
-import type { LogResult } from '@/features/queue/use-log';
+import type { LogResult } from '@/data/log/use-log';
+import { useProfile } from '@/data/profile/use-profile';
 import { useToday } from '@/hooks/use-today';
+import { explainError } from '@/lib/api-errors';
 import { countOf } from '@/lib/wording';
 import { FLOATING_BUTTON_ROOM, space, usePalette } from '@/theme';
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, Icon, Text, Touchable } from '@/components/ui';
-import { reasonOf, type LoggedLift } from '@/features/queue/logged-lift';
+import { reasonOf, type LoggedLift } from '@/data/log/logged-lift';
 import { space } from '@/theme';
 
 import { marksOf } from '../marks';

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Meter, RowGroup, Screen, Text } from '@/components/ui';
+import { isAwaitingResult, type LoggedLift } from '@/data/log/logged-lift';
+import { useUploadPercent } from '@/data/log/use-log';
+import { useProfile } from '@/data/profile/use-profile';
 import { VideoThumbnail } from '@/features/capture/video-thumbnail';
-import { useProfile } from '@/features/profile/use-profile';
-import { isAwaitingResult, type LoggedLift } from '@/features/queue/logged-lift';
-import { useUploadPercent } from '@/features/queue/use-log';
 
-import { HoldUp } from './hold-up';
 import { Step } from './step';
+import { UploadDelay } from './upload-delay';
 
 export function UploadScreen({ lift }: { lift: LoggedLift }): ReactNode {
   const { unit } = useProfile();
@@ -26,7 +26,7 @@ export function UploadScreen({ lift }: { lift: LoggedLift }): ReactNode {
   return (
     <Screen footer={footer}>
       <VideoThumbnail fileName={lift.video?.fileName} style={styles.thumbnail} />
-      <HoldUp lift={lift} />
+      <UploadDelay lift={lift} />
       <RowGroup>
         <Step state="done" title="Set saved" value={formatSet(lift, unit)} />
         <UploadStep lift={lift} />

@@ -1,0 +1,35 @@
+import { onlineManager } from '@tanstack/react-query';
+
+import { createTestDevice } from '../../../test/support';
+import { createApi } from './client';
+
+afterEach(() => onlineManager.setOnline(true));
+
+async function isFault(arrange, options = {}) {
+  const { network, reportError } = await createTestDevice();
+  network.watch((online) => onlineManager.setOnline(online));
+  arrange(network);
+  const api = createApi({ baseUrl: network.url, onFault: reportError });
+  await expect(api.get('/me', options)).rejects.toThrow();
+  return reportError.mock.calls.length > 0;
+}
+
+test.each([400, 500, 503])('a %i is a fault', async (status) => {
+  expect(await isFault((network) => network.answerNext('GET /me', status))).toBe(true);
+});
+
+test.each([401, 404, 422])('a %i is an ordinary refusal, not a fault', async (status) => {
+  expect(await isFault((network) => network.answerNext('GET /me', status))).toBe(false);
+});
+
+test('no answer while the phone is online is a fault', async () => {
+  expect(await isFault((network) => network.loseServer())).toBe(true);
+});
+
+test('no answer in airplane mode is not a fault', async () => {
+  expect(await isFault((network) => network.goOffline())).toBe(false);
+});
+
+test('a call that the app cancelled is not a fault', async () => {
+  expect(await isFault(() => {}, { signal: AbortSignal.abort() })).toBe(false);
+});

@@ -1,0 +1,97 @@
+import { statusOf } from '../../lib/api-errors';
+import type { Clock } from './clock';
+import { finalRefusal, type LiftsApi } from './lifts-api';
+import type { QueueStore } from './queue-store';
+import { withoutChange, withoutLift, withRefusal } from './queue-updates';
+import type { ServerCopy } from './server-copy';
+import type { Change } from './stored-queue';
+
+/** A set is a few bytes and is never given up on, so it is tried sooner than a video. */
+const FIRST_WAIT_MS = 2000;
+const LONGEST_WAIT_MS = 120_000;
+
+interface SenderDependencies {
+  api: LiftsApi;
+  queue: QueueStore;
+  copy: ServerCopy;
+  clock: Clock;
+}
+
+/** Sends saves, edits and deletes, one at a time and in order. */
+export class ChangeSender {
+  private isPaused = true;
+  private isSending = false;
+  private wasWoken = false;
+  private waitMs = FIRST_WAIT_MS;
+  private cancelRetry: (() => void) | undefined;
+
+  constructor(private readonly dependencies: SenderDependencies) {}
+
+  setPaused(isPaused: boolean): void {
+    this.isPaused = isPaused;
+    this.wake();
+  }
+
+  /** Sends now, without waiting out a back-off. */
+  wake(): void {
+    this.cancelRetry?.();
+    this.wasWoken = this.isSending;
+    if (this.isPaused || this.isSending) return;
+    this.isSending = true;
+    void this.sendRound().then(() => {
+      this.isSending = false;
+      this.planNextRound();
+    });
+  }
+
+  private planNextRound(): void {
+    if (this.isPaused || !this.nextChange([])) {
+      this.waitMs = FIRST_WAIT_MS;
+    } else if (this.wasWoken) {
+      this.wake();
+    } else {
+      this.cancelRetry = this.dependencies.clock.after(this.waitMs, () => this.wake());
+      this.waitMs = Math.min(this.waitMs * 2, LONGEST_WAIT_MS);
+    }
+  }
+
+  private async sendRound(): Promise<void> {
+    const skippedIds: string[] = [];
+    while (!this.isPaused) {
+      const change = this.nextChange(skippedIds);
+      if (!change) return;
+      try {
+        await this.send(change);
+      } catch (error) {
+        // A 500 may be about this lift alone. Any other failure would meet every lift.
+        if (statusOf(error) !== 500) return;
+        skippedIds.push(change.liftId);
+      }
+    }
+  }
+
+  /** A refused or skipped change holds up the rest of its own lift, and no other. */
+  private nextChange(skippedIds: string[]): Change | undefined {
+    const { changes } = this.dependencies.queue.current;
+    const refusedIds = changes.filter(({ refusal }) => refusal).map(({ liftId }) => liftId);
+    const heldIds = new Set([...skippedIds, ...refusedIds]);
+    return changes.find(({ liftId }) => !heldIds.has(liftId));
+  }
+
+  private async send(change: Change): Promise<void> {
+    const { api, queue, copy } = this.dependencies;
+    try {
+      const lift = await api.send(change);
+      // The copy first: a kill between the two writes then repeats a request, and hides no set.
+      await copy.settle(change.liftId, lift);
+      await queue.update((now) =>
+        lift ? withoutChange(now, change) : withoutLift(now, change.liftId),
+      );
+    } catch (error) {
+      const refusal = finalRefusal(error);
+      // A delete has no row left to show a refusal on, so it keeps trying.
+      if (!refusal || change.kind === 'delete') throw error;
+      await queue.update((now) => withRefusal(now, change, refusal));
+    }
+  }
+}

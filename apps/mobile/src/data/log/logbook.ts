@@ -1,0 +1,194 @@
+import {
+  standingRecords,
+  type LiftEdit,
+  type LiftFields,
+  type StandingRecords,
+} from '@chalkline/shared';
+import type { QueryClient } from '@tanstack/react-query';
+import type { AxiosInstance } from 'axios';
+import { createStore } from 'zustand/vanilla';
+
+import type { KeyValueStore } from '../../device/key-value-store';
+import type { VideoFolder } from '../../device/video-folder';
+import { ChangeSender } from './change-sender';
+import type { Clock } from './clock';
+import { LiftsApi } from './lifts-api';
+import type { LoggedLift } from './logged-lift';
+import { mergeLog } from './merge-log';
+import { QueueStore } from './queue-store';
+import {
+  withCreate,
+  withDelete,
+  withDraft,
+  withEdit,
+  withoutVideos,
+  withVideo,
+} from './queue-updates';
+import { ServerCopy } from './server-copy';
+import type { Draft, Queue } from './stored-queue';
+import { VideoUploader } from './video-uploader';
+
+interface LogbookDependencies {
+  userId: string;
+  http: AxiosInstance;
+  queries: QueryClient;
+  storage: KeyValueStore;
+  cache: KeyValueStore;
+  videos: VideoFolder;
+  clock: Clock;
+}
+
+export interface Log {
+  /** Newest first. */
+  lifts: LoggedLift[];
+  records: StandingRecords<LoggedLift>;
+  /** False until this phone has fetched the log once: `lifts` holds only unsent sets till then. */
+  isComplete: boolean;
+  /** The lifts with a change or a video that the server does not have, failed ones included. */
+  unsentCount: number;
+}
+
+/**
+ * One account's log on this phone: the server's copy, the queue, and what sends the queue.
+ * Neither it nor anything that it imports needs React Native, so it also runs on Node.
+ */
+export class Logbook {
+  readonly log = createStore<Log>(() => ({
+    lifts: [],
+    records: standingRecords([]),
+    isComplete: false,
+    unsentCount: 0,
+  }));
+  readonly copy: ServerCopy;
+  readonly uploader: VideoUploader;
+  readonly videos: VideoFolder;
+
+  private readonly queue: QueueStore;
+  private readonly sender: ChangeSender;
+
+  constructor(private readonly dependencies: LogbookDependencies) {
+    const { userId, clock, videos } = dependencies;
+    const api = new LiftsApi(dependencies.http);
+    const queue = new QueueStore(dependencies.storage, userId);
+    const copy = new ServerCopy(dependencies.queries, api, dependencies.cache, userId);
+    this.sender = new ChangeSender({ api, queue, copy, clock });
+    this.uploader = new VideoUploader({ api, queue, copy, clock, videos }, () => this.publish());
+    this.queue = queue;
+    this.copy = copy;
+    this.videos = videos;
+  }
+
+  /** Reads the phone's disk. Nothing is sent until `setConditions` says that it can be. */
+  async open(): Promise<'read' | 'set-aside'> {
+    const opening = await this.queue.open();
+    await this.copy.open((isFetched) => this.onCopyChange(isFetched));
+    this.queue.subscribe((queue, before) => this.onQueueChange(queue, before));
+    // A video that the queue does not name is a leftover, unless an unreadable queue names it.
+    if (!this.queue.hasUnreadable) {
+      await Promise.allSettled([this.videos.keepOnly(fileNamesIn(this.queue.current))]);
+    }
+    this.publish();
+    return opening;
+  }
+
+  setConditions({ isOnline, isInFront }: { isOnline: boolean; isInFront: boolean }): void {
+    const canSend = isOnline && !this.queue.isClosed;
+    this.sender.setPaused(!canSend);
+    this.uploader.setPaused(!canSend || !isInFront);
+    if (!canSend) this.uploader.abortAll();
+  }
+
+  /** The set that was begun on this phone and has been neither saved nor discarded. */
+  get draft(): Draft | undefined {
+    return this.queue.current.draft;
+  }
+
+  /** Undefined discards the draft, and its video with it. */
+  setDraft(draft: Draft | undefined): Promise<void> {
+    return this.queue.update((queue) => withDraft(queue, draft));
+  }
+
+  /** The set and its video replace the draft in one write. The same id again makes no second set. */
+  save(liftId: string, fields: LiftFields, videoFileName: string | null): Promise<void> {
+    const createdAt = new Date(this.dependencies.clock.now()).toISOString();
+    return this.enqueue((queue) => {
+      const withSet = withCreate(withDraft(queue, undefined), { liftId, fields, createdAt });
+      return videoFileName === null ? withSet : withVideo(withSet, liftId, videoFileName);
+    });
+  }
+
+  edit(liftId: string, fields: LiftEdit): Promise<void> {
+    return this.enqueue((queue) => withEdit(queue, liftId, fields));
+  }
+
+  delete(liftId: string): Promise<void> {
+    return this.enqueue((queue) => withDelete(queue, liftId));
+  }
+
+  /** Gives a lift a video, or sends the one that it has again. */
+  sendVideo(liftId: string, fileName: string): Promise<void> {
+    return this.enqueue((queue) => withVideo(queue, liftId, fileName));
+  }
+
+  /** Stops all sending and writing. What is queued stays on disk. */
+  async close(): Promise<void> {
+    this.setConditions({ isOnline: false, isInFront: false });
+    await Promise.all([this.queue.close(), this.copy.close()]);
+  }
+
+  async erase(): Promise<void> {
+    await this.close();
+    await Promise.all([this.queue.erase(), this.copy.erase(), this.videos.keepOnly([])]);
+  }
+
+  private async enqueue(change: (queue: Queue) => Queue): Promise<void> {
+    await this.queue.update(change);
+    this.sender.wake();
+  }
+
+  private onQueueChange(queue: Queue, before: Queue): void {
+    const kept = fileNamesIn(queue);
+    const dropped = fileNamesIn(before).filter((fileName) => !kept.includes(fileName));
+    // A file that will not go now is swept at the next launch.
+    void Promise.allSettled(dropped.map((fileName) => this.videos.remove(fileName)));
+    // A draft changes with every key, and is no part of the log.
+    if (queue.changes === before.changes && queue.videos === before.videos) return;
+    this.publish();
+    this.uploader.wake();
+  }
+
+  /** Lets go of the videos whose lifts have been analysed, or deleted on another phone. */
+  private onCopyChange(isFetched: boolean): void {
+    this.publish();
+    const { lifts } = this.log.getState();
+    const spent = this.queue.current.videos.filter((video) => {
+      const lift = lifts.find(({ id }) => id === video.liftId);
+      // An old copy may lack a lift that is still there, so only a new list proves it gone.
+      return lift ? lift.status === 'analysed' : isFetched;
+    });
+    if (spent.length === 0) return;
+    void Promise.allSettled([this.queue.update((queue) => withoutVideos(queue, spent))]);
+  }
+
+  private publish(): void {
+    const queue = this.queue.current;
+    const lifts = mergeLog({
+      userId: this.dependencies.userId,
+      serverLifts: this.copy.lifts,
+      queue,
+      uploading: this.uploader.uploading,
+    });
+    const unsent = [...queue.changes, ...queue.videos.filter(({ state }) => state !== 'sent')];
+    this.log.setState({
+      lifts,
+      records: standingRecords(lifts),
+      isComplete: this.copy.lifts !== undefined,
+      unsentCount: new Set(unsent.map(({ liftId }) => liftId)).size,
+    });
+  }
+}
+
+function fileNamesIn({ videos, draft }: Queue): string[] {
+  const queued = videos.map(({ fileName }) => fileName);
+  return draft?.fileName ? [...queued, draft.fileName] : queued;
+}
