@@ -5,6 +5,7 @@ import { readSettings } from '../apps/api/src/infrastructure/settings';
 import { createServer, type Server } from '../apps/api/src/server';
 import { AnalyserPool } from '../apps/api/src/videos/analysis/analyser-pool';
 import { allowBrowsers } from './allow-browsers';
+import { readBundleId } from './expo';
 
 type DevSettings = Record<'DATABASE_URL' | 'MEDIA_DIR' | 'PUBLIC_URL' | 'HOST' | 'PORT', string>;
 
@@ -24,7 +25,7 @@ export async function startDevServer(
     AUTH_SECRET: 'known to all, so for development only',
     SMTP_URL: 'smtp://mail.invalid',
     MAIL_FROM: 'chalkline@example.com',
-    APPLE_BUNDLE_ID: 'app.chalkline',
+    APPLE_BUNDLE_ID: readBundleId(),
   });
   const logger = createLogger('warn');
   const entry = new URL('../apps/api/src/analyser-process.ts', import.meta.url);

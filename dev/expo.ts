@@ -1,3 +1,6 @@
+import { fileURLToPath } from 'node:url';
+
+import { getConfig } from '@expo/config';
 import { execa, type Options } from 'execa';
 
 export const PHONE_APP = new URL('../apps/mobile/', import.meta.url);
@@ -19,4 +22,9 @@ export async function runExpo(
     env: { EXPO_PUBLIC_API_URL: apiUrl, EXPO_NO_TELEMETRY: '1' },
     ...options,
   });
+}
+
+/** The identifier that `app.config.ts` gives the iOS app. */
+export function readBundleId(): string | undefined {
+  return getConfig(fileURLToPath(PHONE_APP), { skipPlugins: true }).exp.ios?.bundleIdentifier;
 }

@@ -5,13 +5,14 @@ import { DEMO_LIFTER } from './demo/lifters';
 import { filmSets, seedLogs } from './demo/seed';
 import { startDevServer } from './dev-server';
 import { PHONE_APP, PREVIEW_APP, runExpo } from './expo';
-import { requireDatabase, requireFfmpeg } from './requirements';
+import { requireDatabase, requireFfmpeg, requireNoReleaseServer } from './requirements';
 
 const API_PORT = process.env.PORT ?? '3000';
 const PHONE_PORT = '8081';
 const PREVIEW_PORT = '8082';
 
 async function develop(stop: AbortController): Promise<void> {
+  requireNoReleaseServer(PHONE_APP);
   await requireFfmpeg();
   const databaseUrl = await requireDatabase('chalkline_dev');
   const host = addressForPhones();

@@ -1,3 +1,6 @@
+import { fileURLToPath } from 'node:url';
+
+import { parseProjectEnv } from '@expo/env';
 import which from 'which';
 
 import { createDatabase } from './database';
@@ -18,4 +21,13 @@ export function requireDatabase(name: string): Promise<string> {
       { cause },
     );
   });
+}
+
+/** In development Metro prefers an env file's address to ours, so the app would call that server. */
+export function requireNoReleaseServer(app: URL): void {
+  const { env, files } = parseProjectEnv(fileURLToPath(app), { mode: 'development' });
+  if (env.EXPO_PUBLIC_API_URL === undefined) return;
+  throw new Error(
+    `The development app would call ${env.EXPO_PUBLIC_API_URL}. Move the release settings from ${files.join(' or ')} to .env.production.local.`,
+  );
 }

@@ -1,6 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 
-/** The server's APPLE_BUNDLE_ID must be the same. */
+/** Replace it with an identifier of your own. The development server reads it from here. */
 const APP_ID = 'app.chalkline';
 
 /** The theme's two canvases, so that the splash gives way to the first screen with no flash. */
@@ -10,6 +10,20 @@ const CAMERA_REASON =
   'Chalkline films your set so that it can score your form. No sound is recorded.';
 const LIBRARY_REASON = 'Chalkline opens the video you choose so that it can score your form.';
 const SAVING_REASON = 'Chalkline saves your share card to your photos.';
+
+/** In Apple's terms. The server's privacy page says the same in the lifter's. */
+const COLLECTED_DATA = [
+  { type: 'EmailAddress', isLinkedToAccount: true },
+  { type: 'Name', isLinkedToAccount: true },
+  { type: 'UserID', isLinkedToAccount: true },
+  { type: 'Fitness', isLinkedToAccount: true }, // Sets and form scores.
+  { type: 'Health', isLinkedToAccount: true }, // Bodyweight.
+  { type: 'PhotosorVideos', isLinkedToAccount: true },
+  { type: 'OtherUserContent', isLinkedToAccount: true }, // Notes and reports.
+  { type: 'CrashData', isLinkedToAccount: false },
+  { type: 'OtherDiagnosticData', isLinkedToAccount: false }, // Failed calls.
+  { type: 'DeviceID', isLinkedToAccount: false }, // Bugsnag's random id for the phone.
+];
 
 const config: ExpoConfig = {
   name: 'Chalkline',
@@ -32,6 +46,16 @@ const config: ExpoConfig = {
       // The share sheet's Save Image runs as this app, and cannot work without this text.
       NSPhotoLibraryAddUsageDescription: SAVING_REASON,
     },
+    // React Native adds the system APIs that each library uses, when the pods are installed.
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA.map(({ type, isLinkedToAccount }) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+        NSPrivacyCollectedDataTypeLinked: isLinkedToAccount,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+    },
   },
   android: {
     package: APP_ID,
@@ -49,6 +73,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // iOS 27 ends an app at launch unless it uses scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     'expo-apple-authentication',
     ['expo-secure-store', { faceIDPermission: false }],

@@ -3,10 +3,12 @@
 /** Libraries published as source or as ES modules, which Jest must compile as Metro does. */
 const COMPILED = ['@?react-native', '@?expo', 'standard-navigation', 'd3-', 'internmap'];
 
-module.exports = {
+const ANDROID_TESTS = '<rootDir>/src/device/android.test.tsx';
+
+const ios = {
   preset: 'jest-expo',
-  // These need no React Native, so Vitest runs them.
-  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/lib/'],
+  // The tests in src/lib need no React Native, so Vitest runs them.
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/lib/', ANDROID_TESTS],
   globalSetup: './test/support/global-setup.ts',
   globalTeardown: './test/support/global-teardown.ts',
   setupFilesAfterEnv: ['./test/support/native-modules.ts', './test/support/each-test.ts'],
@@ -19,6 +21,23 @@ module.exports = {
   ],
   // Node's build of axios, since the phone's needs React Native's own XMLHttpRequest.
   moduleNameMapper: { '^axios$': 'axios/dist/node/axios.cjs' },
+};
+
+/** Loads each library's Android files, for the few device modules that differ there. */
+const android = {
+  preset: 'jest-expo/android',
+  testMatch: [ANDROID_TESTS],
+  // Unlike the default preset, this one does not name Expo's Babel preset itself.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { presets: ['babel-preset-expo'], caller: { name: 'metro', platform: 'android' } },
+    ],
+  },
+};
+
+module.exports = {
+  projects: [ios, android],
   // With an empty cache, the first test compiles the whole app.
   testTimeout: 180_000,
 };
