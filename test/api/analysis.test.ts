@@ -114,15 +114,21 @@ describe('Verified', () => {
     expect((await edit(lift, { weightKg: 130 })).verified).toBe(true);
   });
 
-  test('is lost for good by raising the weight', async () => {
+  test('is lost by raising the weight', async () => {
     const lift = await aFilmedLift(sam, { weightKg: 140 });
 
-    await edit(lift, { weightKg: 200 });
-
-    expect(await edit(lift, { weightKg: 140 })).toMatchObject({
+    expect(await edit(lift, { weightKg: 200 })).toMatchObject({
       verified: false,
       weightRaised: true,
     });
+  });
+
+  test.each([10, 200])('returns when 100 kg is edited to %i and back', async (weightKg) => {
+    const lift = await aFilmedLift(sam, { weightKg: 100 });
+
+    await edit(lift, { weightKg });
+
+    expect((await edit(lift, { weightKg: 100 })).verified).toBe(true);
   });
 
   test('does not follow a weight that creeps up in steps too small to count as raises', async () => {

@@ -26,6 +26,18 @@ test('a name completes Setup, in kg and on the leaderboard', async () => {
   });
 });
 
+test('of two phones on Setup, the first one’s profile stands', async () => {
+  const phone = await server.signUp({ profile: null });
+  const tablet = await server.signUp({ profile: null, email: phone.email });
+  const first = { displayName: 'Sam', unit: 'lb', bodyweightKg: 80, leaderboardOptIn: false };
+  const second = { displayName: 'Sammy', unit: 'kg', bodyweightKg: null, leaderboardOptIn: true };
+
+  expect((await phone.post('/me', first)).status).toBe(201);
+  expect((await tablet.post('/me', second)).status).toBe(409);
+
+  expect((await tablet.get('/me')).body).toMatchObject(first);
+});
+
 test('Setup without a name is refused on that field', async () => {
   const sam = await server.signUp({ profile: null });
 

@@ -1,3 +1,6 @@
+import type { Lift } from './lift';
+import { isHeavier } from './units';
+
 export const MIN_VERIFIED_SCORE = 40;
 
 export interface VerifiedFacts {
@@ -20,4 +23,13 @@ export function whyNotVerified(facts: VerifiedFacts): WithheldReason | null {
 
 export function isVerified(facts: VerifiedFacts): boolean {
   return whyNotVerified(facts) === null;
+}
+
+/** A weight above the one that the video was sent with withholds the mark, until it is put back. */
+export function editWeight(
+  { videoWeightKg, weightRaised }: Pick<Lift, 'videoWeightKg' | 'weightRaised'>,
+  weightKg: number,
+): Pick<Lift, 'weightKg' | 'weightRaised'> {
+  if (videoWeightKg === null) return { weightKg, weightRaised };
+  return { weightKg, weightRaised: isHeavier(weightKg, videoWeightKg) };
 }

@@ -1,8 +1,8 @@
 import {
   EARLIEST_DAY,
+  editWeight,
   liftTotals,
   FUTURE_DAY_MESSAGE,
-  isHeavier,
   latestTodayOnEarth,
   type Day,
   type Lift,
@@ -98,13 +98,6 @@ export class LiftsService {
       throw invalidFields({ performedAt: FUTURE_DAY_MESSAGE });
     }
   }
-}
-
-/** A rise too small to count is not stored on a filmed lift, or many of them would add up to one. */
-function editWeight(lift: Lift, weightKg: number): Pick<Lift, 'weightKg' | 'weightRaised'> {
-  if (lift.videoKey === null) return { weightKg, weightRaised: false };
-  if (isHeavier(weightKg, lift.weightKg)) return { weightKg, weightRaised: true };
-  return { weightKg: Math.min(weightKg, lift.weightKg), weightRaised: lift.weightRaised };
 }
 
 function earlierOf(a: Day, b: Day): Day {

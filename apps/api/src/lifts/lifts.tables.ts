@@ -37,6 +37,8 @@ export const lifts = pgTable(
     isPrWeight: boolean().notNull().default(false),
     isPrE1rm: boolean('is_pr_e1rm').notNull().default(false),
     verified: boolean().notNull().default(false),
+    /** Null with no video, and for a set raised under version 1.0.0, which did not record it. */
+    videoWeightKg: doublePrecision(),
     weightRaised: boolean().notNull().default(false),
     createdAt: moment(),
     updatedAt: moment(),

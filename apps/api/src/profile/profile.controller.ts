@@ -1,10 +1,12 @@
 import {
   profileEditSchema,
+  profileFieldsSchema,
   userProfileSchema,
   type ProfileEdit,
+  type ProfileFields,
   type UserProfile,
 } from '@chalkline/shared';
-import { Body, Controller, Delete, Get, HttpStatus, Patch } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpStatus, Patch, Post } from '@nestjs/common';
 
 import { UserId } from '../auth/auth.guard';
 import { Answers } from '../infrastructure/http/open-api';
@@ -18,6 +20,15 @@ export class ProfileController {
   @Answers(HttpStatus.OK, 'The profile. Before Setup there is none: 404.', userProfileSchema)
   get(@UserId() userId: string): Promise<UserProfile> {
     return this.profile.get(userId);
+  }
+
+  @Post()
+  @Answers(HttpStatus.CREATED, 'Completes Setup. If it is already done: 409.', userProfileSchema)
+  create(
+    @UserId() userId: string,
+    @Body({ schema: profileFieldsSchema }) fields: ProfileFields,
+  ): Promise<UserProfile> {
+    return this.profile.create(userId, fields);
   }
 
   @Patch()

@@ -1,5 +1,5 @@
-import type { ProfileEdit, UserProfile } from '@chalkline/shared';
-import { Injectable, NotFoundException } from '@nestjs/common';
+import type { ProfileEdit, ProfileFields, UserProfile } from '@chalkline/shared';
+import { ConflictException, Injectable, NotFoundException } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 
 import { users, verifications } from '../auth/auth.tables';
@@ -22,6 +22,18 @@ export class ProfileService {
 
   get(userId: string): Promise<UserProfile> {
     return readProfile(this.database.orm, userId);
+  }
+
+  /** The first profile stands, so a second phone that is still on Setup cannot overwrite it. */
+  create(userId: string, fields: ProfileFields): Promise<UserProfile> {
+    return this.changes.apply({ userId, kind: 'opt-in' }, async (tx) => {
+      const { rowCount } = await tx
+        .insert(profiles)
+        .values({ ...fields, userId, createdAt: this.clock.now() })
+        .onConflictDoNothing();
+      if (!rowCount) throw new ConflictException('This account has already been set up.');
+      return readProfile(tx, userId);
+    });
   }
 
   /** The first edit completes Setup, for which only the name has no default. */

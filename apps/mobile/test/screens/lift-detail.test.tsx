@@ -58,7 +58,7 @@ test('raising a verified weight clears the mark, and the form says so first', as
   await press('Edit');
 
   await press('Add 2.5 kg');
-  await screen.findByText('This rules out Verified for good');
+  await screen.findByText('This weight cannot be Verified');
   await press('Save changes');
 
   expect(await screen.findByText('Not verified')).toBeVisible();

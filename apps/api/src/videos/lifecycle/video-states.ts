@@ -59,7 +59,12 @@ export class VideoStates {
 
       await deleteAnalysis(tx, id);
       const state = { status: 'analysing', playback: 'pending', weightRaised: false } as const;
-      await updateLift(tx, id, { videoKey, ...state }, this.clock.now());
+      await updateLift(
+        tx,
+        id,
+        { ...state, videoKey, videoWeightKg: before.weightKg },
+        this.clock.now(),
+      );
       await this.queueAnalysis(tx, { id, userId, videoKey }, video);
       if (before.videoKey) await this.media.removeVideo(before.videoKey);
       return videoKey;

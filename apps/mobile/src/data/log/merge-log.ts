@@ -1,4 +1,4 @@
-import { createRecordJudge, liftTotals, isHeavier, type Lift } from '@chalkline/shared';
+import { createRecordJudge, editWeight, liftTotals, type Lift } from '@chalkline/shared';
 
 import { hasVideoOnServer, replaceLift, type LoggedLift } from './logged-lift';
 import type { Change, Queue, QueuedVideo } from './stored-queue';
@@ -17,7 +17,9 @@ export function mergeLog({ userId, serverLifts, queue, uploading }: LogSources):
   const find = (liftId: string): LoggedLift | null => lifts.find(({ id }) => id === liftId) ?? null;
 
   for (const change of queue.changes) {
-    replaceLift(lifts, change.liftId, afterChange(find(change.liftId), change, userId));
+    const lift = afterChange(find(change.liftId), change, userId);
+    const onServer = serverLifts?.find(({ id }) => id === change.liftId);
+    replaceLift(lifts, change.liftId, lift && { ...lift, verified: keepsMark(lift, onServer) });
   }
   for (const video of queue.videos) {
     const lift = find(video.liftId);
@@ -60,6 +62,7 @@ function created(change: Extract<Change, { kind: 'create' }>, userId: string): L
     isPrWeight: false,
     isPrE1rm: false,
     verified: false,
+    videoWeightKg: null,
     weightRaised: false,
     analysisId: null,
     formScore: null,
@@ -71,17 +74,19 @@ function created(change: Extract<Change, { kind: 'create' }>, userId: string): L
   };
 }
 
-/** An edit can take the Verified mark away here. Only the server can give it. */
 function edited(lift: LoggedLift, change: Extract<Change, { kind: 'edit' }>): LoggedLift {
   const after = { ...lift, ...change.fields };
-  const isRaised = lift.videoKey !== null && isHeavier(after.weightKg, lift.weightKg);
   return {
     ...after,
     ...liftTotals(after),
-    weightRaised: lift.weightRaised || isRaised,
-    verified: lift.verified && !isRaised && after.reps === lift.reps,
+    ...editWeight(lift, after.weightKg),
     unsent: { refusal: lift.unsent?.refusal ?? change.refusal },
   };
+}
+
+/** Unsent edits can take the Verified mark away, or undo that. Only the server can give it. */
+function keepsMark(lift: Lift, onServer: Lift | undefined): boolean {
+  return onServer?.verified === true && lift.reps === onServer.reps && !lift.weightRaised;
 }
 
 function filmed(lift: LoggedLift, video: QueuedVideo, isUploading: boolean): LoggedLift {

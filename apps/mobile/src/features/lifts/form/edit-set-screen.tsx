@@ -27,7 +27,7 @@ export function EditSetScreen({ lift }: { lift: LoggedLift }): ReactNode {
       values={valuesOf(asOpened, unit)}
       unit={unit}
       refusal={refusal}
-      filmedKg={isFilmed && !lift.weightRaised ? lift.weightKg : undefined}
+      filmedKg={isFilmed ? (lift.videoWeightKg ?? undefined) : undefined}
       saveLabel="Save changes"
       save={save}
       onSaved={() => router.back()}

@@ -34,8 +34,8 @@ export function LoadCard({ unit, filmedKg }: LoadCardProps): ReactNode {
       {set && filmedKg !== undefined && isHeavier(set.weightKg, filmedKg) && (
         <Notice
           icon="shield-outline"
-          title="This rules out Verified for good"
-          detail="A set cannot hold the mark once its weight is raised after the video."
+          title="This weight cannot be Verified"
+          detail="It is above the weight that the video was sent with. Putting it back undoes this."
         />
       )}
       <Stepper name="reps" label="Reps" step="a rep" inputMode="numeric" stepped={steppedReps} />
