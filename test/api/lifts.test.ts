@@ -25,6 +25,20 @@ describe('saving', () => {
     expect(liftSchema.parse(lift)).toEqual(lift);
   });
 
+  test('a set is a conventional working set unless it says otherwise', async () => {
+    const lift = await (await server.signUp()).saveLift();
+
+    expect(lift).toMatchObject({ variant: 'conventional', rpe: null, warmUp: false });
+  });
+
+  test('variant, RPE and warm-up outlast an edit of another field', async () => {
+    const sam = await server.signUp();
+    const details = { variant: 'deficit', rpe: 8.5, warmUp: true };
+    const { id } = await sam.saveLift(details);
+
+    expect((await sam.patch(`/lifts/${id}`, { reps: 3 })).body).toMatchObject(details);
+  });
+
   test('a client cannot write a computed field', async () => {
     const sam = await server.signUp();
     const forged = { verified: true, est1rmKg: 999, status: 'analysed', userId: 'someone' };
@@ -50,6 +64,12 @@ describe('saving', () => {
     ['performedAt', '2025-02-30'],
     ['performedAt', '2999-01-01'],
     ['note', 5],
+    ['variant', 'zercher'],
+    ['variant', null],
+    ['rpe', 5.5],
+    ['rpe', 8.25],
+    ['rpe', '8'],
+    ['warmUp', 'yes'],
     ['id', 'seven'],
     ['createdAt', '0000-01-01T00:00:00Z'],
     ['createdAt', '9999-12-31T23:59:59-14:00'],

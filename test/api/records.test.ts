@@ -59,11 +59,23 @@ test('a heavier back-dated set takes the flag from a later one', async () => {
   expect((await sam.readLift(later.id)).isPrWeight).toBe(false);
 });
 
+test('calling a record a trap-bar set gives the deadlift record to a later lift', async () => {
+  const sam = await server.signUp();
+  const record = await sam.saveLift({ weightKg: 255, performedAt: '2025-04-01' });
+  const later = await sam.saveLift({ weightKg: 252.5, performedAt: '2025-04-08' });
+
+  await sam.patch(`/lifts/${record.id}`, { variant: 'trap-bar' });
+
+  expect((await sam.readLift(later.id)).isPrWeight).toBe(true);
+});
+
 test('the flags follow the rule after any race of saves, edits and deletes', async () => {
   const fields = fc.record({
     performedAt: fc.constantFrom('2025-04-01', '2025-04-02', '2025-04-03', '2025-04-04'),
     weightKg: fc.constantFrom(100, 100.008, 100.012, 110, 120),
     reps: fc.integer({ min: 1, max: 8 }),
+    variant: fc.constantFrom('conventional', 'sumo', 'trap-bar'),
+    warmUp: fc.constantFrom(false, false, true),
   });
   const request = fc.record({
     kind: fc.constantFrom('save', 'save', 'edit', 'delete'),

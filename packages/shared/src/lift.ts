@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { daySchema } from './calendar';
 import { failureReasonSchema, scoreSchema } from './report';
 import { characterCount } from './text';
+import { variantSchema } from './variants';
 import { weightKgSchema, type WeightRange } from './weight-input';
 
 /** Weights are shown to two decimals, so anything lighter would read as 0. */
@@ -13,6 +14,10 @@ export const MAX_LIFTS_PER_ACCOUNT = 20_000;
 
 const REPS_MESSAGE = `Enter 1 to ${MAX_REPS} reps.`;
 export const repsSchema = z.int(REPS_MESSAGE).min(1, REPS_MESSAGE).max(MAX_REPS, REPS_MESSAGE);
+
+/** Rate of perceived exertion: 10 leaves no rep in reserve, 9 leaves one, and so on. */
+export const RPE_STEPS = [6, 6.5, 7, 7.5, 8, 8.5, 9, 9.5, 10];
+export const rpeSchema = z.literal(RPE_STEPS, 'An RPE is 6 to 10, in halves.');
 
 /** NUL and half a surrogate pair are the two things that PostgreSQL's text cannot hold. */
 const UNSTORABLE = /[\0\p{Cs}]/u;
@@ -33,13 +38,21 @@ export const liftFieldsSchema = z.object({
   weightKg: weightKgSchema(LIFT_WEIGHT_RANGE),
   reps: repsSchema,
   note: noteSchema.nullable(),
+  variant: variantSchema,
+  rpe: rpeSchema.nullable(),
+  warmUp: z.boolean('A warm-up is true or false.'),
 });
 export type LiftFields = z.infer<typeof liftFieldsSchema>;
 
-export const newLiftSchema = liftFieldsSchema.partial({ note: true }).extend({
-  id: liftIdSchema,
-  createdAt: z.iso.datetime({ offset: true }).optional(),
-});
+/** What a set is unless the lifter says otherwise, and what every set of the first release is. */
+export const PLAIN_SET = { variant: 'conventional', rpe: null, warmUp: false } as const;
+
+export const newLiftSchema = liftFieldsSchema
+  .partial({ note: true, variant: true, rpe: true, warmUp: true })
+  .extend({
+    id: liftIdSchema,
+    createdAt: z.iso.datetime({ offset: true }).optional(),
+  });
 export type NewLift = z.infer<typeof newLiftSchema>;
 
 export const liftEditSchema = liftFieldsSchema.partial();
@@ -64,6 +77,9 @@ export const liftSchema = z.object({
   est1rmKg: z.number(),
   volumeKg: z.number(),
   note: z.string().nullable(),
+  variant: variantSchema,
+  rpe: z.number().nullable(),
+  warmUp: z.boolean().describe('A warm-up sets no record and counts in no total.'),
   videoKey: z.string().nullable(),
   status: liftStatusSchema,
   isPrWeight: z.boolean(),
@@ -74,6 +90,8 @@ export const liftSchema = z.object({
   analysisId: z.string().nullable(),
   formScore: scoreSchema.nullable(),
   partlySeen: z.boolean().describe('The form score is capped by what the camera could see.'),
+  missed: z.boolean().describe('The video shows an attempt, and no completed rep.'),
+  fastestRepMps: z.number().nullable().describe('The highest mean bar speed of a completed rep.'),
   errorReason: failureReasonSchema.nullable(),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),

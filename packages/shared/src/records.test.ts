@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { PLAIN_SET } from './lift';
 import { markRecords, standingRecords } from './records';
-import { estimatedMaxKg } from './strength';
 import { toKg } from './units';
 
 let saved = 0;
 
 /** Each lift is saved a second after the one built before it. */
-function aLift({ weightKg, reps = 1, performedAt = '2026-05-04' }) {
+function aLift({ weightKg, reps = 1, performedAt = '2026-05-04', ...fields }) {
   saved += 1;
   const createdAt = new Date(saved * 1000).toISOString();
   return {
@@ -16,7 +16,9 @@ function aLift({ weightKg, reps = 1, performedAt = '2026-05-04' }) {
     performedAt,
     createdAt,
     weightKg,
-    est1rmKg: estimatedMaxKg(weightKg, reps),
+    reps,
+    ...PLAIN_SET,
+    ...fields,
   };
 }
 
@@ -58,6 +60,49 @@ test('more reps at the same weight is an estimate record only', () => {
   const [, second] = markRecords([aLift({ weightKg: 140 }), aLift({ weightKg: 140, reps: 3 })]);
 
   expect(second).toMatchObject({ isPrWeight: false, isPrE1rm: true });
+});
+
+test('270 lb × 5 only ties 315 lb × 1, though it rounds to more', () => {
+  const [, second] = markRecords([
+    aLift({ weightKg: toKg(315, 'lb') }),
+    aLift({ weightKg: toKg(270, 'lb'), reps: 5 }),
+  ]);
+
+  expect(second.isPrE1rm).toBe(false);
+});
+
+test('an estimate that rounds to the same half kilo is no record', () => {
+  const [, second] = markRecords([
+    aLift({ weightKg: 140, reps: 5 }),
+    aLift({ weightKg: 136.25, reps: 6 }),
+  ]);
+
+  expect(second.isPrE1rm).toBe(false);
+});
+
+test('a warm-up sets no record, and stands in the way of none', () => {
+  const log = markRecords([aLift({ weightKg: 150, warmUp: true }), aLift({ weightKg: 140 })]);
+
+  expect(log.map((lift) => lift.isPrWeight)).toEqual([false, true]);
+});
+
+test('sumo shares its records with conventional', () => {
+  const [, sumo] = markRecords([
+    aLift({ weightKg: 150 }),
+    aLift({ weightKg: 140, variant: 'sumo' }),
+  ]);
+
+  expect(sumo.isPrWeight).toBe(false);
+});
+
+test("a heavier trap-bar set holds its own record, and not the deadlift's", () => {
+  const log = markRecords([
+    aLift({ weightKg: 255, reps: 6, variant: 'trap-bar' }),
+    aLift({ weightKg: 252.5 }),
+  ]);
+
+  expect(standingRecords(log).estimate.weightKg).toBe(252.5);
+  expect(standingRecords(log, 'trap-bar').estimate.weightKg).toBe(255);
 });
 
 test('a beaten record keeps its flag', () => {

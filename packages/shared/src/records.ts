@@ -1,8 +1,10 @@
 import type { Lift } from './lift';
+import { hasHigherEstimate } from './strength';
 import { isHeavier } from './units';
+import { recordGroupOf, type RecordGroup } from './variants';
 
 type DatedLift = Pick<Lift, 'id' | 'performedAt' | 'createdAt'>;
-export type RankedLift = DatedLift & Pick<Lift, 'weightKg' | 'est1rmKg'>;
+export type RankedLift = DatedLift & Pick<Lift, 'weightKg' | 'reps' | 'variant' | 'warmUp'>;
 export type RecordFlags = Pick<Lift, 'isPrWeight' | 'isPrE1rm'>;
 
 /** The lifts that hold each record today. */
@@ -24,7 +26,7 @@ export function newestFirst(a: DatedLift, b: DatedLift): number {
   return oldestFirst(b, a);
 }
 
-/** The lifts, oldest first, each flagged where it beat everything before it. */
+/** The lifts, oldest first, each flagged where it beat every earlier working set of its group. */
 export function markRecords<T extends RankedLift>(lifts: readonly T[]): (T & RecordFlags)[] {
   const flagsOf = createRecordJudge();
   return [...lifts].sort(oldestFirst).map((lift) => ({ ...lift, ...flagsOf(lift) }));
@@ -32,22 +34,26 @@ export function markRecords<T extends RankedLift>(lifts: readonly T[]): (T & Rec
 
 /** Gives the flags of each lift in turn. It must be shown them oldest first. */
 export function createRecordJudge(): (lift: RankedLift) => RecordFlags {
-  let bestWeightKg = -Infinity;
-  let bestEstimateKg = -Infinity;
+  const bestByGroup: Partial<Record<RecordGroup, StandingRecords<RankedLift>>> = {};
   return (lift) => {
-    const isPrWeight = isHeavier(lift.weightKg, bestWeightKg);
-    const isPrE1rm = isHeavier(lift.est1rmKg, bestEstimateKg);
-    if (isPrWeight) bestWeightKg = lift.weightKg;
-    if (isPrE1rm) bestEstimateKg = lift.est1rmKg;
+    if (lift.warmUp) return { isPrWeight: false, isPrE1rm: false };
+    const best = (bestByGroup[recordGroupOf(lift.variant)] ??= { weight: null, estimate: null });
+    const isPrWeight = !best.weight || isHeavier(lift.weightKg, best.weight.weightKg);
+    const isPrE1rm = !best.estimate || hasHigherEstimate(lift, best.estimate);
+    if (isPrWeight) best.weight = lift;
+    if (isPrE1rm) best.estimate = lift;
     return { isPrWeight, isPrE1rm };
   };
 }
 
-/** Each record beat the one before it, so the latest flagged lift is the one that stands. */
-export function standingRecords<T extends DatedLift & RecordFlags>(
+/** Each record beat the one before it, so a group's latest flagged lift is the one that stands. */
+export function standingRecords<T extends RankedLift & RecordFlags>(
   lifts: readonly T[],
+  group: RecordGroup = 'deadlift',
 ): StandingRecords<T> {
-  const records = lifts.filter((lift) => lift.isPrWeight || lift.isPrE1rm).sort(newestFirst);
+  const records = lifts
+    .filter((lift) => (lift.isPrWeight || lift.isPrE1rm) && recordGroupOf(lift.variant) === group)
+    .sort(newestFirst);
   return {
     weight: records.find((lift) => lift.isPrWeight) ?? null,
     estimate: records.find((lift) => lift.isPrE1rm) ?? null,

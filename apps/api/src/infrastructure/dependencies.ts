@@ -1,4 +1,5 @@
 import type { AnalysisResult } from '@chalkline/analysis';
+import type { Variant } from '@chalkline/shared';
 import type { ValueProvider } from '@nestjs/common';
 import type { JWTVerifyGetKey } from 'jose';
 import type { Logger } from 'pino';
@@ -9,9 +10,15 @@ export interface Mailer {
   sendSignInCode(email: string, code: string): Promise<void>;
 }
 
+export interface AnalyseOptions {
+  /** What the lifter logged the set as, which decides the checks that apply. */
+  variant: Variant;
+  signal: AbortSignal;
+}
+
 export interface Analyser {
   /** Rejects as soon as `signal` aborts. */
-  analyse(path: string, options: { signal: AbortSignal }): Promise<AnalysisResult>;
+  analyse(path: string, options: AnalyseOptions): Promise<AnalysisResult>;
 }
 
 export class Clock {

@@ -12,9 +12,21 @@ export async function addAnalysis(
 ): Promise<void> {
   const { overall, detectedReps, errorReason } = report;
   const partlySeen = report.errorReason === null && report.partlySeen.includes('overall');
-  await tx
-    .insert(analyses)
-    .values({ liftId, overall, detectedReps, partlySeen, errorReason, report, track, createdAt });
+  const speeds = report.reps
+    .filter((rep) => rep.completed)
+    .flatMap((rep) => rep.meanSpeedMps ?? []);
+  const fastestRepMps = speeds.length > 0 ? Math.max(...speeds) : null;
+  await tx.insert(analyses).values({
+    liftId,
+    overall,
+    detectedReps,
+    partlySeen,
+    fastestRepMps,
+    errorReason,
+    report,
+    track,
+    createdAt,
+  });
 }
 
 export async function deleteAnalysis(tx: Transaction, liftId: string): Promise<void> {

@@ -1,5 +1,5 @@
 import type { FailureReason, StoredReport, Track } from '@chalkline/shared';
-import { boolean, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, doublePrecision, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { moment } from '../infrastructure/database/columns';
 import { lifts } from './lifts.tables';
@@ -10,10 +10,11 @@ export const analyses = pgTable('analyses', {
     .notNull()
     .unique('analyses_lift_id_unique')
     .references(() => lifts.id, { onDelete: 'cascade' }),
-  // These four repeat the report, so that listing a log opens none.
+  // These five repeat the report, so that listing a log opens none.
   overall: integer(),
   detectedReps: integer().notNull(),
   partlySeen: boolean().notNull(),
+  fastestRepMps: doublePrecision(),
   errorReason: text().$type<FailureReason>(),
   /** The scores, the tips and each rep's feedback, which are only ever read together. */
   report: json().$type<StoredReport>().notNull(),

@@ -153,6 +153,8 @@ async function selectLifts(orm: Orm, where: SQL | undefined): Promise<Lift[]> {
       analysisId: analyses.id,
       formScore: analyses.overall,
       partlySeen: analyses.partlySeen,
+      missed: sql<boolean>`${lifts.status} = 'analysed' and ${analyses.detectedReps} = 0`,
+      fastestRepMps: analyses.fastestRepMps,
       errorReason: analyses.errorReason,
     })
     .from(lifts)

@@ -1,3 +1,4 @@
+import type { Variant } from '@chalkline/shared';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -28,6 +29,9 @@ export const lifts = pgTable(
     est1rmKg: doublePrecision('est_1rm_kg').notNull(),
     volumeKg: doublePrecision().notNull(),
     note: text(),
+    variant: text().$type<Variant>().notNull().default('conventional'),
+    rpe: doublePrecision(),
+    warmUp: boolean().notNull().default(false),
     videoKey: text(),
     /** How far the video's playback copy has come. */
     playback: text({ enum: ['pending', 'ready', 'failed'] }),

@@ -24,15 +24,16 @@ export async function refreshRecords(tx: Transaction, userId: string, since: Day
 
 /**
  * The few lifts that the rule needs to see, however long the log: those that are flagged, and those
- * from `since` on that no earlier lift outweighs.
+ * from `since` on that no earlier lift of their kind outweighs.
  */
 async function readContenders(tx: Transaction, userId: string, since: Day): Promise<Contender[]> {
-  const { id, performedAt, createdAt, weightKg, est1rmKg, isPrWeight, isPrE1rm } = lifts;
-  const soFar = sql`over (order by ${performedAt}, ${createdAt}, ${id})`;
+  const { id, performedAt, createdAt, weightKg, reps, variant, warmUp } = lifts;
+  const { est1rmKg, isPrWeight, isPrE1rm } = lifts;
+  const soFar = sql`over (partition by ${variant}, ${warmUp} order by ${performedAt}, ${createdAt}, ${id})`;
   const isBestSoFar = sql`${weightKg} = max(${weightKg}) ${soFar} or ${est1rmKg} = max(${est1rmKg}) ${soFar}`;
-  const columns = { id, performedAt, createdAt, weightKg, est1rmKg, isPrWeight, isPrE1rm };
+  const columns = { id, performedAt, createdAt, weightKg, reps, variant, warmUp };
   const ranked = tx
-    .select({ ...columns, isBestSoFar: isBestSoFar.as('is_best_so_far') })
+    .select({ ...columns, isPrWeight, isPrE1rm, isBestSoFar: isBestSoFar.as('is_best_so_far') })
     .from(lifts)
     .where(and(eq(lifts.userId, userId), or(isPrWeight, isPrE1rm, gte(performedAt, since))))
     .as('ranked');

@@ -16,7 +16,8 @@ import { siftRows, type SiftedRows } from './sift-rows';
 /** Enough to show a lifter why their Romanian or trap-bar sets are missing. */
 const NAMED_VARIATIONS = 3;
 
-export interface FileSet extends LiftFields, Note {
+export interface FileSet
+  extends Pick<LiftFields, 'performedAt' | 'weightKg' | 'reps' | 'note'>, Note {
   minuteOfDay: number;
   /** Empty unless the file is Chalkline's own. */
   liftId: string;

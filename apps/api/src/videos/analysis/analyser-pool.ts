@@ -4,7 +4,7 @@ import type { AnalysisResult } from '@chalkline/analysis';
 import type { Logger } from 'pino';
 import { Tinypool } from 'tinypool';
 
-import type { Analyser } from '../../infrastructure/dependencies';
+import type { AnalyseOptions, Analyser } from '../../infrastructure/dependencies';
 
 export interface AnalyserPoolOptions {
   /** What each process runs: analyser-process.ts, or its build. */
@@ -29,8 +29,8 @@ export class AnalyserPool implements Analyser {
     await this.processes().run(null, { name: 'isReady' });
   }
 
-  analyse(path: string, { signal }: { signal: AbortSignal }): Promise<AnalysisResult> {
-    return this.processes().run(path, { signal }) as Promise<AnalysisResult>;
+  analyse(path: string, { variant, signal }: AnalyseOptions): Promise<AnalysisResult> {
+    return this.processes().run({ path, variant }, { signal }) as Promise<AnalysisResult>;
   }
 
   async close(): Promise<void> {

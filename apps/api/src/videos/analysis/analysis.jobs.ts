@@ -41,7 +41,10 @@ export class AnalysisJobs implements OnModuleInit {
     const result =
       job.attempt > MAX_ATTEMPTS
         ? SERVICE_BUSY
-        : await this.analyser.analyse(this.media.workPath(lift.videoKey), { signal: job.signal });
+        : await this.analyser.analyse(this.media.workPath(lift.videoKey), {
+            variant: lift.variant,
+            signal: job.signal,
+          });
     await this.states.storeResult(lift, result);
   }
 }

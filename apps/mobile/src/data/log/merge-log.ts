@@ -67,6 +67,8 @@ function created(change: Extract<Change, { kind: 'create' }>, userId: string): L
     analysisId: null,
     formScore: null,
     partlySeen: false,
+    missed: false,
+    fastestRepMps: null,
     errorReason: null,
     createdAt: change.createdAt,
     updatedAt: change.createdAt,

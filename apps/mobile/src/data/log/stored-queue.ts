@@ -1,3 +1,4 @@
+import { variantSchema } from '@chalkline/shared';
 import { z } from 'zod';
 
 /*
@@ -5,7 +6,20 @@ import { z } from 'zod';
  * shapes alone and borrows no rule that could tighten. Judging a value is the server's job.
  */
 
-const fieldsSchema = z.object({
+const detailsSchema = z.object({
+  variant: variantSchema,
+  rpe: z.number().nullable(),
+  warmUp: z.boolean(),
+});
+
+/** The first release's sets and drafts have none of these. */
+const detailsWithDefaults = {
+  variant: detailsSchema.shape.variant.default('conventional'),
+  rpe: detailsSchema.shape.rpe.default(null),
+  warmUp: detailsSchema.shape.warmUp.default(false),
+};
+
+const fieldsSchema = detailsSchema.extend({
   performedAt: z.string(),
   weightKg: z.number(),
   reps: z.number(),
@@ -20,7 +34,11 @@ const refusalSchema = z
 const changeBase = z.object({ liftId: z.string(), refusal: refusalSchema });
 
 const changeSchema = z.discriminatedUnion('kind', [
-  changeBase.extend({ kind: z.literal('create'), fields: fieldsSchema, createdAt: z.string() }),
+  changeBase.extend({
+    kind: z.literal('create'),
+    fields: fieldsSchema.extend(detailsWithDefaults),
+    createdAt: z.string(),
+  }),
   changeBase.extend({ kind: z.literal('edit'), fields: fieldsSchema.partial() }),
   changeBase.extend({ kind: z.literal('delete') }),
 ]);
@@ -39,7 +57,13 @@ export type QueuedVideo = z.infer<typeof queuedVideoSchema>;
 
 /** What New Set holds before Save: each field's text, and the unit that the weight is typed in. */
 const draftSchema = z.object({
-  values: z.record(fieldsSchema.keyof(), z.string()),
+  values: z.object({
+    performedAt: z.string(),
+    weightKg: z.string(),
+    reps: z.string(),
+    note: z.string(),
+    ...detailsWithDefaults,
+  }),
   unit: z.enum(['kg', 'lb']),
   fileName: z.string().nullable(),
 });

@@ -16,7 +16,7 @@ export function DayField({ today }: { today: Day }): ReactNode {
   const {
     field: { value, onChange },
     fieldState: { error },
-  } = useController<SetValues>({ name: 'performedAt' });
+  } = useController<SetValues, 'performedAt'>({ name: 'performedAt' });
 
   return (
     <View style={styles.field}>

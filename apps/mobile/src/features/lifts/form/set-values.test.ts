@@ -1,10 +1,10 @@
-import { FUTURE_DAY_MESSAGE } from '@chalkline/shared';
+import { FUTURE_DAY_MESSAGE, PLAIN_SET } from '@chalkline/shared';
 import fc from 'fast-check';
 
 import { editBetween, setValuesSchema, steppedReps, steppedWeight, valuesOf } from './set-values';
 
 const TODAY = '2025-04-01';
-const SET = { performedAt: TODAY, weightKg: 140, reps: 5, note: null };
+const SET = { performedAt: TODAY, weightKg: 140, reps: 5, note: null, ...PLAIN_SET };
 
 const read = (typed, unit = 'kg') =>
   setValuesSchema(unit, TODAY).safeParse({ ...valuesOf(SET, unit), ...typed });

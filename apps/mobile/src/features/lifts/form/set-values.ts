@@ -2,8 +2,10 @@ import {
   daySchema,
   FUTURE_DAY_MESSAGE,
   LIFT_WEIGHT_RANGE,
+  liftFieldsSchema,
   MAX_REPS,
   noteSchema,
+  PLAIN_SET,
   repsSchema,
   shownWeight,
   toAsciiDigits,
@@ -18,7 +20,8 @@ import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 
 /** A set as it is typed. Each text keeps the name of the field that it is read into. */
-export type SetValues = Record<keyof LiftFields, string>;
+export type SetValues = Record<'performedAt' | 'weightKg' | 'reps' | 'note', string> &
+  Pick<LiftFields, 'variant' | 'rpe' | 'warmUp'>;
 
 /** The smallest pair of plates in most gyms. */
 export const WEIGHT_STEP: Record<Unit, number> = { kg: 2.5, lb: 5 };
@@ -31,7 +34,7 @@ const typedRepsSchema = z
   .pipe(repsSchema);
 
 export function setValuesSchema(unit: Unit, latestDay: Day): z.ZodType<LiftFields, SetValues> {
-  return z.object({
+  return liftFieldsSchema.extend({
     weightKg: typedWeightSchema(LIFT_WEIGHT_RANGE, unit),
     reps: typedRepsSchema,
     performedAt: daySchema.refine((day) => day <= latestDay, FUTURE_DAY_MESSAGE),
@@ -43,19 +46,23 @@ export function setValuesSchema(unit: Unit, latestDay: Day): z.ZodType<LiftField
   });
 }
 
-export function valuesOf({ weightKg, reps, performedAt, note }: LiftFields, unit: Unit): SetValues {
+export function valuesOf(set: LiftFields, unit: Unit): SetValues {
+  const { weightKg, reps, performedAt, note, variant, rpe, warmUp } = set;
   return {
     weightKg: String(shownWeight(weightKg, unit)),
     reps: String(reps),
     performedAt,
     note: note ?? '',
+    variant,
+    rpe,
+    warmUp,
   };
 }
 
 /** The last set's weight and reps, so that repeating it takes two taps. */
 export function startingValues(last: LiftFields | undefined, today: Day, unit: Unit): SetValues {
   const load = last ? valuesOf(last, unit) : { weightKg: '', reps: '5' };
-  return { ...load, performedAt: today, note: '' };
+  return { ...load, ...PLAIN_SET, performedAt: today, note: '' };
 }
 
 /** The weight and reps typed so far, or null until both can be read. */

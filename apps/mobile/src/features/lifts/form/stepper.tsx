@@ -26,7 +26,7 @@ export function Stepper({ name, label, step, inputMode, stepped }: StepperProps)
   const {
     field: { ref, value, onChange },
     fieldState: { error },
-  } = useController<SetValues>({ name });
+  } = useController<SetValues, typeof name>({ name });
 
   function stepBy(direction: 1 | -1): void {
     const next = stepped(value, direction);

@@ -1,4 +1,4 @@
-import { estimatedMaxKg, markRecords, volumeKg } from '@chalkline/shared';
+import { estimatedMaxKg, markRecords, PLAIN_SET, volumeKg } from '@chalkline/shared';
 import fc from 'fast-check';
 import { onTestFinished, vi } from 'vitest';
 
