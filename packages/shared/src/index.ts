@@ -1,4 +1,5 @@
 export * from './calendar';
+export * from './cues';
 export * from './import';
 export * from './leaderboard';
 export * from './lift';
