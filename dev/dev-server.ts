@@ -1,4 +1,4 @@
-import { publishedAppleKeys } from '../apps/api/src/auth/apple-tokens';
+import { APPLE, publishedAppleKeys } from '../apps/api/src/auth/apple-tokens';
 import { systemClock, type Mailer } from '../apps/api/src/infrastructure/dependencies';
 import { createLogger } from '../apps/api/src/infrastructure/logging';
 import { readSettings } from '../apps/api/src/infrastructure/settings';
@@ -35,6 +35,7 @@ export async function startDevServer(
     analyser,
     clock: systemClock,
     appleKeys: publishedAppleKeys(),
+    appleUrl: APPLE,
     logger,
   });
 

@@ -14,6 +14,14 @@ afterEach(async () => {
 });
 
 describe('what reaches the board', () => {
+  test("a lifter's own set does, with no wait", async () => {
+    const sam = await server.signUp();
+
+    await sam.saveLift({ weightKg: 140 });
+
+    expect((await boardRightNow(sam)).me?.value).toBe(140);
+  });
+
   test('an edit does', async () => {
     const sam = await lifterWith('Sam', { weightKg: 140 });
 

@@ -1,7 +1,8 @@
 import { toKg } from '@chalkline/shared';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 
-import { addRivals, boardsOf } from '../support/boards';
+import { addRivals, boardRightNow, boardsOf } from '../support/boards';
+import { aFilmedLift } from '../support/filmed-lift';
 import { startTestServer } from '../support/test-server';
 
 const server = await startTestServer();
@@ -20,16 +21,28 @@ describe('ranking', () => {
     expect(await readBoard(sam)).toMatchObject({ rows: [{ displayName: 'Kim' }], me: null });
   });
 
-  test('a row reveals a rank, a name, a value and the mark, and nothing else', async () => {
-    const sam = await lifterWith('Sam', { weightKg: 140 });
-    await lifterWith('Kim', { weightKg: 180 });
+  test('a row reveals a rank, a name, a result and an opaque id, and nothing else', async () => {
+    const sam = await lifterWith('Sam', { weightKg: 140, reps: 5 });
 
-    const own = { rank: 2, displayName: 'Sam', value: 140, verified: false };
-    expect(await readBoard(sam)).toEqual({
-      periodKey: 'all',
-      rows: [{ rank: 1, displayName: 'Kim', value: 180, verified: false }, own],
-      me: own,
-    });
+    const row = {
+      rank: 1,
+      lifterId: expect.not.stringContaining(sam.userId),
+      displayName: 'Sam',
+      value: 140,
+      set: { weightKg: 140, reps: 5 },
+      verified: false,
+    };
+    expect(await readBoard(sam)).toEqual({ periodKey: 'all', rows: [row], me: row });
+  });
+
+  test("Verified only ranks each lifter's verified lifts, not their best", async () => {
+    const sam = await lifterWith('Sam', { weightKg: 200 });
+    await lifterWith('Kim', { weightKg: 180 });
+    await aFilmedLift(sam, { weightKg: 140 });
+
+    const { rows } = await readBoard(sam, { verifiedOnly: 'true' });
+
+    expect(rows).toMatchObject([{ rank: 1, displayName: 'Sam', value: 140, verified: true }]);
   });
 
   test('a lifter below the top 100 gets their true rank', async () => {
@@ -55,14 +68,38 @@ describe('ties', () => {
     });
   });
 
-  test('keep their order through changes that leave the value alone', async () => {
+  test.each(
+    Object.entries({
+      'a lighter set': (sam) => sam.saveLift({ weightKg: 100 }),
+      'a new name': (sam) => sam.patch('/me', { displayName: 'Samantha' }),
+      'a note': (sam) => sam.patch(`/lifts/${sam.liftId}`, { weightKg: 140, note: 'Belt' }),
+      'corrected reps': (sam) => sam.patch(`/lifts/${sam.liftId}`, { reps: 4 }),
+      'a heavier slip that is deleted': async (sam) => {
+        const slip = await sam.saveLift({ weightKg: 410 });
+        await readBoard(sam);
+        await sam.delete(`/lifts/${slip.id}`);
+      },
+      'opting out and in': async (sam) => {
+        await sam.patch('/me', { leaderboardOptIn: false });
+        await sam.patch('/me', { leaderboardOptIn: true });
+      },
+    }),
+  )('keep their order through %s', async (_what, change) => {
     const sam = await lifterWith('Sam', { weightKg: 140 });
     await lifterWith('Kim', { weightKg: 140 });
 
-    await sam.saveLift({ weightKg: 100 });
-    await sam.patch('/me', { displayName: 'Samantha' });
+    await change(sam);
 
-    expect(await readNames(sam)).toEqual(['Samantha', 'Kim']);
+    expect((await boardRightNow(sam)).me?.rank).toBe(1);
+  });
+
+  test('are not won by editing an old set up to the value', async () => {
+    const sam = await lifterWith('Sam', { weightKg: 100 });
+    await lifterWith('Kim', { weightKg: 140 });
+
+    await sam.patch(`/lifts/${sam.liftId}`, { weightKg: 140 });
+
+    expect((await boardRightNow(sam)).me?.rank).toBe(2);
   });
 
   test('include 405 lb imported and 405 lb typed', async () => {
@@ -115,6 +152,7 @@ describe('refusals', () => {
     ['category', 'category=bench&period=week'],
     ['period', 'category=volume&period=year'],
     ['period', 'category=volume'],
+    ['verifiedOnly', 'category=volume&period=week&verifiedOnly=maybe'],
     ['today', 'category=volume&period=week&today=2025-02-30'],
   ])('a bad %s is a 422', async (field, query) => {
     const { status, body } = await (await server.signUp()).get(`/leaderboard?${query}`);

@@ -10,7 +10,11 @@ import { aDeployment, build } from '../support/test-deployment';
 import { scratchPath } from '../support/videos';
 
 function run(command, env) {
-  return execa(process.execPath, [build.main, command], { env, extendEnv: false, reject: false });
+  return execa(process.execPath, [build.main, ...command.split(' ')], {
+    env,
+    extendEnv: false,
+    reject: false,
+  });
 }
 
 test('acceptance check 5: a video of 3 reps gets a score, four sub-scores, 3 rep entries and a tip', async () => {
@@ -57,6 +61,14 @@ test('the migrations can be run alone', async () => {
   await run('migrate', deployment.environment);
 
   expect(await deployment.query('select from lifts')).toEqual([]);
+});
+
+test("the operator's command prints its answer and ends", async () => {
+  const { environment } = await aDeployment();
+
+  const { exitCode, stdout } = await run('moderate reports', environment);
+
+  expect([exitCode, stdout]).toEqual([0, 'No report is open.']);
 });
 
 test('the server names each missing setting and refuses to start', async () => {

@@ -15,6 +15,8 @@ await sam.waitForPlayback(lift.id);
 
 const OPEN_PATHS = [
   '/health',
+  '/privacy',
+  '/delete-account',
   '/auth/email/start',
   '/auth/email/verify',
   '/auth/apple',
@@ -53,6 +55,15 @@ describe.each(liftRoutes)('%s %s', (method, path) => {
     expect(await statusOf(sam, method, path, 'seven')).toBe(404);
   });
 });
+
+test.each(['/privacy', '/delete-account'])(
+  '%s is a web page that anyone can read',
+  async (path) => {
+    const { status, headers } = await fetch(server.url + path);
+
+    expect([status, headers.get('content-type')]).toEqual([200, 'text/html; charset=utf-8']);
+  },
+);
 
 test("a log holds no other lifter's sets", async () => {
   expect(await alex.readLog()).toEqual([]);

@@ -1,6 +1,6 @@
 import type { Board, NewLift } from '@chalkline/shared';
 
-import { sortKeyOf } from '../../apps/api/src/leaderboard/standings';
+import { sortKeyOf } from '../../apps/api/src/leaderboard/results';
 import { bodyOf } from './http-client';
 import type { Lifter } from './lifter';
 import type { TestServer } from './test-server';
@@ -32,13 +32,17 @@ export function boardsOf(server: TestServer) {
     async lifterWith(displayName: string, lift?: Partial<NewLift>) {
       const lifter = await server.signUp({ profile: { displayName } });
       const { id: liftId } = await lifter.saveLift(lift);
-      await catchUp();
-      return { ...lifter, liftId };
+      // Reading a board brings the reader's own entries up to date.
+      const { me } = await boardRightNow(lifter);
+      return { ...lifter, liftId, lifterId: me?.lifterId };
     },
   };
 }
 
-/** Puts lifters straight onto the all-time heaviest board, where signing up so many would be slow. */
+/**
+ * Puts lifters straight onto the all-time heaviest board, where signing up so many would be slow.
+ * Only the lightest tenth are verified, which is the worst case for Verified only.
+ */
 export async function addRivals(server: TestServer, rivals: { count: number; aboveKg: number }) {
   const weights = Array.from(
     { length: rivals.count },
@@ -53,8 +57,9 @@ export async function addRivals(server: TestServer, rivals: { count: number; abo
      ), new_profiles as (
        insert into profiles (user_id, display_name, created_at) select id, 'Rival', now() from rivals
      )
-     insert into leaderboard_entries (user_id, category, period_key, value, sort_key, verified, updated_at)
-     select id, 'heaviest', 'all', kg, key, false, now() from rivals`,
-    [weights, weights.map(sortKeyOf)],
+     insert into leaderboard_entries (user_id, category, period_key, verified_only, value, sort_key, verified, updated_at)
+     select id, 'heaviest', 'all', verified_only, kg, key, kg <= $3, now()
+     from rivals, unnest(array[false, true]) as verified_only where kg <= $3 or not verified_only`,
+    [weights, weights.map(sortKeyOf), rivals.aboveKg + 25],
   );
 }

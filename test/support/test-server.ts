@@ -1,6 +1,7 @@
 import type { Dependencies } from '../../apps/api/src/infrastructure/dependencies';
 import { createLogger } from '../../apps/api/src/infrastructure/logging';
 import { readSettings, type Settings } from '../../apps/api/src/infrastructure/settings';
+import { ModerateCommand } from '../../apps/api/src/moderation/moderate-command';
 import { createServer } from '../../apps/api/src/server';
 import { allowBrowsers } from '../../dev/allow-browsers';
 import { createAppleStandIn } from '../stand-ins/apple';
@@ -12,7 +13,7 @@ import { signUp, type SignUpOptions } from './lifter';
 import { createTestSite } from './test-site';
 
 export interface TestServerOptions extends Partial<
-  Pick<Dependencies, 'analyser' | 'mailer' | 'appleKeys'>
+  Pick<Dependencies, 'analyser' | 'mailer' | 'appleKeys' | 'appleUrl'>
 > {
   settings?: Partial<Settings>;
   /** Answers the browser preview, which has another origin. */
@@ -40,6 +41,8 @@ export async function startTestServer({
     analyser,
     clock,
     appleKeys: apple.keys,
+    // Apple is called only by a server that has been given a key, and a stand-in with it.
+    appleUrl: '',
     logger,
     ...dependencies,
   });
@@ -61,6 +64,8 @@ export async function startTestServer({
     /** A client with no token. */
     visitor: httpClient(url),
     signUp: (options?: SignUpOptions) => signUp(url, mail, options),
+    /** Does what `npm start -- moderate` does, and gives what it would print. */
+    moderate: (...words: string[]) => server.app.get(ModerateCommand).run(words),
     async close() {
       await server.close();
       await site.remove();

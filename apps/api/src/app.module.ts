@@ -11,14 +11,24 @@ import { RateLimiter } from './infrastructure/rate-limits/rate-limiter';
 import type { Settings } from './infrastructure/settings';
 import { LeaderboardModule } from './leaderboard/leaderboard.module';
 import { LiftsModule } from './lifts/lifts.module';
+import { ModerationModule } from './moderation/moderation.module';
+import { PagesController } from './pages/pages.controller';
 import { ProfileModule } from './profile/profile.module';
 import { VideosModule } from './videos/videos.module';
 
 const INFRASTRUCTURE = [Database, JobQueue, MediaStore, RateLimiter];
 
 @Module({
-  imports: [AuthModule, LiftsModule, ProfileModule, VideosModule, LeaderboardModule, ImportModule],
-  controllers: [HealthController],
+  imports: [
+    AuthModule,
+    LiftsModule,
+    ProfileModule,
+    VideosModule,
+    LeaderboardModule,
+    ModerationModule,
+    ImportModule,
+  ],
+  controllers: [PagesController, HealthController],
 })
 export class AppModule {
   /** Global, so that any feature can inject the settings, a dependency or the infrastructure. */

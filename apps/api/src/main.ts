@@ -1,19 +1,22 @@
 import { execa } from 'execa';
+import type { Logger } from 'pino';
 
-import { publishedAppleKeys } from './auth/apple-tokens';
+import { APPLE, publishedAppleKeys } from './auth/apple-tokens';
 import { createSmtpMailer } from './auth/smtp-mailer';
-import { systemClock } from './infrastructure/dependencies';
+import { systemClock, type Dependencies } from './infrastructure/dependencies';
 import { createLogger, describeError } from './infrastructure/logging';
 import { readSettings, type Settings } from './infrastructure/settings';
 import { migrateDatabase } from './migrate';
+import { ModerateCommand } from './moderation/moderate-command';
 import { createServer } from './server';
 import { AnalyserPool } from './videos/analysis/analyser-pool';
 
-const COMMANDS: Record<string, (settings: Settings) => Promise<void>> = {
+const COMMANDS: Record<string, (settings: Settings, words: string[]) => Promise<void>> = {
   all: (settings) => serve(settings, { api: true, worker: true }),
   api: (settings) => serve(settings, { api: true, worker: false }),
   worker: (settings) => serve(settings, { api: false, worker: true }),
   migrate: (settings) => migrateDatabase(settings.DATABASE_URL),
+  moderate,
 };
 
 /** Runs until the process is told to stop. */
@@ -22,15 +25,9 @@ async function serve(settings: Settings, roles: { api: boolean; worker: boolean 
   const logger = createLogger('info');
   // pg-boss's scheduler leaves its last query unawaited, so a dropped connection would be fatal.
   process.on('unhandledRejection', (err) => logger.error({ err }, 'Work in the background failed'));
-  const entry = new URL('analyser-process.js', import.meta.url);
-  const analyser = new AnalyserPool({ entry, size: settings.ANALYSERS, logger });
-  const server = await createServer(settings, {
-    mailer: createSmtpMailer(settings),
-    analyser,
-    clock: systemClock,
-    appleKeys: publishedAppleKeys(),
-    logger,
-  });
+  const dependencies = createDependencies(settings, logger);
+  const { analyser } = dependencies;
+  const server = await createServer(settings, dependencies);
   // Not `once`: with no listener left, execa or a repeated signal would end the process at once.
   const toldToStop = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 
@@ -47,16 +44,42 @@ async function serve(settings: Settings, roles: { api: boolean; worker: boolean 
   await analyser.close();
 }
 
+/** Runs one of the operator's actions on a server that neither listens nor works. */
+async function moderate(settings: Settings, words: string[]): Promise<void> {
+  const server = await createServer(settings, createDependencies(settings, createLogger('error')));
+  try {
+    await server.app.init();
+    console.log(await server.app.get(ModerateCommand).run(words));
+  } finally {
+    await server.close();
+  }
+}
+
+function createDependencies(
+  settings: Settings,
+  logger: Logger,
+): Dependencies & { analyser: AnalyserPool } {
+  const entry = new URL('analyser-process.js', import.meta.url);
+  return {
+    mailer: createSmtpMailer(settings),
+    analyser: new AnalyserPool({ entry, size: settings.ANALYSERS, logger }),
+    clock: systemClock,
+    appleKeys: publishedAppleKeys(),
+    appleUrl: APPLE,
+    logger,
+  };
+}
+
 async function requireProgram(name: string): Promise<void> {
   const { failed } = await execa(name, ['-version'], { reject: false });
   if (failed) throw new Error(`${name} is not installed, or is not on the PATH.`);
 }
 
 try {
-  const [name = 'all'] = process.argv.slice(2);
+  const [name = 'all', ...words] = process.argv.slice(2);
   const command = COMMANDS[name];
   if (!command) throw new Error(`"${name}" is not one of ${Object.keys(COMMANDS).join(', ')}.`);
-  await command(readSettings(process.env));
+  await command(readSettings(process.env), words);
 } catch (error) {
   console.error(`Chalkline cannot run:\n${describeError(error).message}`);
   process.exit(1);

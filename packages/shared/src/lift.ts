@@ -30,7 +30,7 @@ export const noteSchema = z
   )
   .refine((note) => !UNSTORABLE.test(note), 'The note holds a character that cannot be saved.');
 
-export const liftIdSchema = z.uuid('A lift id is a UUID.');
+const liftIdSchema = z.uuid('A lift id is a UUID.');
 
 /** What a lifter writes. Any other key is dropped, so that no client sets a computed field. */
 export const liftFieldsSchema = z.object({

@@ -30,6 +30,12 @@ export type EmailVerify = z.infer<typeof emailVerifySchema>;
 export const appleSignInSchema = z.object({
   identityToken: z.string().min(1).max(8192),
   nonce: z.string().min(1).max(256),
+  authorizationCode: z
+    .string()
+    .min(1)
+    .max(1024)
+    .optional()
+    .describe('Lets the server revoke the sign-in when the account is deleted.'),
 });
 export type AppleSignIn = z.infer<typeof appleSignInSchema>;
 

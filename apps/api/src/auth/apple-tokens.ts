@@ -12,7 +12,7 @@ import { APPLE_KEYS, Clock, SETTINGS } from '../infrastructure/dependencies';
 import { invalidFields, unavailable } from '../infrastructure/http/refusals';
 import type { Settings } from '../infrastructure/settings';
 
-const APPLE = 'https://appleid.apple.com';
+export const APPLE = 'https://appleid.apple.com';
 
 /** The phone sends a token the moment that it has one. */
 export const MAX_TOKEN_AGE_HOURS = 1;

@@ -1,6 +1,8 @@
 import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 
+import { AppleApi } from './apple-api';
+import { AppleGrants } from './apple-grants';
 import { AppleTokens } from './apple-tokens';
 import { AuthController } from './auth.controller';
 import { AuthGuard } from './auth.guard';
@@ -9,6 +11,14 @@ import { Sessions } from './sessions';
 
 @Module({
   controllers: [AuthController],
-  providers: [AppleTokens, Sessions, AuthService, { provide: APP_GUARD, useClass: AuthGuard }],
+  providers: [
+    AppleApi,
+    AppleGrants,
+    AppleTokens,
+    Sessions,
+    AuthService,
+    { provide: APP_GUARD, useClass: AuthGuard },
+  ],
+  exports: [AppleGrants],
 })
 export class AuthModule {}

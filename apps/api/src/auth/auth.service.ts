@@ -10,6 +10,7 @@ import {
   GUESSES_PER_NETWORK,
 } from '../infrastructure/rate-limits/limits';
 import { RateLimiter } from '../infrastructure/rate-limits/rate-limiter';
+import { AppleGrants } from './apple-grants';
 import { appleTokenRefused, AppleTokens, MAX_TOKEN_AGE_HOURS } from './apple-tokens';
 import { Sessions } from './sessions';
 
@@ -21,6 +22,7 @@ export class AuthService {
   constructor(
     private readonly sessions: Sessions,
     private readonly appleTokens: AppleTokens,
+    private readonly appleGrants: AppleGrants,
     private readonly limiter: RateLimiter,
     @Inject(MAILER) private readonly mailer: Mailer,
   ) {}
@@ -46,6 +48,9 @@ export class AuthService {
     // better-auth verifies it too, but keeps the reason for a refusal to itself.
     await this.appleTokens.verify(attempt.identityToken, attempt.nonce);
     if (!(await this.limiter.isFirstUse(APPLE_NONCES, attempt.nonce))) throw appleTokenRefused();
-    return this.sessions.startWithApple(attempt);
+    const signedIn = await this.sessions.startWithApple(attempt);
+    const { authorizationCode } = attempt;
+    if (authorizationCode) await this.appleGrants.keep(signedIn.userId, authorizationCode);
+    return signedIn;
   }
 }

@@ -2,7 +2,7 @@ import { boolean, index, pgTable, text, timestamp, unique } from 'drizzle-orm/pg
 
 import { moment } from '../infrastructure/database/columns';
 
-// These four tables are better-auth's, with every column that it expects.
+// The first four tables are better-auth's, with every column that it expects.
 
 /** Everything that a lifter owns references this row, and is deleted with it. */
 export const users = pgTable('users', {
@@ -71,3 +71,11 @@ export const verifications = pgTable(
   },
   (table) => [index().on(table.identifier)],
 );
+
+/** Ours, not better-auth's: the refresh token by which an Apple sign-in can be revoked. */
+export const appleGrants = pgTable('apple_grants', {
+  userId: text()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  encryptedToken: text().notNull(),
+});

@@ -33,6 +33,7 @@ export const SETTINGS = Symbol('settings');
 export const MAILER = Symbol('mailer');
 export const ANALYSER = Symbol('analyser');
 export const APPLE_KEYS = Symbol("Apple's key set");
+export const APPLE_URL = Symbol("Apple's address");
 export const LOGGER = Symbol('logger');
 
 /** What an entry point hands to the server. */
@@ -41,6 +42,8 @@ export interface Dependencies {
   analyser: Analyser;
   clock: Clock;
   appleKeys: JWTVerifyGetKey;
+  /** Where Apple's tokens are fetched and revoked. */
+  appleUrl: string;
   logger: Logger;
 }
 
@@ -51,6 +54,7 @@ export function providersOf(settings: Settings, dependencies: Dependencies): Val
     { provide: ANALYSER, useValue: dependencies.analyser },
     { provide: Clock, useValue: dependencies.clock },
     { provide: APPLE_KEYS, useValue: dependencies.appleKeys },
+    { provide: APPLE_URL, useValue: dependencies.appleUrl },
     { provide: LOGGER, useValue: dependencies.logger },
   ];
 }

@@ -1,3 +1,5 @@
+import { generateKeyPairSync } from 'node:crypto';
+
 import { expect, test } from 'vitest';
 
 import { readSettings } from './settings';
@@ -27,6 +29,8 @@ test('a slash at the end of the public address is dropped', () => {
 
 test.each([
   ['AUTH_SECRET', 'short'],
+  ['APPLE_PRIVATE_KEY', 'AuthKey_ABC.p8'],
+  ['OPERATOR_CONTACT', 'Iron Ltd'],
   ['SMTP_URL', 'mail.example.com'],
   ['PUBLIC_URL', 'api.example.com'],
   ['PORT', 'eighty'],
@@ -35,4 +39,18 @@ test.each([
   ['TRUST_PROXY', 'true'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => readSettings({ ...REQUIRED, [name]: value })).toThrow(new RegExp(`^${name} must`));
+});
+
+test("Apple's key is read when it is written on one line", () => {
+  const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  const oneLine = privateKey.export({ type: 'pkcs8', format: 'pem' }).replaceAll('\n', '\\n');
+  const apple = { APPLE_TEAM_ID: 'TEAM', APPLE_KEY_ID: 'KEY', APPLE_PRIVATE_KEY: oneLine };
+
+  expect(readSettings({ ...REQUIRED, ...apple }).APPLE_PRIVATE_KEY.equals(privateKey)).toBe(true);
+});
+
+test("part of Apple's key is refused, by the names of the rest", () => {
+  expect(() => readSettings({ ...REQUIRED, APPLE_KEY_ID: 'KEY' })).toThrow(
+    'APPLE_TEAM_ID is not set.\nAPPLE_PRIVATE_KEY is not set.',
+  );
 });

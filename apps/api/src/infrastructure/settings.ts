@@ -1,3 +1,4 @@
+import { createPrivateKey } from 'node:crypto';
 import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
 
@@ -15,6 +16,16 @@ function address(protocol: RegExp, example: string): z.ZodType<string> {
   return required.pipe(z.url({ protocol, error: `must look like ${example}` }));
 }
 
+/** A key's line breaks are often written as `\n`, to keep a setting on one line. */
+const privateKey = z.string().transform((text, context) => {
+  try {
+    return createPrivateKey(text.replaceAll('\\n', '\n'));
+  } catch {
+    context.addIssue('must be the text of a .p8 key file');
+    return z.NEVER;
+  }
+});
+
 const environmentSchema = z.object({
   DATABASE_URL: required.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   AUTH_SECRET: required.min(32, 'must have at least 32 characters'),
@@ -31,7 +42,11 @@ const environmentSchema = z.object({
     .min(0, PORT_MESSAGE)
     .max(65_535, PORT_MESSAGE)
     .default(3000),
+  OPERATOR_CONTACT: z.string().includes('@', 'must hold an e-mail address').optional(),
   APPLE_BUNDLE_ID: z.string().optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY: privateKey.optional(),
   // Express takes a count of proxies, or their addresses. "true" would believe any caller.
   TRUST_PROXY: z
     .string()
@@ -47,13 +62,23 @@ const environmentSchema = z.object({
   ANALYSIS_QUEUE_DEPTH: count.default(200),
 });
 
-export type Settings = z.infer<typeof environmentSchema>;
+const APPLE_KEY_SETTINGS = ['APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'] as const;
+
+/** With only part of Apple's key, sign-ins would go unrevoked and nobody would notice. */
+const settingsSchema = environmentSchema.superRefine((settings, context) => {
+  if (APPLE_KEY_SETTINGS.every((name) => !settings[name])) return;
+  for (const name of APPLE_KEY_SETTINGS.filter((other) => !settings[other])) {
+    context.addIssue({ code: 'custom', path: [name], message: 'is not set' });
+  }
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
 
 /** Throws an error that names every setting that is missing or wrong, one a line. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   // `NAME=` in an env file means that the setting was left out.
   const given = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = environmentSchema.safeParse(Object.fromEntries(given));
+  const result = settingsSchema.safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
   const problems = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}.`);
   throw new Error(problems.join('\n'));

@@ -2,7 +2,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { Database, type Transaction } from '../infrastructure/database/database';
+import { Database, type Orm, type Transaction } from '../infrastructure/database/database';
 import { Clock } from '../infrastructure/dependencies';
 import { JobQueue, type JobTiming } from '../infrastructure/jobs/job-queue';
 import { LifterChanges, lockLifter, type LifterChange } from '../lifts/lifter-changes';
@@ -17,6 +17,9 @@ const REFRESH_TIMING: JobTiming = {
   expireInSeconds: 60,
 };
 const refreshJobSchema = z.object({ userId: z.string() });
+
+/** A refresh reads the whole log, so only these changes wait for one. */
+const SHOWN_AT_ONCE: LifterChange['kind'][] = ['opt-in', 'lift-deleted', 'sanction'];
 
 const EVERY_FIVE_MINUTES = '*/5 * * * *';
 
@@ -55,28 +58,33 @@ export class EntryRefresher implements OnModuleInit {
     }
   }
 
+  /** Costs one look-up for a lifter who is not stale. */
+  async refresh(userId: string): Promise<void> {
+    if (!(await isStale(this.database.orm, userId))) return;
+    await this.database.transaction(async (tx) => {
+      await lockLifter(tx, userId);
+      await refreshIfStale(tx, userId);
+    });
+  }
+
   private async markStale(tx: Transaction, { userId, kind }: LifterChange): Promise<void> {
     const changedAt = this.clock.now();
-    const hasJob = (await tx.$count(staleLifters, eq(staleLifters.userId, userId))) > 0;
+    const hasJob = await isStale(tx, userId);
     await tx
       .insert(staleLifters)
       .values({ userId, changedAt })
       .onConflictDoUpdate({ target: staleLifters.userId, set: { changedAt } });
 
-    // A refresh reads the whole log, so only the changes that must show at once wait for one.
-    if (kind === 'opt-in' || kind === 'lift-deleted') await refreshIfStale(tx, userId);
+    if (SHOWN_AT_ONCE.includes(kind)) await refreshIfStale(tx, userId);
     else if (!hasJob) await this.jobs.enqueue(tx, REFRESH_QUEUE, { userId }, REFRESH_TIMING);
   }
+}
 
-  private refresh(userId: string): Promise<void> {
-    return this.database.transaction(async (tx) => {
-      await lockLifter(tx, userId);
-      await refreshIfStale(tx, userId);
-    });
-  }
+async function isStale(orm: Orm, userId: string): Promise<boolean> {
+  return (await orm.$count(staleLifters, eq(staleLifters.userId, userId))) > 0;
 }
 
 async function refreshIfStale(tx: Transaction, userId: string): Promise<void> {
   const [mark] = await tx.delete(staleLifters).where(eq(staleLifters.userId, userId)).returning();
-  if (mark) await writeEntries(tx, userId, mark.changedAt);
+  if (mark) await writeEntries(tx, userId);
 }

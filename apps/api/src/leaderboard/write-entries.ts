@@ -1,52 +1,58 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
-import { difference } from 'es-toolkit';
+import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { difference, isEqual, pick } from 'es-toolkit';
 
 import { inBatches } from '../infrastructure/database/batches';
 import type { Transaction } from '../infrastructure/database/database';
 import { analyses } from '../lifts/analyses.tables';
+import { isMissed } from '../lifts/lifts.repository';
 import { lifts } from '../lifts/lifts.tables';
 import { profiles } from '../profile/profile.tables';
-import { leaderboardEntries as entries, type EntryRow } from './leaderboard.tables';
-import { sortKeyOf, standingsOf, type Standing } from './standings';
+import { leaderboardEntries as entries, sanctions, type EntryRow } from './leaderboard.tables';
+import type { BoardLift } from './results';
+import { standingsOf, type Standing } from './standings';
 
 /** Brings a lifter's entries in line with their log, and writes only those that differ. */
-export async function writeEntries(
-  tx: Transaction,
-  userId: string,
-  changedAt: Date,
-): Promise<void> {
-  const standings = await readStandings(tx, userId);
+export async function writeEntries(tx: Transaction, userId: string): Promise<void> {
+  const wanted = (await readStandings(tx, userId)).map((standing) => ({ ...standing, userId }));
   const stored = await tx.select().from(entries).where(eq(entries.userId, userId));
 
   const storedByBoard = new Map(stored.map((entry) => [boardOf(entry), entry]));
-  const changed = standings.flatMap((standing) => {
-    const before = storedByBoard.get(boardOf(standing));
-    const sortKey = sortKeyOf(standing.value);
-    const hasSameValue = before?.sortKey === sortKey;
-    if (hasSameValue && before.verified === standing.verified) return [];
-    // Ties go to the earlier entry, so its time moves only when its value does.
-    return { ...standing, userId, sortKey, updatedAt: hasSameValue ? before.updatedAt : changedAt };
-  });
+  const changed = wanted.filter((entry) => !isEqual(entry, storedByBoard.get(boardOf(entry))));
 
   await saveEntries(tx, changed);
-  await leaveBoards(tx, userId, difference(stored.map(boardOf), standings.map(boardOf)));
+  await leaveBoards(tx, userId, difference(stored.map(boardOf), wanted.map(boardOf)));
 }
 
-function boardOf({ category, periodKey }: Standing): string {
-  return `${category} ${periodKey}`;
+function boardOf({ category, periodKey, verifiedOnly }: Standing): string {
+  return [category, periodKey, verifiedOnly].join(' ');
 }
 
 async function readStandings(tx: Transaction, userId: string): Promise<Standing[]> {
   const [profile] = await tx.select().from(profiles).where(eq(profiles.userId, userId));
-  if (!profile?.leaderboardOptIn) return [];
+  const imposed = await tx.select().from(sanctions).where(eq(sanctions.userId, userId));
+  const isRemoved = imposed.some(({ kind }) => kind === 'lifter-removed');
+  if (!profile?.leaderboardOptIn || isRemoved) return [];
 
-  const { performedAt, weightKg, est1rmKg, volumeKg, verified } = lifts;
-  const log = await tx
-    .select({ performedAt, weightKg, est1rmKg, volumeKg, verified, formScore: analyses.overall })
+  const removedLiftIds = new Set(imposed.map(({ liftId }) => liftId));
+  const log = (await readBoardLifts(tx, userId)).filter(({ id }) => !removedLiftIds.has(id));
+  return standingsOf(log, profile.bodyweightKg);
+}
+
+function readBoardLifts(tx: Transaction, userId: string): Promise<BoardLift[]> {
+  const columns = getTableColumns(lifts);
+  return tx
+    .select({
+      ...pick(columns, ['id', 'performedAt', 'weightKg', 'reps', 'variant', 'warmUp']),
+      ...pick(columns, ['est1rmKg', 'volumeKg', 'verified']),
+      ...pick(columns, ['countsSince', 'weightSince', 'repsSince']),
+      missed: isMissed,
+      formScore: analyses.overall,
+      scoredAt: analyses.createdAt,
+    })
     .from(lifts)
     .leftJoin(analyses, eq(analyses.liftId, lifts.id))
-    .where(eq(lifts.userId, userId));
-  return standingsOf(log, profile.bodyweightKg);
+    .where(eq(lifts.userId, userId))
+    .orderBy(lifts.createdAt, lifts.id);
 }
 
 async function saveEntries(tx: Transaction, rows: EntryRow[]): Promise<void> {
@@ -55,11 +61,12 @@ async function saveEntries(tx: Transaction, rows: EntryRow[]): Promise<void> {
       .insert(entries)
       .values(batch)
       .onConflictDoUpdate({
-        target: [entries.userId, entries.category, entries.periodKey],
+        target: [entries.userId, entries.category, entries.periodKey, entries.verifiedOnly],
         set: {
           value: sql`excluded.value`,
           sortKey: sql`excluded.sort_key`,
           verified: sql`excluded.verified`,
+          lift: sql`excluded.lift`,
           updatedAt: sql`excluded.updated_at`,
         },
       });
@@ -68,6 +75,6 @@ async function saveEntries(tx: Transaction, rows: EntryRow[]): Promise<void> {
 
 async function leaveBoards(tx: Transaction, userId: string, boards: string[]): Promise<void> {
   if (boards.length === 0) return;
-  const board = sql`${entries.category} || ' ' || ${entries.periodKey}`;
+  const board = sql`concat_ws(' ', ${entries.category}, ${entries.periodKey}, ${entries.verifiedOnly}::text)`;
   await tx.delete(entries).where(and(eq(entries.userId, userId), inArray(board, boards)));
 }

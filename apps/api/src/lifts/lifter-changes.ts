@@ -7,7 +7,7 @@ import { notSignedIn } from '../infrastructure/http/refusals';
 
 export interface LifterChange {
   userId: string;
-  kind: 'profile' | 'opt-in' | 'lifts' | 'lift-deleted';
+  kind: 'profile' | 'opt-in' | 'lifts' | 'lift-deleted' | 'sanction';
 }
 
 type Listener = (tx: Transaction, change: LifterChange) => Promise<void>;

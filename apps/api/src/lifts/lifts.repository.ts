@@ -18,10 +18,14 @@ import { analyses } from './analyses.tables';
 import { deletedLifts, lifts, type LiftRow } from './lifts.tables';
 import { refreshRecords } from './refresh-records';
 import { refreshVerified } from './refresh-verified';
+import { tieTimesOfNewLift } from './tie-times';
 
 // Only this folder writes the lifts table. Each `tx` holds the lifter's lock: see `LifterChanges`.
 
 export type FilmedLift = LiftRow & { videoKey: string };
+
+/** An attempt with no rep completed, for a query that joins `analyses`. */
+export const isMissed = sql<boolean>`${lifts.status} = 'analysed' and ${analyses.detectedReps} = 0`;
 
 export function noSuchLift(): HttpException {
   return new NotFoundException('That lift is not in your log.');
@@ -104,6 +108,7 @@ export async function addLifts(
     userId,
     createdAt: lift.createdAt ? new Date(lift.createdAt) : now,
     updatedAt: now,
+    ...tieTimesOfNewLift(now),
   }));
   for (const batch of inBatches(rows)) await tx.insert(lifts).values(batch);
   await refreshRecords(tx, userId, earliestDay);
@@ -146,14 +151,14 @@ export async function wasDeleted(orm: Orm, userId: string, id: string): Promise<
 }
 
 async function selectLifts(orm: Orm, where: SQL | undefined): Promise<Lift[]> {
-  const { playback, ...shownColumns } = getTableColumns(lifts);
+  const { playback, countsSince, weightSince, repsSince, ...shownColumns } = getTableColumns(lifts);
   const rows = await orm
     .select({
       ...shownColumns,
       analysisId: analyses.id,
       formScore: analyses.overall,
       partlySeen: analyses.partlySeen,
-      missed: sql<boolean>`${lifts.status} = 'analysed' and ${analyses.detectedReps} = 0`,
+      missed: isMissed,
       fastestRepMps: analyses.fastestRepMps,
       errorReason: analyses.errorReason,
     })

@@ -29,6 +29,7 @@ import {
   wasDeleted,
 } from './lifts.repository';
 import { refreshRecords } from './refresh-records';
+import { tieTimesOfEdit } from './tie-times';
 
 /** A phone's clock may be wrong by any amount, so only what cannot be stored is refused. */
 const STORABLE_MOMENTS = { start: EARLIEST_DAY, end: '9999-01-01' };
@@ -76,7 +77,9 @@ export class LiftsService {
       const before = await readLift(tx, userId, id);
       const weight = editWeight(before, edit.weightKg ?? before.weightKg);
       const after = { ...before, ...edit, ...weight };
-      await updateLift(tx, id, { ...edit, ...weight, ...liftTotals(after) }, this.clock.now());
+      const now = this.clock.now();
+      const computed = { ...liftTotals(after), ...tieTimesOfEdit(before, after, now) };
+      await updateLift(tx, id, { ...edit, ...weight, ...computed }, now);
       await refreshRecords(tx, userId, earlierOf(before.performedAt, after.performedAt));
       return readLift(tx, userId, id);
     });

@@ -44,6 +44,10 @@ export const lifts = pgTable(
     /** Null with no video, and for a set raised under version 1.0.0, which did not record it. */
     videoWeightKg: doublePrecision(),
     weightRaised: boolean().notNull().default(false),
+    // When the server got each thing that a leaderboard value is made from. They break ties.
+    countsSince: moment().defaultNow(),
+    weightSince: moment().defaultNow(),
+    repsSince: moment().defaultNow(),
     createdAt: moment(),
     updatedAt: moment(),
   },

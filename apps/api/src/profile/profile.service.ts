@@ -2,6 +2,7 @@ import type { ProfileEdit, ProfileFields, UserProfile } from '@chalkline/shared'
 import { ConflictException, Injectable, NotFoundException } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 
+import { AppleGrants } from '../auth/apple-grants';
 import { users, verifications } from '../auth/auth.tables';
 import { Database, type Orm } from '../infrastructure/database/database';
 import { Clock } from '../infrastructure/dependencies';
@@ -9,6 +10,7 @@ import { invalidFields } from '../infrastructure/http/refusals';
 import { MediaStore } from '../infrastructure/media/media-store';
 import { LifterChanges, lockLifter } from '../lifts/lifter-changes';
 import { readVideoKeys } from '../lifts/lifts.repository';
+import { isOffensive } from './offensive-names';
 import { profiles } from './profile.tables';
 
 @Injectable()
@@ -17,6 +19,7 @@ export class ProfileService {
     private readonly database: Database,
     private readonly changes: LifterChanges,
     private readonly media: MediaStore,
+    private readonly appleGrants: AppleGrants,
     private readonly clock: Clock,
   ) {}
 
@@ -26,6 +29,7 @@ export class ProfileService {
 
   /** The first profile stands, so a second phone that is still on Setup cannot overwrite it. */
   create(userId: string, fields: ProfileFields): Promise<UserProfile> {
+    refuseOffensiveName(fields);
     return this.changes.apply({ userId, kind: 'opt-in' }, async (tx) => {
       const { rowCount } = await tx
         .insert(profiles)
@@ -38,6 +42,7 @@ export class ProfileService {
 
   /** The first edit completes Setup, for which only the name has no default. */
   edit(userId: string, edit: ProfileEdit): Promise<UserProfile> {
+    refuseOffensiveName(edit);
     const kind = edit.leaderboardOptIn === undefined ? 'profile' : 'opt-in';
     return this.changes.apply({ userId, kind }, async (tx) => {
       const [before] = await tx.select().from(profiles).where(eq(profiles.userId, userId));
@@ -57,6 +62,7 @@ export class ProfileService {
     return this.database.transaction(async (tx) => {
       await lockLifter(tx, userId);
       const videoKeys = await readVideoKeys(tx, userId);
+      await this.appleGrants.revoke(tx, userId);
       const [user] = await tx.delete(users).where(eq(users.id, userId)).returning();
       if (!user) return;
       // better-auth files an unused code under the address, with no link to the user.
@@ -68,9 +74,15 @@ export class ProfileService {
   }
 }
 
+function refuseOffensiveName({ displayName = '' }: ProfileEdit): void {
+  if (isOffensive(displayName)) {
+    throw invalidFields({ displayName: 'Others could read that name as offensive. Try another.' });
+  }
+}
+
 async function readProfile(orm: Orm, userId: string): Promise<UserProfile> {
   const [row] = await orm.select().from(profiles).where(eq(profiles.userId, userId));
   if (!row) throw new NotFoundException('This account has not been set up yet.');
-  const { userId: id, createdAt, ...fields } = row;
+  const { userId: id, lifterId, createdAt, ...fields } = row;
   return { id, ...fields, createdAt: createdAt.toISOString() };
 }

@@ -35,7 +35,8 @@ async function openBoardOf(rows, me = null) {
 }
 
 function aRow(rank: number, fields = {}) {
-  return { rank, displayName: `Rival ${rank}`, value: 301 - rank, verified: false, ...fields };
+  const lifter = { lifterId: crypto.randomUUID(), displayName: `Rival ${rank}` };
+  return { rank, ...lifter, value: 301 - rank, verified: false, set: null, ...fields };
 }
 
 async function expectOwnRow(value: string) {

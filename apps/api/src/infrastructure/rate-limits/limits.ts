@@ -54,3 +54,11 @@ export const IMPORTS_PER_LIFTER: Limit = {
   hours: 1,
   problem: 'Too many files have been sent.',
 };
+
+/** Enough to tidy a spoilt board, and too few to bury the operator. */
+export const REPORTS_PER_LIFTER: Limit = {
+  name: 'reports',
+  uses: 20,
+  hours: 24,
+  problem: 'Too many reports have been sent.',
+};
