@@ -9,7 +9,7 @@ const CANVAS = { dark: '#000000', light: '#F3F3F0' };
 const CAMERA_REASON =
   'Chalkline films your set so that it can score your form. No sound is recorded.';
 const LIBRARY_REASON = 'Chalkline opens the video you choose so that it can score your form.';
-const SAVING_REASON = 'Chalkline saves your share card to your photos.';
+const SAVING_REASON = 'Chalkline saves your clips and share cards to your photos.';
 
 /** In Apple's terms. The server's privacy page says the same in the lifter's. */
 const COLLECTED_DATA = [
@@ -43,8 +43,6 @@ const config: ExpoConfig = {
     infoPlist: {
       // HTTPS only, but for a development server on the same network.
       NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
-      // The share sheet's Save Image runs as this app, and cannot work without this text.
-      NSPhotoLibraryAddUsageDescription: SAVING_REASON,
     },
     // React Native adds the system APIs that each library uses, when the pods are installed.
     privacyManifests: {
@@ -69,6 +67,7 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
@@ -88,6 +87,18 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-image-picker', { photosPermission: LIBRARY_REASON, microphonePermission: false }],
+    [
+      'expo-media-library',
+      {
+        photosPermission: LIBRARY_REASON,
+        savePhotosPermission: SAVING_REASON,
+        granularPermissions: [],
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     [
       'expo-splash-screen',
       {

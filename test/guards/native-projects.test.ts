@@ -82,6 +82,7 @@ test('the Android project drops the permissions that its libraries would add', a
 
   expect(removed).toEqual([
     'READ_EXTERNAL_STORAGE',
+    'READ_MEDIA_VISUAL_USER_SELECTED',
     'RECORD_AUDIO',
     'SYSTEM_ALERT_WINDOW',
     'WRITE_EXTERNAL_STORAGE',

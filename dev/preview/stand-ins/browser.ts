@@ -3,6 +3,7 @@ import type { Device } from '@/device/device';
 
 import { appleId } from './apple-sign-in';
 import { camera } from './camera';
+import { clipFiles } from './clip-files';
 import { csvFiles } from './csv-files';
 import { DayPicker } from './day-picker';
 import { captureView } from './capture-view';
@@ -24,9 +25,11 @@ export const browser: Device = {
   captureView,
   shareFile: downloadFile,
   csvFiles,
+  clipFiles,
   appleId,
   reportError: (error) => console.info('A phone would report this error:', error),
   camera,
+  beep: (name) => console.info(`A phone would beep here: ${name}.`),
   pickVideo,
   videoFolder,
   DayPicker,

@@ -3,8 +3,10 @@ import { createContext, type ComponentType } from 'react';
 import { useProvided } from '@/lib/use-provided';
 
 import type { AppleId } from './apple-sign-in';
+import type { Beep } from './beeps';
 import type { Camera } from './camera';
 import type { CaptureView } from './capture-view';
+import type { ClipFiles } from './clip-files';
 import type { Confirm } from './confirm';
 import type { ReportError } from './crash-reports';
 import type { CsvFiles } from './csv-files';
@@ -29,10 +31,12 @@ export interface Device {
   captureView: CaptureView;
   shareFile: ShareFile;
   csvFiles: CsvFiles;
+  clipFiles: ClipFiles;
   /** Null on Android. */
   appleId: AppleId | null;
   reportError: ReportError;
   camera: Camera;
+  beep: Beep;
   pickVideo: PickVideo;
   videoFolder: OpenVideoFolder;
   DayPicker: ComponentType<DayPickerProps>;

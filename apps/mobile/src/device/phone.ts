@@ -4,8 +4,10 @@ import SqliteStore from 'expo-sqlite/kv-store';
 
 import { apiUrl } from './api-url';
 import { appleId } from './apple-sign-in';
+import { beep } from './beeps';
 import { camera } from './camera';
 import { captureView } from './capture-view';
+import { clipFiles } from './clip-files';
 import { confirm } from './confirm';
 import { startCrashReports } from './crash-reports';
 import { csvFiles } from './csv-files';
@@ -28,9 +30,11 @@ export const phone: Device = {
   captureView,
   shareFile,
   csvFiles,
+  clipFiles,
   appleId,
   reportError: startCrashReports(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
   camera,
+  beep,
   pickVideo,
   videoFolder,
   DayPicker,

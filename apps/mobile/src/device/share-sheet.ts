@@ -2,6 +2,7 @@ import { shareAsync } from 'expo-sharing';
 
 const FILE_TYPES = {
   png: { mimeType: 'image/png', UTI: 'public.png' },
+  mp4: { mimeType: 'video/mp4', UTI: 'public.mpeg-4' },
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
 };
 

@@ -9,6 +9,7 @@ import {
   openLog,
   press,
   record,
+  restartApp,
   sampleVideoUri,
 } from '../support';
 
@@ -112,4 +113,17 @@ test('with the library denied, Upload offers Settings', async () => {
   await press('Open Settings');
 
   expect(device.openSettings).toHaveBeenCalled();
+});
+
+test('the delay and the camera are remembered after the app is closed', async () => {
+  const { device } = await openNewSet();
+  await press('Record');
+  await press('10 seconds', 'radio');
+  await press('Use the front camera');
+
+  await restartApp(device);
+  await press('Record');
+
+  expect(await screen.findByRole('radio', { name: '10 seconds' })).toBeChecked();
+  expect(screen.getByRole('button', { name: 'Use the back camera' })).toBeVisible();
 });

@@ -4,8 +4,22 @@ import { NativeModules } from 'react-native';
 
 export const nativeCameraView = { record: jest.fn(), stopRecording: jest.fn() };
 
+export const nativeAudioPlayer = { seekTo: jest.fn(), play: jest.fn() };
+
+/** jest-expo knows a native class by its methods, and makes a plain function of one with none. */
+function nativeClass(methods, statics = {}) {
+  function NativeClass() {}
+  Object.assign(NativeClass.prototype, methods);
+  return Object.assign(NativeClass, statics);
+}
+
 export const native = {
   ExpoAppleAuthentication: { requestAsync: jest.fn(), formatFullName: jest.fn() },
+  ExpoAudio: {
+    AudioPlayer: nativeClass(nativeAudioPlayer),
+    AudioRecorder: jest.fn(),
+    setAudioModeAsync: jest.fn(),
+  },
   ExpoCamera: {
     getCameraPermissionsAsync: jest.fn(),
     requestCameraPermissionsAsync: jest.fn(),
@@ -14,6 +28,12 @@ export const native = {
   ExpoDocumentPicker: { getDocumentAsync: jest.fn() },
   ExpoHaptics: { notificationAsync: jest.fn() },
   ExpoKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
+  ExpoMediaLibraryNext: {
+    Asset: nativeClass({ delete: jest.fn() }, { create: jest.fn() }),
+    Album: jest.fn(),
+    Query: jest.fn(),
+    requestPermissionsAsync: jest.fn(),
+  },
   ExpoNetwork: { getNetworkStateAsync: jest.fn(), addListener: jest.fn() },
   ExpoSecureStore: {
     getValueWithKeyAsync: jest.fn(),

@@ -1,9 +1,8 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { create } from 'zustand';
 
-import { Choices, IconButton, Notice, Text, type Choice } from '@/components/ui';
-import type { Recorder, ViewfinderProps } from '@/device/camera';
+import { Choices, IconButton, LoadingState, Notice, Text, type Choice } from '@/components/ui';
+import type { Recorder } from '@/device/camera';
 import { useDevice } from '@/device/device';
 import { corner, dark, space, TOUCH_TARGET } from '@/theme';
 
@@ -11,6 +10,7 @@ import { FocusLine } from './focus-line';
 import { FramingGuide } from './framing-guide';
 import { Countdown, TimeLeft } from './recording-clocks';
 import { Shutter } from './shutter';
+import { useCameraChoices } from './use-camera-choices';
 import type { Recording } from './use-recording';
 
 const START_DELAYS: Choice<number>[] = [
@@ -18,12 +18,6 @@ const START_DELAYS: Choice<number>[] = [
   { value: 10, label: '10 s', spoken: '10 seconds' },
   { value: 30, label: '30 s', spoken: '30 seconds' },
 ];
-
-/** A lifter films each set the same way, so these last for as long as the app is open. */
-const useCameraChoices = create<Pick<ViewfinderProps, 'facing'> & { delaySeconds: number }>(() => ({
-  facing: 'back',
-  delaySeconds: 0,
-}));
 
 interface CameraScreenProps {
   recorder: Ref<Recorder>;
@@ -39,11 +33,12 @@ export function CameraScreen({
   onClose,
 }: CameraScreenProps): ReactNode {
   const { Viewfinder } = useDevice().camera;
-  const { facing, delaySeconds } = useCameraChoices();
+  const { facing, delaySeconds, isLoading, choose } = useCameraChoices();
   const [isReady, setReady] = useState(false);
   const { phase, isIdle, secondsLeft, start, stop } = recording;
   const otherFacing = facing === 'back' ? 'front' : 'back';
 
+  if (isLoading) return <LoadingState label="Opening the camera" />;
   return (
     <View style={styles.screen}>
       <Viewfinder ref={recorder} facing={facing} onReady={() => setReady(true)} onFail={onFail} />
@@ -55,7 +50,7 @@ export function CameraScreen({
             <TimeLeft seconds={secondsLeft} />
           ) : (
             <Text variant="small" centred style={styles.hint}>
-              Phone upright and side-on, at hip height, about 3&nbsp;m away.
+              Hip height, about 3&nbsp;m away, side-on or a little in front.
             </Text>
           )}
           {isIdle && (
@@ -63,7 +58,7 @@ export function CameraScreen({
               label={`Use the ${otherFacing} camera`}
               icon="camera-reverse-outline"
               kind="secondary"
-              onPress={() => useCameraChoices.setState({ facing: otherFacing })}
+              onPress={() => choose({ facing: otherFacing })}
             />
           )}
         </View>
@@ -91,7 +86,7 @@ export function CameraScreen({
               shape="chips"
               choices={START_DELAYS}
               value={delaySeconds}
-              onChange={(seconds) => useCameraChoices.setState({ delaySeconds: seconds })}
+              onChange={(seconds) => choose({ delaySeconds: seconds })}
             />
           </View>
         )}

@@ -28,14 +28,14 @@ interface Take {
 
 /** Record, then Preview. */
 export function RecordModal({ onChosen, onTake, onClose }: RecordModalProps): ReactNode {
-  const { confirm } = useDevice();
+  const { beep, confirm } = useDevice();
   const { videos } = useLogbook();
   const insets = useSafeAreaInsets();
   const access = useCameraAccess();
   const [isBroken, setBroken] = useState(false);
   const [take, setTake] = useState<Take | null>(null);
   const recorder = useRef<Recorder>(null);
-  const recording = useRecording(recorder, keep);
+  const recording = useRecording(recorder, keep, beep);
 
   async function keep(recordedUri: string): Promise<void> {
     const fileName = await videos.keep(recordedUri);

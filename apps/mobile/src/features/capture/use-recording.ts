@@ -2,6 +2,7 @@ import { MAX_VIDEO_SECONDS } from '@chalkline/shared';
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 import { AppState } from 'react-native';
 
+import type { Beep } from '@/device/beeps';
 import type { Recorder } from '@/device/camera';
 
 export type RecordingPhase = 'ready' | 'counting-down' | 'recording' | 'interrupted';
@@ -15,9 +16,22 @@ export interface Recording {
   stop: () => void;
 }
 
+/** Each of the last seconds is beeped, both before the start and before the limit. */
+const BEEPED_SECONDS = 5;
+
+/** A long countdown also beeps this often, so that the lifter knows that it is running. */
+const COUNTDOWN_BEEP_EVERY_SECONDS = 5;
+
+function isBeeped(phase: RecordingPhase, secondsLeft: number): boolean {
+  if (secondsLeft <= BEEPED_SECONDS) return secondsLeft > 0;
+  return phase === 'counting-down' && secondsLeft % COUNTDOWN_BEEP_EVERY_SECONDS === 0;
+}
+
+/** The countdown and the recording. They are beeped, since the lifter cannot see the screen. */
 export function useRecording(
   recorder: RefObject<Recorder | null>,
   onRecorded: (uri: string) => Promise<void>,
+  beep: Beep,
 ): Recording {
   const [phase, setPhase] = useState<RecordingPhase>('ready');
   const [secondsLeft, setSecondsLeft] = useState(0);
@@ -26,17 +40,21 @@ export function useRecording(
   async function record(): Promise<void> {
     setPhase('recording');
     setSecondsLeft(MAX_VIDEO_SECONDS);
+    beep('start');
     try {
       if (recorder.current) await onRecorded(await recorder.current.record());
       setPhase('ready');
     } catch {
       setPhase('interrupted');
     }
+    beep('end');
   }
 
   const tick = useEffectEvent(() => {
-    if (phase === 'counting-down' && secondsLeft <= 1) void record();
-    else setSecondsLeft(Math.max(0, secondsLeft - 1));
+    const left = Math.max(0, secondsLeft - 1);
+    setSecondsLeft(left);
+    if (isBeeped(phase, left)) beep('tick');
+    if (phase === 'counting-down' && left === 0) void record();
   });
 
   useEffect(() => {
@@ -62,6 +80,7 @@ export function useRecording(
       } else {
         setPhase('counting-down');
         setSecondsLeft(delaySeconds);
+        beep('tick');
       }
     },
     stop: () => (phase === 'recording' ? recorder.current?.stop() : setPhase('ready')),
