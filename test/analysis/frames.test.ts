@@ -44,6 +44,32 @@ test('a frame keeps its own time where the rate varies', async () => {
   expect(await (await framesOf(path)).timesBetween(0, 1)).toEqual([0, 0.1, 0.8, 0.9]);
 });
 
+test('time starts at the first frame, though the sound starts earlier', async () => {
+  const late = await ffmpeg(
+    `-f lavfi -i sine=duration=3 -itsoffset 2 -i ${await aVideo()} -c:v copy`,
+  );
+
+  expect(await (await framesOf(late)).timesBetween(0, 0.25)).toEqual([0, 0.1, 0.2]);
+});
+
+test('a frame is unchanged by reading another', async () => {
+  const frames = await framesOf(await aVideo());
+  const first = await frames.frameAt(0);
+  const pixels = Buffer.from(first.pixels);
+
+  await frames.frameAt(0.9);
+
+  expect(pixels.equals(first.pixels)).toBe(true);
+});
+
+test('work on several frames gives one result a frame, in the order asked for', async () => {
+  const frames = await framesOf(await aVideo());
+
+  const times = await frames.mapAt([0.9, 0.19, 0.21, 0.5, 0, 5], ({ seconds }) => seconds);
+
+  expect(times).toEqual([0.9, 0.2, 0.5, 0]);
+});
+
 test("a camera's tilt is measured", async () => {
   const tilting = await ffmpeg(`${WALL} -vf crop=432:768:0:150-t*60 -preset ultrafast`);
 

@@ -13,7 +13,7 @@ export interface Analyser {
   analyse(path: string, options?: AnalyseOptions): Promise<AnalysisResult>;
 }
 
-/** Loads the models once. They run on this thread, so a server calls this in a child process. */
+/** Loads the models once. Tracking keeps this thread busy, so a server calls this in a child process. */
 export async function createAnalyser({
   modelsDir = defaultModelsDir(),
 }: { modelsDir?: string } = {}): Promise<Analyser> {

@@ -39,9 +39,11 @@ async function runConverted(model, image) {
   return Object.keys(model.outputNodes).flatMap((name) => [...outputs[name].data]);
 }
 
+const inFloats = (model) => ({ ...model, isQuantised: false });
+
 test.each([
-  { model: LIGHTNING, size: 192 },
-  { model: THUNDER, size: 256 },
+  { model: inFloats(LIGHTNING), size: 192 },
+  { model: inFloats(THUNDER), size: 256 },
   { model: BLAZEPOSE_BEFORE_SIGMOID, size: 256 },
 ])('$model.name gives the same numbers converted as it does on TF.js', async ({ model, size }) => {
   const blotches = tf.randomUniform([1, 12, 12, 3], 0, model.white, 'float32', 1);

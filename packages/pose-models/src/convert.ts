@@ -1,6 +1,7 @@
 import { INPUT_NAME, type PoseModel } from './index';
 import { OnnxWriter } from './onnx-writer';
-import { OPERATIONS } from './operations';
+import { OPERATIONS, type Step } from './operations';
+import { blockEndingAt, writeInBytes } from './quantise';
 import { readTfjsGraph, type Weight } from './tfjs-graph';
 
 /** Walks back from the model's outputs to its input, writing each node once. */
@@ -17,16 +18,23 @@ export async function convertToOnnx(model: PoseModel): Promise<Uint8Array> {
   }
 
   function write(name: string): string {
+    const step = stepAt(name);
+    const { op } = step.node;
+    if (op === 'Const') return onnx.weight(weightCalled(name));
+    const block = model.isQuantised ? blockEndingAt(step) : null;
+    return block ? writeInBytes(block) : required(OPERATIONS[op], `operation ${op}`)(step);
+  }
+
+  function stepAt(name: string): Step {
     const node = required(nodes.get(name), `node ${name}`);
-    if (node.op === 'Const') return onnx.weight(weightCalled(name));
     const inputName = (index: number): string => required(node.input?.[index], `input of ${name}`);
-    const operation = required(OPERATIONS[node.op], `operation ${node.op}`);
-    return operation({
+    return {
       node,
       onnx,
       input: (index) => valueOf(inputName(index)),
       weight: (index) => weightCalled(inputName(index)),
-    });
+      previous: () => stepAt(inputName(0)),
+    };
   }
 
   function weightCalled(name: string): Weight {

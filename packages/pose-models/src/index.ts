@@ -7,6 +7,8 @@ export interface PoseModel<Output extends string = string> {
   name: string;
   /** The input's value at full brightness. */
   white: number;
+  /** Whether its inner blocks are written in 8-bit arithmetic. */
+  isQuantised: boolean;
   inputNode: string;
   /** Our name for each output, and the node that it is taken from. */
   outputNodes: Record<Output, string>;
@@ -18,6 +20,7 @@ export const INPUT_NAME = 'image';
 /** MoveNet is cut at its four heads, because its own decoder cannot be told whom to follow. */
 const MOVENET = {
   white: 255,
+  isQuantised: true,
   inputNode: 'StatefulPartitionedCall/stack',
   outputNodes: {
     centres: 'StatefulPartitionedCall/center_0/conv2d_4/BiasAdd',
@@ -35,15 +38,23 @@ export const THUNDER = { ...MOVENET, name: 'movenet-thunder' };
 export const BLAZEPOSE = {
   name: 'blazepose-full',
   white: 1,
+  isQuantised: false,
   inputNode: 'input_1',
   outputNodes: { mask: 'StatefulPartitionedCall/model/activation_segmentation/Sigmoid' },
 };
 
 export const POSE_MODELS: PoseModel[] = [LIGHTNING, THUNDER, BLAZEPOSE];
 
-/** Where `npm run models` writes. Found by package name, since a bundle moves this file. */
+// These two are found by package name, since a bundle moves this file.
+
+/** Where `npm run models` writes. */
 export function defaultModelsDir(): string {
   return join(createRequire(import.meta.url).resolve('@chalkline/pose-models'), '../../onnx');
+}
+
+/** The script of a thread that runs the models. */
+export function workerPath(): string {
+  return createRequire(import.meta.url).resolve('@chalkline/pose-models/worker');
 }
 
 export function modelPath(model: PoseModel, modelsDir: string): string {

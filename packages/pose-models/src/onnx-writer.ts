@@ -3,13 +3,22 @@ import type { onnx as Onnx } from 'onnx-proto';
 import type { Weight } from './tfjs-graph';
 
 const { AttributeProto, ModelProto, TensorProto } = proto.onnx;
-const { FLOAT, FLOAT16, INT32, INT64 } = TensorProto.DataType;
-const DATA_TYPES = { float16: FLOAT16, float32: FLOAT, int32: INT32 };
+const { FLOAT, FLOAT16, INT8, INT32, INT64, UINT8 } = TensorProto.DataType;
+const DATA_TYPES = { float16: FLOAT16, float32: FLOAT, int8: INT8, int32: INT32, uint8: UINT8 };
+
+/** The operators that ONNX Runtime adds to the standard's. */
+const RUNTIME_DOMAIN = 'com.microsoft';
 
 /** Operator set 13 and the file format that was released with it. */
-const VERSIONS = { irVersion: 7, opsetImport: [{ version: 13 }] };
+const VERSIONS = {
+  irVersion: 7,
+  opsetImport: [{ version: 13 }, { domain: RUNTIME_DOMAIN, version: 1 }],
+};
 
-type Attributes = Record<string, number | number[] | string>;
+/** The names of a tensor of bytes and of the two numbers that say what each byte stands for. */
+export type Quantised = [bytes: string, scale: string, zero: string];
+
+export type Attributes = Record<string, number | number[] | string>;
 
 /** Collects an ONNX graph. Each method that adds a value returns that value's name. */
 export class OnnxWriter {
@@ -32,17 +41,32 @@ export class OnnxWriter {
     this.outputs.push({ name, type: { tensorType: { elemType: FLOAT } } });
   }
 
-  node(opType: string, input: string[], attributes: Attributes = {}): string {
+  node(opType: string, input: string[], attributes: Attributes = {}, domain = ''): string {
     const name = `${opType}_${this.nodes.length}`;
     const attribute = Object.entries(attributes).map(([key, value]) => toAttribute(key, value));
-    this.nodes.push({ opType, input, output: [name], attribute });
+    this.nodes.push({ opType, input, output: [name], attribute, domain });
     return name;
   }
 
-  /** The bytes are kept as published. The runtime widens them once, as it loads the file. */
+  runtimeNode(opType: string, input: string[], attributes: Attributes = {}): string {
+    return this.node(opType, input, attributes, RUNTIME_DOMAIN);
+  }
+
+  /** Spreads a tensor's range, as it is in each run, over a byte. */
+  quantise(value: string): Quantised {
+    const output: Quantised = [`${value}_bytes`, `${value}_scale`, `${value}_zero`];
+    this.nodes.push({ opType: 'DynamicQuantizeLinear', input: [value], output });
+    return output;
+  }
+
+  cast(value: string, type: keyof typeof DATA_TYPES): string {
+    return this.node('Cast', [value], { to: DATA_TYPES[type] });
+  }
+
+  /** Takes the bytes as published, and leaves it to the runtime to widen them. */
   weight({ shape, type, bytes }: Weight): string {
     const stored = this.constant({ dims: shape, dataType: DATA_TYPES[type], rawData: bytes });
-    return this.node('Cast', [stored], { to: FLOAT });
+    return this.cast(stored, 'float32');
   }
 
   integers(values: number[]): string {

@@ -1,4 +1,4 @@
-import type { OnnxWriter } from './onnx-writer';
+import type { Attributes, OnnxWriter } from './onnx-writer';
 import { integersIn, numbersOf, wordsOf, type TfjsNode, type Weight } from './tfjs-graph';
 
 // TF.js orders a picture's axes batch, height, width, channel. ONNX puts the channel second.
@@ -11,14 +11,16 @@ export interface Step {
   input: (index: number) => string;
   /** An input that is a stored weight. */
   weight: (index: number) => Weight;
+  /** The node that gives the first input. */
+  previous: () => Step;
 }
 
 type Operation = (step: Step) => string;
 
 export const OPERATIONS: Record<string, Operation> = {
   _FusedConv2D: convolution,
-  DepthwiseConv2dNative: depthwiseConvolution,
-  FusedDepthwiseConv2dNative: depthwiseConvolution,
+  DepthwiseConv2dNative: convolution,
+  FusedDepthwiseConv2dNative: convolution,
   AddV2: ({ onnx, input }) => onnx.node('Add', [input(0), input(1)]),
   Sub: (step) => perChannel('Sub', step),
   Mul: (step) => perChannel('Mul', step),
@@ -30,23 +32,32 @@ export const OPERATIONS: Record<string, Operation> = {
 };
 
 function convolution(step: Step): string {
-  // From height, width, in, out to out, in, height, width.
-  return convolve(step, [3, 2, 0, 1], 1);
-}
-
-function depthwiseConvolution(step: Step): string {
-  // From height, width, channel, 1 to channel, 1, height, width.
-  const [, , channels = 1] = step.weight(1).shape;
-  return convolve(step, [2, 3, 0, 1], channels);
-}
-
-function convolve({ node, onnx, input }: Step, kernelAxes: number[], group: number): string {
+  const { node, onnx, input } = step;
   const fused = wordsOf(node, 'fused_ops');
-  const kernel = onnx.node('Transpose', [input(1)], { perm: kernelAxes });
   const bias = fused.includes('BiasAdd') ? [input(2)] : [];
-  const result = onnx.node('Conv', [input(0), kernel, ...bias], { ...sliding(node), group });
+  const result = onnx.node(
+    'Conv',
+    [input(0), kernelOf(step), ...bias],
+    convolutionAttributes(step),
+  );
   if (fused.includes('Relu6')) return relu6(onnx, result);
   return fused.includes('Relu') ? onnx.node('Relu', [result]) : result;
+}
+
+export function isDepthwise(node: TfjsNode): boolean {
+  return node.op.includes('Depthwise');
+}
+
+/** A convolution's weights in ONNX's order: out, in, height, width. */
+export function kernelOf({ node, onnx, input }: Step): string {
+  // TF.js has height, width, in, out; or, for a depthwise one, height, width, channel, 1.
+  const perm = isDepthwise(node) ? [2, 3, 0, 1] : [3, 2, 0, 1];
+  return onnx.node('Transpose', [input(1)], { perm });
+}
+
+export function convolutionAttributes({ node, weight }: Step): Attributes {
+  const [, , channels = 1] = weight(1).shape;
+  return { ...sliding(node), group: isDepthwise(node) ? channels : 1 };
 }
 
 function maxPool({ node, onnx, input }: Step): string {
@@ -54,7 +65,7 @@ function maxPool({ node, onnx, input }: Step): string {
   return onnx.node('MaxPool', [input(0)], { ...sliding(node), kernel_shape });
 }
 
-function sliding(node: TfjsNode): { strides: number[]; auto_pad: string } {
+function sliding(node: TfjsNode): Attributes {
   return {
     strides: numbersOf(node, 'strides').slice(1, 3),
     auto_pad: wordsOf(node, 'padding').includes('SAME') ? 'SAME_UPPER' : 'VALID',

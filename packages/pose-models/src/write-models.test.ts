@@ -1,8 +1,7 @@
-import { mkdtemp, readdir, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { convertToOnnx } from './convert';
 import { LIGHTNING, modelPath } from './index';
 import { writeModels } from './write-models';
 
@@ -22,19 +21,23 @@ test('a file that is current is left alone', async () => {
   expect((await stat(path)).ino).toBe(before.ino);
 });
 
-test('a stale file is replaced', async () => {
+test('a file from another conversion is replaced', async () => {
   const { folder, path } = await aFolder();
-  await writeFile(path, 'stale');
+  await writeModels([{ ...LIGHTNING, isQuantised: false }], folder);
+  const inFloats = await stat(path);
 
   await writeModels([LIGHTNING], folder);
 
-  expect((await stat(path)).size).toBe((await convertToOnnx(LIGHTNING)).length);
+  expect((await stat(path)).size).toBeLessThan(inFloats.size / 3);
 });
 
-test('two runs at once leave one file', async () => {
+test('two runs at once leave no draft behind', async () => {
   const { folder } = await aFolder();
 
   await Promise.all([writeModels([LIGHTNING], folder), writeModels([LIGHTNING], folder)]);
 
-  expect(await readdir(folder)).toEqual(['movenet-lightning.onnx']);
+  expect(await readdir(folder)).toEqual([
+    'movenet-lightning.onnx',
+    'movenet-lightning.onnx.source',
+  ]);
 });

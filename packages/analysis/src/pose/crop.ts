@@ -37,7 +37,7 @@ export function toCrop(crop: Crop, point: Point): Point {
 }
 
 /** A red, a green and a blue plane, from 0 to `white`. What lies outside the picture is black. */
-export function paintCrop(frame: Frame, crop: Crop, white: number): Float32Array {
+export function paintCrop(frame: Frame, crop: Crop, white: number): Float32Array<ArrayBuffer> {
   const { width, height, pixels } = frame;
   const area = crop.width * crop.height;
   const planes = new Float32Array(3 * area);

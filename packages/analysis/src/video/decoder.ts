@@ -47,15 +47,19 @@ export function decodeInto(
     killSignal: 'SIGKILL',
   });
   const ended = Promise.allSettled([ffmpeg]);
-  const lines = ffmpeg.iterable();
+  const times = secondsIn(ffmpeg.iterable());
 
   async function nextFrame(): Promise<number | null> {
-    const line = await lines.next().catch((error: unknown) => {
+    try {
+      const next = await times.next();
+      if (!next.done) return next.value;
+      // Of several callers that wait together, only the first is told of a failure by `times`.
+      await ffmpeg;
+      return null;
+    } catch (error) {
       signal?.throwIfAborted();
       throw isRefusal(error) ? new UnreadableVideoError('damaged', { cause: error }) : error;
-    });
-    if (line.done) return null;
-    return line.value.startsWith('#') ? nextFrame() : Number(line.value) / 1000;
+    }
   }
 
   async function stop(): Promise<void> {
@@ -64,6 +68,12 @@ export function decodeInto(
   }
 
   return { nextFrame, stop };
+}
+
+async function* secondsIn(lines: AsyncIterable<string>): AsyncGenerator<number> {
+  for await (const line of lines) {
+    if (!line.startsWith('#')) yield Number(line) / 1000;
+  }
 }
 
 function decodingArguments(path: string, video: VideoInfo): string[] {
@@ -87,6 +97,8 @@ function filtersFor(video: VideoInfo): string[] {
   // The fifth keeps a slot's edge clear of the moments at which a camera's frames fall.
   const slotOf = (time: string): string => `floor(${time}*${KEPT_FRAMES_PER_SECOND}+0.2)`;
   return [
+    // The sound may start first. Our times, and the playback copy's, count from the first frame.
+    'setpts=PTS-STARTPTS',
     `select='isnan(prev_selected_t)+gt(${slotOf('t')},${slotOf('prev_selected_t')})'`,
     `scale=${storedSize}:flags=bilinear:out_range=tv`,
     'format=yuv420p',

@@ -1,13 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { readSync } from 'node:fs';
 import { open, unlink, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { limitAsync } from 'es-toolkit';
 import type { Size } from '../geometry';
 import { decodeInto, keptSize, type Decoder } from './decoder';
 import type { Frame } from './picture';
 import type { VideoInfo } from './probe';
 import { UnreadableVideoError } from './unreadable';
+
+export type TimedFrame = Frame & { seconds: number };
+
+/** Enough to keep the models' threads fed, and few enough to keep memory flat. */
+const FRAMES_IN_FLIGHT = 4;
 
 /**
  * A clip's frames, decoded once and readable in any order while the decoding goes on. They are kept
@@ -18,7 +23,6 @@ export class FrameStore {
   onAdvance?: (share: number) => void;
 
   private readonly times: number[] = [];
-  private readonly pixels: Uint8Array;
 
   private constructor(
     readonly size: Size,
@@ -26,23 +30,36 @@ export class FrameStore {
     private readonly file: FileHandle,
     private readonly decoder: Decoder,
     private readonly signal: AbortSignal | undefined,
-  ) {
-    this.pixels = new Uint8Array(size.width * size.height * 1.5);
-  }
+  ) {}
 
   static async open(path: string, video: VideoInfo, signal?: AbortSignal): Promise<FrameStore> {
-    const file = await openScratchFile();
-    const decoder = decodeInto(file.fd, path, video, signal);
-    return new FrameStore(keptSize(video), video.durationSeconds, file, decoder, signal);
+    const { writing, reading } = await openScratchFile();
+    const decoder = decodeInto(writing.fd, path, video, signal);
+    await writing.close();
+    return new FrameStore(keptSize(video), video.durationSeconds, reading, decoder, signal);
   }
 
-  /** The frame nearest to a moment. Its pixels last only until the next frame is asked for. */
-  async frameAt(seconds: number): Promise<Frame & { seconds: number }> {
-    await this.decodePast(seconds);
-    const gaps = this.times.map((time) => Math.abs(time - seconds));
-    const index = gaps.indexOf(Math.min(...gaps));
-    readSync(this.file.fd, this.pixels, { position: index * this.pixels.length });
-    return { ...this.size, seconds: this.times[index] ?? seconds, pixels: this.pixels };
+  /** The frame nearest to a moment. */
+  async frameAt(seconds: number): Promise<TimedFrame> {
+    return this.read(await this.indexAt(seconds));
+  }
+
+  /**
+   * Works on the frames nearest to some moments, several at a time, and gives the results in the
+   * moments' order. A frame that is nearest to two of them gives one result.
+   */
+  async mapAt<Result>(
+    moments: number[],
+    work: (frame: TimedFrame) => Promise<Result> | Result,
+  ): Promise<Result[]> {
+    const results = new Map<number, Promise<Result>>();
+    const resultAt = limitAsync(async (seconds: number) => {
+      const index = await this.indexAt(seconds);
+      const result = results.get(index) ?? this.read(index).then(work);
+      results.set(index, result);
+      return [index, await result] as const;
+    }, FRAMES_IN_FLIGHT);
+    return [...new Map(await Promise.all(moments.map(resultAt))).values()];
   }
 
   /** The moments at which there is a frame, both ends included. */
@@ -57,6 +74,18 @@ export class FrameStore {
     void Promise.allSettled([this.file.close()]);
   }
 
+  private async indexAt(seconds: number): Promise<number> {
+    await this.decodePast(seconds);
+    const gaps = this.times.map((time) => Math.abs(time - seconds));
+    return gaps.indexOf(Math.min(...gaps));
+  }
+
+  private async read(index: number): Promise<TimedFrame> {
+    const pixels = new Uint8Array(this.size.width * this.size.height * 1.5);
+    await this.file.read(pixels, 0, pixels.length, index * pixels.length);
+    return { ...this.size, seconds: this.times[index] ?? 0, pixels };
+  }
+
   private async decodePast(seconds: number): Promise<void> {
     this.signal?.throwIfAborted();
     while ((this.times.at(-1) ?? -Infinity) < seconds) {
@@ -69,10 +98,14 @@ export class FrameStore {
   }
 }
 
-/** It has no name once open, so the system reclaims it however this process ends. */
-async function openScratchFile(): Promise<FileHandle> {
+/**
+ * Opened twice, since on Windows a read moves the place at which its descriptor writes. The file has
+ * no name once open, so the system reclaims it however this process ends.
+ */
+async function openScratchFile(): Promise<{ writing: FileHandle; reading: FileHandle }> {
   const path = join(tmpdir(), `chalkline-frames-${randomUUID()}`);
-  const file = await open(path, 'wx+', 0o600);
+  const writing = await open(path, 'wx', 0o600);
+  const reading = await open(path, 'r');
   await unlink(path);
-  return file;
+  return { writing, reading };
 }

@@ -70,6 +70,7 @@ function filtersFor({ width, height, isHdr }: VideoInfo): string[] {
   // H.264 stores colour at half size, so both sides must be even.
   const fit = (side: number): number => 2 * Math.max(1, Math.round((side * scale) / 2));
   return [
+    'setpts=PTS-STARTPTS',
     `select='isnan(prev_selected_t)+gte(t-prev_selected_t,${MIN_FRAME_GAP_SECONDS})'`,
     `scale=${fit(width)}:${fit(height)}:out_range=tv`,
     'setsar=1',

@@ -1,0 +1,26 @@
+// A thread that runs the models. It is JavaScript so that Node can start it as it stands, from the
+// source, the server's bundle and the tests alike.
+import { workerData } from 'node:worker_threads';
+import { InferenceSession, Tensor } from 'onnxruntime-node';
+import { move, transferableSymbol, valueSymbol } from 'piscina';
+
+// A planned layout for each size of crop would cost memory and save no time.
+const OPTIONS = { intraOpNumThreads: 1, enableMemPattern: false };
+
+const sessions = new Map();
+for (const path of workerData.paths) {
+  sessions.set(path, await InferenceSession.create(path, OPTIONS));
+}
+
+/** Gives the numbers of each output by its name. */
+export default async function run({ path, planes, width, height }) {
+  const session = sessions.get(path);
+  const image = new Tensor(planes, [1, 3, height, width]);
+  const outputs = await session.run({ [session.inputNames[0]]: image });
+  const numbers = Object.entries(outputs).map(([name, { data }]) => [name, data]);
+  // The input is handed back too, so that no garbage piles up in this thread.
+  return move({
+    [valueSymbol]: Object.fromEntries(numbers),
+    [transferableSymbol]: [planes.buffer, ...numbers.map(([, data]) => data.buffer)],
+  });
+}
