@@ -42,13 +42,24 @@ describe('deleting an account', () => {
     expect(await server.tracesOf(sam.userId, sam.email, lift.id, lift.videoKey)).toEqual([]);
   });
 
-  test('signs out every phone', async () => {
+  test('signs out every phone, and tells it why', async () => {
     const phone = await server.signUp();
     const tablet = await server.signUp({ email: phone.email });
 
     await phone.delete('/me');
 
-    expect((await tablet.get('/lifts')).status).toBe(401);
+    expect(await tablet.get('/lifts')).toMatchObject({
+      status: 401,
+      data: { accountDeleted: true },
+    });
+  });
+
+  test('is not given as the reason for a sign-in that merely ended', async () => {
+    const sam = await server.signUp();
+
+    await sam.post('/auth/sign-out');
+
+    expect((await sam.get('/lifts')).data).toEqual({ message: 'Sign in to continue.' });
   });
 
   test("leaves other lifters' videos alone", async () => {

@@ -1,5 +1,7 @@
+import { API_HEADER } from '@chalkline/shared';
 import axios, { AxiosError } from 'axios';
 
+import { createApi } from '../../apps/mobile/src/data/api/client';
 import { waitFor } from '../support/wait-for';
 
 /** What becomes of a call. `send` passes it to the real server. */
@@ -14,8 +16,23 @@ export const lostReply: Mishap = (send) => send().then(noAnswer, noAnswer);
 export const stall: Mishap = (_send, signal) =>
   new Promise((resolve) => signal.addEventListener('abort', () => resolve(noAnswer())));
 
-export function answer(status: number, data: unknown = { message: 'Try again later.' }): Mishap {
-  return () => Promise.reject(Object.assign(new AxiosError(), { response: { status, data } }));
+/** A refusal, as if from the server. */
+export function answer(
+  status: number,
+  data = { message: 'Try again later.' },
+  headers = {},
+): Mishap {
+  const response = { status, data, headers: { [API_HEADER]: '1', ...headers } };
+  return () => Promise.reject(Object.assign(new AxiosError(), { response }));
+}
+
+/** A Wi-Fi network's own page, in the server's place. */
+export function signInPage(status: number): Mishap {
+  const response = { status, data: '<h1>Sign in to Gym Wi-Fi</h1>', headers: {} };
+  return async () => {
+    if (status < 300) return response;
+    throw Object.assign(new AxiosError(), { response });
+  };
 }
 
 /** A phone's way to the server. A call is named by its method and path, such as `POST /lifts`. */
@@ -24,24 +41,22 @@ export class Connection {
   private readonly replies: Promise<unknown>[] = [];
   private mishaps: { pattern: RegExp; mishap: Mishap }[] = [];
 
-  client(baseURL: string, token: string, life: AbortSignal) {
+  client(baseUrl: string, token: string, life: AbortSignal) {
     const send = (call) => {
       const reply = axios.getAdapter('http')(call);
       this.replies.push(reply);
       return reply;
     };
-    return axios.create({
-      baseURL,
-      headers: { Authorization: `Bearer ${token}` },
-      adapter: (call) => {
-        if (life.aborted) return noAnswer();
-        const name = `${call.method.toUpperCase()} ${call.url}`;
-        this.calls.push(name);
-        const next = this.mishaps.find(({ pattern }) => pattern.test(name));
-        this.mishaps = this.mishaps.filter((each) => each !== next);
-        return next ? next.mishap(() => send(call), call.signal) : send(call);
-      },
-    });
+    const api = createApi({ baseUrl, token });
+    api.defaults.adapter = (call) => {
+      if (life.aborted) return noAnswer();
+      const name = `${call.method.toUpperCase()} ${call.url}`;
+      this.calls.push(name);
+      const next = this.mishaps.find(({ pattern }) => pattern.test(name));
+      this.mishaps = this.mishaps.filter((each) => each !== next);
+      return next ? next.mishap(() => send(call), call.signal) : send(call);
+    };
+    return api;
   }
 
   next(pattern: RegExp, mishap: Mishap, times = 1) {

@@ -13,7 +13,7 @@ const VERSION_1 = `{"version":1,"changes":[
   {"liftId":"5f0c1c3e-7a41-4b8e-9d55-0a6f3c2b1e01","fileName":"a.mp4","state":"sent","attempts":1,"nextTryAt":0,"refusal":null}]}`;
 
 const failWritesTo = (name: string) => (key: string) => {
-  if (key.startsWith(name)) throw new Error('The disk is full.');
+  if (key.includes(name)) throw new Error('The disk is full.');
 };
 
 test('a queue in the first stored format is sent whole', async () => {
@@ -26,12 +26,12 @@ test('a queue in the first stored format is sent whole', async () => {
   expect(await sam.readLog()).toMatchObject([{ weightKg: 140, note: 'Belt' }]);
 });
 
-test.each(['log', 'queue'])(
-  'a kill before a sent set is written to the %s hides nothing',
+test.each(['lifts', 'queue'])(
+  'a kill before a sent set is written to the stored %s hides nothing',
   async (name) => {
     const { phone } = await aLifterWithPhone();
     const id = await phone.save();
-    phone.beforeWrite = (key) => key.startsWith(name) && phone.kill();
+    phone.beforeWrite = (key) => key.includes(name) && phone.kill();
     await phone.waitUntil('the kill', () => !phone.isRunning);
 
     phone.set({ isOnline: false });
@@ -53,7 +53,7 @@ test('a set that cannot be written is neither shown nor sent', async () => {
 
 test('a copy of the log that cannot be written holds up no set', async () => {
   const { sam, phone } = await aLifterWithPhone();
-  phone.beforeWrite = failWritesTo('log');
+  phone.beforeWrite = failWritesTo('lifts');
 
   await phone.save();
   await phone.save();
@@ -102,7 +102,7 @@ test('a reply that comes after a wipe writes nothing', async () => {
   await phone.save({}, video);
   await create.answered();
 
-  await phone.logbook.erase();
+  await phone.data.erase();
   create.release();
   await phone.refresh();
 

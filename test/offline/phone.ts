@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { pathToFileURL } from 'node:url';
 
-import { QueryClient } from '@tanstack/react-query';
 import { onTestFinished } from 'vitest';
 
-import { Logbook } from '../../apps/mobile/src/data/log/logbook';
+import { Account } from '../../apps/mobile/src/data/account/account';
 import { createVideoFolders } from '../stand-ins/video-folders';
 import type { Lifter } from '../support/lifter';
 import { waitFor } from '../support/wait-for';
@@ -19,7 +18,7 @@ export class Phone {
   readonly disk = new Map<string, string>();
   /** Called before each write. It may throw, as a full disk does, or kill the app. */
   beforeWrite?: (key: string) => void;
-  logbook: Logbook;
+  data: Account;
   private life = new AbortController();
   private conditions = { isOnline: true, isInFront: true };
 
@@ -37,6 +36,10 @@ export class Phone {
     return phone;
   }
 
+  get logbook() {
+    return this.data.logbook;
+  }
+
   get log() {
     return this.logbook.log.getState();
   }
@@ -52,7 +55,7 @@ export class Phone {
   /** From this moment the app writes nothing and sends nothing. */
   kill() {
     this.life.abort();
-    void this.logbook?.close();
+    void this.data?.close();
   }
 
   async restart() {
@@ -62,17 +65,16 @@ export class Phone {
     this.life = new AbortController();
     const { userId, token } = this.account;
     const store = this.storeFor(this.life.signal);
-    const logbook = new Logbook({
+    const data = new Account({
       userId,
       http: this.connection.client(this.serverUrl, token, this.life.signal),
-      queries: new QueryClient(),
       storage: store,
       cache: store,
       videos: this.videos(userId),
       clock: this.clock,
     });
-    const opening = await logbook.open();
-    this.logbook = logbook;
+    const opening = await data.open();
+    this.data = data;
     this.set({});
     return opening;
   }
@@ -105,6 +107,7 @@ export class Phone {
 
   private storeFor(life: AbortSignal) {
     return {
+      getAllKeys: async () => [...this.disk.keys()],
       getItem: async (key: string) => this.disk.get(key) ?? null,
       removeItem: async (key: string) => void this.disk.delete(key),
       setItem: async (key: string, value: string) => {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { answer, lostReply } from './connection';
+import { answer, lostReply, signInPage } from './connection';
 import { Phone } from './phone';
 import { aLifterWithPhone, CREATE, LIST, server } from './setting';
 
@@ -96,7 +96,7 @@ test.each([404, 410, 422])(
     const { sam, phone } = await aLifterWithPhone();
     const id = await phone.save();
     await phone.sendAll();
-    phone.connection.next(/^PATCH/, answer(status, '<html>Sign in to the Wi-Fi</html>'));
+    phone.connection.next(/^PATCH/, signInPage(status));
 
     await phone.logbook.edit(id, { reps: 3 });
     await phone.sendAll();
@@ -104,6 +104,18 @@ test.each([404, 410, 422])(
     expect(await sam.readLift(id)).toMatchObject({ reps: 3 });
   },
 );
+
+test("a delete that a Wi-Fi network's page answers with 200 stays queued", async () => {
+  const { sam, phone } = await aLifterWithPhone();
+  const id = await phone.save();
+  await phone.sendAll();
+  phone.connection.next(/^DELETE/, signInPage(200));
+
+  await phone.logbook.delete(id);
+  await phone.sendAll();
+
+  expect(await sam.readLog()).toEqual([]);
+});
 
 test('a set that the server keeps failing on holds up no other', async () => {
   const { sam, phone } = await aLifterWithPhone();

@@ -7,8 +7,10 @@ import {
 import { Reflector } from '@nestjs/core';
 import type { Request } from 'express';
 
+import { Database } from '../infrastructure/database/database';
 import { IS_PUBLIC } from '../infrastructure/http/public';
-import { notSignedIn } from '../infrastructure/http/refusals';
+import { accountDeleted, notSignedIn } from '../infrastructure/http/refusals';
+import { isDeletedSession } from './deleted-sessions';
 import { Sessions } from './sessions';
 
 interface LifterRequest extends Request {
@@ -25,13 +27,16 @@ export class AuthGuard implements CanActivate {
   constructor(
     private readonly reflector: Reflector,
     private readonly sessions: Sessions,
+    private readonly database: Database,
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
     if (this.reflector.get<true | undefined>(IS_PUBLIC, context.getHandler())) return true;
     const request = context.switchToHttp().getRequest<LifterRequest>();
-    request.userId = await this.sessions.findUserId(request.headers.authorization ?? '');
-    if (!request.userId) throw notSignedIn();
-    return true;
+    const { authorization = '' } = request.headers;
+    request.userId = await this.sessions.findUserId(authorization);
+    if (request.userId) return true;
+    const isDeleted = await isDeletedSession(this.database.orm, authorization);
+    throw isDeleted ? accountDeleted() : notSignedIn();
   }
 }

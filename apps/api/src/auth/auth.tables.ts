@@ -79,3 +79,6 @@ export const appleGrants = pgTable('apple_grants', {
     .references(() => users.id, { onDelete: 'cascade' }),
   encryptedToken: text().notNull(),
 });
+
+/** The dead tokens of deleted accounts, with nothing to say whose they were. */
+export const deletedSessions = pgTable('deleted_sessions', { token: text().primaryKey() });

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 
 import { users } from '../auth/auth.tables';
 import { Database, type Transaction } from '../infrastructure/database/database';
-import { notSignedIn } from '../infrastructure/http/refusals';
+import { accountDeleted } from '../infrastructure/http/refusals';
 
 export interface LifterChange {
   userId: string;
@@ -36,7 +36,7 @@ export class LifterChanges {
 
   apply<T>(change: LifterChange, work: (tx: Transaction) => Promise<T>): Promise<T> {
     return this.database.transaction(async (tx) => {
-      if (!(await lockLifter(tx, change.userId))) throw notSignedIn();
+      if (!(await lockLifter(tx, change.userId))) throw accountDeleted();
       const result = await work(tx);
       for (const listener of this.listeners) await listener(tx, change);
       return result;

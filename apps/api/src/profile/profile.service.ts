@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 
 import { AppleGrants } from '../auth/apple-grants';
 import { users, verifications } from '../auth/auth.tables';
+import { markSessionsDeleted } from '../auth/deleted-sessions';
 import { Database, type Orm } from '../infrastructure/database/database';
 import { Clock } from '../infrastructure/dependencies';
 import { invalidFields } from '../infrastructure/http/refusals';
@@ -63,6 +64,7 @@ export class ProfileService {
       await lockLifter(tx, userId);
       const videoKeys = await readVideoKeys(tx, userId);
       await this.appleGrants.revoke(tx, userId);
+      await markSessionsDeleted(tx, userId);
       const [user] = await tx.delete(users).where(eq(users.id, userId)).returning();
       if (!user) return;
       // better-auth files an unused code under the address, with no link to the user.

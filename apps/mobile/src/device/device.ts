@@ -11,7 +11,7 @@ import type { Confirm } from './confirm';
 import type { ReportError } from './crash-reports';
 import type { CsvFiles } from './csv-files';
 import type { DayPickerProps } from './day-picker';
-import type { KeyValueStore } from './key-value-store';
+import type { DiskStore, KeyValueStore } from './key-value-store';
 import type { WatchNetwork } from './network';
 import type { ShareFile } from './share-sheet';
 import type { OpenVideoFolder } from './video-folder';
@@ -23,9 +23,9 @@ export interface Device {
   /** Holds the sign-in. */
   keychain: KeyValueStore;
   /** Small, for the queue and the last leaderboard. */
-  storage: KeyValueStore;
+  storage: DiskStore;
   /** Roomy, for the copy of the log, so that a long log never crowds out the queue. */
-  cache: KeyValueStore;
+  cache: DiskStore;
   watchNetwork: WatchNetwork;
   confirm: Confirm;
   captureView: CaptureView;

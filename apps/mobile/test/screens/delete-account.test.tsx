@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { openApp, openTab, press, signUpLifter } from '../support';
+import { openApp, openTab, press, restartApp, signInAgain, signUpLifter } from '../support';
 import { openWithUnsentSet } from '../support/unsent-set';
 
 const findFarewell = () => screen.findByText('Your account is deleted');
@@ -118,4 +118,27 @@ test('deleting leaves no exported log on the phone', async () => {
   await findFarewell();
 
   expect(device.csvFiles.read(device.shareFile.mock.lastCall[0])).toBeUndefined();
+});
+
+test('an account that was deleted on another phone is erased from this one', async () => {
+  const { lifter, device } = await openWithUnsentSet();
+  await (await signInAgain(lifter)).delete('/me');
+
+  device.network.goOnline();
+  await findFarewell();
+
+  expect([everythingOn(device), device.videoFolder.count()]).toEqual(['', 0]);
+});
+
+test('a sign-in that lapses after a failed deletion is not taken for a deletion', async () => {
+  const lifter = await signUpLifter();
+  const { device } = await openApp({ lifter });
+  device.network.answerNext('DELETE /me', 503, { message: 'Try again shortly.' });
+  await deleteAccount();
+  await screen.findByText('Deleting did not finish');
+
+  await lifter.post('/auth/sign-out');
+  await restartApp(device);
+
+  expect(await screen.findByText('Your sign-in has ended')).toBeOnTheScreen();
 });

@@ -97,7 +97,7 @@ test('a lifter can sign out from Setup', async () => {
 
 test("a proxy's 404 does not send a lifter back to Setup", async () => {
   const device = await createTestDevice();
-  device.network.answerNext('GET /me', 404, 'No such page');
+  device.network.showSignInPageNext('GET /me', 404);
 
   await openApp({ device, lifter: await signUpLifter() });
 

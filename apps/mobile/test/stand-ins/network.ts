@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { createServer, request } from 'node:http';
 import { pipeline } from 'node:stream';
 
+import { API_HEADER } from '@chalkline/shared';
+
 /** A connection kept for reuse, then cut, would fail a later call at random. */
 const ONE_CALL_ONLY = { connection: 'close' };
 
@@ -43,6 +45,14 @@ export async function createNetwork(serverUrl: string) {
     reply.on('close', () => onward.destroy());
   }
 
+  function replyNext(pattern, status: number, headers: object, body: string) {
+    const handle = (call, reply) =>
+      call
+        .resume()
+        .on('end', () => reply.writeHead(status, { ...headers, ...ONE_CALL_ONLY }).end(body));
+    mishaps.push({ pattern, handle });
+  }
+
   function setSignal(signal: { connected: boolean; reachable: boolean }) {
     ({ connected, reachable } = signal);
     if (!reachable) proxy.closeAllConnections();
@@ -67,11 +77,14 @@ export async function createNetwork(serverUrl: string) {
     loseServer: () => setSignal({ connected: true, reachable: false }),
 
     /** Answers the next such call in the server's place. */
-    answerNext(pattern: string | RegExp, status: number, body = {}) {
-      const headers = { 'Content-Type': 'application/json', ...ONE_CALL_ONLY };
-      const handle = (call, reply) =>
-        call.resume().on('end', () => reply.writeHead(status, headers).end(JSON.stringify(body)));
-      mishaps.push({ pattern, handle });
+    answerNext(pattern: string | RegExp, status: number, body = {}, headers = {}) {
+      const own = { 'Content-Type': 'application/json', [API_HEADER]: '1' };
+      replyNext(pattern, status, { ...own, ...headers }, JSON.stringify(body));
+    },
+
+    /** Answers the next such call with a Wi-Fi network's own page. */
+    showSignInPageNext(pattern: string | RegExp, status: number) {
+      replyNext(pattern, status, { 'Content-Type': 'text/html' }, '<h1>Sign in to Gym Wi-Fi</h1>');
     },
 
     /** The server gets the next such call, but its reply waits. Returns how to let it through. */

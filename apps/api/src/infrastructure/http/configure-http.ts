@@ -1,3 +1,4 @@
+import { API_HEADER } from '@chalkline/shared';
 import { StandardSchemaValidationPipe } from '@nestjs/common';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
@@ -45,11 +46,16 @@ export function configureHttp(
   server.keepAliveTimeout = KEEP_ALIVE_MS;
 
   app.set('trust proxy', settings.TRUST_PROXY);
-  app.use(logRequests(logger), helmet(), forbidCaching, compression());
+  app.use(logRequests(logger), helmet(), markAsOurs, forbidCaching, compression());
   app.useBodyParser('json', { limit: MAX_JSON_BYTES });
   app.useGlobalPipes(validation);
   app.useGlobalFilters(new RefusalFilter());
   serveOpenApi(app);
+}
+
+function markAsOurs(_request: Request, response: Response, next: NextFunction): void {
+  response.setHeader(API_HEADER, '1');
+  next();
 }
 
 /** A phone's HTTP cache would keep notes after their account is gone. The app has its own copy. */

@@ -18,6 +18,12 @@ export function notSignedIn(): HttpException {
   return new UnauthorizedException('Sign in to continue.');
 }
 
+/** The 401 that tells a phone to erase what it holds of the account. */
+export function accountDeleted(): HttpException {
+  const refusal: Refusal = { message: 'This account has been deleted.', accountDeleted: true };
+  return new UnauthorizedException(refusal);
+}
+
 /** A 503, which the app retries. `cause` is logged, and never sent. */
 export function unavailable(
   cause: unknown,

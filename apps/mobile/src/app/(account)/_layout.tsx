@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { AccountEraser } from '@/data/account/account-eraser';
 import { useSignInState } from '@/data/sign-in/sign-in-state';
 import { AnalysisWatcher } from '@/features/lifts/analysis-watcher';
 import { AccountProvider } from '@/features/shell/account-provider';
@@ -13,10 +12,9 @@ export default function AccountLayout(): ReactNode {
   const { account } = useSignInState();
   if (!account) return null;
   return (
-    <AccountProvider key={account.userId} account={account}>
+    <AccountProvider key={account.userId} {...account}>
       <AccountStack />
       <AnalysisWatcher />
-      <AccountEraser userId={account.userId} />
     </AccountProvider>
   );
 }

@@ -8,7 +8,6 @@ import {
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApi, type Api } from '@/data/api/client';
-import { KEPT_OFFLINE } from '@/data/cache/query-cache';
 
 /** The scores of an analysed lift. Any other lift, or none, has no data. */
 export function useAnalysis(lift: Lift | undefined): UseQueryResult<ScoredAnalysis> {
@@ -20,7 +19,6 @@ export function useAnalysis(lift: Lift | undefined): UseQueryResult<ScoredAnalys
     select: readAnalysis,
     // A stored analysis never changes: a new one has a new id.
     staleTime: Infinity,
-    ...KEPT_OFFLINE,
   });
 }
 

@@ -1,5 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 
+import { explainError } from '@/lib/api-errors';
+
 import { createTestDevice } from '../../../test/support';
 import { createApi } from './client';
 
@@ -32,4 +34,25 @@ test('no answer in airplane mode is not a fault', async () => {
 
 test('a call that the app cancelled is not a fault', async () => {
   expect(await isFault(() => {}, { signal: AbortSignal.abort() })).toBe(false);
+});
+
+describe("a Wi-Fi network's sign-in page", () => {
+  async function callThroughPage(status, options = {}) {
+    const { network } = await createTestDevice();
+    network.showSignInPageNext('POST /auth/email/start', status);
+    const api = createApi({ baseUrl: network.url, ...options });
+    return api.post('/auth/email/start').then(() => 'answered', explainError);
+  }
+
+  test.each([200, 204, 401, 404, 511])('that answers %i counts as no answer', async (status) => {
+    expect(await callThroughPage(status)).toMatch('Chalkline could not be reached');
+  });
+
+  test('signs nobody out', async () => {
+    const onUnauthorised = jest.fn();
+
+    await callThroughPage(401, { onUnauthorised });
+
+    expect(onUnauthorised).not.toHaveBeenCalled();
+  });
 });

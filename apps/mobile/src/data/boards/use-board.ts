@@ -1,12 +1,13 @@
-import { boardSchema, localDay } from '@chalkline/shared';
+import { boardSchema, localDay, type Board, type BoardQuery } from '@chalkline/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { useApi, type Api } from '@/data/api/client';
-import { useProfile } from '@/data/profile/use-profile';
-import { useDevice } from '@/device/device';
 
-import { cacheBoard, readCachedBoard, type BoardChoice, type DatedBoard } from './board-cache';
+export type BoardChoice = Pick<BoardQuery, 'category' | 'period'>;
+
+/** A board with when it was fetched, and the day whose week or month it covers. */
+export type DatedBoard = Board & { fetchedAt: string; day: string };
 
 /** So that a board left open follows the sets that are still being logged. */
 const POLL_MS = 30_000;
@@ -21,35 +22,15 @@ export interface BoardState {
 
 export function useBoard(choice: BoardChoice): BoardState {
   const api = useApi();
-  const { storage } = useDevice();
-  const { id: userId, leaderboardOptIn } = useProfile();
-
-  // Joining or leaving changes the board, so it is fetched again.
-  const queryKey = ['leaderboard', choice, { leaderboardOptIn }];
-
-  const cached = useQuery({
-    queryKey: [...queryKey, 'cached'],
-    queryFn: () => readCachedBoard(storage, userId, choice),
-  });
-  const live = useQuery({
-    queryKey,
-    queryFn: async ({ signal }) => {
-      const board = await fetchBoard(api, choice, signal);
-      // A phone with no room for the copy can still show the board.
-      await cacheBoard(storage, userId, choice, board).catch(() => undefined);
-      return board;
-    },
+  const { data, error, refetch } = useQuery({
+    queryKey: ['leaderboard', choice],
+    queryFn: ({ signal }) => fetchBoard(api, choice, signal),
     // Together, these fetch afresh each time the tab is opened, and never while it is hidden.
     enabled: useIsFocused(),
     staleTime: 0,
     refetchInterval: POLL_MS,
   });
-
-  return {
-    board: live.data ?? cached.data ?? null,
-    error: cached.isPending ? null : live.error,
-    refresh: live.refetch,
-  };
+  return { board: data ?? null, error, refresh: refetch };
 }
 
 async function fetchBoard(api: Api, choice: BoardChoice, signal: AbortSignal): Promise<DatedBoard> {

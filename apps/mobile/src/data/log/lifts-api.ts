@@ -70,9 +70,8 @@ export function finalRefusal(error: unknown): Refusal | null {
   return isAnswer(error, [409, 413, 422]) ? refusalOf(error) : null;
 }
 
-/** A proxy or a Wi-Fi sign-in page can send any status, so only the server's own body counts. */
 function isAnswer(error: unknown, statuses: number[]): boolean {
-  return refusalOf(error) !== null && statuses.some((status) => status === statusOf(error));
+  return statuses.some((status) => status === statusOf(error));
 }
 
 function readLift({ data }: { data: unknown }): Lift {

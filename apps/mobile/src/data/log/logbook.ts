@@ -8,8 +8,8 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 import { createStore } from 'zustand/vanilla';
 
-import type { KeyValueStore } from '../../device/key-value-store';
 import type { VideoFolder } from '../../device/video-folder';
+import type { AccountDisk } from '../disk/account-store';
 import { ChangeSender } from './change-sender';
 import type { Clock } from './clock';
 import { LiftsApi } from './lifts-api';
@@ -28,12 +28,11 @@ import { ServerCopy } from './server-copy';
 import type { Draft, Queue } from './stored-queue';
 import { VideoUploader } from './video-uploader';
 
-interface LogbookDependencies {
+export interface LogbookDependencies {
   userId: string;
   http: AxiosInstance;
   queries: QueryClient;
-  storage: KeyValueStore;
-  cache: KeyValueStore;
+  disk: AccountDisk;
   videos: VideoFolder;
   clock: Clock;
 }
@@ -48,10 +47,7 @@ export interface Log {
   unsentCount: number;
 }
 
-/**
- * One account's log on this phone: the server's copy, the queue, and what sends the queue.
- * Neither it nor anything that it imports needs React Native, so it also runs on Node.
- */
+/** One account's log on this phone: the server's copy, the queue, and what sends the queue. */
 export class Logbook {
   readonly log = createStore<Log>(() => ({
     lifts: [],
@@ -67,10 +63,10 @@ export class Logbook {
   private readonly sender: ChangeSender;
 
   constructor(private readonly dependencies: LogbookDependencies) {
-    const { userId, clock, videos } = dependencies;
-    const api = new LiftsApi(dependencies.http);
-    const queue = new QueueStore(dependencies.storage, userId);
-    const copy = new ServerCopy(dependencies.queries, api, dependencies.cache, userId);
+    const { http, queries, disk, clock, videos } = dependencies;
+    const api = new LiftsApi(http);
+    const queue = new QueueStore(disk.storage);
+    const copy = new ServerCopy(queries, api, disk.cache);
     this.sender = new ChangeSender({ api, queue, copy, clock });
     this.uploader = new VideoUploader({ api, queue, copy, clock, videos }, () => this.publish());
     this.queue = queue;
@@ -78,10 +74,10 @@ export class Logbook {
     this.videos = videos;
   }
 
-  /** Reads the phone's disk. Nothing is sent until `setConditions` says that it can be. */
+  /** Reads the queue. Nothing is sent until `setConditions` says that it can be. */
   async open(): Promise<'read' | 'set-aside'> {
     const opening = await this.queue.open();
-    await this.copy.open((isFetched) => this.onCopyChange(isFetched));
+    this.copy.subscribe((isFetched) => this.onCopyChange(isFetched));
     this.queue.subscribe((queue, before) => this.onQueueChange(queue, before));
     // A video that the queue does not name is a leftover, unless an unreadable queue names it.
     if (!this.queue.hasUnreadable) {
@@ -92,7 +88,7 @@ export class Logbook {
   }
 
   setConditions({ isOnline, isInFront }: { isOnline: boolean; isInFront: boolean }): void {
-    const canSend = isOnline && !this.queue.isClosed;
+    const canSend = isOnline && !this.dependencies.disk.storage.isClosed;
     this.sender.setPaused(!canSend);
     this.uploader.setPaused(!canSend || !isInFront);
     if (!canSend) this.uploader.abortAll();
@@ -128,17 +124,6 @@ export class Logbook {
   /** Gives a lift a video, or sends the one that it has again. */
   sendVideo(liftId: string, fileName: string): Promise<void> {
     return this.enqueue((queue) => withVideo(queue, liftId, fileName));
-  }
-
-  /** Stops all sending and writing. What is queued stays on disk. */
-  async close(): Promise<void> {
-    this.setConditions({ isOnline: false, isInFront: false });
-    await Promise.all([this.queue.close(), this.copy.close()]);
-  }
-
-  async erase(): Promise<void> {
-    await this.close();
-    await Promise.all([this.queue.erase(), this.copy.erase(), this.videos.keepOnly([])]);
   }
 
   private async enqueue(change: (queue: Queue) => Queue): Promise<void> {

@@ -1,7 +1,7 @@
 import type { Lift } from '@chalkline/shared';
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { KeyValueStore } from '../../device/key-value-store';
+import type { AccountStore } from '../disk/account-store';
 import type { LiftList, LiftsApi } from './lifts-api';
 import { hasVideoOnServer, replaceLift } from './logged-lift';
 
@@ -12,23 +12,16 @@ export class ServerCopy {
   readonly query = {
     queryKey: LIFTS_KEY,
     queryFn: ({ signal }: { signal: AbortSignal }) => this.api.list(this.list, signal),
-    gcTime: Infinity,
     // An unchanged log is told by its ETag, which is far cheaper than comparing every lift.
     structuralSharing: false,
   };
 
-  private readonly key: string;
-  private list: LiftList | undefined;
-  private lastWrite: Promise<unknown> = Promise.resolve();
-  private stopWatching: (() => void) | undefined;
-
   constructor(
     private readonly queries: QueryClient,
     private readonly api: LiftsApi,
-    private readonly cache: KeyValueStore,
-    userId: string,
+    private readonly store: AccountStore,
   ) {
-    this.key = `log:${userId}`;
+    queries.getQueryCache().build(queries, { ...this.query, gcTime: Infinity });
   }
 
   /** Undefined until this phone has fetched the log once. */
@@ -37,17 +30,12 @@ export class ServerCopy {
   }
 
   /** `onChange` is told whether the copy is a whole new list from the server. */
-  async open(onChange: (isFetched: boolean) => void): Promise<void> {
-    const query = this.queries.getQueryCache().build(this.queries, this.query);
-    // An unreadable copy costs only a fetch.
-    this.list = await this.read().catch(() => undefined);
-    this.queries.setQueryData(LIFTS_KEY, this.list, { updatedAt: 0 });
-    this.stopWatching = this.queries.getQueryCache().subscribe((event) => {
+  subscribe(onChange: (isFetched: boolean) => void): void {
+    let known = this.list;
+    this.queries.getQueryCache().subscribe((event) => {
       if (event.type !== 'updated' || event.action.type !== 'success') return;
-      const list = query.state.data;
-      if (list === undefined || list === this.list) return;
-      this.list = list;
-      this.write(list);
+      if (this.list === known) return;
+      known = this.list;
       onChange(!event.action.manual);
     });
   }
@@ -86,13 +74,8 @@ export class ServerCopy {
     return seen;
   }
 
-  async close(): Promise<void> {
-    this.stopWatching?.();
-    await this.lastWrite;
-  }
-
-  async erase(): Promise<void> {
-    await this.cache.removeItem(this.key);
+  private get list(): LiftList | undefined {
+    return this.queries.getQueryData(LIFTS_KEY);
   }
 
   private find(liftId: string): Lift | undefined {
@@ -112,18 +95,6 @@ export class ServerCopy {
       { updatedAt: before?.dataUpdatedAt },
     );
     if (before?.fetchStatus === 'fetching') void Promise.allSettled([this.refresh()]);
-    await this.lastWrite;
-  }
-
-  private async read(): Promise<LiftList | undefined> {
-    const text = await this.cache.getItem(this.key);
-    // It was checked when it came from the server. Checking again would slow every launch.
-    return text === null ? undefined : (JSON.parse(text) as LiftList);
-  }
-
-  /** A failed write is let pass: the server has all of this. */
-  private write(list: LiftList): void {
-    const write = this.lastWrite.then(() => this.cache.setItem(this.key, JSON.stringify(list)));
-    this.lastWrite = Promise.allSettled([write]);
+    await this.store.flush();
   }
 }

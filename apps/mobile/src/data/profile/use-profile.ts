@@ -8,15 +8,14 @@ import {
 } from '@tanstack/react-query';
 
 import { useApi, type Api } from '@/data/api/client';
-import { KEPT_OFFLINE } from '@/data/cache/query-cache';
-import { refusalOf, statusOf } from '@/lib/api-errors';
+import { statusOf } from '@/lib/api-errors';
 
 const PROFILE_KEY = ['profile'];
 
 /** The profile, which is null until Setup is done. */
 export function useProfileQuery(): UseQueryResult<UserProfile | null> {
   const api = useApi();
-  return useQuery({ queryKey: PROFILE_KEY, queryFn: () => fetchProfile(api), ...KEPT_OFFLINE });
+  return useQuery({ queryKey: PROFILE_KEY, queryFn: () => fetchProfile(api) });
 }
 
 /** For the screens that open only after Setup. */
@@ -37,6 +36,8 @@ export function useSaveProfile(): UseMutationResult<UserProfile, Error, ProfileE
     onSuccess: async (profile) => {
       await queries.cancelQueries({ queryKey: PROFILE_KEY });
       queries.setQueryData(PROFILE_KEY, profile);
+      // A name, and joining or leaving, show on the boards.
+      void queries.invalidateQueries({ queryKey: ['leaderboard'] });
     },
   });
 }
@@ -45,8 +46,7 @@ async function fetchProfile(api: Api): Promise<UserProfile | null> {
   try {
     return userProfileSchema.parse((await api.get('/me')).data);
   } catch (error) {
-    // A 404 in anyone's words but the server's, such as a proxy's, says nothing about Setup.
-    if (statusOf(error) === 404 && refusalOf(error)) return null;
+    if (statusOf(error) === 404) return null;
     throw error;
   }
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Notice, type NoticeProps } from '@/components/ui';
+import type { SignOutReason } from '@/data/api/client';
 import { useSignInState } from '@/data/sign-in/sign-in-state';
-import type { SignOutReason } from '@/data/sign-in/sign-in-store';
 
 const NOTICES: Record<SignOutReason, NoticeProps> = {
   expired: {

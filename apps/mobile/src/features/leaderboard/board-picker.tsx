@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Choices } from '@/components/ui';
-import type { BoardChoice } from '@/data/boards/board-cache';
+import type { BoardChoice } from '@/data/boards/use-board';
 import { space } from '@/theme';
 
 import { CATEGORY_NAMES, PERIOD_NAMES } from './board-wording';

@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 
 import { Button, EmptyState, Notice, NotLoaded, Section } from '@/components/ui';
 import { useOnline } from '@/data/api/connectivity';
-import type { BoardChoice, DatedBoard } from '@/data/boards/board-cache';
-import type { BoardState } from '@/data/boards/use-board';
+import type { BoardChoice, BoardState, DatedBoard } from '@/data/boards/use-board';
 import { useProfile } from '@/data/profile/use-profile';
 
 import { CATEGORY_NAMES, describePeriod, describeWayIn } from './board-wording';

@@ -6,8 +6,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { TabScreen } from '@/components/ui';
-import type { BoardChoice } from '@/data/boards/board-cache';
-import { useBoard } from '@/data/boards/use-board';
+import { useBoard, type BoardChoice } from '@/data/boards/use-board';
 import { useProfile } from '@/data/profile/use-profile';
 import { space, usePalette } from '@/theme';
 

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/ui';
-import type { BoardChoice } from '@/data/boards/board-cache';
+import type { BoardChoice } from '@/data/boards/use-board';
 import { useProfile } from '@/data/profile/use-profile';
 import { corner, HAIRLINE, space, usePalette } from '@/theme';
 
