@@ -50,7 +50,7 @@ describe('deleting an account', () => {
 
     expect(await tablet.get('/lifts')).toMatchObject({
       status: 401,
-      data: { accountDeleted: true },
+      body: { accountDeleted: true },
     });
   });
 
@@ -59,7 +59,7 @@ describe('deleting an account', () => {
 
     await sam.post('/auth/sign-out');
 
-    expect((await sam.get('/lifts')).data).toEqual({ message: 'Sign in to continue.' });
+    expect((await sam.get('/lifts')).body).toEqual({ message: 'Sign in to continue.' });
   });
 
   test("leaves other lifters' videos alone", async () => {

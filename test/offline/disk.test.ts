@@ -1,3 +1,5 @@
+import { pathToFileURL } from 'node:url';
+
 import { expect, test } from 'vitest';
 
 import { aVideo } from '../support/videos';
@@ -62,7 +64,7 @@ test('a copy of the log that cannot be written holds up no set', async () => {
   expect(await sam.readLog()).toHaveLength(2);
 });
 
-test.each(['{"version":1,"changes":[{"kind":"cre', '{"version":2,"entries":[]}'])(
+test.each(['{"version":1,"changes":[{"kind":"cre', '{"version":99,"changes":[],"videos":[]}'])(
   'the unreadable queue %s outlives the next save',
   async (text) => {
     const { sam, phone } = await aLifterWithPhone();
@@ -123,4 +125,37 @@ test("another account neither sees nor sends a lifter's queue", async () => {
 
   expect(phone.log.lifts).toMatchObject([{ id: own }]);
   expect(await alex.readLog()).toMatchObject([{ id: own }]);
+});
+
+async function aPhoneWithTake() {
+  const { phone } = await aLifterWithPhone();
+  phone.set({ isOnline: false });
+  const fileName = await phone.logbook.videos.keep(pathToFileURL(video).href);
+  const take = { liftId: await phone.save(), fileName };
+  await phone.logbook.setTake(take);
+  return { phone, take };
+}
+
+test('a take for a saved set outlasts the app being closed', async () => {
+  const { phone, take } = await aPhoneWithTake();
+
+  await phone.restart();
+
+  expect([phone.logbook.take, phone.videos.count()]).toEqual([take, 1]);
+});
+
+test("a take that is used becomes its set's video", async () => {
+  const { phone, take } = await aPhoneWithTake();
+
+  await phone.logbook.sendVideo(take.liftId, take.fileName);
+
+  expect([phone.logbook.take, phone.videos.count()]).toEqual([undefined, 1]);
+});
+
+test('a take goes with its set', async () => {
+  const { phone, take } = await aPhoneWithTake();
+
+  await phone.logbook.delete(take.liftId);
+
+  expect([phone.logbook.take, phone.videos.count()]).toEqual([undefined, 0]);
 });

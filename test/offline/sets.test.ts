@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { answer, lostReply, signInPage } from './connection';
+import { waitFor } from '../support/wait-for';
+import { answer, lostReply, signInPage, stall } from './connection';
 import { Phone } from './phone';
 import { aLifterWithPhone, CREATE, LIST, server } from './setting';
 
@@ -189,4 +190,39 @@ test("another phone's delete wins over a repeated create", async () => {
   await phone.sendAll();
 
   expect([...phone.log.lifts, ...(await sam.readLog())]).toEqual([]);
+});
+
+test('a set waits as long as a 429 asks', async () => {
+  const { phone } = await aLifterWithPhone();
+  phone.connection.next(CREATE, answer(429, { message: 'Too many.' }, { 'retry-after': '600' }));
+  await phone.save();
+  await waitFor('the wait', () => phone.logbook.sender.status.getState().postponed);
+
+  phone.clock.advance(599_000);
+  const isStillWaiting = phone.logbook.sender.status.getState().postponed !== null;
+  await phone.sendAll();
+
+  expect(isStillWaiting).toBe(true);
+});
+
+test('"Try now" gives up a request that hangs, and sends the set', async () => {
+  const { sam, phone } = await aLifterWithPhone();
+  phone.connection.next(CREATE, stall);
+  const id = await phone.save();
+  await waitFor('the request', () => phone.connection.count(CREATE));
+
+  await phone.logbook.tryNow(id);
+  await phone.sendAll();
+
+  expect(await sam.readLog()).toMatchObject([{ id }]);
+});
+
+test('a refused set holds no record', async () => {
+  const { phone } = await aLifterWithPhone();
+  const accepted = await phone.save({ weightKg: 140 });
+
+  const refused = await phone.save({ weightKg: 900 });
+  await waitFor('the refusal', () => phone.lift(refused).unsent.refusal);
+
+  expect(phone.log.records.weight.id).toBe(accepted);
 });

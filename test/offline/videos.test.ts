@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { failureOf } from '../../apps/mobile/src/data/log/logged-lift';
 import { aVideo } from '../support/videos';
 import { waitFor } from '../support/wait-for';
 import { answer, lostCall, lostReply, stall } from './connection';
@@ -104,6 +105,52 @@ test('a 429 uses no attempt', async () => {
   expect(await postponed(phone, id)).toMatchObject({ attempts: 0 });
 });
 
+test("a 429's wait is kept to, with its reason, also after a restart", async () => {
+  const { phone } = await aLifterWithPhone();
+  const refusal = { message: 'That is all the video for today.' };
+  phone.connection.next(UPLOAD, answer(429, refusal, { 'retry-after': '7200' }));
+  const id = await phone.save({}, video);
+  await postponed(phone, id);
+
+  await phone.restart();
+
+  const nextTryAt = phone.clock.now() + 7_200_000;
+  expect(phone.lift(id)).toMatchObject({ status: 'pending_upload', video: { refusal, nextTryAt } });
+});
+
+test('a video that finds the storage full is kept, and can be sent again', async () => {
+  const { phone } = await aLifterWithPhone();
+  phone.connection.next(UPLOAD, answer(422, { message: 'Full.', fields: { storage: 'Full.' } }));
+  const id = await phone.save({}, video);
+  expect(await waitFor('the refusal', () => failureOf(phone.lift(id)))).toBe('upload failed');
+
+  await phone.logbook.sendVideo(id, videoOf(phone, id).fileName);
+
+  expect(await sent(phone, id)).toMatchObject({ refusal: null });
+});
+
+test('"Try now" starts an upload that hangs again, and uses no attempt', async () => {
+  const { phone } = await aLifterWithPhone();
+  const id = await saveWithStalledUpload(phone);
+
+  await phone.logbook.tryNow(id);
+
+  expect(await sent(phone, id)).toMatchObject({ attempts: 0 });
+});
+
+test('an upload that finishes in the background is not sent again', async () => {
+  const { phone } = await aLifterWithPhone();
+  const reply = phone.connection.holdNextReply(UPLOAD);
+  const id = await phone.save({}, video);
+  await reply.answered();
+
+  phone.set({ isInFront: false });
+  reply.release();
+  await sent(phone, id);
+
+  expect(phone.connection.count(UPLOAD)).toBe(1);
+});
+
 test('a 401 that looks like a dead connection uses no attempt', async () => {
   const { sam, phone } = await aLifterWithPhone();
   phone.connection.next(UPLOAD, (send) => sam.post('/auth/sign-out').then(() => lostReply(send)));
@@ -153,6 +200,14 @@ test('a video that the server refuses fails at once, with the cause', async () =
   await waitFor('the refusal', () => phone.lift(id).status === 'failed');
 
   expect(videoOf(phone, id).refusal.fields.video).toMatch('longer than 60 seconds');
+});
+
+test('a file that is no video is told apart from an upload that failed', async () => {
+  const { phone } = await aLifterWithPhone();
+
+  const id = await phone.save({}, import.meta.filename);
+
+  expect(await waitFor('the refusal', () => failureOf(phone.lift(id)))).toBe('video refused');
 });
 
 test('a video whose file has gone fails with the cause', async () => {

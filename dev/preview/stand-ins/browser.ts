@@ -21,6 +21,7 @@ export const browser: Device = {
   storage: browserStore('storage'),
   cache: browserStore('cache'),
   watchNetwork,
+  keepAwake: () => () => undefined,
   confirm: ({ title, message }) => Promise.resolve(window.confirm(`${title}\n\n${message}`)),
   captureView,
   shareFile: downloadFile,

@@ -40,6 +40,8 @@ model and system, and a random id. No report holds your account, sets, notes or 
 <h2>Your choices</h2>
 <p>Your data stays until you delete it. Deleting a set deletes its video and scores. In Profile you can
 correct your details, export your log, and <a href="delete-account">delete your account</a>. For anything
-else, write to ${mailLink(operator)}.</p>`,
+else, write to ${mailLink(operator)}.</p>
+<p>Of a deleted account we keep only its dead sign-in tokens, linked to nobody, so that your other phones
+learn to erase their copy.</p>`,
   );
 }

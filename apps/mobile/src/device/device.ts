@@ -11,6 +11,7 @@ import type { Confirm } from './confirm';
 import type { ReportError } from './crash-reports';
 import type { CsvFiles } from './csv-files';
 import type { DayPickerProps } from './day-picker';
+import type { KeepAwake } from './keep-awake';
 import type { DiskStore, KeyValueStore } from './key-value-store';
 import type { WatchNetwork } from './network';
 import type { ShareFile } from './share-sheet';
@@ -27,6 +28,7 @@ export interface Device {
   /** Roomy, for the copy of the log, so that a long log never crowds out the queue. */
   cache: DiskStore;
   watchNetwork: WatchNetwork;
+  keepAwake: KeepAwake;
   confirm: Confirm;
   captureView: CaptureView;
   shareFile: ShareFile;

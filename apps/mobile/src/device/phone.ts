@@ -14,6 +14,7 @@ import { csvFiles } from './csv-files';
 import { DayPicker } from './day-picker';
 import type { Device } from './device';
 import { celebrate } from './haptics';
+import { keepAwake } from './keep-awake';
 import { keychain } from './keychain';
 import { watchNetwork } from './network';
 import { shareFile } from './share-sheet';
@@ -26,6 +27,7 @@ export const phone: Device = {
   storage: AsyncStorage,
   cache: SqliteStore,
   watchNetwork,
+  keepAwake,
   confirm,
   captureView,
   shareFile,

@@ -95,6 +95,13 @@ export async function createNetwork(serverUrl: string) {
       return release;
     },
 
+    /** The next such call neither arrives nor fails. Returns how to cut it off. */
+    hangNext(pattern: string | RegExp) {
+      let hanging;
+      mishaps.push({ pattern, handle: (call) => (hanging = call) });
+      return () => hanging.destroy();
+    },
+
     close() {
       proxy.close();
       proxy.closeAllConnections();

@@ -24,6 +24,7 @@ export async function createTestDevice(changes: Partial<Device> = {}) {
     keychain: createMemoryStore(),
     storage: createMemoryStore(),
     cache: createMemoryStore(),
+    keepAwake: jest.fn(() => jest.fn()),
     confirm: jest.fn(async () => true),
     captureView: jest.fn(async () => 'file:///card.png'),
     shareFile: jest.fn(async () => {}),

@@ -1,4 +1,4 @@
-import type { Lift } from '@chalkline/shared';
+import { PLAIN_SET, type Lift } from '@chalkline/shared';
 import type { DehydratedState, QueryClient } from '@tanstack/react-query';
 
 import type { AccountDisk, AccountStore } from './account-store';
@@ -36,6 +36,8 @@ type FirstReleaseLift = Pick<Lift, 'id' | 'userId' | 'performedAt' | 'createdAt'
   Pick<Lift, 'videoKey' | 'status' | 'verified' | 'weightRaised'> &
   Pick<Lift, 'analysisId' | 'formScore' | 'partlySeen' | 'errorReason'>;
 
+/** These values stand in until the log is next fetched. */
 function upgradeLift(lift: FirstReleaseLift): Lift {
-  return { ...lift };
+  const videoWeightKg = lift.videoKey !== null && !lift.weightRaised ? lift.weightKg : null;
+  return { ...lift, ...PLAIN_SET, videoWeightKg, missed: false, fastestRepMps: null };
 }

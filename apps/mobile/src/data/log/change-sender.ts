@@ -1,6 +1,8 @@
+import { createStore } from 'zustand/vanilla';
+
 import { statusOf } from '../../lib/api-errors';
 import type { Clock } from './clock';
-import { finalRefusal, type LiftsApi } from './lifts-api';
+import { finalRefusal, requestedWait, type LiftsApi } from './lifts-api';
 import type { QueueStore } from './queue-store';
 import { withoutChange, withoutLift, withRefusal } from './queue-updates';
 import type { ServerCopy } from './server-copy';
@@ -17,8 +19,16 @@ interface SenderDependencies {
   clock: Clock;
 }
 
-/** Sends saves, edits and deletes, one at a time and in order. */
+interface SenderStatus {
+  /** Set while the server has asked for a wait: why, and until when. */
+  postponed: { message: string; at: number } | null;
+}
+
+/** Sends the queue's changes, one at a time and in order. */
 export class ChangeSender {
+  readonly status = createStore<SenderStatus>(() => ({ postponed: null }));
+
+  private request = new AbortController();
   private isPaused = true;
   private isSending = false;
   private wasWoken = false;
@@ -44,30 +54,48 @@ export class ChangeSender {
     });
   }
 
+  /** Also gives up a request that hangs. */
+  restart(): void {
+    this.request.abort();
+    this.wake();
+  }
+
   private planNextRound(): void {
     if (this.isPaused || !this.nextChange([])) {
       this.waitMs = FIRST_WAIT_MS;
     } else if (this.wasWoken) {
       this.wake();
     } else {
-      this.cancelRetry = this.dependencies.clock.after(this.waitMs, () => this.wake());
+      const { clock } = this.dependencies;
+      const requestedMs = (this.status.getState().postponed?.at ?? 0) - clock.now();
+      this.cancelRetry = clock.after(Math.max(this.waitMs, requestedMs), () => this.wake());
       this.waitMs = Math.min(this.waitMs * 2, LONGEST_WAIT_MS);
     }
   }
 
   private async sendRound(): Promise<void> {
     const skippedIds: string[] = [];
+    this.request = new AbortController();
+    this.status.setState({ postponed: null });
     while (!this.isPaused) {
       const change = this.nextChange(skippedIds);
       if (!change) return;
       try {
         await this.send(change);
       } catch (error) {
+        this.notePostponement(error);
         // A 500 may be about this lift alone. Any other failure would meet every lift.
         if (statusOf(error) !== 500) return;
         skippedIds.push(change.liftId);
       }
     }
+  }
+
+  private notePostponement(error: unknown): void {
+    const wait = requestedWait(error);
+    if (!wait) return;
+    const at = this.dependencies.clock.now() + wait.waitMs;
+    this.status.setState({ postponed: { message: wait.refusal.message, at } });
   }
 
   /** A refused or skipped change holds up the rest of its own lift, and no other. */
@@ -81,7 +109,7 @@ export class ChangeSender {
   private async send(change: Change): Promise<void> {
     const { api, queue, copy } = this.dependencies;
     try {
-      const lift = await api.send(change);
+      const lift = await api.send(change, this.request.signal);
       // The copy first: a kill between the two writes then repeats a request, and hides no set.
       await copy.settle(change.liftId, lift);
       await queue.update((now) =>
@@ -89,8 +117,8 @@ export class ChangeSender {
       );
     } catch (error) {
       const refusal = finalRefusal(error);
-      // A delete has no row left to show a refusal on, so it keeps trying.
-      if (!refusal || change.kind === 'delete') throw error;
+      // Only a set's fields can be corrected, so any other change keeps trying.
+      if (!refusal || !('fields' in change)) throw error;
       await queue.update((now) => withRefusal(now, change, refusal));
     }
   }

@@ -1,5 +1,5 @@
 import { liftSchema, uploadedVideoSchema, type Lift, type Refusal } from '@chalkline/shared';
-import type { AxiosInstance } from 'axios';
+import { isAxiosError, type AxiosInstance } from 'axios';
 import { z } from 'zod';
 
 import { refusalOf, statusOf } from '../../lib/api-errors';
@@ -34,22 +34,24 @@ export class LiftsApi {
   }
 
   /** Null where the lift has been deleted. */
-  get(liftId: string): Promise<Lift | null> {
-    return this.http.get(`/lifts/${liftId}`).then(readLift, nullIfGone);
+  get(liftId: string, signal?: AbortSignal): Promise<Lift | null> {
+    return this.http.get(`/lifts/${liftId}`, { signal }).then(readLift, nullIfGone);
   }
 
   /** The lift as the change leaves it, or null where it has been deleted, by any phone. */
-  send(change: Change): Promise<Lift | null> {
+  send(change: Change, signal: AbortSignal): Promise<Lift | null> {
     const path = `/lifts/${change.liftId}`;
     switch (change.kind) {
       case 'create': {
         const lift = { id: change.liftId, createdAt: change.createdAt, ...change.fields };
-        return this.http.post('/lifts', lift).then(readLift, nullIfDeleted);
+        return this.http.post('/lifts', lift, { signal }).then(readLift, nullIfDeleted);
       }
       case 'edit':
-        return this.http.patch(path, change.fields).then(readLift, nullIfGone);
+        return this.http.patch(path, change.fields, { signal }).then(readLift, nullIfGone);
       case 'delete':
-        return this.http.delete(path).then(() => null, nullIfGone);
+        return this.http.delete(path, { signal }).then(() => null, nullIfGone);
+      case 'remove-video':
+        return this.removeVideo(change.liftId, change.videoKey, signal).catch(nullIfGone);
     }
   }
 
@@ -63,6 +65,24 @@ export class LiftsApi {
     });
     return uploadedVideoSchema.parse(reply.data).videoKey;
   }
+
+  private async removeVideo(
+    liftId: string,
+    knownKey: string | null,
+    signal: AbortSignal,
+  ): Promise<Lift | null> {
+    const videoKey = knownKey ?? (await this.get(liftId, signal))?.videoKey;
+    if (videoKey)
+      await this.http.delete(`/lifts/${liftId}/video`, { params: { videoKey }, signal });
+    return this.get(liftId, signal);
+  }
+}
+
+/** The wait that a 429 asks for, or null for any other failure. */
+export function requestedWait(error: unknown): { refusal: Refusal; waitMs: number } | null {
+  const refusal = refusalOf(error);
+  if (!refusal || !isAxiosError(error) || error.response?.status !== 429) return null;
+  return { refusal, waitMs: Number(error.response.headers['retry-after'] ?? 0) * 1000 };
 }
 
 /** Why the server will never take this as it is, or null where a later try may work. */

@@ -22,10 +22,12 @@ import {
   withDraft,
   withEdit,
   withoutVideos,
+  withTake,
   withVideo,
+  withVideoRemoved,
 } from './queue-updates';
 import { ServerCopy } from './server-copy';
-import type { Draft, Queue } from './stored-queue';
+import type { Draft, Queue, Take } from './stored-queue';
 import { VideoUploader } from './video-uploader';
 
 export interface LogbookDependencies {
@@ -56,11 +58,11 @@ export class Logbook {
     unsentCount: 0,
   }));
   readonly copy: ServerCopy;
+  readonly sender: ChangeSender;
   readonly uploader: VideoUploader;
   readonly videos: VideoFolder;
 
   private readonly queue: QueueStore;
-  private readonly sender: ChangeSender;
 
   constructor(private readonly dependencies: LogbookDependencies) {
     const { http, queries, disk, clock, videos } = dependencies;
@@ -104,6 +106,16 @@ export class Logbook {
     return this.queue.update((queue) => withDraft(queue, draft));
   }
 
+  /** A recording for a saved set that was neither used nor discarded. */
+  get take(): Take | undefined {
+    return this.queue.current.take;
+  }
+
+  /** Undefined discards the take's file. `sendVideo` with that file uses the take. */
+  setTake(take: Take | undefined): Promise<void> {
+    return this.queue.update((queue) => withTake(queue, take));
+  }
+
   /** The set and its video replace the draft in one write. The same id again makes no second set. */
   save(liftId: string, fields: LiftFields, videoFileName: string | null): Promise<void> {
     const createdAt = new Date(this.dependencies.clock.now()).toISOString();
@@ -124,6 +136,20 @@ export class Logbook {
   /** Gives a lift a video, or sends the one that it has again. */
   sendVideo(liftId: string, fileName: string): Promise<void> {
     return this.enqueue((queue) => withVideo(queue, liftId, fileName));
+  }
+
+  /** The set stays. `sendVideo` after this replaces the video. */
+  removeVideo(liftId: string): Promise<void> {
+    const videoKey = this.copy.find(liftId)?.videoKey ?? null;
+    return this.enqueue((queue) => withVideoRemoved(queue, liftId, videoKey));
+  }
+
+  /** Starts again whatever a lift is waiting for: its set, its upload or its result. */
+  async tryNow(liftId: string): Promise<void> {
+    this.sender.restart();
+    void this.dependencies.queries.resetQueries(this.copy.checkQuery(liftId));
+    const video = this.queue.current.videos.find((each) => each.liftId === liftId);
+    if (video?.state === 'waiting') await this.sendVideo(liftId, video.fileName);
   }
 
   private async enqueue(change: (queue: Queue) => Queue): Promise<void> {
@@ -173,7 +199,6 @@ export class Logbook {
   }
 }
 
-function fileNamesIn({ videos, draft }: Queue): string[] {
-  const queued = videos.map(({ fileName }) => fileName);
-  return draft?.fileName ? [...queued, draft.fileName] : queued;
+function fileNamesIn({ videos, draft, take }: Queue): string[] {
+  return [...videos, draft, take].flatMap((holder) => holder?.fileName ?? []);
 }

@@ -10,10 +10,18 @@ export interface LoggedLift extends Lift {
   video?: QueuedVideo;
 }
 
-export type Failure = FailureReason | 'upload failed';
+export type Failure = FailureReason | 'upload failed' | 'video refused';
 
-export function failureOf(lift: Lift): Failure | null {
-  return lift.status === 'failed' ? (lift.errorReason ?? 'upload failed') : null;
+/** After 'video refused' only another video can work. After the others, the same one may. */
+export function failureOf({ status, errorReason, video }: LoggedLift): Failure | null {
+  if (status !== 'failed') return null;
+  const isAboutFile = video?.refusal && video.refusal.fields?.storage === undefined;
+  return errorReason ?? (isAboutFile ? 'video refused' : 'upload failed');
+}
+
+/** A set that the server has refused is shown, but counts in no record. */
+export function isRefused({ unsent }: LoggedLift): boolean {
+  return Boolean(unsent?.refusal);
 }
 
 /** Whether the server has a video that it is analysing or has analysed, and so needs no other. */

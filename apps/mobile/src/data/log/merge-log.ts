@@ -1,6 +1,6 @@
 import { createRecordJudge, editWeight, liftTotals, type Lift } from '@chalkline/shared';
 
-import { hasVideoOnServer, replaceLift, type LoggedLift } from './logged-lift';
+import { hasVideoOnServer, isRefused, replaceLift, type LoggedLift } from './logged-lift';
 import type { Change, Queue, QueuedVideo } from './stored-queue';
 
 interface LogSources {
@@ -10,6 +10,22 @@ interface LogSources {
   queue: Queue;
   uploading: readonly QueuedVideo[];
 }
+
+const NO_RECORDS = { isPrWeight: false, isPrE1rm: false };
+
+const NO_VIDEO = {
+  videoKey: null,
+  status: 'logged',
+  verified: false,
+  videoWeightKg: null,
+  weightRaised: false,
+  analysisId: null,
+  formScore: null,
+  partlySeen: false,
+  missed: false,
+  fastestRepMps: null,
+  errorReason: null,
+} as const;
 
 /** The log as it will be once the queue is sent: newest first, with its records marked. */
 export function mergeLog({ userId, serverLifts, queue, uploading }: LogSources): LoggedLift[] {
@@ -33,7 +49,7 @@ export function mergeLog({ userId, serverLifts, queue, uploading }: LogSources):
 function withRecordsMarked(oldestFirst: LoggedLift[]): LoggedLift[] {
   const flagsOf = createRecordJudge();
   return oldestFirst.map((lift) => {
-    const flags = flagsOf(lift);
+    const flags = isRefused(lift) ? NO_RECORDS : flagsOf(lift);
     const isRight = flags.isPrWeight === lift.isPrWeight && flags.isPrE1rm === lift.isPrE1rm;
     return isRight ? lift : { ...lift, ...flags };
   });
@@ -46,6 +62,8 @@ function afterChange(lift: LoggedLift | null, change: Change, userId: string): L
       return lift ?? created(change, userId);
     case 'edit':
       return lift && edited(lift, change);
+    case 'remove-video':
+      return lift && { unsent: { refusal: null }, ...lift, ...NO_VIDEO };
     case 'delete':
       return null;
   }
@@ -55,21 +73,10 @@ function created(change: Extract<Change, { kind: 'create' }>, userId: string): L
   return {
     ...change.fields,
     ...liftTotals(change.fields),
+    ...NO_RECORDS,
+    ...NO_VIDEO,
     id: change.liftId,
     userId,
-    videoKey: null,
-    status: 'logged',
-    isPrWeight: false,
-    isPrE1rm: false,
-    verified: false,
-    videoWeightKg: null,
-    weightRaised: false,
-    analysisId: null,
-    formScore: null,
-    partlySeen: false,
-    missed: false,
-    fastestRepMps: null,
-    errorReason: null,
     createdAt: change.createdAt,
     updatedAt: change.createdAt,
     unsent: { refusal: change.refusal },

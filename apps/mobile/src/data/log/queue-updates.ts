@@ -1,6 +1,6 @@
 import type { LiftEdit, LiftFields, Refusal } from '@chalkline/shared';
 
-import type { Change, Draft, Queue, QueuedVideo } from './stored-queue';
+import type { Change, Draft, Queue, QueuedVideo, Take } from './stored-queue';
 
 export function withCreate(
   queue: Queue,
@@ -18,7 +18,9 @@ export function withEdit(queue: Queue, liftId: string, fields: LiftEdit): Queue 
   const changes = queue.changes.map((change) =>
     change.liftId === liftId ? corrected(change, fields) : change,
   );
-  const isCovered = changes.some((change) => change.liftId === liftId && change.kind !== 'create');
+  const isCovered = changes.some(
+    (change) => change.liftId === liftId && (change.kind === 'edit' || change.kind === 'delete'),
+  );
   if (!isCovered) changes.push({ kind: 'edit', liftId, fields, refusal: null });
   return { ...queue, changes };
 }
@@ -34,6 +36,7 @@ export function withoutLift(queue: Queue, liftId: string): Queue {
     ...queue,
     changes: queue.changes.filter((change) => change.liftId !== liftId),
     videos: queue.videos.filter((video) => video.liftId !== liftId),
+    take: queue.take?.liftId === liftId ? undefined : queue.take,
   };
 }
 
@@ -41,7 +44,20 @@ export function withoutLift(queue: Queue, liftId: string): Queue {
 export function withVideo(queue: Queue, liftId: string, fileName: string): Queue {
   const videos = queue.videos.filter((video) => video.liftId !== liftId);
   videos.push({ liftId, fileName, state: 'waiting', attempts: 0, nextTryAt: 0, refusal: null });
-  return { ...queue, videos };
+  return { ...queue, videos, take: queue.take?.fileName === fileName ? undefined : queue.take };
+}
+
+/** `knownKey` names the video that the lifter saw, so that a later one from another phone stays. */
+export function withVideoRemoved(queue: Queue, liftId: string, knownKey: string | null): Queue {
+  const own = queue.videos.filter((video) => video.liftId === liftId);
+  // An upload with no answer may have arrived all the same, under a key that this phone lacks.
+  const videoKey = own.some(({ state }) => state !== 'sent') ? null : knownKey;
+  const removal: Change = { kind: 'remove-video', liftId, videoKey, refusal: null };
+  return { ...withoutVideos(queue, own), changes: [...queue.changes, removal] };
+}
+
+export function withTake(queue: Queue, take: Take | undefined): Queue {
+  return take === queue.take ? queue : { ...queue, take };
 }
 
 export function withDraft(queue: Queue, draft: Draft | undefined): Queue {
@@ -82,6 +98,7 @@ function corrected(change: Change, edit: LiftEdit): Change {
     case 'edit':
       return { ...change, fields: { ...change.fields, ...edit }, refusal: null };
     case 'delete':
+    case 'remove-video':
       return change;
   }
 }

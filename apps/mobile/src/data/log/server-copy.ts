@@ -64,6 +64,11 @@ export class ServerCopy {
     );
   }
 
+  /** `check` as a query, for polling. */
+  checkQuery(liftId: string): { queryKey: string[]; queryFn: () => Promise<Lift | null> } {
+    return { queryKey: ['lift', liftId], queryFn: () => this.check(liftId) };
+  }
+
   /** Asks the server for one lift, and takes in a change of its status. */
   async check(liftId: string): Promise<Lift | null> {
     const known = this.find(liftId);
@@ -74,12 +79,12 @@ export class ServerCopy {
     return seen;
   }
 
-  private get list(): LiftList | undefined {
-    return this.queries.getQueryData(LIFTS_KEY);
+  find(liftId: string): Lift | undefined {
+    return this.lifts?.find(({ id }) => id === liftId);
   }
 
-  private find(liftId: string): Lift | undefined {
-    return this.lifts?.find(({ id }) => id === liftId);
+  private get list(): LiftList | undefined {
+    return this.queries.getQueryData(LIFTS_KEY);
   }
 
   /** Resolves once the copy is on disk, so that the queue may let go of the change. */

@@ -41,6 +41,8 @@ const changeSchema = z.discriminatedUnion('kind', [
   }),
   changeBase.extend({ kind: z.literal('edit'), fields: fieldsSchema.partial() }),
   changeBase.extend({ kind: z.literal('delete') }),
+  /** A null key stands for whichever video the lift then has. */
+  changeBase.extend({ kind: z.literal('remove-video'), videoKey: z.string().nullable() }),
 ]);
 export type Change = z.infer<typeof changeSchema>;
 
@@ -51,6 +53,7 @@ const queuedVideoSchema = z.object({
   state: z.enum(['waiting', 'sent', 'failed']),
   attempts: z.number(),
   nextTryAt: z.number(),
+  /** Why it failed or, while it waits, why the server asked for the wait. */
   refusal: refusalSchema,
 });
 export type QueuedVideo = z.infer<typeof queuedVideoSchema>;
@@ -69,16 +72,24 @@ const draftSchema = z.object({
 });
 export type Draft = z.infer<typeof draftSchema>;
 
+/** A recording for a saved set, which the lifter has neither used nor discarded. */
+const takeSchema = z.object({ liftId: z.string(), fileName: z.string() });
+export type Take = z.infer<typeof takeSchema>;
+
+const VERSION = 2;
+
 const queueSchema = z.object({
-  version: z.literal(1),
+  /** Version 2 only adds to version 1, which so needs no other conversion. */
+  version: z.literal([1, VERSION]).transform(() => VERSION),
   changes: z.array(changeSchema),
   videos: z.array(queuedVideoSchema),
   /** It lies here so that one write turns it into a set, and no kill can leave both or neither. */
   draft: draftSchema.optional(),
+  take: takeSchema.optional(),
 });
 export type Queue = z.infer<typeof queueSchema>;
 
-export const EMPTY_QUEUE: Queue = { version: 1, changes: [], videos: [] };
+export const EMPTY_QUEUE: Queue = { version: VERSION, changes: [], videos: [] };
 
 /** Null where the text is damaged, or comes from a later release. */
 export function parseQueue(text: string): Queue | null {

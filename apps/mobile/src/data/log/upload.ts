@@ -1,7 +1,7 @@
 import type { VideoFolder } from '../../device/video-folder';
 import { statusOf } from '../../lib/api-errors';
 import type { Clock } from './clock';
-import { finalRefusal, type LiftsApi } from './lifts-api';
+import { finalRefusal, requestedWait, type LiftsApi } from './lifts-api';
 import { hasVideoOnServer } from './logged-lift';
 import type { ServerCopy } from './server-copy';
 import type { QueuedVideo } from './stored-queue';
@@ -36,7 +36,7 @@ export class Upload {
     private readonly onProgress: (share: number) => void,
   ) {}
 
-  /** From now on a failure is put down to the phone's state, not to the upload. */
+  /** From now on a failure uses no attempt, since the phone's own state may have caused it. */
   stopCountingFailure(): void {
     this.countsFailure = false;
   }
@@ -84,7 +84,8 @@ export class Upload {
   private async diagnose(error: unknown): Promise<UploadOutcome> {
     const refusal = finalRefusal(error);
     if (refusal) return { kind: 'refused', refusal };
-    if (statusOf(error) === 429) return { kind: 'postponed' };
+    const wait = requestedWait(error);
+    if (wait) return { kind: 'postponed', ...wait };
     return (await this.askServer()) ?? { kind: this.countsFailure ? 'failed' : 'interrupted' };
   }
 
@@ -99,7 +100,7 @@ export class Upload {
       if (!lift) return { kind: 'lift-deleted' };
       return hasVideoOnServer(lift) ? { kind: 'arrived' } : null;
     } catch (error) {
-      if (statusOf(error) === 401) return { kind: 'postponed' };
+      if (statusOf(error) === 401) return { kind: 'postponed', refusal: null, waitMs: 0 };
       if (this.countsFailure) await new Promise<void>((done) => clock.after(OFFLINE_NEWS_MS, done));
       return null;
     }

@@ -28,6 +28,7 @@ const WHAT_TO_CHANGE: Record<Failure, { icon: IconName; advice: string }> = {
     icon: 'cloud-offline-outline',
     advice: 'The video did not reach us. Try again on Wi-Fi, or where the signal is stronger.',
   },
+  'video refused': { icon: 'videocam-off-outline', advice: 'Choose another video.' },
 };
 
 export function AnalysisFailure({

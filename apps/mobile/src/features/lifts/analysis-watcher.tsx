@@ -28,8 +28,7 @@ function usePolling(): void {
   const analysing = useLog().lifts.filter(({ status }) => status === 'analysing');
   useQueries({
     queries: analysing.map(({ id }) => ({
-      queryKey: ['lift', id],
-      queryFn: () => copy.check(id),
+      ...copy.checkQuery(id),
       enabled: isOnline,
       refetchInterval: POLL_MS,
       staleTime: 0,

@@ -1,4 +1,5 @@
 import type { Lift } from '@chalkline/shared';
+import { upperFirst } from 'es-toolkit';
 
 import type { IconName } from '@/components/ui';
 import { failureOf, type LoggedLift } from '@/data/log/logged-lift';
@@ -64,7 +65,7 @@ export function videoMark(lift: LoggedLift): LiftMark | null {
       return { ...score, icon: VERIFIED.icon, spoken: `Verified, ${score.spoken}` };
     }
     case 'failed': {
-      const label = failureOf(lift) === 'upload failed' ? 'Upload failed' : 'Analysis failed';
+      const label = lift.errorReason ? 'Analysis failed' : upperFirst(failureOf(lift) ?? '');
       return { label, icon: 'alert-circle', tone: 'danger' };
     }
   }
