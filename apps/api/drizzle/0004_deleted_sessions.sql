@@ -1,0 +1,3 @@
+CREATE TABLE "deleted_sessions" (
+	"token" text PRIMARY KEY NOT NULL
+);
