@@ -43,7 +43,7 @@ export function buildTrack(set: ObservedSet, view: ScoredReport['view']): Track 
   return { aspectRatio: width / height, frames: moments.map(frameAt) };
 }
 
-function bestPoses({ frames, pulls }: ObservedSet): FineFrame[] {
+function bestPoses({ frames, pulls }: ObservedSet): Pick<FineFrame, 'seconds' | 'pose' | 'back'>[] {
   const close = pulls.flatMap((pull) => pull.frames);
   const quick = frames.filter((frame) =>
     close.every(({ seconds }) => Math.abs(seconds - frame.seconds) > CROWDING_SECONDS),

@@ -25,7 +25,13 @@ export interface PoseFrame {
   pose: Pose;
 }
 
+/** The parts of a pull, in order. */
+export type Phase = 'set-up' | 'lift-off' | 'mid-pull' | 'finish' | 'top';
+
 export interface FineFrame extends PoseFrame {
+  phase: Phase;
+  /** How far the room has slid across the picture. */
+  cameraDrift: Point;
   /** The back's outline from hips to shoulders. Null where it was not traced. */
   back: Point[] | null;
 }

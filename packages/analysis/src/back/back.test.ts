@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { bulgeOf } from './bulge';
-import { traceBack } from './trace-back';
+import { traceBack } from '../tracking/fine/trace-back';
 
 /** A level torso, 100 pixels long, with its hip at the origin. */
 function aPose(facing) {

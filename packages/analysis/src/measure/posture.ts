@@ -23,7 +23,7 @@ export interface Posture {
   backBulge: number | null;
 }
 
-export function postureOf(frame: FineFrame, facing: Facing, cmPerPixel: number): Posture {
+export function postureOf(frame: Pick<FineFrame, 'seconds' | 'pose' | 'back'>, facing: Facing, cmPerPixel: number): Posture {
   const { seconds, pose, back } = frame;
 
   /** How far `upper` leans ahead of straight above `lower`. */

@@ -86,7 +86,7 @@ async function trackPulls(
     const { rise, completed } = candidate;
     const plate = candidate.plate ?? [];
     const timed = { ...candidate, rise: timePull(rise, plate) };
-    pulls.push({ rise, completed, plate, frames: await trackFine(frames, models, timed, facing) });
+    pulls.push({ rise, completed, plate, frames: await trackFine(footage, models, timed, facing) });
   }
   return { facing, pulls };
 }

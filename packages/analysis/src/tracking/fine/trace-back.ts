@@ -1,13 +1,13 @@
-import { middleOf } from '../body';
-import { pointBetween, type Point } from '../geometry';
-import type { BodyMask, Facing, Pose } from '../observation';
+import { middleOf } from '../../body';
+import { pointBetween, type Point } from '../../geometry';
+import type { BodyMask, Facing, Pose } from '../../observation';
 
 /** A point at every tenth of the way from the hip to the shoulder. */
 const OUTLINE_POINTS = 11;
-/** In torso lengths. No back lies further from the joints' line: that is a bystander or a plate. */
-const MAX_DEPTH = 0.7;
+/** In trunk lengths. No back lies further from the joints' line: that is a bystander or a plate. */
+const MAX_DEPTH = 1;
 /** Each is about half a pixel of the mask. */
-const STEPS = 80;
+const STEPS = 110;
 const EDGE = 0.5;
 
 /** Where a walk from inside the body first leaves it. */
