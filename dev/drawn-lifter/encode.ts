@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { renderAsync } from '@resvg/resvg-js';
 import { execa } from 'execa';
-import type { Camera } from './picture';
+import type { Camera } from './camera';
 
 /** Renders each distinct picture once, and keeps it only while a later frame needs it. */
 async function* pixelsOf(pictures: readonly string[]): AsyncGenerator<Buffer> {

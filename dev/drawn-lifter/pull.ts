@@ -1,6 +1,7 @@
-import { clamp } from '@chalkline/shared';
-import { postureAt, type FaultDegrees } from './faults';
-import { blend, PLATE_RADIUS_CM, skeletonOf, type Posture } from './skeleton';
+import { clamp } from 'es-toolkit';
+import { LOADS, type Lifter } from './builds';
+import { postureAt, type FaultDegrees, type Stage } from './faults';
+import { blend, skeletonOf, type Posture } from './skeleton';
 
 /** One way of getting the bar from the bottom to the top. */
 export interface Pull {
@@ -8,8 +9,6 @@ export interface Pull {
   /** The posture with the bar this share of the way up. */
   at: (share: number) => Posture;
 }
-
-const barHeightCm = (posture: Posture): number => skeletonOf(posture).hand.y;
 
 /** The place between 0 and 1 where a rising function reaches `target`. */
 function solve(rising: (share: number) => number, target: number): number {
@@ -22,24 +21,32 @@ function solve(rising: (share: number) => number, target: number): number {
   return low;
 }
 
-/** Raises or sinks the hips until the plates rest on the floor. */
-function grounded(posture: Posture): Posture {
-  const risen = (share: number): Posture => ({ ...posture, thigh: 110 * (1 - share) });
-  return risen(solve((share) => barHeightCm(risen(share)), PLATE_RADIUS_CM));
+/** How many degrees further this lifter's thighs must sink for the plates to rest on the floor. */
+function sinkToFloor(start: Posture, lifter: Lifter): number {
+  const thighAt = (share: number): number => 110 * (1 - share);
+  const heightAt = (share: number): number =>
+    skeletonOf({ ...start, thigh: thighAt(share) }, lifter).hand.y;
+  return thighAt(solve(heightAt, LOADS[lifter.load].barHeightCm)) - start.thigh;
 }
 
-export function planPull(degrees: FaultDegrees): Pull {
-  const start = postureAt('floor', degrees);
-  const floor = degrees['partial-range'] ? start : grounded(start);
-  const shin = postureAt('shin', degrees);
-  const knee = postureAt('knee', degrees);
-  const top = postureAt('top', degrees);
+export function planPull(degrees: FaultDegrees, lifter: Lifter): Pull {
+  const start = postureAt('floor', degrees, lifter.stance);
+  const sink = degrees['partial-range'] ? 0 : sinkToFloor(start, lifter);
+  const sunk = (stage: Stage, share: number): Posture => {
+    const posture = postureAt(stage, degrees, lifter.stance);
+    return { ...posture, thigh: posture.thigh + sink * share };
+  };
+  const floor = sunk('floor', 1);
+  const shin = sunk('shin', 2 / 3);
+  const knee = sunk('knee', 1 / 3);
+  const top = sunk('top', 0);
 
   const along = (share: number): Posture => {
     const stage = share * 3;
     if (stage < 1) return blend(floor, shin, stage);
     return stage < 2 ? blend(shin, knee, stage - 1) : blend(knee, top, stage - 2);
   };
+  const barHeightCm = (posture: Posture): number => skeletonOf(posture, lifter).hand.y;
   const riseCm = (share: number): number => barHeightCm(along(share)) - barHeightCm(floor);
   const travelCm = riseCm(1);
 

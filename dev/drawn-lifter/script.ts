@@ -1,10 +1,12 @@
-import { sum } from '@chalkline/shared';
-import type { Point, Skeleton } from './skeleton';
+import { clamp, sumBy } from 'es-toolkit';
+import type { Skeleton } from './skeleton';
+import type { Place } from './space';
 
-/** What one frame shows. */
+/** What is in the room at one moment. */
 export interface Scene {
-  lifter: Skeleton | null;
-  bar: Point;
+  body: Skeleton | null;
+  /** Any point of the bar, which lies along z. */
+  bar: Place;
 }
 
 /** A stretch of the video. `share` runs from 0 to 1 over it. */
@@ -20,20 +22,11 @@ export function glide(seconds: number, sceneAt: Move['sceneAt']): Move {
   return { seconds, sceneAt: (share) => sceneAt((1 - Math.cos(Math.PI * share)) / 2) };
 }
 
-export const secondsOf = (moves: readonly Move[]): number => sum(moves.map((move) => move.seconds));
+export const secondsOf = (moves: readonly Move[]): number => sumBy(moves, (move) => move.seconds);
 
-/** Moments are rounded to this many a second, so that equal reps repeat the very same pictures. */
-const POSES_A_SECOND = 60;
-
-export function film(moves: readonly Move[], fps: number): Scene[] {
-  const scenes: Scene[] = [];
-  let startSeconds = 0;
-  for (const { seconds, sceneAt } of moves) {
-    while (scenes.length / fps < startSeconds + seconds) {
-      const pose = Math.round((scenes.length / fps - startSeconds) * POSES_A_SECOND);
-      scenes.push(sceneAt(Math.min(1, pose / POSES_A_SECOND / seconds)));
-    }
-    startSeconds += seconds;
-  }
-  return scenes;
+/** The scene this far into the moves. After the last one, it stays as it ended. */
+export function sceneAt([move, ...later]: readonly Move[], seconds: number): Scene {
+  if (!move) throw new Error('A video needs at least one move.');
+  if (seconds >= move.seconds && later.length > 0) return sceneAt(later, seconds - move.seconds);
+  return move.sceneAt(clamp(seconds / move.seconds, 0, 1));
 }

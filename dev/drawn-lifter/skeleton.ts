@@ -1,15 +1,8 @@
-/** Centimetres from the floor under mid-foot: x is the way the lifter faces, y is up. */
-export interface Point {
-  x: number;
-  y: number;
-}
+import { clamp, mapValues } from 'es-toolkit';
+import { STANCES, type Lifter } from './builds';
+import { bearing, between, onMidline, radians, step, type Place } from './space';
 
-/** A lifter of about 178 cm. The forearm reaches to the bar in the hand. */
-const LENGTH_CM = { shin: 43, thigh: 43, trunk: 50, upperArm: 33, forearm: 37 };
-const ANKLE: Point = { x: -7, y: 8 };
-export const PLATE_RADIUS_CM = 22.5;
-
-/** Angles are degrees from upright. */
+/** Angles are degrees from upright, as seen from the side. */
 export interface Posture {
   /** Positive with the knee ahead of the ankle. */
   shin: number;
@@ -24,59 +17,84 @@ export interface Posture {
   reachCm: number;
 }
 
+/** The right side's joints. The left side mirrors them. */
 export interface Skeleton {
-  ankle: Point;
-  knee: Point;
-  hip: Point;
-  shoulder: Point;
-  elbow: Point;
-  hand: Point;
+  toe: Place;
+  ankle: Place;
+  knee: Place;
+  hip: Place;
+  shoulder: Place;
+  elbow: Place;
+  /** Where the bar lies in the hand. */
+  hand: Place;
+  /** The base of the neck, and the way that it points. */
+  neck: Place;
+  headDegrees: number;
   humpCm: number;
+  girth: number;
 }
 
-const radians = (degrees: number): number => (degrees * Math.PI) / 180;
+type Leg = Pick<Skeleton, 'toe' | 'ankle' | 'knee' | 'hip'>;
+type Arm = Pick<Skeleton, 'elbow' | 'hand'>;
 
-/** The point `length` away, at `degrees` forward of straight up. */
-export function step(from: Point, degrees: number, length: number): Point {
-  return {
-    x: from.x + length * Math.sin(radians(degrees)),
-    y: from.y + length * Math.cos(radians(degrees)),
+const ANKLE_CM = { x: -7, y: 8 };
+const FOOT_CM = 20;
+const FROM_MIDLINE_CM = { hip: 10, shoulder: 18 };
+
+/** The far end of a bone that also runs sideways, to `z`. */
+function boneEnd(from: Place, degrees: number, length: number, z: number): Place {
+  return { ...step(from, degrees, Math.sqrt(length ** 2 - (z - from.z) ** 2)), z };
+}
+
+function standOnLeg(posture: Posture, { build, stance }: Lifter): Leg {
+  const { ankleCm, toesOutDegrees } = STANCES[stance];
+  const ankle = { ...ANKLE_CM, z: ankleCm };
+  const toe = {
+    x: ankle.x + FOOT_CM * Math.cos(radians(toesOutDegrees)),
+    y: 2.5,
+    z: ankle.z + FOOT_CM * Math.sin(radians(toesOutDegrees)),
   };
+  // A straight knee is halfway from the hip to the ankle. As it bends, it moves out over the foot.
+  const hipZ = FROM_MIDLINE_CM.hip * build.girth;
+  const bend = clamp((posture.shin + posture.thigh) / 90, 0, 1);
+  const kneeZ = hipZ + ((ankle.z - hipZ) * (1 + bend)) / 2;
+  const knee = boneEnd(ankle, posture.shin, build.shin, kneeZ);
+  return { toe, ankle, knee, hip: boneEnd(knee, -posture.thigh, build.thigh, hipZ) };
 }
 
-/** Degrees forward of straight up. */
-export function bearing(from: Point, to: Point): number {
-  return (Math.atan2(to.x - from.x, to.y - from.y) * 180) / Math.PI;
-}
-
-function hangArm(shoulder: Point, posture: Posture): Pick<Skeleton, 'elbow' | 'hand'> {
+function hangArm(shoulder: Place, posture: Posture, { build, stance }: Lifter): Arm {
   // Lay the bent arm out pointing up, then swing it round as one piece to where the hand belongs.
-  const origin = { x: 0, y: 0 };
-  const tip = step(step(origin, 0, LENGTH_CM.upperArm), -posture.elbowBend, LENGTH_CM.forearm);
-  const ahead = posture.reachCm - shoulder.x;
-  const drop = Math.sqrt(tip.x ** 2 + tip.y ** 2 - ahead ** 2);
-  const hand = { x: posture.reachCm, y: shoulder.y - drop };
+  const origin = { x: 0, y: 0, z: 0 };
+  const tip = step(step(origin, 0, build.upperArm), -posture.elbowBend, build.forearm);
+  const z = STANCES[stance].gripCm * build.girth;
+  const aside = Math.hypot(posture.reachCm - shoulder.x, z - shoulder.z);
+  const drop = Math.sqrt(tip.x ** 2 + tip.y ** 2 - aside ** 2);
+  const hand = { x: posture.reachCm, y: shoulder.y - drop, z };
   const swing = bearing(shoulder, hand) - bearing(origin, tip);
-  return { elbow: step(shoulder, swing, LENGTH_CM.upperArm), hand };
+  const elbowZ = between(shoulder, hand, build.upperArm / (build.upperArm + build.forearm)).z;
+  return { elbow: boneEnd(shoulder, swing, build.upperArm, elbowZ), hand };
 }
 
-export function skeletonOf(posture: Posture): Skeleton {
-  const knee = step(ANKLE, posture.shin, LENGTH_CM.shin);
-  const hip = step(knee, -posture.thigh, LENGTH_CM.thigh);
-  const shoulder = step(hip, posture.trunk, LENGTH_CM.trunk);
-  const arm = hangArm(shoulder, posture);
-  return { ankle: ANKLE, knee, hip, shoulder, ...arm, humpCm: posture.humpCm };
+export function skeletonOf(posture: Posture, lifter: Lifter): Skeleton {
+  const { trunk, humpCm } = posture;
+  const { build } = lifter;
+  const leg = standOnLeg(posture, lifter);
+  // The spine keeps its length, so its ends draw together as it curves.
+  const chord = build.trunk - (8 * humpCm ** 2) / (3 * build.trunk);
+  const shoulder = boneEnd(leg.hip, trunk, chord, FROM_MIDLINE_CM.shoulder * build.girth);
+  return {
+    ...leg,
+    shoulder,
+    ...hangArm(shoulder, posture, lifter),
+    neck: step(onMidline(shoulder), trunk, 4),
+    // A lifter looks a little ahead of their trunk's line, and a rounded back drops the head.
+    headDegrees: 0.8 * trunk + 4 * humpCm,
+    humpCm,
+    girth: build.girth,
+  };
 }
 
 /** `from` at share 0, `to` at share 1. */
 export function blend(from: Posture, to: Posture, share: number): Posture {
-  const mix = (key: keyof Posture): number => from[key] + (to[key] - from[key]) * share;
-  return {
-    shin: mix('shin'),
-    thigh: mix('thigh'),
-    trunk: mix('trunk'),
-    elbowBend: mix('elbowBend'),
-    humpCm: mix('humpCm'),
-    reachCm: mix('reachCm'),
-  };
+  return mapValues(from, (value, key) => value + (to[key] - value) * share);
 }
