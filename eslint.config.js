@@ -6,18 +6,45 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**'];
-const app = (folder) => `./apps/mobile/src/${folder}`;
 
-/** Imports run one way: `target` may not import `from`. */
+/**
+ * Each folder's layers, from the top. Nothing imports from a layer above its own, and an entry that
+ * is not listed is above them all. Within a layer, `npm run folders` forbids rings.
+ */
+const LAYERS = {
+  'apps/mobile/src': [
+    ['app'],
+    ['features'],
+    ['data', 'components'],
+    ['hooks'],
+    ['device'],
+    ['theme'],
+    ['lib'],
+  ],
+  'apps/api/src': [
+    ['import', 'leaderboard'],
+    ['videos', 'profile'],
+    ['lifts'],
+    ['auth'],
+    ['infrastructure'],
+  ],
+};
+
+/** `target` may not import `from`. */
 const ONE_WAY_IMPORTS = [
   { target: ['./apps', './packages'], from: ['./dev', './test', './bench'] },
   { target: './packages', from: './apps' },
-  { target: app('features'), from: app('app') },
-  {
-    target: ['components', 'data', 'device', 'hooks', 'lib', 'theme'].map(app),
-    from: ['app', 'features'].map(app),
-  },
-  { target: app('theme'), from: app('components') },
+  { target: './packages/shared', from: './packages/analysis' },
+  { target: './apps/mobile/src/components', from: './apps/mobile/src/data' },
+  { target: './apps/mobile/src/data', from: './apps/mobile/src/components' },
+  ...Object.entries(LAYERS).flatMap(([folder, layers]) =>
+    layers.map((layer, index) => ({
+      target: layer.map((name) => `./${folder}/${name}`),
+      from: `./${folder}`,
+      except: layers.slice(index).flat(),
+      message: 'This import points up. See LAYERS in eslint.config.js.',
+    })),
+  ),
 ];
 
 export default defineConfig(

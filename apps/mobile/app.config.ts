@@ -71,6 +71,7 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
+  experiments: { typedRoutes: true },
   plugins: [
     // iOS 27 ends an app at launch unless it uses scenes.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
