@@ -31,10 +31,20 @@ test('an analysis is the whole report, under the id that its lift gives', async 
   });
 });
 
-test('a lift shows its form score, and whether the camera angle capped it', async () => {
-  nextAnalysisIs(fixedAnalysis(5, { overall: 70, partlySeen: ['overall', 'form'] }));
+test('a score that paid for an unseen check is not called capped', async () => {
+  nextAnalysisIs(fixedAnalysis(5, { overall: 88, partlySeen: ['overall', 'form'] }));
 
-  expect(await aFilmedLift(sam)).toMatchObject({ formScore: 70, partlySeen: true });
+  expect(await aFilmedLift(sam)).toMatchObject({ formScore: 88, partlySeen: false });
+});
+
+test('a set with no score is analysed, and not verified', async () => {
+  nextAnalysisIs(fixedAnalysis(5, { overall: null }));
+
+  expect(await aFilmedLift(sam)).toMatchObject({
+    status: 'analysed',
+    formScore: null,
+    verified: false,
+  });
 });
 
 test('the track comes from a route of its own', async () => {

@@ -11,7 +11,7 @@ export function createFixedAnalyser(databaseUrl: string): Analyser {
       const [lift] = await queryOnce<{ reps: number }>(
         databaseUrl,
         'select reps from lifts where video_key = $1',
-        [basename(path)],
+        [basename(path, '.mp4')],
       );
       if (!lift) throw new Error('No lift has this video.');
       return fixedAnalysis(lift.reps);

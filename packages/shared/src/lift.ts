@@ -89,7 +89,12 @@ export const liftSchema = z.object({
   weightRaised: z.boolean().describe('Above the weight that the video was sent with.'),
   analysisId: z.string().nullable(),
   formScore: scoreSchema.nullable(),
-  partlySeen: z.boolean().describe('The form score is capped by what the camera could see.'),
+  partlySeen: z
+    .boolean()
+    .describe('The first analyser capped the score for what it could not see.'),
+  rescoring: z
+    .boolean()
+    .describe('The video is being scored again. The old result stands meanwhile.'),
   missed: z.boolean().describe('The video shows an attempt, and no completed rep.'),
   fastestRepMps: z.number().nullable().describe('The highest mean bar speed of a completed rep.'),
   errorReason: failureReasonSchema.nullable(),

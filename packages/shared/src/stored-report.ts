@@ -1,6 +1,14 @@
 import { round, sumBy } from 'es-toolkit';
 
-import type { FailedReport, RepFeedback, Report, ScoredReport, SetCheck, Tip } from './report';
+import type {
+  FailedReport,
+  RepFeedback,
+  Report,
+  ScoredReport,
+  ScoreName,
+  SetCheck,
+  Tip,
+} from './report';
 
 type Version1Rep = Omit<
   RepFeedback,
@@ -66,4 +74,9 @@ function upgradeTip(text: string, focus: ScoredReport['focus']): Tip {
     cue,
     drill,
   };
+}
+
+/** Version 1 stopped a partly seen score at 70, so such a number says little about the lift. */
+export function isCapped(report: ScoredReport, name: ScoreName): boolean {
+  return report.analyserVersion === 1 && report.partlySeen.includes(name);
 }

@@ -1,4 +1,5 @@
 import type { AnalysisResult } from '@chalkline/analysis';
+import { isCapped } from '@chalkline/shared';
 import { eq } from 'drizzle-orm';
 
 import type { Transaction } from '../infrastructure/database/database';
@@ -11,7 +12,7 @@ export async function addAnalysis(
   createdAt: Date,
 ): Promise<void> {
   const { overall, detectedReps, errorReason } = report;
-  const partlySeen = report.errorReason === null && report.partlySeen.includes('overall');
+  const partlySeen = report.errorReason === null && isCapped(report, 'overall');
   const speeds = report.reps
     .filter((rep) => rep.completed)
     .flatMap((rep) => rep.meanSpeedMps ?? []);

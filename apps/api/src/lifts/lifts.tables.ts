@@ -38,6 +38,7 @@ export const lifts = pgTable(
     status: text({ enum: ['logged', 'analysing', 'analysed', 'failed'] })
       .notNull()
       .default('logged'),
+    rescoring: boolean().notNull().default(false),
     isPrWeight: boolean().notNull().default(false),
     isPrE1rm: boolean('is_pr_e1rm').notNull().default(false),
     verified: boolean().notNull().default(false),

@@ -9,12 +9,14 @@ import { WorkSweeper } from './lifecycle/work-sweeper';
 import { PlaybackController } from './playback/playback.controller';
 import { PlaybackJobs } from './playback/playback.jobs';
 import { PlaybackService } from './playback/playback.service';
+import { ThumbnailController } from './thumbnail/thumbnail.controller';
+import { ThumbnailService } from './thumbnail/thumbnail.service';
 import { UploadController } from './upload/upload.controller';
 import { UploadService } from './upload/upload.service';
 
 @Module({
   imports: [LiftsModule],
-  controllers: [UploadController, AnalysisController, PlaybackController],
+  controllers: [UploadController, AnalysisController, PlaybackController, ThumbnailController],
   providers: [
     VideoStates,
     WorkSweeper,
@@ -23,6 +25,7 @@ import { UploadService } from './upload/upload.service';
     AnalysisJobs,
     PlaybackService,
     PlaybackJobs,
+    ThumbnailService,
   ],
 })
 export class VideosModule {}

@@ -62,3 +62,10 @@ export const REPORTS_PER_LIFTER: Limit = {
   hours: 24,
   problem: 'Too many reports have been sent.',
 };
+
+export const RESCORES_PER_LIFTER: Limit = {
+  name: 'rescores',
+  uses: 60,
+  hours: 1,
+  problem: 'Too many videos have been scored again.',
+};

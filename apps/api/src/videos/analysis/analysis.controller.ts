@@ -1,5 +1,5 @@
 import { analysisSchema, trackSchema, type Analysis, type Track } from '@chalkline/shared';
-import { Controller, Get, HttpStatus } from '@nestjs/common';
+import { Controller, Get, HttpStatus, Post } from '@nestjs/common';
 
 import { UserId } from '../../auth/auth.guard';
 import { Answers } from '../../infrastructure/http/open-api';
@@ -14,6 +14,15 @@ export class AnalysisController {
   @Answers(HttpStatus.OK, 'The analysis, scored or failed.', analysisSchema)
   get(@UserId() userId: string, @LiftId() liftId: string): Promise<Analysis> {
     return this.analysis.get(userId, liftId);
+  }
+
+  @Post('analysis')
+  @Answers(
+    HttpStatus.ACCEPTED,
+    "The kept video will be scored again: watch the lift's `rescoring`.",
+  )
+  rescore(@UserId() userId: string, @LiftId() liftId: string): Promise<void> {
+    return this.analysis.rescore(userId, liftId);
   }
 
   @Get('track')

@@ -36,12 +36,16 @@ export class AnalysisJobs implements OnModuleInit {
 
   private async run(job: Job): Promise<void> {
     const lift = await findLiftOfJob(this.database.orm, job);
-    if (lift?.status !== 'analysing') return;
+    if (!lift || (lift.status !== 'analysing' && !lift.rescoring)) return;
 
+    // The original is deleted once its playback copy exists.
+    const { videoKey, playback } = lift;
+    const path =
+      playback === 'ready' ? this.media.playbackPath(videoKey) : this.media.workPath(videoKey);
     const result =
       job.attempt > MAX_ATTEMPTS
         ? SERVICE_BUSY
-        : await this.analyser.analyse(this.media.workPath(lift.videoKey), {
+        : await this.analyser.analyse(path, {
             variant: lift.variant,
             signal: job.signal,
           });

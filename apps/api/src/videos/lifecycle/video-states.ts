@@ -1,7 +1,7 @@
 import type { AnalysisResult } from '@chalkline/analysis';
 import type { VideoInfo } from '@chalkline/analysis/video';
 import { failedReport } from '@chalkline/shared';
-import { Inject, Injectable } from '@nestjs/common';
+import { Inject, Injectable, NotFoundException } from '@nestjs/common';
 
 import { Database, type Transaction } from '../../infrastructure/database/database';
 import { Clock, SETTINGS } from '../../infrastructure/dependencies';
@@ -16,6 +16,7 @@ import {
   readLift,
   setPlayback,
   updateLift,
+  type FilmedLift,
 } from '../../lifts/lifts.repository';
 import { timeLimitSeconds } from './time-limit';
 import { ANALYSIS_QUEUE, COPY_QUEUE } from './video-queues';
@@ -24,6 +25,16 @@ import { ANALYSIS_QUEUE, COPY_QUEUE } from './video-queues';
 const COPY_TIMING = { retryDelaySeconds: 5, retryBackoff: true, expireInSeconds: 15 * 60 };
 
 export const SERVICE_BUSY: AnalysisResult = { report: failedReport('service busy'), track: null };
+
+const NO_VIDEO = {
+  status: 'logged',
+  videoKey: null,
+  videoWeightKg: null,
+  playback: null,
+  rescoring: false,
+  verified: false,
+  weightRaised: false,
+} as const;
 
 interface LiftVideo {
   id: string;
@@ -39,6 +50,9 @@ interface LiftVideo {
  *   storeResult  status: analysing → analysed or failed   queues the playback copy
  *   storeCopy    playback: pending → ready                deletes the original
  *   giveUpCopy   playback: pending → failed
+ *   rescore      rescoring: false → true                  queues the analysis
+ *   storeResult  rescoring: true → false                  replaces the result, unless it failed
+ *   remove       status: any → logged                     deletes the video and its result
  */
 @Injectable()
 export class VideoStates {
@@ -71,10 +85,34 @@ export class VideoStates {
     });
   }
 
-  storeResult({ userId, videoKey }: LiftVideo, result: AnalysisResult): Promise<void> {
+  /** `judged` is the lift as it was when its analysis began. */
+  storeResult(judged: FilmedLift, result: AnalysisResult): Promise<void> {
+    return this.changes.apply({ userId: judged.userId, kind: 'lifts' }, async (tx) => {
+      const lift = await findLiftByVideo(tx, judged.videoKey);
+      if (!lift) return;
+      if (lift.status === 'analysing') await this.finishAnalysis(tx, lift, result);
+      else if (lift.rescoring) await this.finishRescore(tx, lift, result);
+      if (lift.variant !== judged.variant) await this.queueRescore(tx, lift);
+    });
+  }
+
+  /** A video whose analysis is under way needs no other, so a repeat changes nothing. */
+  rescore(userId: string, id: string): Promise<void> {
     return this.changes.apply({ userId, kind: 'lifts' }, async (tx) => {
-      const lift = await findLiftByVideo(tx, videoKey);
-      if (lift?.status === 'analysing') await this.finishAnalysis(tx, lift, result);
+      const { videoKey, status, rescoring } = await readLift(tx, userId, id);
+      if (!videoKey) throw new NotFoundException('That lift has no video to score.');
+      if (status !== 'analysing' && !rescoring)
+        await this.queueRescore(tx, { id, userId, videoKey });
+    });
+  }
+
+  /** A key that is no longer the lift's changes nothing, so a late repeat spares the next video. */
+  remove({ id, userId, videoKey }: LiftVideo): Promise<void> {
+    return this.changes.apply({ userId, kind: 'lifts' }, async (tx) => {
+      if ((await readLift(tx, userId, id)).videoKey !== videoKey) return;
+      await deleteAnalysis(tx, id);
+      await updateLift(tx, id, NO_VIDEO, this.clock.now());
+      await this.media.removeVideo(videoKey);
     });
   }
 
@@ -102,6 +140,27 @@ export class VideoStates {
     const expireInSeconds = timeLimitSeconds(video, this.settings.ANALYSIS_TIMEOUT_SECONDS);
     const timing = { retryDelaySeconds: 1, expireInSeconds };
     await this.jobs.enqueue(tx, ANALYSIS_QUEUE, { videoKey: lift.videoKey }, timing);
+  }
+
+  private async queueRescore(tx: Transaction, { id, videoKey }: LiftVideo): Promise<void> {
+    await updateLift(tx, id, { rescoring: true }, this.clock.now());
+    const timing = {
+      retryDelaySeconds: 1,
+      expireInSeconds: this.settings.ANALYSIS_TIMEOUT_SECONDS,
+    };
+    await this.jobs.enqueue(tx, ANALYSIS_QUEUE, { videoKey }, timing);
+  }
+
+  private async finishRescore(
+    tx: Transaction,
+    { id }: LiftVideo,
+    result: AnalysisResult,
+  ): Promise<void> {
+    const now = this.clock.now();
+    if (result.report.errorReason !== null) return updateLift(tx, id, { rescoring: false }, now);
+    await deleteAnalysis(tx, id);
+    await addAnalysis(tx, id, result, now);
+    await updateLift(tx, id, { rescoring: false, status: 'analysed' }, now);
   }
 
   /** The playback copy is queued only now, so that it never delays the result. */

@@ -32,18 +32,23 @@ export class PlaybackService {
     private readonly clock: Clock,
   ) {}
 
-  async signUrl(userId: string, liftId: string): Promise<PlaybackUrl> {
+  /** The key of a lifter's own video, once its playback copy exists. */
+  async playableKey(userId: string, liftId: string): Promise<string> {
     const lift = await findLift(this.database.orm, liftId);
     if (lift?.userId !== userId || !lift.videoKey || lift.playback === 'failed')
       throw new NotFoundException('That lift has no video to play.');
     if (lift.playback !== 'ready')
       throw new ConflictException('The video is still being prepared.');
+    return lift.videoKey;
+  }
 
+  async signUrl(userId: string, liftId: string): Promise<PlaybackUrl> {
+    const videoKey = await this.playableKey(userId, liftId);
     const expiresAt = addMinutes(this.clock.now(), URL_LIFE_MINUTES);
     const expires = String(expiresAt.getTime());
-    const query = new URLSearchParams({ expires, signature: this.sign(lift.videoKey, expires) });
+    const query = new URLSearchParams({ expires, signature: this.sign(videoKey, expires) });
     return {
-      url: `${this.settings.PUBLIC_URL}/videos/${lift.videoKey}.mp4?${query.toString()}`,
+      url: `${this.settings.PUBLIC_URL}/videos/${videoKey}.mp4?${query.toString()}`,
       expiresAt: expiresAt.toISOString(),
     };
   }

@@ -1,6 +1,6 @@
 import { uploadedVideoSchema, type UploadedVideo } from '@chalkline/shared';
-import { Controller, HttpStatus, Post, Req, Res } from '@nestjs/common';
-import { ApiBody, ApiConsumes } from '@nestjs/swagger';
+import { Body, Controller, Delete, HttpStatus, Post, Query, Req, Res } from '@nestjs/common';
+import { ApiBody, ApiConsumes, ApiQuery } from '@nestjs/swagger';
 import type { Request, Response } from 'express';
 
 import { UserId } from '../../auth/auth.guard';
@@ -30,5 +30,17 @@ export class UploadController {
     @Res({ passthrough: true }) response: Response,
   ): Promise<UploadedVideo> {
     return this.uploads.upload(userId, liftId, (path) => receiveUpload(request, response, path));
+  }
+
+  @Delete()
+  @ApiQuery({ name: 'videoKey', description: 'It may be sent in a JSON body instead.' })
+  @Answers(HttpStatus.NO_CONTENT, 'The lift no longer has that video. The set stays.')
+  remove(
+    @UserId() userId: string,
+    @LiftId() liftId: string,
+    @Query('videoKey') keyInQuery: unknown,
+    @Body('videoKey') keyInBody: unknown,
+  ): Promise<void> {
+    return this.uploads.remove(userId, liftId, keyInQuery ?? keyInBody);
   }
 }

@@ -45,6 +45,14 @@ export class UploadService {
       await this.sweeper.removeUnlessNeeded(videoKey);
     }
   }
+
+  async remove(userId: string, liftId: string, videoKey: unknown): Promise<void> {
+    await readLift(this.database.orm, userId, liftId);
+    if (typeof videoKey !== 'string') {
+      throw invalidFields({ videoKey: 'Give the key of the video to remove.' });
+    }
+    await this.states.remove({ id: liftId, userId, videoKey });
+  }
 }
 
 async function checkVideo(path: string): Promise<VideoInfo> {

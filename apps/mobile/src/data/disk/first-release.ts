@@ -39,5 +39,12 @@ type FirstReleaseLift = Pick<Lift, 'id' | 'userId' | 'performedAt' | 'createdAt'
 /** These values stand in until the log is next fetched. */
 function upgradeLift(lift: FirstReleaseLift): Lift {
   const videoWeightKg = lift.videoKey !== null && !lift.weightRaised ? lift.weightKg : null;
-  return { ...lift, ...PLAIN_SET, videoWeightKg, missed: false, fastestRepMps: null };
+  return {
+    ...lift,
+    ...PLAIN_SET,
+    videoWeightKg,
+    missed: false,
+    fastestRepMps: null,
+    rescoring: false,
+  };
 }

@@ -24,6 +24,7 @@ const NO_VIDEO = {
   partlySeen: false,
   missed: false,
   fastestRepMps: null,
+  rescoring: false,
   errorReason: null,
 } as const;
 

@@ -1,9 +1,8 @@
-import type { RepFeedback, ScoredAnalysis } from '@chalkline/shared';
+import { faultsOf, type RepFeedback, type ScoredAnalysis } from '@chalkline/shared';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, RowGroup, Section, Text, Touchable } from '@/components/ui';
-import { faultsOf } from '@/features/replay/findings';
 import type { Replay } from '@/features/replay/use-replay';
 import { space } from '@/theme';
 

@@ -1,12 +1,10 @@
-import type { RepFeedback, Track } from '@chalkline/shared';
+import { withOnly, type PictureBox, type RepFeedback, type Track } from '@chalkline/shared';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '@/components/ui';
 import { space } from '@/theme';
 
-import { withOnly } from './findings';
-import type { PictureBox } from './framing';
 import { Overlay } from './overlay';
 import { RepTag } from './rep-tag';
 import { StageSwitch } from './stage-switch';

@@ -1,12 +1,10 @@
-import type { Finding, RepFeedback } from '@chalkline/shared';
+import { faultsOf, type Finding, type RepFeedback } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { countOf } from '@/lib/wording';
 import { space } from '@/theme';
-
-import { faultsOf } from './findings';
 
 /** What was measured, beside what is expected and what the difference cost. */
 export function Evidence({ finding, rep }: { finding: Finding; rep: RepFeedback }): ReactNode {

@@ -1,4 +1,13 @@
-import type { RepFeedback, Track } from '@chalkline/shared';
+import {
+  drawingAt,
+  PENS,
+  sceneOf,
+  type Drawing,
+  type Pen,
+  type PictureBox,
+  type RepFeedback,
+  type Track,
+} from '@chalkline/shared';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -8,13 +17,7 @@ import {
   type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import Svg, { Path, type PathProps } from 'react-native-svg';
-
-import { dark } from '@/theme';
-
-import { drawingAt, type Drawing } from './drawing';
-import type { PictureBox } from './framing';
-import { sceneOf } from './scene';
+import Svg, { Path } from 'react-native-svg';
 
 interface OverlayProps {
   track: Track;
@@ -36,29 +39,22 @@ export function Overlay({ track, picture, reps, seconds }: OverlayProps): ReactN
       style={styles.overlay}
     >
       <Svg width="100%" height="100%">
-        <Pen drawing={drawing} layers={EDGED} stroke={dark.scrim} strokeWidth={5.5} />
-        <Pen drawing={drawing} layers={['plumbLine']} strokeWidth={1.5} strokeDasharray="2 5" />
-        <Pen drawing={drawing} layers={['skeleton']} strokeWidth={2.5} />
-        <Pen drawing={drawing} layers={['traces']} stroke={dark.accent} strokeWidth={3} />
-        <Pen drawing={drawing} layers={['faults']} stroke={dark.poor} strokeWidth={4} />
-        <Pen drawing={drawing} layers={['joints']} stroke={dark.scrim} fill={dark.text} />
+        {PENS.map((pen) => (
+          <PenPath key={pen.layers.join()} drawing={drawing} {...pen} />
+        ))}
       </Svg>
     </View>
   );
 }
 
-/** These lie on a dark edge, which keeps them clear against a white wall. */
-const EDGED: PenProps['layers'] = ['skeleton', 'traces', 'faults'];
-
 const AnimatedPath = createAnimatedComponent(Path);
 
-interface PenProps extends PathProps {
-  drawing: DerivedValue<Drawing>;
-  layers: (keyof Drawing)[];
-}
-
 /** Only `d` moves: react-native-svg hands it to the native view as it is, unlike a colour. */
-function Pen({ drawing, layers, ...look }: PenProps): ReactNode {
+function PenPath({
+  drawing,
+  layers,
+  ...look
+}: Pen & { drawing: DerivedValue<Drawing> }): ReactNode {
   const animatedProps = useAnimatedProps(() => ({
     d: layers.map((layer) => drawing.get()[layer]).join(''),
   }));
@@ -66,7 +62,6 @@ function Pen({ drawing, layers, ...look }: PenProps): ReactNode {
     <AnimatedPath
       animatedProps={animatedProps}
       fill="none"
-      stroke={dark.text}
       strokeLinecap="round"
       strokeLinejoin="round"
       {...look}

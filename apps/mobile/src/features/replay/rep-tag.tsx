@@ -1,4 +1,4 @@
-import type { RepFeedback } from '@chalkline/shared';
+import { faultsOf, repAt, type RepFeedback } from '@chalkline/shared';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
@@ -6,9 +6,6 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { Text } from '@/components/ui';
 import { corner, dark, space } from '@/theme';
-
-import { faultsOf } from './findings';
-import { repAt } from './rep-times';
 
 interface RepTagProps {
   reps: RepFeedback[];

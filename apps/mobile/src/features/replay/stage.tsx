@@ -1,4 +1,4 @@
-import type { RepFeedback } from '@chalkline/shared';
+import { frameLifter, type RepFeedback } from '@chalkline/shared';
 import { VideoView } from 'expo-video';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +7,6 @@ import { useTrack } from '@/data/analyses/use-track';
 import { dark, FixedPalette } from '@/theme';
 
 import { Annotations } from './annotations';
-import { frameLifter } from './framing';
 import { StageMessage } from './stage-message';
 import type { Replay } from './use-replay';
 
@@ -23,7 +22,10 @@ export function Stage({ replay, liftId, reps }: StageProps): ReactNode {
   const { data: track, isPending: awaitsTrack } = useTrack(liftId);
   const [size, setSize] = useState(0);
   const picture = useMemo(
-    () => (track ? frameLifter(track, reps, size) : { left: 0, top: 0, width: size, height: size }),
+    () =>
+      track && size > 0
+        ? frameLifter(track, reps, { width: size, height: size })
+        : { left: 0, top: 0, width: size, height: size },
     [track, reps, size],
   );
   // Shown before its track came, the video would jump as it was zoomed.

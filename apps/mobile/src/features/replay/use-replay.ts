@@ -1,8 +1,12 @@
-import type { Finding, RepFeedback, ScoredAnalysis } from '@chalkline/shared';
+import {
+  setUpSeconds,
+  type Finding,
+  type RepFeedback,
+  type ScoredAnalysis,
+} from '@chalkline/shared';
 import { useEventListener } from 'expo';
 import { useState } from 'react';
 
-import { setUpSeconds } from './rep-times';
 import { usePlayback, type Playback } from './use-playback';
 
 /** A rep that loops and, while the video is paused on it, one of its findings. */

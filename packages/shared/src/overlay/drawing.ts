@@ -1,5 +1,5 @@
-import type { Finding, RepFeedback } from '@chalkline/shared';
-
+import type { Finding, RepFeedback } from '../report';
+import { barPathAt, type BarStretch, type Pace } from './bar-path';
 import { faultsOf } from './findings';
 import type { StagePoint } from './framing';
 import { pointsAt, trailOf, type Motion } from './motion';
@@ -9,8 +9,12 @@ import { BONES, type Scene } from './scene';
 /** One moment of the overlay, as SVG path data for each pen. */
 export interface Drawing {
   skeleton: string;
-  /** The back's outline and the bar's path. */
+  /** The back's outline and the ring around the bar. */
   traces: string;
+  /** The bar's path, by its pace. */
+  slowBar: string;
+  steadyBar: string;
+  fastBar: string;
   /** Whatever is at fault on this rep, in place of its usual pen. */
   faults: string;
   joints: string;
@@ -43,10 +47,9 @@ function circles(centres: StagePoint[], radius: number): string {
   return centres.map(([x, y]) => `M${x.toFixed(1)} ${y.toFixed(1)}${round}`).join('');
 }
 
-function barPath(bar: Motion, rep: RepFeedback | undefined, seconds: number): string {
+function pathAtPace(stretches: BarStretch[], wanted: Pace): string {
   'worklet';
-  const trail = rep ? trailOf(bar, rep.startSeconds, Math.min(seconds, rep.lockoutSeconds)) : [];
-  return line(trail) + circles(pointsAt(bar, seconds), BAR_RADIUS);
+  return stretches.map(({ from, to, pace }) => (pace === wanted ? line([from, to]) : '')).join('');
 }
 
 function plumbLine(bar: Motion, rep: RepFeedback): string {
@@ -72,8 +75,9 @@ export function drawingAt(scene: Scene, reps: RepFeedback[], seconds: number): D
   });
   const traces: Stroke[] = [
     { part: 'back', path: line(pointsAt(scene.backLine, seconds)) },
-    { part: 'bar', path: barPath(scene.bar, rep, seconds) },
+    { part: 'bar', path: circles(pointsAt(scene.bar, seconds), BAR_RADIUS) },
   ];
+  const barPath = rep ? barPathAt(scene.bar, rep, seconds) : [];
 
   const faulty = rep ? partsAtFault(rep) : [];
   const pathOf = (strokes: Stroke[], { atFault }: { atFault: boolean }): string =>
@@ -85,6 +89,9 @@ export function drawingAt(scene: Scene, reps: RepFeedback[], seconds: number): D
   return {
     skeleton: pathOf(bones, { atFault: false }),
     traces: pathOf(traces, { atFault: false }),
+    slowBar: pathAtPace(barPath, 'slow'),
+    steadyBar: pathAtPace(barPath, 'steady'),
+    fastBar: pathAtPace(barPath, 'fast'),
     faults: pathOf(bones.concat(traces), { atFault: true }),
     joints: circles(joints.flat(), JOINT_RADIUS),
     plumbLine: rep ? plumbLine(scene.bar, rep) : '',

@@ -1,4 +1,4 @@
-import type { Finding, RepFeedback } from '@chalkline/shared';
+import type { Finding, RepFeedback } from '../report';
 
 /** A rep's findings, less the readings that were only near their limit. */
 export function faultsOf(rep: RepFeedback): Finding[] {

@@ -1,12 +1,11 @@
+import type { Finding } from '../report';
 import {
   TRACK_JOINTS,
-  type Finding,
   type Track,
   type TrackFrame,
   type TrackJoint,
   type TrackPoint,
-} from '@chalkline/shared';
-
+} from '../track';
 import { toStage, type PictureBox } from './framing';
 import type { Motion } from './motion';
 

@@ -1,4 +1,4 @@
-import type { RepFeedback } from '@chalkline/shared';
+import type { RepFeedback } from '../report';
 
 /** A rep is shown from its set-up, since hips can shoot up before the bar moves. */
 const SET_UP_SECONDS = 0.4;

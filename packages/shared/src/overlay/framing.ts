@@ -1,9 +1,10 @@
-import { TRACK_SCALE, type RepFeedback, type Track, type TrackPoint } from '@chalkline/shared';
+import type { RepFeedback } from '../report';
+import { TRACK_SCALE, type Track, type TrackPoint } from '../track';
 import { clamp } from 'es-toolkit';
 
 import { repAt } from './rep-times';
 
-/** Where the whole picture lies on the square stage, in points. It may overhang the stage. */
+/** Where the whole picture lies on the stage. It may overhang the stage. */
 export interface PictureBox {
   left: number;
   top: number;
@@ -11,7 +12,12 @@ export interface PictureBox {
   height: number;
 }
 
-/** x and y in points, from the stage's top left. */
+export interface StageSize {
+  width: number;
+  height: number;
+}
+
+/** x and y, from the stage's top left. */
 export type StagePoint = [number, number];
 
 /** Along one side of the picture, in picture heights. */
@@ -30,18 +36,22 @@ const TIGHTEST_CROP = 0.6;
 export function frameLifter(
   { aspectRatio, frames }: Track,
   reps: RepFeedback[],
-  stageSize: number,
+  stage: StageSize,
 ): PictureBox {
   // Outside the reps, the lifter walks right up to the phone.
   const lifting = frames.filter(({ seconds }) => repAt(reps, seconds));
   const points = lifting.flatMap(({ joints, bar }) => [...joints, bar]).filter((p) => p !== null);
   const { across, down } = extentsOf(points, aspectRatio);
   const tightest = TIGHTEST_CROP * Math.min(aspectRatio, 1);
-  const height = stageSize / Math.max(across.to - across.from, down.to - down.from, tightest);
+  const height = Math.min(
+    stage.width /
+      Math.max(across.to - across.from, tightest * Math.min(stage.width / stage.height, 1)),
+    stage.height / Math.max(down.to - down.from, tightest),
+  );
   const width = height * aspectRatio;
   return {
-    left: offsetToCentre(middleOf(across) * height, width, stageSize),
-    top: offsetToCentre(middleOf(down) * height, height, stageSize),
+    left: offsetToCentre(middleOf(across) * height, width, stage.width),
+    top: offsetToCentre(middleOf(down) * height, height, stage.height),
     width,
     height,
   };

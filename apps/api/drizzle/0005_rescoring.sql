@@ -1,0 +1,1 @@
+ALTER TABLE "lifts" ADD COLUMN "rescoring" boolean DEFAULT false NOT NULL;
