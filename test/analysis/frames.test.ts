@@ -1,16 +1,15 @@
-import { probeVideo } from '@chalkline/analysis/video';
-import { mean } from '@chalkline/shared';
+import { probeVideo, turned } from '@chalkline/analysis/video';
 import { expect, onTestFinished, test } from 'vitest';
 import { measureCameraDrift } from '../../packages/analysis/src/tracking/camera';
 import { FrameStore } from '../../packages/analysis/src/video/frame-store';
 import { setDisplayMatrix } from '../support/video-formats';
-import { aVideo, ffmpeg } from '../support/videos';
+import { aVideo, ffmpeg, meanDifference, ODD_COLOUR_TAGS, turnedQuarter } from '../support/videos';
 
 /** A still, blotchy wall, a little larger than the frames that are kept. */
 const WALL = '-f lavfi -i color=gray:size=54x96:duration=2,noise=alls=99,scale=540:960';
 
-async function framesOf(path) {
-  const frames = await FrameStore.open(path, await probeVideo(path));
+async function framesOf(path, turnDegrees = 0) {
+  const frames = await FrameStore.open(path, turned(await probeVideo(path), turnDegrees));
   onTestFinished(() => frames.close());
   return frames;
 }
@@ -28,8 +27,27 @@ test.each([
   const ours = await (await framesOf(marked)).frameAt(0);
   const theirs = await (await framesOf(played)).frameAt(0);
 
-  const differences = Array.from(ours.pixels, (value, at) => Math.abs(value - theirs.pixels[at]));
-  expect(mean(differences)).toBeLessThan(1);
+  expect(meanDifference(ours.pixels, theirs.pixels)).toBeLessThan(1);
+});
+
+test.each([
+  [90, 'transpose=clock'],
+  [180, 'hflip,vflip'],
+  [270, 'transpose=cclock'],
+])('a further turn of %i degrees is clockwise', async (degrees, filter) => {
+  const marked = await turnedQuarter(await aVideo());
+  const played = await ffmpeg(`-i ${marked} -vf ${filter} -crf 0`);
+
+  const ours = await (await framesOf(marked, degrees)).frameAt(0);
+  const theirs = await (await framesOf(played)).frameAt(0);
+
+  expect(meanDifference(ours.pixels, theirs.pixels)).toBeLessThan(1);
+});
+
+test.each(ODD_COLOUR_TAGS)('a video tagged with %s is read', async (tag) => {
+  const frames = await framesOf(await aVideo({ options: `-bsf:v h264_metadata=${tag}` }));
+
+  expect(await frames.timesBetween(0, 1)).toHaveLength(10);
 });
 
 test('sixty frames a second are thinned to fifteen', async () => {

@@ -1,4 +1,4 @@
-import { stat, truncate, writeFile } from 'node:fs/promises';
+import { readFile, stat, truncate, writeFile } from 'node:fs/promises';
 import { probeVideo } from '@chalkline/analysis/video';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { aVideo, ffmpeg, scratchPath, turnedQuarter } from '../support/videos';
@@ -9,9 +9,23 @@ async function aFileOf(text) {
   return path;
 }
 
+function twoFramesOf(size, rate) {
+  return ffmpeg(`-f lavfi -i color=size=${size}:rate=${rate} -frames:v 2 -preset ultrafast`);
+}
+
 async function cutInHalf(path) {
   await truncate(path, Math.floor((await stat(path)).size / 2));
   return path;
+}
+
+async function withUnknownCodec(path) {
+  return aFileOf(Buffer.from((await readFile(path, 'latin1')).replaceAll('avc', 'xyz'), 'latin1'));
+}
+
+/** As a broken download leaves it: the full length, with only the start filled in. */
+async function mostlyZeros(path) {
+  const bytes = await readFile(path);
+  return aFileOf(bytes.fill(0, Math.floor(bytes.length / 3)));
 }
 
 test('a video gives its length and size', async () => {
@@ -21,7 +35,7 @@ test('a video gives its length and size', async () => {
     durationSeconds: expect.closeTo(2),
     width: 90,
     height: 160,
-    isHdr: false,
+    hdr: null,
   });
 });
 
@@ -52,7 +66,16 @@ test('a clip trimmed without re-encoding is as long as what plays', async () => 
 test("an iPhone's HLG counts as HDR", async () => {
   const path = await aVideo({ options: '-vf setparams=color_trc=arib-std-b67' });
 
-  expect((await probeVideo(path)).isHdr).toBe(true);
+  expect((await probeVideo(path)).hdr).toBe('hlg');
+});
+
+test.each([
+  ['4096x2160', 60],
+  ['1920x1080', 240],
+])('%s at %i frames a second is accepted', async (size, rate) => {
+  const video = await probeVideo(await twoFramesOf(size, rate));
+
+  expect(video.framesPerSecond).toBeCloseTo(rate, 0);
 });
 
 test.each([
@@ -70,14 +93,26 @@ test.each([
     async () => cutInHalf(await aVideo({ seconds: 3, extension: 'webm' })),
     'cut short',
   ],
+  ['an unknown codec', async () => withUnknownCodec(await aVideo()), 'damaged'],
+  [
+    'an MP4 of mostly zeros',
+    async () => mostlyZeros(await aVideo({ seconds: 5, options: '-movflags +faststart' })),
+    'damaged',
+  ],
+  [
+    'a WebM of mostly zeros',
+    async () => mostlyZeros(await aVideo({ seconds: 3, extension: 'webm' })),
+    'damaged',
+  ],
+  [
+    '4K at 120 frames a second',
+    () => twoFramesOf('3840x2160', 120),
+    'lower resolution or frame rate',
+  ],
   ['sound alone', () => ffmpeg('-f lavfi -i sine=duration=1'), 'no picture'],
   ['one frame', () => aVideo({ options: '-frames:v 1' }), 'single picture'],
   ['a frame wider than 4K', () => aVideo({ size: '5000x16' }), 'larger than 4K'],
-  [
-    'an 8K frame',
-    () => ffmpeg('-f lavfi -i color=size=7680x4320 -frames:v 2 -preset ultrafast'),
-    'larger than 4K',
-  ],
+  ['an 8K frame', () => twoFramesOf('7680x4320', 10), 'larger than 4K'],
   [
     'an HLS playlist',
     async () =>

@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { mean } from 'es-toolkit';
 import { execa } from 'execa';
 import { afterAll } from 'vitest';
 
@@ -48,4 +49,23 @@ export async function inspect(path: string) {
 export async function turnedQuarter(path: string) {
   await setDisplayMatrix(path, [0, 1, -1, 0]);
   return path;
+}
+
+/** Options of the `h264_metadata` filter: reserved values, and a matrix that no camera uses. */
+export const ODD_COLOUR_TAGS = [
+  'matrix_coefficients=3',
+  'matrix_coefficients=8',
+  'colour_primaries=3:transfer_characteristics=3',
+  'colour_primaries=0:transfer_characteristics=0',
+];
+
+/** The red, green and blue bytes of one frame, as a player shows it. */
+export async function pixelsOf(path: string, seconds = 0) {
+  const { stdout } = await execa({ encoding: 'buffer', stripFinalNewline: false })`ffmpeg -v error
+    -ss ${seconds} -i ${path} -frames:v 1 -pix_fmt rgb24 -f rawvideo -`;
+  return stdout;
+}
+
+export function meanDifference(a: Uint8Array, b: Uint8Array) {
+  return mean(Array.from(a, (value, at) => Math.abs(value - (b[at] ?? NaN))));
 }

@@ -1,10 +1,10 @@
 import { createWriteStream } from 'node:fs';
 import { execa } from 'execa';
 import type { Size } from '../geometry';
-import { isRefusal, safeInputArguments } from './ffmpeg';
-import { uprightFilters } from './orientation';
+import { isRefusal } from './ffmpeg';
 import type { VideoInfo } from './probe';
 import { UnreadableVideoError } from './unreadable';
+import { probedInputArguments, scaledEvenly, uprightFrameFilters } from './upright-frames';
 
 /** Enough to time a fast pull, and it divides a camera's 30 or 60 evenly. */
 export const KEPT_FRAMES_PER_SECOND = 15;
@@ -24,10 +24,8 @@ export interface Decoder {
   stop(): Promise<void>;
 }
 
-export function keptSize({ width, height }: Size): Size {
-  const scale = Math.sqrt(KEPT_PIXELS / (width * height));
-  const toEven = (side: number): number => 2 * Math.max(1, Math.round((side * scale) / 2));
-  return { width: toEven(width), height: toEven(height) };
+export function keptSize(size: Size): Size {
+  return scaledEvenly(size, Math.sqrt(KEPT_PIXELS / (size.width * size.height)));
 }
 
 /**
@@ -82,9 +80,7 @@ function decodingArguments(path: string, video: VideoInfo): string[] {
   return [
     ...['-v', 'error', '-threads', DECODING_THREADS, '-filter_threads', '1'],
     ...(video.framesPerSecond >= FRAMES_TO_SPARE ? ['-skip_frame', 'noref'] : []),
-    // Turning a frame costs far less once it has been chosen and made small.
-    '-noautorotate',
-    ...safeInputArguments(path),
+    ...probedInputArguments(path, video),
     ...['-map', '0:V:0', '-vf', filtersFor(video).join(',')],
     ...['-fps_mode', 'passthrough', '-enc_time_base', '1:1000', '-c:v', 'rawvideo'],
     ...['-f', 'tee', `${frames}|${milliseconds}`],
@@ -92,16 +88,8 @@ function decodingArguments(path: string, video: VideoInfo): string[] {
 }
 
 function filtersFor(video: VideoInfo): string[] {
-  const { width, height } = keptSize(video);
-  const storedSize = video.orientation.swapsAxes ? `${height}:${width}` : `${width}:${height}`;
   // The fifth keeps a slot's edge clear of the moments at which a camera's frames fall.
   const slotOf = (time: string): string => `floor(${time}*${KEPT_FRAMES_PER_SECOND}+0.2)`;
-  return [
-    // The sound may start first. Our times, and the playback copy's, count from the first frame.
-    'setpts=PTS-STARTPTS',
-    `select='isnan(prev_selected_t)+gt(${slotOf('t')},${slotOf('prev_selected_t')})'`,
-    `scale=${storedSize}:flags=bilinear:out_range=tv`,
-    'format=yuv420p',
-    ...uprightFilters(video.orientation),
-  ];
+  const isFirstInSlot = `gt(${slotOf('t')},${slotOf('prev_selected_t')})`;
+  return [...uprightFrameFilters(video, keptSize(video), isFirstInSlot), 'format=yuv420p'];
 }

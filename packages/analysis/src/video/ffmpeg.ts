@@ -3,15 +3,18 @@ import { ExecaError } from 'execa';
 /** The longer side of the widest 4K format. */
 export const MAX_FRAME_SIDE = 4096;
 
+/** A little over 4K at 60 frames a second, and over 1080p at 240. */
+export const MAX_PIXELS_PER_SECOND = 600_000_000;
+
 /**
  * How ffmpeg or ffprobe opens an upload. It may be read only as MP4, MOV or WebM, and only from
  * disk, so a playlist in disguise can open nothing else and a giant frame cannot fill the memory.
  */
-export function safeInputArguments(path: string): string[] {
+export function safeInputArguments(path: string, maxPixels = MAX_FRAME_SIDE ** 2): string[] {
   return [
     ...['-format_whitelist', 'mov,matroska'],
     ...['-protocol_whitelist', 'file'],
-    ...['-max_pixels', String(MAX_FRAME_SIDE ** 2)],
+    ...['-max_pixels', String(maxPixels)],
     ...['-i', `file:${path}`],
   ];
 }

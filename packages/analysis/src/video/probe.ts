@@ -1,100 +1,106 @@
-import { execa } from 'execa';
-import { z } from 'zod';
+import { sumBy, uniq, windowed } from 'es-toolkit';
 import type { Size } from '../geometry';
-import { isRefusal, MAX_FRAME_SIDE, safeInputArguments } from './ffmpeg';
+import { colourRepairOf, type ColourRepair } from './colour-tags';
+import { MAX_FRAME_SIDE, MAX_PIXELS_PER_SECOND } from './ffmpeg';
+import { listVideo, MAX_PACKETS, type Packet, type Stream } from './listing';
 import { orientationOf, type Orientation } from './orientation';
-import { UnreadableVideoError, whyUnopenable } from './unreadable';
+import { hasZeroedFrames, UnreadableVideoError } from './unreadable';
 
 /** The size is that of the picture as a player shows it: upright, with square pixels. */
 export interface VideoInfo extends Size {
+  /** The file's own time for its first frame. Everywhere else, times count from that frame. */
+  startSeconds: number;
   durationSeconds: number;
   framesPerSecond: number;
-  isHdr: boolean;
+  /** Null for ordinary colour. */
+  hdr: 'hlg' | 'pq' | null;
   orientation: Orientation;
+  encoding: Encoding;
+  colourRepair: ColourRepair;
 }
 
-/** More than the longest allowed clip holds at 240 frames a second. Reading stops here. */
-const MAX_FRAMES = 20_000;
-const TIMEOUT_MS = 30_000;
-const HDR_TRANSFERS = ['arib-std-b67', 'smpte2084'];
+/** How the frames are stored. The names are ffprobe's. */
+export interface Encoding {
+  codec: string;
+  profile: string;
+  pixelFormat: string;
+  hasSquarePixels: boolean;
+  isInterlaced: boolean;
+  /** A clip trimmed on a phone keeps frames from beyond the cut, flagged to be discarded. */
+  hasHiddenFrames: boolean;
+  bitsPerSecond: number;
+  longestKeyframeGapSeconds: number;
+}
 
-/** What the MP4 and WebM readers log when a file ends before its frames do. */
-const CUT_SHORT = /partial file|ended prematurely/;
-
-const ENTRIES = [
-  'stream=width,height,sample_aspect_ratio,color_transfer',
-  'stream_side_data=displaymatrix',
-  'packet=pts_time,flags',
-];
-
-const streamSchema = z.object({
-  width: z.number().default(0),
-  height: z.number().default(0),
-  sample_aspect_ratio: z.string().default('1:1'),
-  color_transfer: z.string().default('unknown'),
-  side_data_list: z.array(z.object({ displaymatrix: z.string().optional() })).default([]),
-});
-type Stream = z.infer<typeof streamSchema>;
-
-const listingSchema = z.object({
-  streams: z.array(streamSchema).default([]),
-  packets: z
-    .array(z.object({ pts_time: z.coerce.number().default(0), flags: z.string() }))
-    .default([]),
-});
-type Listing = z.infer<typeof listingSchema>;
+const HDR_TRANSFERS: Record<string, VideoInfo['hdr']> = { 'arib-std-b67': 'hlg', smpte2084: 'pq' };
 
 /** Throws `UnreadableVideoError` for a file that is no usable video. */
 export async function probeVideo(path: string): Promise<VideoInfo> {
-  const { streams, packets } = await listVideo(path);
+  const { streams, packets, library_versions: libraries } = await listVideo(path);
   const [stream] = streams;
-  // A clip trimmed on a phone keeps frames from beyond the cut, flagged to be discarded.
-  const shown = packets.filter(({ flags }) => !flags.includes('D'));
-  const times = [...new Set(shown.map((packet) => packet.pts_time))];
+  const times = uniq(packets.filter((packet) => !isHidden(packet)).map(timeOf));
 
   if (!stream) throw new UnreadableVideoError('noPicture');
-  if (Math.max(stream.width, stream.height) > MAX_FRAME_SIDE) {
-    throw new UnreadableVideoError('hugeFrame');
-  }
-  if (stream.width * stream.height * times.length === 0) throw new UnreadableVideoError('damaged');
+  const { width, height } = stream;
+  if (Math.max(width, height) > MAX_FRAME_SIDE) throw new UnreadableVideoError('hugeFrame');
+  const isBlank = width * height * times.length === 0 || stream.pix_fmt === 'unknown';
+  if (isBlank || (await hasZeroedFrames(path, packets))) throw new UnreadableVideoError('damaged');
   if (times.length === 1) throw new UnreadableVideoError('stillPicture');
-  if (packets.length >= MAX_FRAMES) throw new UnreadableVideoError('tooLong');
+  const timing = timingOf(times);
+  if (width * height * timing.framesPerSecond > MAX_PIXELS_PER_SECOND) {
+    throw new UnreadableVideoError('tooManyPixels');
+  }
+  if (packets.length >= MAX_PACKETS) throw new UnreadableVideoError('tooLong');
 
-  return { ...pictureOf(stream), ...timingOf(times) };
+  return {
+    ...pictureOf(stream),
+    ...timing,
+    hdr: HDR_TRANSFERS[stream.color_transfer] ?? null,
+    encoding: encodingOf(stream, packets, timing),
+    colourRepair: colourRepairOf(stream, libraries),
+  };
 }
 
-async function listVideo(path: string): Promise<Listing> {
-  const options = [
-    ...['-v', 'error', '-of', 'json', '-select_streams', 'V:0'],
-    ...['-show_entries', ENTRIES.join(':'), '-read_intervals', `%+#${MAX_FRAMES}`],
-  ];
-  const { stdout, stderr } = await execa('ffprobe', [...options, ...safeInputArguments(path)], {
-    timeout: TIMEOUT_MS,
-  }).catch(async (error: unknown) => {
-    if (!isRefusal(error)) throw error;
-    throw new UnreadableVideoError(await whyUnopenable(path, error.message), { cause: error });
-  });
-  if (CUT_SHORT.test(stderr)) throw new UnreadableVideoError('damaged');
-  return listingSchema.parse(JSON.parse(stdout));
-}
+const timeOf = (packet: Packet): number => packet.pts_time;
+const isHidden = (packet: Packet): boolean => packet.flags.includes('D');
+const isKeyframe = (packet: Packet): boolean => packet.flags.includes('K');
 
-function pictureOf(stream: Stream): Omit<VideoInfo, keyof Timing> {
+function pictureOf(stream: Stream): Size & { orientation: Orientation } {
   const matrix = stream.side_data_list.find((data) => data.displaymatrix)?.displaymatrix;
   const orientation = orientationOf(matrix);
-  const [pixelWidth, pixelHeight] = stream.sample_aspect_ratio.split(':').map(Number);
-  const stretch = pixelWidth && pixelHeight ? pixelWidth / pixelHeight : 1;
-  const [width, height] = [Math.round(stream.width * stretch), stream.height];
+  const [width, height] = [Math.round(stream.width * pixelAspectOf(stream)), stream.height];
   return {
     ...(orientation.swapsAxes ? { width: height, height: width } : { width, height }),
-    isHdr: HDR_TRANSFERS.includes(stream.color_transfer),
     orientation,
   };
 }
 
-type Timing = Pick<VideoInfo, 'durationSeconds' | 'framesPerSecond'>;
+function pixelAspectOf(stream: Stream): number {
+  const [width, height] = stream.sample_aspect_ratio.split(':').map(Number);
+  return width && height ? width / height : 1;
+}
+
+type Timing = Pick<VideoInfo, 'startSeconds' | 'durationSeconds' | 'framesPerSecond'>;
 
 /** From the frames themselves: a header can lie, and a browser's WebM has none. */
 function timingOf(times: number[]): Timing {
-  const framesPerSecond = (times.length - 1) / (Math.max(...times) - Math.min(...times));
-  return { durationSeconds: times.length / framesPerSecond, framesPerSecond };
+  const startSeconds = Math.min(...times);
+  const framesPerSecond = (times.length - 1) / (Math.max(...times) - startSeconds);
+  return { startSeconds, durationSeconds: times.length / framesPerSecond, framesPerSecond };
+}
+
+function encodingOf(stream: Stream, packets: Packet[], timing: Timing): Encoding {
+  const { startSeconds, durationSeconds } = timing;
+  const keyframes = packets.filter(isKeyframe).map(timeOf);
+  const gaps = windowed([startSeconds, ...keyframes, startSeconds + durationSeconds], 2);
+  return {
+    codec: stream.codec_name,
+    profile: stream.profile,
+    pixelFormat: stream.pix_fmt,
+    hasSquarePixels: pixelAspectOf(stream) === 1,
+    isInterlaced: stream.field_order !== 'progressive',
+    hasHiddenFrames: packets.some(isHidden),
+    bitsPerSecond: (8 * sumBy(packets, (packet) => packet.size)) / durationSeconds,
+    longestKeyframeGapSeconds: Math.max(...gaps.map(([from = 0, to = 0]) => to - from)),
+  };
 }

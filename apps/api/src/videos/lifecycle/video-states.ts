@@ -172,6 +172,7 @@ export class VideoStates {
     const status = result.report.errorReason === null ? 'analysed' : 'failed';
     await addAnalysis(tx, lift.id, result, this.clock.now());
     await updateLift(tx, lift.id, { status }, this.clock.now());
-    await this.jobs.enqueue(tx, COPY_QUEUE, { videoKey: lift.videoKey }, COPY_TIMING);
+    const copy = { videoKey: lift.videoKey, turnDegrees: result.uprightTurnDegrees };
+    await this.jobs.enqueue(tx, COPY_QUEUE, copy, COPY_TIMING);
   }
 }

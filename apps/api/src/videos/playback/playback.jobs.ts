@@ -1,4 +1,5 @@
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import { z } from 'zod';
 
 import { Database } from '../../infrastructure/database/database';
 import { SETTINGS } from '../../infrastructure/dependencies';
@@ -12,6 +13,8 @@ import { writePlaybackCopy } from './playback-copy';
 
 /** These stretch over about a day, which gives someone time to free a full disk. */
 const MAX_ATTEMPTS = 15;
+
+const copyJobSchema = z.object({ turnDegrees: z.number().optional() });
 
 /** Makes the copy of each video that is kept. */
 @Injectable()
@@ -40,11 +43,10 @@ export class PlaybackJobs implements OnModuleInit {
 
     const copyName = this.media.newWorkName();
     try {
-      await writePlaybackCopy(
-        this.media.workPath(lift.videoKey),
-        this.media.workPath(copyName),
-        job.signal,
-      );
+      await writePlaybackCopy(this.media.workPath(lift.videoKey), this.media.workPath(copyName), {
+        ...copyJobSchema.parse(job.data),
+        signal: job.signal,
+      });
       await this.states.storeCopy(lift, copyName);
     } catch (error) {
       // Deleting a lift takes its original away, and leaves nothing to try again.
