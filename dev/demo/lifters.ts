@@ -10,7 +10,7 @@ export interface DemoLifter {
   /** The gaps between sessions, repeated. */
   restDays: number[];
   /** How each filmed top set looked, newest first. */
-  videos: Omit<DrawingOptions, 'reps'>[];
+  videos: (Omit<DrawingOptions, 'reps'> & { sessionsAgo?: number })[];
 }
 
 export const DEMO_LIFTER: DemoLifter = {
@@ -21,11 +21,16 @@ export const DEMO_LIFTER: DemoLifter = {
   weeksTrained: 52,
   restDays: [3, 4, 3, 2, 5, 4, 3, 4, 7],
   videos: [
-    { faults: { 'rounded-back': [0, 0, 0, 0.7, 1] }, speedLossPercent: 28 },
-    { faults: { 'rounded-back': 0.8 }, speedLossPercent: 20 },
-    { faults: { 'lean-back': 0.8 }, speedLossPercent: 15 },
-    { faults: { 'early-hip-rise': 1 }, speedLossPercent: 20 },
-    { faults: { 'rounded-back': 1, 'bar-drift': 0.7 }, speedLossPercent: 25 },
+    { speedMps: 0.46, faults: { 'rounded-back': [0, 0, 0, 0.7, 1] }, speedLossPercent: 28 },
+    { sessionsAgo: 6, speedMps: 0.39, faults: { 'rounded-back': 0.8 }, speedLossPercent: 20 },
+    { sessionsAgo: 12, speedMps: 0.27, faults: { 'lean-back': 0.8 } },
+    { sessionsAgo: 16, speedMps: 0.37, faults: { 'early-hip-rise': 1 }, speedLossPercent: 20 },
+    {
+      sessionsAgo: 20,
+      speedMps: 0.41,
+      faults: { 'rounded-back': 1, 'bar-drift': 0.7 },
+      speedLossPercent: 25,
+    },
   ],
 };
 

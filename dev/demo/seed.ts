@@ -11,8 +11,6 @@ import { drawLifterVideo, type DrawingOptions } from '../drawn-lifter';
 import { DEMO_LIFTER, RIVALS, type DemoLifter } from './lifters';
 import { trainingOf } from './training';
 
-const SESSIONS_PER_VIDEO = 5;
-
 interface SetToFilm {
   userId: string;
   liftId: string;
@@ -63,8 +61,8 @@ async function seedLog(
     .get(LifterChanges)
     .apply({ userId, kind: 'lifts' }, (tx) => addLifts(tx, userId, sessions.flat(), now));
 
-  return videos.flatMap((video, index) => {
-    const topSet = sessions[index * SESSIONS_PER_VIDEO]?.[0];
+  return videos.flatMap(({ sessionsAgo = 0, ...video }) => {
+    const topSet = sessions[sessionsAgo]?.find((set) => !set.warmUp);
     return topSet ? { userId, liftId: topSet.id, video: { ...video, reps: topSet.reps } } : [];
   });
 }

@@ -5,13 +5,13 @@ import { subDays, subMinutes } from 'date-fns';
 
 import type { DemoLifter } from './lifters';
 
-/** A repeating wave of sessions: each one's reps, share of the lifter's max, and number of sets. */
-const WAVE = [
-  { reps: 5, share: 0.86, sets: 3 },
-  { reps: 3, share: 0.88, sets: 2 },
-  { reps: 1, share: 0.97, sets: 1 },
-  { reps: 5, share: 0.82, sets: 4 },
-  { reps: 3, share: 0.87, sets: 3 },
+/** `share` is of the lifter's max on the day. */
+type PlannedSet = Pick<NewLift, 'reps' | 'variant' | 'rpe' | 'warmUp'> & { share: number };
+
+const WARM_UPS: PlannedSet[] = [
+  { share: 0.31, reps: 5, warmUp: true },
+  { share: 0.52, reps: 3, warmUp: true },
+  { share: 0.72, reps: 2, warmUp: true },
 ];
 
 const GAIN_PER_DAY = 0.0006;
@@ -19,25 +19,54 @@ const BACK_OFF_SHARE = 0.9;
 const PLATE_STEP_KG = 2.5;
 const MINUTES_BETWEEN_SETS = 4;
 
-/** A lifter's sessions, newest first and ending today, each with its top set first. */
+/** A repeating wave of sessions. */
+const WAVE: PlannedSet[][] = [
+  workUpTo({ share: 0.86, reps: 5, rpe: 9 }, 2),
+  [
+    ...workUpTo({ share: 0.88, reps: 3, rpe: 8 }, 2),
+    ...times(3, { share: 0.6, reps: 8, variant: 'romanian' }),
+  ],
+  [
+    ...workUpTo({ share: 0.97, reps: 1, rpe: 9.5 }, 0),
+    ...times(2, { share: 0.9, reps: 6, variant: 'trap-bar' }),
+  ],
+  workUpTo({ share: 0.76, reps: 8, rpe: 8.5 }, 2),
+  workUpTo({ share: 0.92, reps: 2, rpe: 8.5, variant: 'sumo' }, 2),
+];
+
+/** A lifter's sessions, newest first and ending today. */
 export function trainingOf(lifter: DemoLifter, now: Date): NewLift[][] {
   const sessions: NewLift[][] = [];
   const [wave, rests] = [repeat(WAVE), repeat(lifter.restDays)];
   for (let daysAgo = 0; daysAgo < lifter.weeksTrained * 7; daysAgo += rests.next().value) {
-    const { reps, share, sets } = wave.next().value;
-    const topKg = lifter.maxKg * (1 - GAIN_PER_DAY * daysAgo) * share;
+    const plan = wave.next().value;
+    const maxKg = lifter.maxKg * (1 - GAIN_PER_DAY * daysAgo);
     const end = subDays(now, daysAgo);
     sessions.push(
-      Array.from({ length: sets }, (_, set) => ({
+      plan.map(({ share, ...set }, index) => ({
+        ...set,
         id: randomUUID(),
         performedAt: localDay(end),
-        createdAt: subMinutes(end, (sets - set) * MINUTES_BETWEEN_SETS).toISOString(),
-        weightKg: loadable(set === 0 ? topKg : topKg * BACK_OFF_SHARE),
-        reps,
+        createdAt: subMinutes(end, (plan.length - 1 - index) * MINUTES_BETWEEN_SETS).toISOString(),
+        weightKg: loadable(maxKg * share),
       })),
     );
   }
   return sessions;
+}
+
+/** Warm-ups, the top set, then lighter sets of the same reps. */
+function workUpTo(topSet: PlannedSet, backOffSets: number): PlannedSet[] {
+  const { share, reps, variant } = topSet;
+  return [
+    ...WARM_UPS.map((warmUp) => ({ ...warmUp, variant })),
+    topSet,
+    ...times(backOffSets, { share: share * BACK_OFF_SHARE, reps, variant }),
+  ];
+}
+
+function times(count: number, set: PlannedSet): PlannedSet[] {
+  return Array.from({ length: count }, () => set);
 }
 
 function loadable(weightKg: number): number {

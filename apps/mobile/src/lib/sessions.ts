@@ -1,7 +1,16 @@
-import type { Day, Lift } from '@chalkline/shared';
-import { isHeavier, isSameWeight } from '@chalkline/shared';
+import {
+  hasHigherEstimate,
+  isDeadlift,
+  isHeavier,
+  isSameWeight,
+  recordGroupOf,
+  type Day,
+  type Lift,
+  type WeightAndReps,
+} from '@chalkline/shared';
+import { sumBy } from 'es-toolkit';
 
-type SessionSet = Pick<Lift, 'performedAt' | 'weightKg' | 'reps' | 'est1rmKg' | 'formScore'>;
+export type SessionSet = Pick<Lift, 'performedAt' | 'weightKg' | 'reps' | 'variant' | 'warmUp'>;
 
 /** One day's sets, in the order that they were lifted. */
 export interface Session<T> {
@@ -12,8 +21,6 @@ export interface Session<T> {
 export interface SessionSummary<T> {
   topSet: T;
   bestEstimate: T;
-  /** Its `formScore` is null where no set was analysed. */
-  bestForm: T;
 }
 
 /** Takes a log that runs newest first, and gives its sessions newest first. */
@@ -30,21 +37,28 @@ export function groupSessions<T extends SessionSet>(lifts: readonly T[]): Sessio
   return sessions;
 }
 
-export function summariseSession<T extends SessionSet>({ sets }: Session<T>): SessionSummary<T> {
-  return {
-    topSet: topSetOf(sets),
-    bestEstimate: bestOf(sets, (set, other) => isHeavier(set.est1rmKg, other.est1rmKg)),
-    bestForm: bestOf(sets, (set, other) => (set.formScore ?? -1) > (other.formScore ?? -1)),
-  };
+/** Of the day's deadlifts, or else of its first variant. Null for a day of warm-ups alone. */
+export function summariseSession<T extends SessionSet>(
+  session: Session<T>,
+): SessionSummary<T> | null {
+  const working = session.sets.filter((set) => !set.warmUp);
+  const lead = working.find((set) => isDeadlift(set.variant)) ?? working[0];
+  if (!lead) return null;
+  const sets = working.filter((set) => recordGroupOf(set.variant) === recordGroupOf(lead.variant));
+  return { topSet: topSetOf(sets), bestEstimate: bestOf(sets, hasHigherEstimate) };
 }
 
 /** The heaviest of one or more sets, then the one with most reps. */
-export function topSetOf<T extends Pick<Lift, 'weightKg' | 'reps'>>(sets: readonly T[]): T {
+export function topSetOf<T extends WeightAndReps>(sets: readonly T[]): T {
   return bestOf(sets, (set, other) =>
     isSameWeight(set.weightKg, other.weightKg)
       ? set.reps > other.reps
       : isHeavier(set.weightKg, other.weightKg),
   );
+}
+
+export function workingVolumeKg(sets: readonly Pick<Lift, 'volumeKg' | 'warmUp'>[]): number {
+  return sumBy(sets, (set) => (set.warmUp ? 0 : set.volumeKg));
 }
 
 function bestOf<T>(sets: readonly T[], beats: (set: T, other: T) => boolean): T {

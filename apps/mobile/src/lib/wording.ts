@@ -1,4 +1,4 @@
-import { dayToDate, formatValue, type Day } from '@chalkline/shared';
+import { dayToDate, formatValue, VARIANT_NAMES, type Day, type Lift } from '@chalkline/shared';
 import { format } from 'date-fns';
 
 import { shiftDay } from './progress';
@@ -17,6 +17,20 @@ export function formatWeekday(day: Day): string {
 export function formatRecentDay(day: Day, today: Day, pattern: string): string {
   if (day === today) return 'Today';
   return day === shiftDay(today, -1) ? 'Yesterday' : format(dayToDate(day), pattern);
+}
+
+/** Such as "January 2027". */
+export function formatMonth(day: Day): string {
+  return format(dayToDate(day), 'MMMM yyyy');
+}
+
+/** What sets a set apart from a plain one, such as ["Sumo", "RPE 8"]. */
+export function setDetails(set: Pick<Lift, 'variant' | 'rpe' | 'warmUp'>): string[] {
+  return [
+    set.variant === 'conventional' ? null : VARIANT_NAMES[set.variant],
+    set.rpe === null ? null : `RPE ${set.rpe}`,
+    set.warmUp ? 'Warm-up' : null,
+  ].filter((detail) => detail !== null);
 }
 
 /** Such as "1 set" or "1,200 sets". */

@@ -1,7 +1,8 @@
 import { dark, light } from './palettes';
 
-/** WCAG's level AA for text of any size. */
+/** WCAG's level AA for text of any size, and for shapes. */
 const MIN_CONTRAST = 4.5;
+const MIN_SHAPE_CONTRAST = 3;
 
 /** WCAG's relative luminance of `#RRGGBB`. */
 function luminance(colour) {
@@ -33,6 +34,10 @@ describe.each(Object.entries({ dark, light }))('in the %s palette', (_, palette)
 
   test.each(tones)('the %s tint carries its own colour and the plain ones', (tone) => {
     expect(tooFaint([tone, 'text', 'neutral', 'muted'], palette.tint[tone])).toEqual([]);
+  });
+
+  test.each(tones)('a %s ring or bar stands out from its card', (tone) => {
+    expect(contrast(palette.fill[tone], palette.card)).toBeGreaterThan(MIN_SHAPE_CONTRAST);
   });
 
   test("the main action's label can be read", () => {

@@ -17,7 +17,19 @@ export interface Palette extends Record<Ink, string> {
   scrim: string;
   /** The ground behind each tone's own text or icon. */
   tint: Record<Tone, string>;
+  /** Rings, bars and dots. They need less contrast than text, so on white they stay bright. */
+  fill: Record<Tone, string>;
 }
+
+const DARK_TONES: Record<Tone, string> = {
+  neutral: '#C4C7CB',
+  accent: '#CDF545',
+  record: '#F6C744',
+  good: '#5FD37A',
+  fair: '#F59B42',
+  poor: '#FF7B7B',
+  danger: '#FF7B7B',
+};
 
 export const dark: Palette = {
   canvas: '#000000',
@@ -30,13 +42,8 @@ export const dark: Palette = {
   text: '#F6F6F2',
   muted: '#9CA0A6',
   onAction: '#111603',
-  neutral: '#C4C7CB',
-  accent: '#CDF545',
-  record: '#F6C744',
-  good: '#5FD37A',
-  fair: '#F59B42',
-  poor: '#FF7B7B',
-  danger: '#FF7B7B',
+  ...DARK_TONES,
+  fill: DARK_TONES,
   tint: {
     neutral: '#28292B',
     accent: '#2C3417',
@@ -49,29 +56,38 @@ export const dark: Palette = {
 };
 
 export const light: Palette = {
-  canvas: '#F3F3F0',
+  canvas: '#F4F4F2',
   card: '#FFFFFF',
-  well: '#E7E7E3',
+  well: '#E9E9E6',
   divider: '#DADAD5',
   outline: '#8A8C90',
-  action: '#C2EC33',
+  action: '#446B08',
   scrim: 'rgba(0, 0, 0, 0.45)',
   text: '#131415',
   muted: '#5F6267',
-  onAction: '#111603',
+  onAction: '#FFFFFF',
   neutral: '#45484C',
-  accent: '#4A6A00',
-  record: '#7A5A00',
-  good: '#17703A',
-  fair: '#9C4A00',
+  accent: '#446B08',
+  record: '#826200',
+  good: '#15753B',
+  fair: '#A05500',
   poor: '#B8232B',
   danger: '#B8232B',
+  fill: {
+    neutral: '#6B6F74',
+    accent: '#446B08',
+    record: '#BA8C00',
+    good: '#1F9D50',
+    fair: '#DB7A00',
+    poor: '#DC3B42',
+    danger: '#DC3B42',
+  },
   tint: {
-    neutral: '#E7E7E3',
-    accent: '#E9F6C2',
-    record: '#FBEFC6',
+    neutral: '#E9E9E6',
+    accent: '#E4EED3',
+    record: '#FCEFBE',
     good: '#DCF2E2',
-    fair: '#FCE8D3',
+    fair: '#FFE7BF',
     poor: '#FBE3E3',
     danger: '#FBE3E3',
   },

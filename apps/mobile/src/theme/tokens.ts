@@ -9,9 +9,6 @@ export const HAIRLINE = StyleSheet.hairlineWidth;
 /** The smallest target that a thumb hits reliably. */
 export const TOUCH_TARGET = 44;
 
-/** Left under a list, so that its last row can scroll clear of a floating button. */
-export const FLOATING_BUTTON_ROOM = 96;
-
 /** Short enough that no animation keeps a lifter waiting. */
 export const MOTION_MS = 180;
 

@@ -1,13 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  analyseNextAs,
   createTestDevice,
   expectOnServer,
   findRow,
+  fixedAnalysis,
   openApp,
   openLog,
   press,
   restartApp,
+  sampleVideoPath,
   saveSet,
   signInAgain,
   signUpLifter,
@@ -95,4 +98,53 @@ test('a queue that cannot be read just now is left alone until it can', async ()
   await press('Try again');
 
   expect(await findRow(/^100 kg × 5/)).toBeVisible();
+});
+
+test('warm-ups are folded away until they are asked for', async () => {
+  await openLog([{ weightKg: 60, warmUp: true }, { weightKg: 100, warmUp: true }, {}]);
+  await findRow(/^140 kg × 5/);
+  expect(screen.queryByText('60 kg × 5')).toBeNull();
+
+  await press('2 warm-ups to 100 kg');
+
+  expect(await findRow('60 kg × 5, Warm-up')).toBeVisible();
+});
+
+test('a heavier trap-bar set does not become the headline', async () => {
+  await openLog([
+    { weightKg: 255, reps: 6, variant: 'trap-bar' },
+    { weightKg: 252.5, reps: 1 },
+  ]);
+
+  expect(screen.getByText('From 252.5 kg × 1 on 1 Apr 2025')).toBeVisible();
+});
+
+describe('with a filmed set', () => {
+  async function openWithAnalysis(analysis) {
+    const lifter = await signUpLifter();
+    await lifter.saveLift({ weightKg: 200 });
+    const { id } = await lifter.saveLift({ weightKg: 140 });
+    await analyseNextAs(lifter, analysis);
+    await lifter.upload(id, sampleVideoPath);
+    await lifter.waitForResult(id);
+    await openApp({ lifter });
+  }
+
+  test('Log can show filmed sets only', async () => {
+    await openWithAnalysis(fixedAnalysis(5));
+
+    await press('Filmed sets only', 'checkbox');
+
+    await screen.findByText('1 filmed set');
+    expect(screen.getAllByRole('button', { name: /kg × 5/ })).toHaveLength(1);
+  });
+
+  test.each([
+    [5, 'No score'],
+    [0, 'Missed attempt'],
+  ])('an analysis of %i reps that gave no score reads "%s"', async (detectedReps, mark) => {
+    await openWithAnalysis(fixedAnalysis(5, { overall: null, detectedReps }));
+
+    expect(await findRow(`140 kg × 5, ${mark}`)).toBeVisible();
+  });
 });

@@ -125,3 +125,89 @@ test('discarding the form removes its video from the phone', async () => {
   await screen.findByRole('button', { name: 'New set' });
   expect(device.videoFolder.count()).toBe(0);
 });
+
+test('variant and RPE chosen offline reach the server', async () => {
+  const { lifter, device } = await openLog();
+  device.network.goOffline();
+  await enterSet('100', '8');
+
+  await press(/^Variant/);
+  await press('Romanian', 'radio');
+  await press(/^Effort/);
+  await press('RPE 7.5', 'radio');
+  await press('Save set');
+  device.network.goOnline();
+
+  await expectOnServer(lifter, [{ variant: 'romanian', rpe: 7.5 }]);
+});
+
+test('Edit can turn a record into a warm-up', async () => {
+  const { lifter } = await openLog([{ rpe: 8 }]);
+  await press(/^140 kg × 5/);
+  await press('Edit');
+
+  await press('Warm-up', 'checkbox');
+  await press('Save changes');
+
+  await expectOnServer(lifter, [{ warmUp: true, rpe: 8, isPrWeight: false }]);
+});
+
+test("last time's session is repeated in two taps a set", async () => {
+  const lastTime = [
+    { weightKg: 60, reps: 5, warmUp: true },
+    { weightKg: 180, reps: 3, warmUp: false },
+    { weightKg: 100, reps: 8, variant: 'romanian' },
+  ];
+  const { lifter } = await openLog(lastTime);
+
+  for (const save of ['Save warm-up', 'Save set', 'Save set']) {
+    await press('New set');
+    await press(save);
+  }
+
+  await expectOnServer(lifter, [...lastTime, ...lastTime].reverse());
+});
+
+test('a chip fills the form with its set', async () => {
+  const romanian = { weightKg: 100, reps: 8, variant: 'romanian' };
+  const { lifter } = await openLog([{}, romanian]);
+  await press('New set');
+
+  await press(/^Last time, 100 kg × 8/);
+  await press('Save set');
+
+  await expectOnServer(lifter, [romanian, romanian, {}]);
+});
+
+test('the plates for each side follow the weight', async () => {
+  await openLog([], { unit: 'lb' });
+
+  await enterSet('370', '1');
+
+  expect(await screen.findByText('3 × 45 + 25 + 2.5')).toBeVisible();
+});
+
+describe('a back-dated set', () => {
+  async function saveBackDated() {
+    const { lifter } = await openLog([{ weightKg: 200 }]);
+    await enterSet('100', '5');
+    await press(/^Date/);
+    await fillIn('Day', '2025-03-09');
+    await press('Save set');
+    return lifter;
+  }
+
+  test('is confirmed with its day', async () => {
+    await saveBackDated();
+
+    expect(await screen.findByText('Saved 100 kg × 5 to Sun 9 Mar 2025')).toBeOnTheScreen();
+  });
+
+  test('leaves its day chosen for the next', async () => {
+    const lifter = await saveBackDated();
+
+    await saveSet('110', '5');
+
+    await expectOnServer(lifter, [{}, { weightKg: 110, performedAt: '2025-03-09' }, {}]);
+  });
+});

@@ -223,3 +223,45 @@ test('a log that did not load can be tried again', async () => {
 
   expect(await screen.findByText('700 kg this week')).toBeVisible();
 });
+
+test('a variant has a strength chart of its own', async () => {
+  await openProgress([
+    { weightKg: 200, reps: 1 },
+    { weightKg: 255, reps: 1, variant: 'trap-bar' },
+  ]);
+  await findChart(/highest 200 kg/);
+
+  await press('Trap bar', 'radio');
+
+  expect(await findChart(/highest 255 kg/)).toBeVisible();
+});
+
+test('weekly volume counts every variant, and no warm-up', async () => {
+  await openProgress([{ warmUp: true }, {}, { weightKg: 100, reps: 1, variant: 'romanian' }]);
+
+  expect(await screen.findByText('800 kg this week')).toBeVisible();
+});
+
+test("where a bar is several weeks, the card gives that bar's value", async () => {
+  await openProgress([{ ago: 500 }, { ago: 7, weightKg: 200 }, { weightKg: 100 }]);
+
+  await press('All time', 'radio');
+
+  expect(await screen.findByText('750 kg a week, last 2 weeks')).toBeVisible();
+});
+
+test("a heatmap's day opens its sets", async () => {
+  await openProgress([{ ago: 1, weightKg: 120 }, { weightKg: 150 }]);
+  await readBack(/^Sets on each day/, 2);
+
+  await press('Open these sets');
+
+  expect(await screen.findByRole('button', { name: /kg × 5/ })).toHaveTextContent(/120 kg × 5/);
+});
+
+test('speed against load reads the fastest rep of a filmed set', async () => {
+  const fastestMps = Math.max(...fixedAnalysis(5).report.reps.map((rep) => rep.meanSpeedMps));
+  await openProgress([{ score: 80 }]);
+
+  expect(await screen.findByText(`${fastestMps.toFixed(2)} m/s, fastest rep`)).toBeVisible();
+});

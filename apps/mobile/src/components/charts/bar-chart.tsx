@@ -4,8 +4,9 @@ import { Rect } from 'react-native-svg';
 import { dayNumber, type DaySpan } from '@/lib/progress';
 import { usePalette } from '@/theme';
 
+import { DateAxis } from './axes';
 import { steppingProps, type Cursor } from './cursor';
-import { usePlot, type Plot } from './plot';
+import { dayValues, usePlot, type Plot } from './plot';
 import { PlotFrame } from './plot-frame';
 
 /** Every week that a year can touch, which is also as many as a narrow phone can tell apart. */
@@ -39,7 +40,10 @@ interface BarChartProps {
 /** Totals over time. The bar being read, or else the latest, takes the accent. */
 export function BarChart({ label, span, bars, cursor }: BarChartProps): ReactNode {
   const palette = usePalette();
-  const plot = usePlot(span, [0, Math.max(LOWEST_TOP, ...bars.map(({ value }) => value))]);
+  const plot = usePlot(dayValues(span), [
+    0,
+    Math.max(LOWEST_TOP, ...bars.map(({ value }) => value)),
+  ]);
   const latest = bars.length - 1;
 
   function read(touch: { x: number }): void {
@@ -50,6 +54,7 @@ export function BarChart({ label, span, bars, cursor }: BarChartProps): ReactNod
 
   return (
     <PlotFrame plot={plot} onRead={read} {...steppingProps(label, cursor, bars.length)}>
+      <DateAxis plot={plot} span={span} />
       {bars.map((bar, index) => (
         <Rect
           key={bar.from}

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { Circle } from 'react-native-svg';
 
-import { dark, usePalette, type Ink } from '@/theme';
+import { usePalette, type Tone } from '@/theme';
 
 export const DOT_RADIUS = 3.5;
+const HALO_RADIUS = 9;
 
 export interface DotStyle {
-  ink: Ink;
+  tone: Tone;
   hollow?: boolean;
   radius?: number;
 }
@@ -16,9 +17,19 @@ interface DotProps extends DotStyle {
   y: number;
 }
 
-/** The light palette's inks look alike at this size, so the fill is always the bright one. */
-export function Dot({ x, y, ink, hollow = false, radius = DOT_RADIUS }: DotProps): ReactNode {
-  const palette = usePalette();
-  const fill = hollow ? palette.card : dark[ink];
-  return <Circle cx={x} cy={y} r={radius} fill={fill} stroke={palette[ink]} strokeWidth={1.25} />;
+export function Dot({ x, y, tone, hollow = false, radius = DOT_RADIUS }: DotProps): ReactNode {
+  const { card, fill } = usePalette();
+  const inside = hollow ? card : fill[tone];
+  return <Circle cx={x} cy={y} r={radius} fill={inside} stroke={fill[tone]} strokeWidth={1.25} />;
+}
+
+/** The dot that a chart's card is describing. */
+export function CurrentDot(dot: DotProps): ReactNode {
+  const { fill } = usePalette();
+  return (
+    <>
+      <Circle cx={dot.x} cy={dot.y} r={HALO_RADIUS} fill={fill[dot.tone]} fillOpacity={0.3} />
+      <Dot {...dot} />
+    </>
+  );
 }

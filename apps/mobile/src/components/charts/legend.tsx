@@ -3,18 +3,32 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { Text } from '@/components/ui';
-import { space, usePalette, type Ink } from '@/theme';
+import { space, usePalette, type Tone } from '@/theme';
 
 import { Dot, type DotStyle } from './dot';
 
 export const SWATCH = 12;
 
+interface LegendProps {
+  /** Says what a crowded chart leaves out. */
+  note?: string | false;
+}
+
 /** Explains a chart's marks to the eye. A screen reader hears each reading in words. */
-export function Legend({ children }: PropsWithChildren): ReactNode {
+export function Legend({ note, children }: PropsWithChildren<LegendProps>): ReactNode {
   return (
-    <View aria-hidden style={styles.legend}>
-      {children}
-    </View>
+    <>
+      {children && (
+        <View aria-hidden style={styles.legend}>
+          {children}
+        </View>
+      )}
+      {note && (
+        <Text variant="caption" ink="muted">
+          {note}
+        </Text>
+      )}
+    </>
   );
 }
 
@@ -40,11 +54,17 @@ export function LegendDot({ label, ...dot }: DotStyle & { label: string }): Reac
   );
 }
 
-export function LegendLine({ label, ink }: { label: string; ink: Ink }): ReactNode {
+export function LegendLine({ label, tone }: { label: string; tone: Tone }): ReactNode {
   const palette = usePalette();
   return (
     <LegendItem label={label}>
-      <Line x2={SWATCH} y1={SWATCH / 2} y2={SWATCH / 2} stroke={palette[ink]} strokeWidth={2} />
+      <Line
+        x2={SWATCH}
+        y1={SWATCH / 2}
+        y2={SWATCH / 2}
+        stroke={palette.fill[tone]}
+        strokeWidth={2}
+      />
     </LegendItem>
   );
 }

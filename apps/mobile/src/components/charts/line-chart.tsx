@@ -1,12 +1,13 @@
 import { area } from 'd3-shape';
 import type { ReactNode } from 'react';
-import { Circle, G, Line, Path } from 'react-native-svg';
+import { G, Line, Path } from 'react-native-svg';
 
 import type { DaySpan } from '@/lib/progress';
-import { usePalette, type Ink } from '@/theme';
+import { usePalette, type Tone } from '@/theme';
 
+import { DateAxis } from './axes';
 import { steppingProps, type Cursor } from './cursor';
-import { Dot, DOT_RADIUS } from './dot';
+import { CurrentDot, Dot, DOT_RADIUS } from './dot';
 import {
   nearestIndex,
   placePoints,
@@ -15,11 +16,11 @@ import {
   type LinePoint,
   type PlacedPoint,
 } from './line-layout';
-import { usePlot, type Plot } from './plot';
+import { dayValues, usePlot, type Plot } from './plot';
 import { PlotFrame } from './plot-frame';
 
-/** As many as a narrow phone can tell apart, and enough for every day of three months. */
-export const MAX_LINE_POINTS = 120;
+/** Enough for every day of a year, so that only a longer range is ever thinned. */
+export const MAX_LINE_POINTS = 367;
 
 /** More dots than this would bury the line, so they shrink. */
 const MANY_DOTS = 30;
@@ -28,10 +29,8 @@ const SMALL_DOT_RADIUS = 2;
 /** Any closer, and two dots read as one. */
 const CLOSEST_DOTS = 5;
 
-const HALO_RADIUS = 8;
-
 interface LineStyle {
-  ink: Ink;
+  tone: Tone;
   /** Tints the area under the line. */
   filled?: boolean;
 }
@@ -56,7 +55,7 @@ export function LineChart({
   ...style
 }: LineChartProps): ReactNode {
   const palette = usePalette();
-  const plot = usePlot(span, values);
+  const plot = usePlot(dayValues(span), values);
   const placed = placePoints(points, plot);
   const current = placed.at(cursor.index ?? -1);
 
@@ -66,12 +65,13 @@ export function LineChart({
       onRead={(touch) => cursor.moveTo(nearestIndex(placed, touch))}
       {...steppingProps(label, cursor, points.length)}
     >
+      <DateAxis plot={plot} span={span} />
       {current && cursor.index !== null && (
         <Line x1={current.x} x2={current.x} y1={0} y2={plot.bottom} stroke={palette.outline} />
       )}
       <Trace plot={plot} points={placed} {...style} />
       <Dots points={placed} />
-      {current && <CurrentDot point={current} lineInk={style.ink} />}
+      {current && <CurrentDot x={current.x} y={current.y} tone={style.tone} {...current.dot} />}
     </PlotFrame>
   );
 }
@@ -80,10 +80,10 @@ export function LineChart({
 function Trace({
   plot,
   points,
-  ink,
+  tone,
   filled = false,
 }: LineStyle & { plot: Plot; points: PlacedPoint[] }): ReactNode {
-  const colour = usePalette()[ink];
+  const colour = usePalette().fill[tone];
   const areaUnder = area<PlacedPoint>()
     .defined(({ lineValue }) => lineValue !== null)
     .x(({ x }) => x)
@@ -108,16 +108,5 @@ function Dots({ points }: { points: PlacedPoint[] }): ReactNode {
   const radius = dotted.length > MANY_DOTS ? SMALL_DOT_RADIUS : DOT_RADIUS;
   return uncrowded(dotted, CLOSEST_DOTS).map(
     ({ x, y, dot }) => dot && <Dot key={x} x={x} y={y} radius={radius} {...dot} />,
-  );
-}
-
-function CurrentDot({ point, lineInk }: { point: PlacedPoint; lineInk: Ink }): ReactNode {
-  const palette = usePalette();
-  const dot = point.dot ?? { ink: lineInk };
-  return (
-    <>
-      <Circle cx={point.x} cy={point.y} r={HALO_RADIUS} fill={palette[dot.ink]} fillOpacity={0.3} />
-      <Dot x={point.x} y={point.y} {...dot} />
-    </>
   );
 }

@@ -3,7 +3,7 @@ import { View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
-import { DateAxis, ValueAxis } from './axes';
+import { ValueAxis } from './axes';
 import type { Plot } from './plot';
 
 /** How far a finger travels before its direction says whether it reads the chart or scrolls. */
@@ -14,7 +14,7 @@ interface PlotFrameProps extends ViewProps {
   onRead: (touch: { x: number; y: number }) => void;
 }
 
-/** A chart's axes and touch. A tap, hold or sideways drag reads it; other drags are the page's. */
+/** A chart's grid and touch. A tap, hold or sideways drag reads it; other drags are the page's. */
 export function PlotFrame({
   plot,
   onRead,
@@ -34,7 +34,6 @@ export function PlotFrame({
       <View {...props}>
         <Svg width={plot.width} height={plot.height}>
           <ValueAxis plot={plot} />
-          <DateAxis plot={plot} />
           {children}
         </Svg>
       </View>

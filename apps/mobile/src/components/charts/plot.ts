@@ -7,11 +7,11 @@ import { space } from '@/theme';
 const HEIGHT = 176;
 
 /** Room for the axes' labels, and for a dot that sits on an edge. */
-const MARGIN = { top: 10, right: 8, bottom: 24, left: 32 };
+const MARGIN = { top: 10, right: 10, bottom: 24, left: 32 };
 
 const VALUE_TICKS = 3;
 
-/** Where days and values fall in a chart, in points. */
+/** Where values fall in a chart, in points. */
 export interface Plot {
   width: number;
   height: number;
@@ -19,8 +19,6 @@ export interface Plot {
   right: number;
   top: number;
   bottom: number;
-  span: DaySpan;
-  /** Takes a day number. A fraction moves on through that day. */
   x: ScaleLinear<number, number>;
   y: ScaleLinear<number, number>;
   valueTicks: number[];
@@ -32,14 +30,19 @@ function useChartWidth(): number {
   return useWindowDimensions().width - marginsAndPadding;
 }
 
-/** `values` are the lowest and highest to show. The axis widens them to round figures. */
-export function usePlot(span: DaySpan, values: [number, number]): Plot {
+/** A span as x values. They are day numbers, and a fraction moves on through that day. */
+export function dayValues(span: DaySpan): [number, number] {
+  return [dayNumber(span.from), dayNumber(span.to) + 1];
+}
+
+/** Takes the lowest and highest to show on each axis. The y axis widens to round numbers. */
+export function usePlot(xValues: [number, number], yValues: [number, number]): Plot {
   const width = useChartWidth();
   const { left, top } = MARGIN;
   const right = width - MARGIN.right;
   const bottom = HEIGHT - MARGIN.bottom;
-  const x = scaleLinear([dayNumber(span.from), dayNumber(span.to) + 1], [left, right]);
-  const y = scaleLinear(values, [bottom, top]).nice(VALUE_TICKS);
+  const x = scaleLinear(xValues, [left, right]);
+  const y = scaleLinear(yValues, [bottom, top]).nice(VALUE_TICKS);
   const valueTicks = y.ticks(VALUE_TICKS);
-  return { width, height: HEIGHT, left, right, top, bottom, span, x, y, valueTicks };
+  return { width, height: HEIGHT, left, right, top, bottom, x, y, valueTicks };
 }

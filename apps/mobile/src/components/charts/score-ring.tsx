@@ -34,7 +34,7 @@ export function ScoreRing({
         <Circle {...RING} stroke={palette.well} />
         <Circle
           {...RING}
-          stroke={palette[tone]}
+          stroke={palette.fill[tone]}
           strokeLinecap="round"
           strokeDasharray={[(CIRCUMFERENCE * score) / 100, CIRCUMFERENCE]}
           transform="rotate(-90 50 50)"

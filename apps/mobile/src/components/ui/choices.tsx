@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { corner, space, usePalette } from '@/theme';
 
+import { Chip } from './chip';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -24,7 +25,7 @@ interface ChoicesProps<T> {
 }
 
 /** One choice out of a few. Both shapes wrap when large text needs the room. */
-export function Choices<T extends string | number>({
+export function Choices<T extends string | number | null>({
   label,
   choices,
   value,
@@ -32,45 +33,40 @@ export function Choices<T extends string | number>({
   shape = 'segments',
 }: ChoicesProps<T>): ReactNode {
   const palette = usePalette();
-  const isChips = shape === 'chips';
-  const idleFill = isChips ? palette.well : 'transparent';
-  const chosenFill = isChips ? palette.action : palette.card;
-  const chosenInk = isChips ? 'onAction' : 'accent';
+  const Option = shape === 'chips' ? Chip : Segment;
+  const track = [styles.track, { backgroundColor: palette.well }];
 
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[
-        styles.group,
-        isChips ? styles.chips : [styles.track, { backgroundColor: palette.well }],
-      ]}
+      style={[styles.group, shape === 'chips' ? styles.chips : track]}
     >
-      {choices.map((choice) => {
-        const chosen = choice.value === value;
-        return (
-          <Touchable
-            key={choice.value}
-            role="radio"
-            aria-checked={chosen}
-            aria-label={choice.spoken ?? choice.label}
-            onPress={() => onChange(choice.value)}
-            style={[styles.target, !isChips && styles.stretched]}
-          >
-            <View
-              style={[
-                isChips ? styles.chip : styles.segment,
-                { backgroundColor: chosen ? chosenFill : idleFill },
-              ]}
-            >
-              <Text variant="smallStrong" ink={chosen ? chosenInk : 'neutral'} centred>
-                {choice.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {choices.map((choice) => (
+        <Option
+          key={choice.value}
+          role="radio"
+          aria-checked={choice.value === value}
+          aria-label={choice.spoken ?? choice.label}
+          label={choice.label}
+          highlighted={choice.value === value}
+          onPress={() => onChange(choice.value)}
+        />
+      ))}
     </View>
+  );
+}
+
+function Segment({ label, highlighted, ...props }: ComponentProps<typeof Chip>): ReactNode {
+  const palette = usePalette();
+  return (
+    <Touchable style={styles.target} {...props}>
+      <View style={[styles.segment, highlighted && { backgroundColor: palette.card }]}>
+        <Text variant="smallStrong" ink={highlighted ? 'accent' : 'neutral'} centred>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
   );
 }
 
@@ -78,8 +74,6 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap' },
   chips: { columnGap: space.sm },
   track: { paddingHorizontal: space.xs, borderRadius: corner.card },
-  target: { justifyContent: 'center', paddingVertical: space.xs },
-  stretched: { flexGrow: 1 },
-  chip: { paddingHorizontal: space.lg, paddingVertical: space.sm, borderRadius: corner.pill },
+  target: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.xs },
   segment: { paddingHorizontal: space.xs, paddingVertical: space.sm, borderRadius: corner.small },
 });

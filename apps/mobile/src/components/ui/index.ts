@@ -2,6 +2,7 @@ export * from './badge';
 export * from './button';
 export * from './button-row';
 export * from './card';
+export * from './chip';
 export * from './choices';
 export * from './form-field';
 export * from './icon';

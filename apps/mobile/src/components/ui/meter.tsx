@@ -21,7 +21,7 @@ export function Meter({ label, percent, tone = 'accent' }: MeterProps): ReactNod
       aria-valuenow={Math.round(percent)}
       style={[styles.track, { backgroundColor: palette.well }]}
     >
-      <View style={[styles.track, { width: `${percent}%`, backgroundColor: palette[tone] }]} />
+      <View style={[styles.track, { width: `${percent}%`, backgroundColor: palette.fill[tone] }]} />
     </View>
   );
 }

@@ -47,15 +47,28 @@ export function Screen({ footer, scrollRef, children }: PropsWithChildren<Screen
   );
 }
 
+interface TabScreenProps {
+  title: string;
+  /** A small control at the title's other end. */
+  action?: ReactNode;
+}
+
 /** A tab: its large title, then a list or scroll view of its own. */
-export function TabScreen({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
+export function TabScreen({
+  title,
+  action,
+  children,
+}: PropsWithChildren<TabScreenProps>): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.fill, { paddingTop: insets.top, backgroundColor: palette.canvas }]}>
-      <Text variant="title" role="heading" style={styles.title}>
-        {title}
-      </Text>
+      <View style={styles.title}>
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        {action}
+      </View>
       {children}
     </View>
   );
@@ -72,9 +85,12 @@ const styles = StyleSheet.create({
     borderTopWidth: HAIRLINE,
   },
   title: {
-    flexShrink: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: 64,
     paddingHorizontal: space.lg,
-    paddingTop: space.lg,
-    paddingBottom: space.sm,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
   },
 });

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme';
 
-/** Stats spread across a line, which wraps for large text. */
+/** Up to three stats in even columns, which wrap for large text. */
 export function StatRow({ children }: PropsWithChildren): ReactNode {
   return <View style={styles.row}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, columnGap: space.xxl },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
 });

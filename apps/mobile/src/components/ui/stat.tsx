@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import type { Ink } from '@/theme';
+import { space, type Ink } from '@/theme';
 
 import { Text } from './text';
 
@@ -27,7 +27,7 @@ export function Stat({
   centred = false,
 }: StatProps): ReactNode {
   return (
-    <View accessible style={centred && { alignItems: 'center' }}>
+    <View accessible style={centred ? styles.centred : styles.column}>
       <Text variant="label" ink={hero ? 'accent' : 'muted'}>
         {label}
       </Text>
@@ -45,3 +45,9 @@ export function Stat({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // A third of the line, so that the stats of a row stand in even columns.
+  column: { minWidth: '33.3%', paddingRight: space.md },
+  centred: { alignItems: 'center' },
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -10,7 +10,12 @@ import { Notice, type NoticeProps } from './notice';
 
 interface ToastContent extends NoticeProps {
   action?: { label: string; onPress: () => void };
+  /** Watches for the toast to become untrue. Returns how to stop watching. */
+  hideWhen?: (hide: () => void) => () => void;
 }
+
+/** Toasts stand below a screen's header, so that Back stays in reach. */
+const HEADER_ROOM = 64;
 
 const READING_MS = 4000;
 const READING_AND_ACTING_MS = 8000;
@@ -32,7 +37,7 @@ export function hideToast(): void {
 /** Mounted once, above every screen. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={{ notice: renderToast }} topOffset={insets.top + space.sm} />;
+  return <Toast config={{ notice: renderToast }} topOffset={insets.top + HEADER_ROOM} />;
 }
 
 function renderToast({ props, isVisible }: ToastConfigParams<ToastContent>): ReactNode {
@@ -40,8 +45,9 @@ function renderToast({ props, isVisible }: ToastConfigParams<ToastContent>): Rea
   return isVisible && <ToastCard {...props} />;
 }
 
-function ToastCard({ action, ...notice }: ToastContent): ReactNode {
+function ToastCard({ action, hideWhen, ...notice }: ToastContent): ReactNode {
   const palette = usePalette();
+  useEffect(() => hideWhen?.(hideToast), [hideWhen]);
   return (
     <Pressable
       accessible={false}

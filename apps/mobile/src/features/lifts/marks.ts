@@ -20,10 +20,16 @@ const STANDING_RECORD: LiftMark = {
   tone: 'record',
 };
 const BEATEN_RECORD: LiftMark = { label: 'Past PR', spoken: 'Past record' };
+const MISSED: LiftMark = {
+  label: 'Missed',
+  spoken: 'Missed attempt',
+  icon: 'close-circle-outline',
+};
+const NO_SCORE: LiftMark = { label: 'No score', icon: 'eye-off-outline' };
 export const VERIFIED = { label: 'Verified', icon: 'shield-checkmark', tone: 'accent' } as const;
 
 export function marksOf(lift: LoggedLift, holdsRecord: boolean): LiftMark[] {
-  const isRecord = lift.isPrWeight || lift.isPrE1rm;
+  const isRecord = (lift.isPrWeight || lift.isPrE1rm) && !lift.missed;
   const marks = [isRecord ? recordMark(holdsRecord) : null, sendingMark(lift), videoMark(lift)];
   return marks.filter((mark) => mark !== null);
 }
@@ -61,7 +67,8 @@ export function videoMark(lift: LoggedLift): LiftMark | null {
       return { label: 'Analysing', icon: 'scan-outline' };
     case 'analysed': {
       const score = scoreMark(lift);
-      if (!score || !lift.verified) return score;
+      if (!score) return lift.missed ? MISSED : NO_SCORE;
+      if (!lift.verified) return score;
       return { ...score, icon: VERIFIED.icon, spoken: `Verified, ${score.spoken}` };
     }
     case 'failed': {

@@ -1,4 +1,4 @@
-import { formatValue, shownTotal } from '@chalkline/shared';
+import { formatValue, shownVolume } from '@chalkline/shared';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,7 +29,7 @@ export function LifetimeTotals(): ReactNode {
       <Stat
         hero
         label="Lifetime volume"
-        value={shown(shownTotal(totals.volumeKg, unit))}
+        value={shown(shownVolume(totals.volumeKg, unit))}
         unit={unit}
         detail={detail}
       />

@@ -1,7 +1,8 @@
+import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, Stat, IconButton, Text } from '@/components/ui';
+import { Button, Card, Stat, IconButton, Text } from '@/components/ui';
 import { space } from '@/theme';
 
 import type { Readout } from './use-readout';
@@ -13,10 +14,14 @@ export function ChartCard({
   children,
 }: PropsWithChildren<{ title: string; readout: Readout }>): ReactNode {
   const isBeingRead = readout.cursor.index !== null;
+  const { link, ...reading } = readout.reading;
   return (
     <Card>
-      <Stat label={title} ink={isBeingRead ? 'accent' : 'text'} {...readout.reading} />
+      <Stat label={title} ink={isBeingRead ? 'accent' : 'text'} {...reading} />
       {children}
+      {isBeingRead && link && (
+        <Button label={link.label} kind="secondary" onPress={() => router.navigate(link.href)} />
+      )}
       {isBeingRead && (
         <IconButton
           label="Back to the current figure"

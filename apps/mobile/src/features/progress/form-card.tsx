@@ -11,6 +11,7 @@ import { countOf, formatDay } from '@/lib/wording';
 import { scoreTone } from '@/theme';
 
 import { ChartCard, PromptCard } from './chart-card';
+import { linkToSet } from './links';
 import type { RangedProps } from './ranges';
 import { useReadout, type Reading } from './use-readout';
 
@@ -28,7 +29,7 @@ export function FormCard(props: RangedProps): ReactNode {
   const prompt =
     history.form.length === 0
       ? 'Film a set from the side to start following your form.'
-      : `No sets analysed ${during}.`;
+      : `No sets scored ${during}.`;
   return (
     <PromptCard title={TITLE} prompt={prompt}>
       <Button
@@ -63,17 +64,22 @@ function FormChart({ history, span, during, unit, points, latest }: FormChartPro
         values={[Math.min(HIGHEST_FLOOR, lowest), 100]}
         points={points.map(toLinePoint)}
         cursor={readout.cursor}
-        ink="text"
+        tone="neutral"
       />
-      <Legend>
+      <Legend
+        note={
+          points.length < analysed &&
+          `Of ${countOf(analysed, 'score')}, the last of each stretch is drawn.`
+        }
+      >
         {latest.average !== null && (
-          <LegendLine label={`Average of last ${ROLLING_SCORES}`} ink="text" />
+          <LegendLine label={`Average of last ${ROLLING_SCORES}`} tone="neutral" />
         )}
-        <LegendDot label="Good" ink="good" />
-        <LegendDot label="Fair" ink="fair" />
-        <LegendDot label="Poor" ink="poor" />
+        <LegendDot label="Good" tone="good" />
+        <LegendDot label="Fair" tone="fair" />
+        <LegendDot label="Poor" tone="poor" />
         {points.some(({ lift }) => lift.partlySeen) && (
-          <LegendDot label="Partly seen" ink="neutral" hollow />
+          <LegendDot label="Partly seen" tone="neutral" hollow />
         )}
       </Legend>
     </ChartCard>
@@ -81,7 +87,7 @@ function FormChart({ history, span, during, unit, points, latest }: FormChartPro
 }
 
 function toLinePoint({ day, lift, score, average }: FormPoint): LinePoint {
-  const dot = { ink: scoreTone(score, lift.partlySeen), hollow: lift.partlySeen };
+  const dot = { tone: scoreTone(score, lift.partlySeen), hollow: lift.partlySeen };
   return { day, value: score, lineValue: average, dot };
 }
 
@@ -91,5 +97,6 @@ function describeScore({ day, lift, score, average }: FormPoint, unit: Unit): Re
     value: String(score),
     unit: lift.partlySeen ? 'out of 100, partly seen' : 'out of 100',
     detail: average === null ? source : `${source} · Average ${Math.round(average)}`,
+    link: linkToSet(lift.id),
   };
 }

@@ -12,6 +12,7 @@ import {
 import { formatWeekday, nounFor } from '@/lib/wording';
 
 import { ChartCard } from './chart-card';
+import { linkToDays } from './links';
 import { useReadout, type Reading } from './use-readout';
 
 export function FrequencyCard({ days, today }: { days: TrainingDay[]; today: Day }): ReactNode {
@@ -37,5 +38,10 @@ export function FrequencyCard({ days, today }: { days: TrainingDay[]; today: Day
 }
 
 function describeCell({ day, sets }: HeatmapDay): Reading {
-  return { value: String(sets), unit: nounFor(sets, 'set'), detail: formatWeekday(day) };
+  return {
+    value: String(sets),
+    unit: nounFor(sets, 'set'),
+    detail: formatWeekday(day),
+    link: sets > 0 ? linkToDays({ from: day, to: day }) : undefined,
+  };
 }

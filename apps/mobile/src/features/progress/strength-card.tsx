@@ -4,17 +4,18 @@ import { useMemo, type ReactNode } from 'react';
 import type { DotStyle } from '@/components/charts/dot';
 import { Legend, LegendDot, LegendLine } from '@/components/charts/legend';
 import { LineChart, MAX_LINE_POINTS } from '@/components/charts/line-chart';
-import { strengthPoints, type TrainingDay } from '@/lib/progress';
+import { strengthPoints, withinSpan, type TrainingDay } from '@/lib/progress';
 import { formatDay } from '@/lib/wording';
 
 import { ChartCard, PromptCard } from './chart-card';
+import { linkToDays } from './links';
 import type { RangedProps } from './ranges';
 import { useReadout, type Reading } from './use-readout';
 
 const TITLE = 'Estimated 1RM';
 
-const STANDING_RECORD: DotStyle = { ink: 'record', radius: 4.5 };
-const BEATEN_RECORD: DotStyle = { ink: 'record', hollow: true };
+const STANDING_RECORD: DotStyle = { tone: 'record', radius: 4.5 };
+const BEATEN_RECORD: DotStyle = { tone: 'record', hollow: true };
 
 /** Kilos or pounds of axis beyond the line, so that half a kilo never looks like a leap. */
 const HEADROOM = 3;
@@ -33,6 +34,7 @@ export function StrengthCard({ history, span, during, unit }: RangedProps): Reac
     const value = shownEstimate(day.best, unit);
     return { day: day.day, value, lineValue: value, dot: recordDot(day, history.record) };
   });
+  const trained = withinSpan(history.days, span).length;
   const low = Math.min(...points.map(({ value }) => value));
   const high = Math.max(...points.map(({ value }) => value));
 
@@ -44,11 +46,16 @@ export function StrengthCard({ history, span, during, unit }: RangedProps): Reac
         values={[Math.max(0, low - HEADROOM), high + HEADROOM]}
         points={points}
         cursor={readout.cursor}
-        ink="accent"
+        tone="accent"
         filled
       />
-      <Legend>
-        <LegendLine label="Best of the day" ink="accent" />
+      <Legend
+        note={
+          days.length < trained &&
+          `Of ${formatValue(trained)} days, the strongest of each stretch is drawn.`
+        }
+      >
+        <LegendLine label="Best of the day" tone="accent" />
         <LegendDot label="Record" {...STANDING_RECORD} />
         <LegendDot label="Beaten record" {...BEATEN_RECORD} />
       </Legend>
@@ -67,5 +74,6 @@ function describeDay({ day, best, isRecord }: TrainingDay, unit: Unit): Reading 
     value: formatValue(shownEstimate(best, unit)),
     unit,
     detail: isRecord ? `${source} · Record` : source,
+    link: linkToDays({ from: day, to: day }),
   };
 }

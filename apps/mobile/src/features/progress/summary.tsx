@@ -1,4 +1,4 @@
-import { formatEstimate, formatValue, shownEstimate, shownTotal } from '@chalkline/shared';
+import { formatEstimate, formatValue, shownEstimate, shownVolume } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,7 +18,7 @@ export function Summary(props: RangedProps): ReactNode {
       <StatRow>
         <Stat label="Sessions" value={formatValue(sessions)} />
         <Stat label="Sets" value={formatValue(sets)} />
-        <Stat label="Volume" value={formatValue(shownTotal(volumeKg, unit))} unit={unit} />
+        <Stat label="Volume" value={formatValue(shownVolume(volumeKg, unit))} unit={unit} />
       </StatRow>
     </View>
   );

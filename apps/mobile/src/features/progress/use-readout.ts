@@ -2,11 +2,14 @@ import { useState } from 'react';
 
 import type { Cursor } from '@/components/charts/cursor';
 
+import type { SetsLink } from './links';
+
 /** One figure in words, as the top of a card shows it. */
 export interface Reading {
   value: string;
   unit: string;
   detail: string;
+  link?: SetsLink;
 }
 
 export interface Readout {

@@ -1,27 +1,38 @@
-import { formatValue, fromKg, shownTotal, type Unit } from '@chalkline/shared';
+import { formatValue, formatVolume, fromKg, shownVolume, type Unit } from '@chalkline/shared';
 import { useMemo, type ReactNode } from 'react';
 
 import { BarChart, MAX_BARS } from '@/components/charts/bar-chart';
-import { Text } from '@/components/ui';
-import { meanWeeklyVolumeKg, weeklyVolume, wholeWeeks, type VolumePeriod } from '@/lib/progress';
+import { Legend } from '@/components/charts/legend';
+import {
+  meanWeeklyVolumeKg,
+  weeklyVolume,
+  wholeWeeks,
+  type TrainingDay,
+  type VolumePeriod,
+} from '@/lib/progress';
 import { formatDay } from '@/lib/wording';
 
 import { ChartCard } from './chart-card';
+import { linkToDays } from './links';
 import type { RangedProps } from './ranges';
 import { useReadout, type Reading } from './use-readout';
 
 const TITLE = 'Weekly volume';
 
-export function VolumeCard({ history: { days }, span, during, unit }: RangedProps): ReactNode {
+interface VolumeCardProps extends Omit<RangedProps, 'history'> {
+  /** Of every variant. */
+  days: TrainingDay[];
+}
+
+export function VolumeCard({ days, span, during, unit }: VolumeCardProps): ReactNode {
   const periods = useMemo(() => weeklyVolume(days, span, MAX_BARS), [days, span]);
-  const thisWeekKg = meanWeeklyVolumeKg(days, { from: span.to, to: span.to });
-  const average = Math.round(fromKg(meanWeeklyVolumeKg(days, span), unit));
+  // The card's value is always its last bar's, so that the two agree.
+  const { weeks, weeklyKg } = periods.at(-1) ?? { weeks: 1, weeklyKg: 0 };
   const readout = useReadout(periods, (period) => describePeriod(period, unit), {
-    value: formatValue(shownTotal(thisWeekKg, unit)),
-    unit: `${unit} this week`,
-    detail: `Averaging ${formatValue(average)} ${unit} a week`,
+    value: formatValue(shownVolume(weeklyKg, unit)),
+    unit: weeks === 1 ? `${unit} this week` : `${unit} a week, last ${weeks} weeks`,
+    detail: `Averaging ${formatVolume(meanWeeklyVolumeKg(days, span), unit)} a week`,
   });
-  const weeksInBar = periods.at(-1)?.weeks ?? 1;
 
   return (
     <ChartCard title={TITLE} readout={readout}>
@@ -35,18 +46,16 @@ export function VolumeCard({ history: { days }, span, during, unit }: RangedProp
         }))}
         cursor={readout.cursor}
       />
-      {weeksInBar > 1 && (
-        <Text variant="caption" ink="muted">
-          Each bar is the average of {weeksInBar} weeks.
-        </Text>
-      )}
+      <Legend note={weeks > 1 && `Each bar is the average of ${weeks} weeks.`} />
     </ChartCard>
   );
 }
 
 function describePeriod({ from, to, weeks, weeklyKg }: VolumePeriod, unit: Unit): Reading {
-  const total = shownTotal(weeklyKg, unit);
-  const detail = `${formatDay(from)} to ${formatDay(to)}`;
-  if (weeks === 1) return { value: formatValue(total), unit, detail };
-  return { value: formatValue(Math.round(total)), unit: `${unit} a week`, detail };
+  return {
+    value: formatValue(shownVolume(weeklyKg, unit)),
+    unit: weeks === 1 ? unit : `${unit} a week`,
+    detail: `${formatDay(from)} to ${formatDay(to)}`,
+    link: weeklyKg > 0 ? linkToDays({ from, to }) : undefined,
+  };
 }

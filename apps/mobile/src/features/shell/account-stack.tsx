@@ -1,7 +1,7 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
-import { LoadingState } from '@/components/ui';
+import { hideToast, LoadingState } from '@/components/ui';
 import { useProfileQuery } from '@/data/profile/use-profile';
 import { typeface } from '@/theme';
 
@@ -17,6 +17,8 @@ const HEADER: NativeStackNavigationOptions = {
 /** Setup until there is a profile, then the tabs and the screens that open above them. */
 export function AccountStack(): ReactNode {
   const { data: profile, error, refetch } = useProfileQuery();
+  // A toast about this account's sets must not outlive its sign-in.
+  useEffect(() => hideToast, []);
 
   if (profile === undefined) {
     if (!error) return <LoadingState label="Loading your account" />;
@@ -37,6 +39,8 @@ export function AccountStack(): ReactNode {
           options={{ title: 'Analysis', fullScreenGestureEnabled: false }}
         />
         <Stack.Screen name="lifts/[id]/share" options={{ title: 'Share Card' }} />
+        <Stack.Screen name="records" options={{ title: 'Records' }} />
+        <Stack.Screen name="sessions" options={{ title: 'Sets' }} />
         <Stack.Screen name="import" options={{ title: 'Import History' }} />
         <Stack.Screen name="profile/name" options={{ title: 'Name' }} />
         <Stack.Screen name="profile/bodyweight" options={{ title: 'Bodyweight' }} />

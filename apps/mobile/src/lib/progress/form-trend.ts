@@ -5,7 +5,7 @@ export const ROLLING_SCORES = 5;
 
 export type ScoredLift = Pick<
   Lift,
-  'performedAt' | 'weightKg' | 'reps' | 'formScore' | 'partlySeen'
+  'id' | 'performedAt' | 'weightKg' | 'reps' | 'formScore' | 'partlySeen'
 >;
 
 export interface FormPoint {

@@ -1,13 +1,15 @@
 import { oldestFirst, shownEstimate, type RankedLift, type Unit } from '@chalkline/shared';
 
+import { speedPoints, type SpeedPoint, type TimedLift } from './bar-speed';
 import type { DaySpan } from './day-span';
 import { formTrend, type FormPoint, type ScoredLift } from './form-trend';
 import { trainingDays, type CountedLift, type TrainingDay } from './training-days';
 
-/** A whole log as the charts read it, oldest first. A range is a slice of this. */
+/** One record group's sets as the charts read them, oldest first. A range is a slice of this. */
 export interface TrainingHistory {
   days: TrainingDay[];
   form: FormPoint[];
+  speeds: SpeedPoint[];
   /** From the first lift to the latest. */
   logged: DaySpan;
   first: TrainingDay;
@@ -16,9 +18,9 @@ export interface TrainingHistory {
   record: TrainingDay;
 }
 
-/** Null for an empty log. */
+/** Null where there is no working set. */
 export function trainingHistory(
-  lifts: readonly (RankedLift & CountedLift & ScoredLift)[],
+  lifts: readonly (RankedLift & CountedLift & ScoredLift & TimedLift)[],
 ): TrainingHistory | null {
   const inOrder = [...lifts].sort(oldestFirst);
   const days = trainingDays(inOrder);
@@ -28,7 +30,15 @@ export function trainingHistory(
   if (!first || !latest || !record) return null;
 
   const logged = { from: first.day, to: latest.day };
-  return { days, form: formTrend(inOrder), logged, first, latest, record };
+  return {
+    days,
+    form: formTrend(inOrder),
+    speeds: speedPoints(inOrder),
+    logged,
+    first,
+    latest,
+    record,
+  };
 }
 
 /**

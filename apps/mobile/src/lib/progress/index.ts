@@ -1,3 +1,4 @@
+export * from './bar-speed';
 export * from './bodyweight';
 export * from './day-span';
 export * from './form-trend';

@@ -1,6 +1,7 @@
-import { isHeavier, type Day } from '@chalkline/shared';
+import { hasHigherEstimate, type Day } from '@chalkline/shared';
+import { groupBy } from 'es-toolkit';
 
-import { dayNumber, lengthInDays, withinSpan, type DaySpan } from './day-span';
+import { dayNumber, lengthInDays, weekStart, withinSpan, type DaySpan } from './day-span';
 import type { FormPoint } from './form-trend';
 import type { TrainingDay } from './training-days';
 
@@ -10,9 +11,17 @@ export function strengthPoints(
   span: DaySpan,
   limit: number,
 ): TrainingDay[] {
-  return thin(withinSpan(days, span), span, limit, (kept, later) =>
-    isHeavier(later.best.est1rmKg, kept.best.est1rmKg) ? later : kept,
-  );
+  return thin(withinSpan(days, span), span, limit, stronger);
+}
+
+/** The strongest day of each week that was trained. */
+export function weeklyBests(days: readonly TrainingDay[]): TrainingDay[] {
+  const weeks = Object.values(groupBy(days, ({ day }) => weekStart(day)));
+  return weeks.map((week) => week.reduce(stronger));
+}
+
+function stronger(kept: TrainingDay, later: TrainingDay): TrainingDay {
+  return later.isRecord || hasHigherEstimate(later.best, kept.best) ? later : kept;
 }
 
 /** The span's analyses. Where they crowd, the later stay: keeping the best would flatter. */

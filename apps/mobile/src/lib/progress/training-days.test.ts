@@ -22,6 +22,12 @@ test('only a day that beat the best estimate is a record', () => {
   expect(days.map((day) => day.isRecord)).toEqual([true, false, true]);
 });
 
+test('a warm-up counts in no total', () => {
+  const log = aLog([{ day: '2026-05-01', warmUp: true }, { warmUp: true }, { weightKg: 150 }]);
+
+  expect(trainingTotals(trainingDays(log))).toEqual({ sessions: 1, sets: 1, volumeKg: 150 });
+});
+
 test('totals count sessions, sets and volume', () => {
   const days = trainingDays(
     aLog([

@@ -1,9 +1,9 @@
-import type { Day, Lift } from '@chalkline/shared';
-import { isHeavier } from '@chalkline/shared';
+import { hasHigherEstimate, type Day, type Lift } from '@chalkline/shared';
 import { sum } from 'es-toolkit';
 
 export type EstimatedSet = Pick<Lift, 'weightKg' | 'reps' | 'est1rmKg'>;
-export type CountedLift = EstimatedSet & Pick<Lift, 'performedAt' | 'volumeKg' | 'isPrE1rm'>;
+export type CountedLift = EstimatedSet &
+  Pick<Lift, 'performedAt' | 'volumeKg' | 'isPrE1rm' | 'warmUp'>;
 
 export interface TrainingDay {
   day: Day;
@@ -21,18 +21,19 @@ export interface TrainingTotals {
   volumeKg: number;
 }
 
-/** Sums a log that runs oldest first, so that the charts read days and not every set. */
+/** Sums the working sets of a log that runs oldest first, so that the charts read only days. */
 export function trainingDays(lifts: readonly CountedLift[]): TrainingDay[] {
   const days: TrainingDay[] = [];
   let current: TrainingDay | undefined;
   for (const lift of lifts) {
+    if (lift.warmUp) continue;
     if (current?.day !== lift.performedAt) {
       current = { day: lift.performedAt, sets: 0, volumeKg: 0, best: lift, isRecord: false };
       days.push(current);
     }
     current.sets += 1;
     current.volumeKg += lift.volumeKg;
-    if (isHeavier(lift.est1rmKg, current.best.est1rmKg)) current.best = lift;
+    if (lift.isPrE1rm || hasHigherEstimate(lift, current.best)) current.best = lift;
     if (lift.isPrE1rm) current.isRecord = true;
   }
   return days;

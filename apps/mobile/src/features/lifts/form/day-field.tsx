@@ -1,17 +1,18 @@
-import type { Day } from '@chalkline/shared';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { FieldError, Row, RowGroup } from '@/components/ui';
 import { useDevice } from '@/device/device';
+import { useToday } from '@/hooks/use-today';
 import { formatRecentDay } from '@/lib/wording';
 import { space } from '@/theme';
 
-import type { SetValues } from './set-values';
+import { dayOf, type SetValues } from './set-values';
 
-export function DayField({ today }: { today: Day }): ReactNode {
+export function DayField(): ReactNode {
   const { DayPicker } = useDevice();
+  const today = useToday();
   const [isOpen, setOpen] = useState(false);
   const {
     field: { value, onChange },
@@ -24,7 +25,7 @@ export function DayField({ today }: { today: Day }): ReactNode {
         <Row
           icon="calendar-outline"
           title="Date"
-          value={formatRecentDay(value, today, 'EEE d MMM yyyy')}
+          value={formatRecentDay(dayOf(value), today, 'EEE d MMM yyyy')}
           onPress={() => {
             Keyboard.dismiss();
             setOpen(!isOpen);
@@ -32,7 +33,7 @@ export function DayField({ today }: { today: Day }): ReactNode {
         />
         {isOpen && (
           <DayPicker
-            day={value}
+            day={dayOf(value)}
             latestDay={today}
             onChange={onChange}
             onClose={() => setOpen(false)}

@@ -7,7 +7,15 @@ import { Card, Notice } from '@/components/ui';
 import { space } from '@/theme';
 
 import { SetStats } from '../set-stats';
-import { steppedReps, steppedWeight, typedSet, WEIGHT_STEP, type SetValues } from './set-values';
+import { PlatesPerSide } from './plates-per-side';
+import {
+  steppedReps,
+  steppedWeight,
+  typedSet,
+  typedWeightKg,
+  WEIGHT_STEP,
+  type SetValues,
+} from './set-values';
 import { Stepper } from './stepper';
 
 interface LoadCardProps {
@@ -23,7 +31,7 @@ export function LoadCard({ unit, filmedKg }: LoadCardProps): ReactNode {
   const set = typedSet(weightText, repsText, unit);
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <Stepper
         name="weightKg"
         label={`Weight (${unit})`}
@@ -31,6 +39,7 @@ export function LoadCard({ unit, filmedKg }: LoadCardProps): ReactNode {
         inputMode="decimal"
         stepped={(text, direction) => steppedWeight(text, direction, unit)}
       />
+      <PlatesPerSide weightKg={typedWeightKg(weightText, unit) ?? 0} unit={unit} />
       {set && filmedKg !== undefined && isHeavier(set.weightKg, filmedKg) && (
         <Notice
           icon="shield-outline"
@@ -47,7 +56,6 @@ export function LoadCard({ unit, filmedKg }: LoadCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.lg },
   stats: {
     flexDirection: 'row',
     flexWrap: 'wrap',

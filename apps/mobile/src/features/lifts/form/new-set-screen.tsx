@@ -1,27 +1,27 @@
-import type { LiftFields } from '@chalkline/shared';
+import type { LiftFields, Unit } from '@chalkline/shared';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import type { Logbook } from '@/data/log/logbook';
 import { useLogbook } from '@/data/log/logbook-provider';
 import { useProfile } from '@/data/profile/use-profile';
-import { useDevice } from '@/device/device';
-import { useToday } from '@/hooks/use-today';
+import { likeliestSet } from '@/lib/next-set';
 
-import { showRecordBanner } from '../record-banner';
+import { chosenDay, keepChosenDay } from './chosen-day';
+import { RecentSets } from './recent-sets';
 import { SetForm } from './set-form';
-import { startingValues, unrounded } from './set-values';
+import { dayOf, startingValues, TODAY, unrounded, type SetValues } from './set-values';
+import { useAnnounceSavedSet } from './use-announce-saved-set';
 import { useDraft } from './use-draft';
 import { VideoField } from './video-field';
 
 export function NewSetScreen(): ReactNode {
   const logbook = useLogbook();
-  const { celebrate } = useDevice();
+  const announce = useAnnounceSavedSet();
   const { unit } = useProfile();
-  const today = useToday();
   const [liftId] = useState(() => randomUUID());
-  const [lastLift] = useState(() => logbook.log.getState().lifts[0]);
-  const { draft, isBlank, change, discard } = useDraft(startingValues(lastLift, today, unit));
+  const { draft, isBlank, change, discard } = useDraft(() => likeliestValues(logbook, unit));
   // The draft also holds a take that is still in Preview. This is the one the lifter has chosen.
   const [video, setVideo] = useState(draft.fileName);
 
@@ -30,25 +30,27 @@ export function NewSetScreen(): ReactNode {
     change({ fileName });
   }
 
-  function save(fields: LiftFields): Promise<void> {
-    const weightKg = lastLift
-      ? unrounded(fields.weightKg, lastLift.weightKg, draft.unit)
-      : fields.weightKg;
-    return logbook.save(liftId, { ...fields, weightKg }, video);
+  async function save(fields: LiftFields): Promise<void> {
+    const weightKg = unrounded(fields.weightKg, logbook.log.getState().lifts, draft.unit);
+    await logbook.save(liftId, { ...fields, weightKg }, video);
+    keepChosenDay(logbook, fields.performedAt === dayOf(TODAY) ? TODAY : fields.performedAt);
   }
 
   function leave(): void {
-    if (showRecordBanner(logbook.log.getState(), liftId, unit)) celebrate();
+    announce(liftId);
     if (video === null) router.back();
     else router.replace(`/lifts/${liftId}/upload`);
   }
 
+  // The warm-up flag can be filled in from last time, so the button says it.
+  const plainLabel = draft.values.warmUp ? 'Save warm-up' : 'Save set';
   return (
     <SetForm
+      header={<RecentSets unit={draft.unit} />}
       values={draft.values}
       unit={draft.unit}
       hasUnsavedWork={!isBlank}
-      saveLabel={video === null ? 'Save set' : 'Save and analyse'}
+      saveLabel={video === null ? plainLabel : 'Save and analyse'}
       save={save}
       onChange={(values) => change({ values })}
       onSaved={leave}
@@ -61,4 +63,9 @@ export function NewSetScreen(): ReactNode {
       />
     </SetForm>
   );
+}
+
+function likeliestValues(logbook: Logbook, unit: Unit): SetValues {
+  const day = chosenDay(logbook);
+  return startingValues(likeliestSet(logbook.log.getState().lifts, dayOf(day)), day, unit);
 }

@@ -9,20 +9,22 @@ import {
   type ReactNode,
 } from 'react';
 import { FormProvider, useForm, type FieldErrors } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, FormField, Screen } from '@/components/ui';
-import { useProfile } from '@/data/profile/use-profile';
 import { useDevice } from '@/device/device';
 import { DISCARD, useLeaveGuard } from '@/hooks/use-leave-guard';
-import { useToday } from '@/hooks/use-today';
+import { space } from '@/theme';
 
 import { writeToQueue } from '../write-to-queue';
 import { DayField } from './day-field';
+import { DetailsRow } from './details-row';
 import { LoadCard } from './load-card';
 import { setValuesSchema, type SetValues } from './set-values';
 
 interface SetFormProps {
+  /** Stands above the weight and reps. */
+  header?: ReactNode;
   /** What the form opens with. */
   values: SetValues;
   /** The unit that the weight is written in. The profile's can change under an open form. */
@@ -43,18 +45,15 @@ interface SetFormProps {
 /** The form of New Set and of Edit. Its children stand under the weight and reps. */
 export function SetForm({ unit, children, ...props }: PropsWithChildren<SetFormProps>): ReactNode {
   const { confirm } = useDevice();
-  const today = useToday();
   // A ref, since a second tap can come before the next render.
   const stage = useRef<'editing' | 'saving' | 'finished'>('editing');
 
   const [asOpened] = useState(props.values);
-  // A set logged further east may be dated tomorrow, and can still be edited.
-  const latestDay = asOpened.performedAt > today ? asOpened.performedAt : today;
   const [errors] = useState(() => errorsOf(props.refusal));
   const form = useForm({
     defaultValues: asOpened,
     errors,
-    resolver: zodResolver(setValuesSchema(unit, latestDay)),
+    resolver: zodResolver(setValuesSchema(unit, asOpened.performedAt)),
   });
 
   const report = useEffectEvent((values: SetValues) => {
@@ -89,9 +88,13 @@ export function SetForm({ unit, children, ...props }: PropsWithChildren<SetFormP
       <Screen
         footer={<Button label={props.saveLabel} onPress={() => void form.handleSubmit(submit)()} />}
       >
-        <LoadCard unit={unit} filmedKg={props.filmedKg} />
+        <View style={styles.set}>
+          {props.header}
+          <LoadCard unit={unit} filmedKg={props.filmedKg} />
+          <DetailsRow />
+        </View>
         {children}
-        <DayField today={today} />
+        <DayField />
         <FormField
           control={form.control}
           name="note"
@@ -115,5 +118,6 @@ function errorsOf(refusal: Refusal | null | undefined): FieldErrors<SetValues> {
 }
 
 const styles = StyleSheet.create({
+  set: { gap: space.sm },
   note: { minHeight: 72, maxHeight: 160, textAlignVertical: 'top' },
 });

@@ -1,13 +1,23 @@
 import { FUTURE_DAY_MESSAGE, PLAIN_SET } from '@chalkline/shared';
 import fc from 'fast-check';
 
-import { editBetween, setValuesSchema, steppedReps, steppedWeight, valuesOf } from './set-values';
+import {
+  editBetween,
+  setValuesSchema,
+  startingValues,
+  steppedReps,
+  steppedWeight,
+  TODAY,
+  valuesOf,
+} from './set-values';
 
-const TODAY = '2025-04-01';
-const SET = { performedAt: TODAY, weightKg: 140, reps: 5, note: null, ...PLAIN_SET };
+const SET = { performedAt: '2025-04-01', weightKg: 140, reps: 5, note: null, ...PLAIN_SET };
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(2025, 3, 1, 12) }));
+afterEach(() => jest.useRealTimers());
 
 const read = (typed, unit = 'kg') =>
-  setValuesSchema(unit, TODAY).safeParse({ ...valuesOf(SET, unit), ...typed });
+  setValuesSchema(unit, SET.performedAt).safeParse({ ...valuesOf(SET, unit), ...typed });
 
 test.each([
   ['233', 'lb'],
@@ -18,7 +28,7 @@ test.each([
 });
 
 test('a form saved as it opened changes nothing, whatever the weight and unit', () => {
-  const weights = fc.double({ min: 0.01, max: 600, noNaN: true });
+  const weights = fc.double({ min: 0.02, max: 600, noNaN: true });
 
   fc.assert(
     fc.property(weights, fc.constantFrom('kg', 'lb'), (weightKg, unit) => {
@@ -35,6 +45,21 @@ test.each(['', '0', '21', '2.5', 'five', '1e1', '0x5'])('"%s" reps are refused',
 
 test("reps can be typed in another script's digits", () => {
   expect(read({ reps: '٥' }).data.reps).toBe(5);
+});
+
+test('a form that was left open for three days saves to the day of the save', () => {
+  const values = startingValues(SET, TODAY, 'kg');
+  const schema = setValuesSchema('kg', values.performedAt);
+
+  jest.setSystemTime(new Date(2025, 3, 4, 12));
+
+  expect(schema.parse(values).performedAt).toBe('2025-04-04');
+});
+
+test('the next set keeps the variant, and not the RPE', () => {
+  const values = startingValues({ ...SET, variant: 'sumo', rpe: 9 }, TODAY, 'kg');
+
+  expect(values).toMatchObject({ variant: 'sumo', rpe: null });
 });
 
 test("a day after the phone's own today is refused", () => {

@@ -3,6 +3,7 @@ import {
   FUTURE_DAY_MESSAGE,
   LIFT_WEIGHT_RANGE,
   liftFieldsSchema,
+  localDay,
   MAX_REPS,
   noteSchema,
   PLAIN_SET,
@@ -16,12 +17,19 @@ import {
   type LiftFields,
   type Unit,
 } from '@chalkline/shared';
-import { clamp } from 'es-toolkit';
+import { clamp, pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
 /** A set as it is typed. Each text keeps the name of the field that it is read into. */
 export type SetValues = Record<'performedAt' | 'weightKg' | 'reps' | 'note', string> &
   Pick<LiftFields, 'variant' | 'rpe' | 'warmUp'>;
+
+/** The date of a form in which none was chosen. It is read on saving, so it cannot go stale. */
+export const TODAY = 'today';
+
+export function dayOf(performedAt: string): Day {
+  return performedAt === TODAY ? localDay(new Date()) : performedAt;
+}
 
 /** The smallest pair of plates in most gyms. */
 export const WEIGHT_STEP: Record<Unit, number> = { kg: 2.5, lb: 5 };
@@ -33,11 +41,16 @@ const typedRepsSchema = z
   .transform((text) => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN))
   .pipe(repsSchema);
 
-export function setValuesSchema(unit: Unit, latestDay: Day): z.ZodType<LiftFields, SetValues> {
+/** A set logged further east may be dated tomorrow, so the day it `openedOn` always passes. */
+export function setValuesSchema(unit: Unit, openedOn: string): z.ZodType<LiftFields, SetValues> {
   return liftFieldsSchema.extend({
     weightKg: typedWeightSchema(LIFT_WEIGHT_RANGE, unit),
     reps: typedRepsSchema,
-    performedAt: daySchema.refine((day) => day <= latestDay, FUTURE_DAY_MESSAGE),
+    performedAt: z
+      .string()
+      .overwrite(dayOf)
+      .pipe(daySchema)
+      .refine((day) => day <= dayOf(TODAY) || day === openedOn, FUTURE_DAY_MESSAGE),
     note: z
       .string()
       .trim()
@@ -59,10 +72,14 @@ export function valuesOf(set: LiftFields, unit: Unit): SetValues {
   };
 }
 
-/** The last set's weight and reps, so that repeating it takes two taps. */
-export function startingValues(last: LiftFields | undefined, today: Day, unit: Unit): SetValues {
-  const load = last ? valuesOf(last, unit) : { weightKg: '', reps: '5' };
-  return { ...load, ...PLAIN_SET, performedAt: today, note: '' };
+/** Another set like `like`, so that saving it takes one tap. Its effort and note are its own. */
+export function startingValues(like: LiftFields | undefined, day: string, unit: Unit): SetValues {
+  const set = like ? valuesOf(like, unit) : { weightKg: '', reps: '5', ...PLAIN_SET };
+  return { ...set, performedAt: day, rpe: null, note: '' };
+}
+
+export function typedWeightKg(text: string, unit: Unit): number | undefined {
+  return typedWeightSchema(LIFT_WEIGHT_RANGE, unit).safeParse(text).data;
 }
 
 /** The weight and reps typed so far, or null until both can be read. */
@@ -71,25 +88,21 @@ export function typedSet(
   repsText: string,
   unit: Unit,
 ): Pick<LiftFields, 'weightKg' | 'reps'> | null {
-  const weightKg = typedWeightSchema(LIFT_WEIGHT_RANGE, unit).safeParse(weightText).data;
+  const weightKg = typedWeightKg(weightText, unit);
   const reps = typedRepsSchema.safeParse(repsText).data;
   return weightKg === undefined || reps === undefined ? null : { weightKg, reps };
 }
 
-/** A weight that still reads as it did stays exact, and is not replaced by its rounded text. */
-export function unrounded(typedKg: number, beforeKg: number, unit: Unit): number {
-  return shownWeight(typedKg, unit) === shownWeight(beforeKg, unit) ? beforeKg : typedKg;
+/** A weight that reads as an earlier set's takes its exact value, and not its rounded text. */
+export function unrounded(typedKg: number, earlier: readonly LiftFields[], unit: Unit): number {
+  const shown = shownWeight(typedKg, unit);
+  return earlier.find(({ weightKg }) => shownWeight(weightKg, unit) === shown)?.weightKg ?? typedKg;
 }
 
 /** Only what the lifter changed, so that another phone's edit of another field stands. */
 export function editBetween(before: LiftFields, after: LiftFields, unit: Unit): LiftEdit {
-  const weightKg = unrounded(after.weightKg, before.weightKg, unit);
-  return {
-    ...(weightKg !== before.weightKg && { weightKg }),
-    ...(after.reps !== before.reps && { reps: after.reps }),
-    ...(after.performedAt !== before.performedAt && { performedAt: after.performedAt }),
-    ...(after.note !== before.note && { note: after.note }),
-  };
+  const exact = { ...after, weightKg: unrounded(after.weightKg, [before], unit) };
+  return pickBy(exact, (value, name) => value !== before[name]);
 }
 
 /** Stays put where a step would leave the limits. From nothing, it starts at the empty bar. */

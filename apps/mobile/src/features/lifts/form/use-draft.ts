@@ -8,7 +8,7 @@ import type { Draft } from '@/data/log/stored-queue';
 import { useProfile } from '@/data/profile/use-profile';
 import { formatWeekday } from '@/lib/wording';
 
-import type { SetValues } from './set-values';
+import { dayOf, type SetValues } from './set-values';
 
 interface KeptDraft {
   draft: Draft;
@@ -22,15 +22,17 @@ interface KeptDraft {
  * What New Set holds, kept on disk as it changes so that a killed app loses none of it. A failed
  * write is let pass: the form still has it all, and Save reports a full disk.
  */
-export function useDraft(blankValues: SetValues): KeptDraft {
+export function useDraft(blankValues: () => SetValues): KeptDraft {
   const logbook = useLogbook();
   const { unit } = useProfile();
-  const [blank] = useState<Draft>({ values: blankValues, unit, fileName: null });
+  const [blank] = useState((): Draft => ({ values: blankValues(), unit, fileName: null }));
   const [draft, setDraft] = useState(logbook.draft ?? blank);
   const isBlank = draft.fileName === null && shallow(draft.values, blank.values);
 
   useEffect(() => {
-    void Promise.allSettled([logbook.setDraft(isBlank ? undefined : draft)]);
+    // The set was lifted today, whichever day the app is next opened on.
+    const values = { ...draft.values, performedAt: dayOf(draft.values.performedAt) };
+    void Promise.allSettled([logbook.setDraft(isBlank ? undefined : { ...draft, values })]);
   }, [logbook, draft, isBlank]);
 
   return {

@@ -7,7 +7,6 @@ import { useLogbook } from '@/data/log/logbook-provider';
 import { useProfile } from '@/data/profile/use-profile';
 import { VideoSources } from '@/features/capture/video-sources';
 import { useToday } from '@/hooks/use-today';
-import { FLOATING_BUTTON_ROOM } from '@/theme';
 
 import { startingValues } from '../form/set-values';
 import { writeToQueue } from '../write-to-queue';
@@ -49,5 +48,5 @@ export function EmptyLog(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingBottom: FLOATING_BUTTON_ROOM },
+  content: { flexGrow: 1 },
 });

@@ -39,3 +39,13 @@ export function newestMonths(lifts: readonly LoggedLift[], count: number): reado
   const end = lifts.findIndex((lift) => monthKey(lift.performedAt) < monthKey(last.performedAt));
   return end < 0 ? lifts : lifts.slice(0, end);
 }
+
+export function isFilmed(lift: LoggedLift): boolean {
+  return lift.status !== 'logged';
+}
+
+/** Every set of each day that has a filmed one, so that its top set and numbering stay true. */
+export function onFilmedDays(lifts: readonly LoggedLift[]): LoggedLift[] {
+  const days = new Set(lifts.filter(isFilmed).map((lift) => lift.performedAt));
+  return lifts.filter((lift) => days.has(lift.performedAt));
+}

@@ -1,40 +1,39 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
 
-import { Button, TabScreen } from '@/components/ui';
+import { Chip, TabScreen } from '@/components/ui';
 import { useLog } from '@/data/log/use-log';
-import { corner, space } from '@/theme';
 
 import { useResumingDraft } from '../form/use-draft';
 import { LogNotLoaded } from '../log-not-loaded';
 import { EmptyLog } from './empty-log';
+import { isFilmed } from './log-items';
+import { NewSetBar } from './new-set-bar';
 import { SessionList } from './session-list';
 
 export function LogScreen(): ReactNode {
   const log = useLog();
+  const [wantsFilmed, setWantsFilmed] = useState(false);
   useResumingDraft();
+
+  const hasFilmed = log.lifts.some(isFilmed);
+  const filmedOnly = wantsFilmed && hasFilmed;
+  const filter = hasFilmed && (
+    <Chip
+      role="checkbox"
+      aria-checked={filmedOnly}
+      aria-label="Filmed sets only"
+      label="Filmed"
+      icon={filmedOnly ? 'close' : 'videocam-outline'}
+      highlighted={filmedOnly}
+      onPress={() => setWantsFilmed(!filmedOnly)}
+    />
+  );
   const withNoLifts = log.isComplete ? <EmptyLog /> : <LogNotLoaded />;
+
   return (
-    <TabScreen title="Log">
-      {log.lifts.length > 0 ? <SessionList log={log} /> : withNoLifts}
-      <Button
-        label="New set"
-        icon="add"
-        style={styles.newSet}
-        onPress={() => router.navigate('/new-set')}
-      />
+    <TabScreen title="Log" action={filter}>
+      {log.lifts.length > 0 ? <SessionList log={log} filmedOnly={filmedOnly} /> : withNoLifts}
+      <NewSetBar lastSet={log.lifts[0]} />
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  newSet: {
-    position: 'absolute',
-    right: space.lg,
-    bottom: space.lg,
-    minHeight: 56,
-    paddingRight: space.xl,
-    borderRadius: corner.pill,
-  },
-});

@@ -1,22 +1,14 @@
-import {
-  formatValue,
-  formatSet,
-  shownEstimate,
-  shownTotal,
-  shownWeight,
-  type Day,
-  type Unit,
-} from '@chalkline/shared';
-import { sum } from 'es-toolkit';
+import type { Day, Unit } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Stat, StatRow, Notice } from '@/components/ui';
+import { Notice } from '@/components/ui';
 import { useOnline } from '@/data/api/connectivity';
 import type { Log } from '@/data/log/logbook';
-import { weekStart } from '@/lib/progress';
-import { countOf, formatDay } from '@/lib/wording';
-import { scoreTone, space } from '@/theme';
+import { countOf } from '@/lib/wording';
+import { space } from '@/theme';
+
+import { Headline } from './headline';
 
 interface LogSummaryProps {
   log: Log;
@@ -24,13 +16,13 @@ interface LogSummaryProps {
   today: Day;
 }
 
-export function LogSummary(props: LogSummaryProps): ReactNode {
-  const { isComplete, unsentCount } = props.log;
+export function LogSummary({ log, unit, today }: LogSummaryProps): ReactNode {
+  const { lifts, isComplete, unsentCount } = log;
   const isOnline = useOnline();
   return (
     <View style={styles.summary}>
       {isComplete ? (
-        <Bests {...props} />
+        <Headline lifts={lifts} unit={unit} today={today} />
       ) : (
         <Notice
           icon="time-outline"
@@ -50,43 +42,6 @@ export function LogSummary(props: LogSummaryProps): ReactNode {
         />
       )}
     </View>
-  );
-}
-
-function Bests({ log: { lifts, records }, unit, today }: LogSummaryProps): ReactNode {
-  const { estimate, weight } = records;
-  if (!estimate || !weight) return null;
-
-  const monday = weekStart(today);
-  const thisWeek = lifts.filter(({ performedAt }) => performedAt >= monday);
-  const weekKg = sum(thisWeek.map(({ volumeKg }) => volumeKg));
-  const scored = lifts.find(({ formScore }) => formScore !== null);
-
-  return (
-    <>
-      <Stat
-        hero
-        label="Best estimated 1RM"
-        value={formatValue(shownEstimate(estimate, unit))}
-        unit={unit}
-        detail={`From ${formatSet(estimate, unit)} on ${formatDay(estimate.performedAt)}`}
-      />
-      <StatRow>
-        <Stat
-          label="Heaviest"
-          value={formatValue(shownWeight(weight.weightKg, unit))}
-          unit={unit}
-        />
-        <Stat label="This week" value={formatValue(shownTotal(weekKg, unit))} unit={unit} />
-        {scored && scored.formScore !== null && (
-          <Stat
-            label="Latest form"
-            value={String(scored.formScore)}
-            ink={scoreTone(scored.formScore, scored.partlySeen)}
-          />
-        )}
-      </StatRow>
-    </>
   );
 }
 

@@ -1,11 +1,13 @@
 import {
   formatEstimate,
   formatSet,
+  isDeadlift,
+  VARIANT_NAMES,
   type Day,
-  type StandingRecords,
   type Unit,
 } from '@chalkline/shared';
-import type { ReactNode } from 'react';
+import { maxBy } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, RowGroup, Text } from '@/components/ui';
@@ -15,44 +17,80 @@ import { formatRecentDay } from '@/lib/wording';
 import { space } from '@/theme';
 
 import { scoreMark } from '../marks';
-import { SetRow } from './set-row';
+import { isFilmed } from './log-items';
+import { SetRow, WarmUpsRow } from './set-row';
 
 interface SessionCardProps {
   session: Session<LoggedLift>;
-  records: StandingRecords<LoggedLift>;
+  /** The lifts that hold a record today. */
+  holderIds: Set<string>;
   unit: Unit;
   today: Day;
+  filmedOnly?: boolean;
 }
 
-export function SessionCard({ session, records, unit, today }: SessionCardProps): ReactNode {
-  const { topSet, bestEstimate, bestForm } = summariseSession(session);
-  const form = scoreMark(bestForm);
+export function SessionCard(props: SessionCardProps): ReactNode {
+  const { session, holderIds, unit, filmedOnly = false } = props;
+  // A day and not a flag, since the list reuses this card for other sessions.
+  const [unfoldedDay, setUnfoldedDay] = useState<Day | null>(null);
+  const isUnfolded = unfoldedDay === session.day;
+
+  const working = session.sets.filter((set) => !set.warmUp);
+  const listed = filmedOnly ? session.sets.filter(isFilmed) : session.sets;
+  const foldable = working.length > 0 ? listed.filter(isPlainWarmUp) : [];
+  const rows = isUnfolded ? listed : listed.filter((set) => !foldable.includes(set));
 
   return (
     <View style={styles.card}>
       <RowGroup>
-        <View accessible role="heading" style={styles.heading}>
-          <View style={styles.titleLine}>
-            <Text variant="heading">{formatRecentDay(session.day, today, 'EEE d MMM')}</Text>
-            {form && <Badge {...form} label={`Form ${form.label}`} />}
-          </View>
-          <Text variant="small" ink="muted">
-            Top set <Text variant="smallStrong">{formatSet(topSet, unit)}</Text>
-            {'  ·  '}Est.&nbsp;1RM{' '}
-            <Text variant="smallStrong">{formatEstimate(bestEstimate, unit)}</Text>
-          </Text>
-        </View>
+        <Heading {...props} />
+        {foldable.length > 0 && (
+          <WarmUpsRow
+            sets={foldable}
+            unit={unit}
+            isUnfolded={isUnfolded}
+            onPress={() => setUnfoldedDay(isUnfolded ? null : session.day)}
+          />
+        )}
         {/* Keyed by place, so that the list can reuse these rows for the next card. */}
-        {session.sets.map((lift, index) => (
+        {rows.map((lift, index) => (
           <SetRow
             key={index}
-            number={index + 1}
+            place={lift.warmUp ? 'W' : String(working.indexOf(lift) + 1)}
             lift={lift}
-            holdsRecord={lift.id === records.weight?.id || lift.id === records.estimate?.id}
+            holdsRecord={holderIds.has(lift.id)}
             unit={unit}
           />
         ))}
       </RowGroup>
+    </View>
+  );
+}
+
+/** One with a video or a refusal has something to show, so it is never folded away. */
+function isPlainWarmUp(set: LoggedLift): boolean {
+  return set.warmUp && !isFilmed(set) && !set.unsent?.refusal;
+}
+
+function Heading({ session, unit, today }: SessionCardProps): ReactNode {
+  const summary = summariseSession(session);
+  const bestForm = maxBy(session.sets, (set) => set.formScore ?? -1);
+  const form = bestForm && scoreMark(bestForm);
+
+  return (
+    <View accessible role="heading" style={styles.heading}>
+      <View style={styles.titleLine}>
+        <Text variant="heading">{formatRecentDay(session.day, today, 'EEE d MMM')}</Text>
+        {form && <Badge {...form} label={`Form ${form.label}`} />}
+      </View>
+      {summary && (
+        <Text variant="small" ink="muted">
+          {isDeadlift(summary.topSet.variant) ? 'Top set' : VARIANT_NAMES[summary.topSet.variant]}{' '}
+          <Text variant="smallStrong">{formatSet(summary.topSet, unit)}</Text>
+          {'  ·  '}Est.&nbsp;1RM{' '}
+          <Text variant="smallStrong">{formatEstimate(summary.bestEstimate, unit)}</Text>
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,8 +1,6 @@
-import { dayToDate, formatTotal, type Unit } from '@chalkline/shared';
+import { formatVolume, type Unit } from '@chalkline/shared';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
-import { format } from 'date-fns';
-import { sum } from 'es-toolkit';
 import { useNavigation, useScrollToTop } from 'expo-router';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
@@ -12,23 +10,43 @@ import type { LogResult } from '@/data/log/use-log';
 import { useProfile } from '@/data/profile/use-profile';
 import { useToday } from '@/hooks/use-today';
 import { explainError } from '@/lib/api-errors';
-import { countOf } from '@/lib/wording';
-import { FLOATING_BUTTON_ROOM, space, usePalette } from '@/theme';
+import { recordHolderIds } from '@/lib/records';
+import { workingVolumeKg } from '@/lib/sessions';
+import { countOf, formatMonth } from '@/lib/wording';
+import { space, usePalette } from '@/theme';
 
-import { logItems, newestMonths, SETS_A_PAGE, type LogItem, type MonthItem } from './log-items';
+import {
+  isFilmed,
+  logItems,
+  newestMonths,
+  onFilmedDays,
+  SETS_A_PAGE,
+  type LogItem,
+  type MonthItem,
+} from './log-items';
 import { LogSummary } from './log-summary';
 import { SessionCard } from './session-card';
 
 /** Left on, the list would hold its place by pushing a new session up out of sight. */
 const KEEP_POSITION = { disabled: true };
 
-export function SessionList({ log }: { log: LogResult }): ReactNode {
+export function SessionList({
+  log,
+  filmedOnly,
+}: {
+  log: LogResult;
+  filmedOnly: boolean;
+}): ReactNode {
   const palette = usePalette();
   const { unit } = useProfile();
   const today = useToday();
   const navigation = useNavigation();
   const [setsWanted, setSetsWanted] = useState(SETS_A_PAGE);
-  const shown = useMemo(() => newestMonths(log.lifts, setsWanted), [log.lifts, setsWanted]);
+  const shown = useMemo(
+    () => newestMonths(filmedOnly ? onFilmedDays(log.lifts) : log.lifts, setsWanted),
+    [log.lifts, filmedOnly, setsWanted],
+  );
+  const holderIds = useMemo(() => recordHolderIds(log.lifts), [log.lifts]);
   const items = useMemo(() => logItems(shown), [shown]);
   const pull = useMutation({ mutationFn: log.refresh, onError: tellOfFailedRefresh });
   const list = useRef<FlashListRef<LogItem>>(null);
@@ -41,6 +59,8 @@ export function SessionList({ log }: { log: LogResult }): ReactNode {
 
   return (
     <FlashList
+      // A new list, so that filtering starts from the top.
+      key={String(filmedOnly)}
       ref={list}
       data={items}
       keyExtractor={({ key }) => key}
@@ -49,7 +69,7 @@ export function SessionList({ log }: { log: LogResult }): ReactNode {
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={KEEP_POSITION}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={<LogSummary log={log} unit={unit} today={today} />}
+      ListHeaderComponent={filmedOnly ? null : <LogSummary log={log} unit={unit} today={today} />}
       refreshControl={
         <RefreshControl
           refreshing={pull.isPending}
@@ -59,26 +79,34 @@ export function SessionList({ log }: { log: LogResult }): ReactNode {
       }
       renderItem={({ item }) =>
         item.kind === 'month' ? (
-          <MonthHeading month={item} unit={unit} />
+          <View style={styles.month}>
+            <Section
+              title={formatMonth(item.day)}
+              aside={filmedOnly ? countFilmed(item) : totalsOf(item, unit)}
+            />
+          </View>
         ) : (
-          <SessionCard session={item.session} records={log.records} unit={unit} today={today} />
+          <SessionCard
+            session={item.session}
+            holderIds={holderIds}
+            filmedOnly={filmedOnly}
+            unit={unit}
+            today={today}
+          />
         )
       }
     />
   );
 }
 
-function MonthHeading({ month, unit }: { month: MonthItem; unit: Unit }): ReactNode {
-  const sets = month.sessions.flatMap((session) => session.sets);
-  const volume = formatTotal(sum(sets.map((set) => set.volumeKg)), unit);
-  return (
-    <View style={styles.month}>
-      <Section
-        title={format(dayToDate(month.day), 'MMMM yyyy')}
-        aside={`${countOf(month.sessions.length, 'session')} · ${volume}`}
-      />
-    </View>
-  );
+function totalsOf({ sessions }: MonthItem, unit: Unit): string {
+  const trained = sessions.filter(({ sets }) => sets.some((set) => !set.warmUp));
+  const volumeKg = workingVolumeKg(trained.flatMap(({ sets }) => sets));
+  return `${countOf(trained.length, 'session')} · ${formatVolume(volumeKg, unit)}`;
+}
+
+function countFilmed({ sessions }: MonthItem): string {
+  return countOf(sessions.flatMap(({ sets }) => sets.filter(isFilmed)).length, 'filmed set');
 }
 
 function tellOfFailedRefresh(error: Error): void {
@@ -86,6 +114,6 @@ function tellOfFailedRefresh(error: Error): void {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg, paddingBottom: FLOATING_BUTTON_ROOM },
+  content: { paddingHorizontal: space.lg },
   month: { paddingTop: space.md, paddingBottom: space.sm },
 });

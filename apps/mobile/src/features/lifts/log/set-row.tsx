@@ -1,28 +1,37 @@
-import { formatSet, type Unit } from '@chalkline/shared';
+import { formatSet, formatWeight, VARIANT_NAMES, type Unit } from '@chalkline/shared';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, Icon, Text, Touchable } from '@/components/ui';
 import { reasonOf, type LoggedLift } from '@/data/log/logged-lift';
+import { topSetOf } from '@/lib/sessions';
+import { countOf, setDetails } from '@/lib/wording';
 import { space } from '@/theme';
 
 import { marksOf } from '../marks';
 
 interface SetRowProps {
-  /** Its place in the session. */
-  number: number;
+  /** Its number among the day's working sets, or W for a warm-up. */
+  place: string;
   lift: LoggedLift;
   holdsRecord: boolean;
   unit: Unit;
 }
 
-export function SetRow({ number, lift, holdsRecord, unit }: SetRowProps): ReactNode {
+export function SetRow({ place, lift, holdsRecord, unit }: SetRowProps): ReactNode {
   const set = formatSet(lift, unit);
   const marks = marksOf(lift, holdsRecord);
   const refusal = lift.unsent?.refusal;
   const remark = refusal ? reasonOf(refusal) : lift.note;
-  const spoken = [set, ...marks.map((mark) => mark.spoken ?? mark.label), remark];
+  const variant = lift.variant === 'conventional' ? null : VARIANT_NAMES[lift.variant];
+  const subtitle = [variant, remark].filter(Boolean).join(' · ');
+  const spoken = [
+    set,
+    ...setDetails(lift),
+    ...marks.map((mark) => mark.spoken ?? mark.label),
+    remark,
+  ];
 
   return (
     <Touchable
@@ -30,25 +39,49 @@ export function SetRow({ number, lift, holdsRecord, unit }: SetRowProps): ReactN
       style={styles.row}
       onPress={() => router.navigate(`/lifts/${lift.id}`)}
     >
-      <Text variant="small" ink="muted" style={styles.number}>
-        {number}
+      <Text variant="small" ink="muted" style={styles.place}>
+        {place}
       </Text>
       <View style={styles.body}>
         <View style={styles.line}>
-          <Text variant="strong">{set}</Text>
+          <Text variant="strong">
+            {set}
+            {lift.rpe !== null && <Text variant="small" ink="muted">{`  @\u00A0${lift.rpe}`}</Text>}
+          </Text>
           <View style={styles.marks}>
             {marks.map((mark) => (
               <Badge key={mark.label} {...mark} />
             ))}
           </View>
         </View>
-        {Boolean(remark) && (
+        {subtitle !== '' && (
           <Text variant="small" ink={refusal ? 'danger' : 'muted'} numberOfLines={refusal ? 3 : 1}>
-            {remark}
+            {subtitle}
           </Text>
         )}
       </View>
       <Icon name="chevron-forward" ink="muted" size={16} />
+    </Touchable>
+  );
+}
+
+interface WarmUpsRowProps {
+  sets: LoggedLift[];
+  unit: Unit;
+  isUnfolded: boolean;
+  onPress: () => void;
+}
+
+/** Stands for a session's warm-ups, and folds or unfolds them. */
+export function WarmUpsRow({ sets, unit, isUnfolded, onPress }: WarmUpsRowProps): ReactNode {
+  const label = `${countOf(sets.length, 'warm-up')} to ${formatWeight(topSetOf(sets).weightKg, unit)}`;
+  return (
+    <Touchable aria-label={label} aria-expanded={isUnfolded} style={styles.row} onPress={onPress}>
+      <Icon name="flame-outline" ink="muted" size={16} />
+      <Text variant="small" ink="muted" style={styles.body}>
+        {label}
+      </Text>
+      <Icon name={isUnfolded ? 'chevron-up' : 'chevron-down'} ink="muted" size={16} />
     </Touchable>
   );
 }
@@ -62,7 +95,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     paddingRight: space.md,
   },
-  number: { flexShrink: 0, minWidth: space.md },
+  place: { flexShrink: 0, minWidth: space.lg },
   body: { flex: 1 },
   line: {
     flexDirection: 'row',

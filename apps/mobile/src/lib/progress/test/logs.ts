@@ -22,17 +22,22 @@ export function travelTo(zone: string) {
 /** Sets saved in the order given, with their records marked. */
 export function aLog(sets) {
   return markRecords(
-    sets.map(({ day = '2026-05-04', weightKg = 100, reps = 1, formScore = null }, index) => ({
-      id: `lift-${index}`,
-      performedAt: day,
-      createdAt: new Date(index * 1000).toISOString(),
-      weightKg,
-      reps,
-      est1rmKg: estimatedMaxKg(weightKg, reps),
-      volumeKg: volumeKg(weightKg, reps),
-      formScore,
-      partlySeen: false,
-    })),
+    sets.map(
+      ({ day = '2026-05-04', weightKg = 100, reps = 1, formScore = null, ...fields }, index) => ({
+        id: `lift-${index}`,
+        performedAt: day,
+        createdAt: new Date(index * 1000).toISOString(),
+        weightKg,
+        reps,
+        est1rmKg: estimatedMaxKg(weightKg, reps),
+        volumeKg: volumeKg(weightKg, reps),
+        formScore,
+        partlySeen: false,
+        fastestRepMps: null,
+        ...PLAIN_SET,
+        ...fields,
+      }),
+    ),
   );
 }
 
