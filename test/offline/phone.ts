@@ -80,7 +80,8 @@ export class Phone {
   }
 
   set(conditions: Partial<Phone['conditions']>) {
-    this.logbook.setConditions(Object.assign(this.conditions, conditions));
+    Object.assign(this.conditions, conditions);
+    this.data?.logbook.setConditions(this.conditions);
   }
 
   refresh() {

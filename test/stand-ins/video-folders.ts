@@ -34,5 +34,8 @@ export function createVideoFolders() {
     };
   }
 
-  return Object.assign(open, { count: () => files.length });
+  return Object.assign(open, {
+    count: () => files.length,
+    add: (file: (typeof files)[number]) => files.push(file),
+  });
 }

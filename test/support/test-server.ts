@@ -10,7 +10,7 @@ import { KeptMail } from '../stand-ins/kept-mail';
 import { SettableClock } from '../stand-ins/settable-clock';
 import { httpClient } from './http-client';
 import { signUp, type SignUpOptions } from './lifter';
-import { createTestSite } from './test-site';
+import { createTestSite, type TestSite } from './test-site';
 
 export interface TestServerOptions extends Partial<
   Pick<Dependencies, 'analyser' | 'mailer' | 'appleKeys' | 'appleUrl'>
@@ -18,6 +18,10 @@ export interface TestServerOptions extends Partial<
   settings?: Partial<Settings>;
   /** Answers the browser preview, which has another origin. */
   cors?: boolean;
+  /** A database and media folder that already hold something. */
+  site?: TestSite;
+  /** False leaves jobs in the queue until `work` is called. */
+  worker?: boolean;
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -26,9 +30,11 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export async function startTestServer({
   settings: changes,
   cors,
+  site: givenSite,
+  worker = true,
   ...dependencies
 }: TestServerOptions = {}) {
-  const [site, apple] = await Promise.all([createTestSite(), createAppleStandIn()]);
+  const [site, apple] = await Promise.all([givenSite ?? createTestSite(), createAppleStandIn()]);
   const settings = { ...readSettings(site.environment), ...changes };
   const mail = new KeptMail();
   const clock = new SettableClock();
@@ -50,12 +56,13 @@ export async function startTestServer({
   const url = await server.listen();
   // The port is known only now.
   settings.PUBLIC_URL = url;
-  await server.work();
+  if (worker) await server.work();
 
   return {
     ...site,
     url,
     app: server.app,
+    work: server.work,
     mail,
     clock,
     analyser,

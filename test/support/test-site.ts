@@ -7,6 +7,8 @@ import { createDatabase, dropDatabase, queryOnce } from '../../dev/database';
 import { APPLE_BUNDLE_ID } from '../stand-ins/apple';
 import { waitFor } from './wait-for';
 
+export type TestSite = Awaited<ReturnType<typeof createTestSite>>;
+
 /** A throwaway database and media folder, and the settings of any server that runs on them. */
 export async function createTestSite() {
   const databaseName = `chalkline_test_${randomBytes(6).toString('hex')}`;
