@@ -6,7 +6,8 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { appleId } from './apple-sign-in';
 
-const { requestAsync } = native.ExpoAppleAuthentication;
+const { requestAsync, formatFullName } = native.ExpoAppleAuthentication;
+formatFullName.mockImplementation(({ givenName, familyName }) => `${givenName} ${familyName}`);
 
 const aCredential = (fields = {}) => ({
   user: '001',
@@ -24,6 +25,22 @@ test("Apple is given the nonce's hash, and the server the nonce", async () => {
   const { nonce } = await appleId.authorise();
 
   expect(requestAsync.mock.lastCall[0].nonce).toBe(hash('sha256', nonce));
+});
+
+test('the code that lets the server revoke the sign-in is passed on', async () => {
+  requestAsync.mockResolvedValue(aCredential());
+
+  expect(await appleId.authorise()).toMatchObject({ authorizationCode: 'code' });
+});
+
+test.each([
+  ['Sam', 'Carter', 'Sam Carter'],
+  ['Alexandra', 'Featherstonehaugh', 'Alexandra'],
+  [null, null, undefined],
+])('the name %s %s is suggested as %s', async (givenName, familyName, expected) => {
+  requestAsync.mockResolvedValue(aCredential({ fullName: { givenName, familyName } }));
+
+  expect((await appleId.authorise()).name).toBe(expected);
 });
 
 test("closing Apple's sheet is no failure", async () => {

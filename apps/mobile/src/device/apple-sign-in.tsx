@@ -1,10 +1,12 @@
-import type { AppleSignIn } from '@chalkline/shared';
+import { displayNameSchema, type AppleSignIn } from '@chalkline/shared';
 import {
   AppleAuthenticationButton,
   AppleAuthenticationButtonStyle,
   AppleAuthenticationButtonType,
   AppleAuthenticationScope,
+  formatFullName,
   signInAsync,
+  type AppleAuthenticationFullName,
 } from 'expo-apple-authentication';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import type { ComponentType, ReactNode } from 'react';
@@ -19,11 +21,16 @@ export interface AppleButtonProps {
   onPress: () => void;
 }
 
+export interface AppleCredential extends AppleSignIn {
+  /** Apple gives it only the first time that a lifter signs in. */
+  name?: string;
+}
+
 export interface AppleId {
   /** Apple's own button, which its review guidelines ask for. */
   Button: ComponentType<AppleButtonProps>;
   /** Shows Apple's sheet. Null where the lifter closes it. */
-  authorise: () => Promise<AppleSignIn | null>;
+  authorise: () => Promise<AppleCredential | null>;
 }
 
 export const appleId: AppleId | null = Platform.OS === 'ios' ? { Button, authorise } : null;
@@ -41,17 +48,25 @@ function Button({ height, onPress }: AppleButtonProps): ReactNode {
   );
 }
 
-async function authorise(): Promise<AppleSignIn | null> {
+async function authorise(): Promise<AppleCredential | null> {
   // Only the hash goes into the token, so a stolen token is useless without the nonce itself.
   const nonce = randomUUID();
   try {
-    const { identityToken } = await signInAsync({
+    const { identityToken, authorizationCode, fullName } = await signInAsync({
       nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce),
-      requestedScopes: [AppleAuthenticationScope.EMAIL],
+      requestedScopes: [AppleAuthenticationScope.FULL_NAME, AppleAuthenticationScope.EMAIL],
     });
-    return identityToken === null ? null : { identityToken, nonce };
+    if (identityToken === null || authorizationCode === null) return null;
+    return { identityToken, nonce, authorizationCode, name: displayNameFrom(fullName) };
   } catch (error) {
     if (errorCodeOf(error) === 'ERR_REQUEST_CANCELED') return null;
     throw error;
   }
+}
+
+/** The whole name in its language's order or, where that is too long, the given name. */
+function displayNameFrom(fullName: AppleAuthenticationFullName | null): string | undefined {
+  if (!fullName?.givenName) return undefined;
+  const names = [formatFullName(fullName), fullName.givenName];
+  return names.find((name) => displayNameSchema.safeParse(name).success);
 }

@@ -4,11 +4,19 @@ import { signInAsync } from 'expo-apple-authentication';
 import { Button } from '@/components/ui';
 import { appleId } from '@/device/apple-sign-in';
 
-import { appleTokenWith, createTestDevice, openApp, press, signUpLifter } from '../support';
+import {
+  appleTokenWith,
+  createTestDevice,
+  openApp,
+  press,
+  restartApp,
+  signUpLifter,
+} from '../support';
 
 jest.mock('expo-apple-authentication', () => ({
   ...jest.requireActual('expo-apple-authentication'),
   signInAsync: jest.fn(),
+  formatFullName: ({ givenName, familyName }) => `${givenName} ${familyName}`,
 }));
 
 const APPLE = 'Continue with Apple';
@@ -24,6 +32,8 @@ async function openOnIphone() {
 function appleVouchesFor(claims = {}) {
   signInAsync.mockImplementation(async ({ nonce }) => ({
     identityToken: await appleTokenWith({ nonce, ...claims }),
+    authorizationCode: 'code',
+    fullName: { givenName: 'Sam', familyName: 'Carter' },
   }));
 }
 
@@ -34,6 +44,17 @@ test('a first Apple sign-in leads to Setup', async () => {
   await press(APPLE);
 
   expect(await screen.findByText('Set up your log')).toBeOnTheScreen();
+});
+
+test("Apple's name prefills Setup, also after the app has been closed", async () => {
+  appleVouchesFor();
+  const { device } = await openOnIphone();
+  await press(APPLE);
+  await screen.findByText('Set up your log');
+
+  await restartApp(device);
+
+  expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Sam Carter');
 });
 
 test('an address that Apple has verified opens the account made with that e-mail', async () => {

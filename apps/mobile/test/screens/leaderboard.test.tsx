@@ -4,7 +4,16 @@ import { Dimensions, RefreshControl } from 'react-native';
 
 import { shiftDay } from '@/lib/progress';
 
-import { createTestDevice, openApp, openTab, press, restartApp, signUpLifter } from '../support';
+import {
+  createTestDevice,
+  fillIn,
+  openApp,
+  openTab,
+  press,
+  restartApp,
+  sampleVideoPath,
+  signUpLifter,
+} from '../support';
 
 const today = localDay(new Date());
 
@@ -13,17 +22,9 @@ function setFontScale(fontScale: number) {
 }
 beforeEach(() => setFontScale(1));
 
-/** Saves the sets, and waits until the server has ranked them. */
-async function saveRanked(lifter, ...sets) {
-  for (const set of sets) await lifter.saveLift({ performedAt: today, ...set });
-  // Opting in or out is ranked before it is answered, along with all that came before.
-  const { leaderboardOptIn } = (await lifter.get('/me')).body;
-  await lifter.patch('/me', { leaderboardOptIn });
-}
-
 async function openBoardAfter(sets, profile = {}) {
   const lifter = await signUpLifter(profile);
-  await saveRanked(lifter, ...sets);
+  for (const set of sets) await lifter.saveLift({ performedAt: today, ...set });
   return { lifter, ...(await openApp({ lifter, url: '/leaderboard' })) };
 }
 
@@ -31,8 +32,10 @@ async function openBoardAfter(sets, profile = {}) {
 async function openBoardOf(rows, me = null) {
   const device = await createTestDevice();
   device.network.answerNext('GET /leaderboard', 200, { periodKey: 'all', rows, me });
-  await openApp({ lifter: await signUpLifter(), url: '/leaderboard', device });
+  return openApp({ lifter: await signUpLifter(), url: '/leaderboard', device });
 }
+
+const boardCalls = ({ network }) => network.calls.filter((call) => call === 'GET /leaderboard');
 
 function aRow(rank: number, fields = {}) {
   const lifter = { lifterId: crypto.randomUUID(), displayName: `Rival ${rank}` };
@@ -70,13 +73,32 @@ describe('the board', () => {
     await expectOwnRow('405 lb');
   });
 
-  test.each([1, 2])('gives each row’s rank, name, value and mark at text size %d', async (size) => {
-    setFontScale(size);
+  test.each([1, 2])(
+    'gives each row’s rank, name, value, set and mark at text size %d',
+    async (size) => {
+      setFontScale(size);
 
-    await openBoardOf([aRow(1, { verified: true }), aRow(2), aRow(3), aRow(4)]);
+      await openBoardOf([
+        aRow(1, { verified: true, set: { weightKg: 300, reps: 3 } }),
+        aRow(2),
+        aRow(3),
+        aRow(4),
+      ]);
 
-    expect(await screen.findByLabelText('Rank 1, Rival 1, 300 kg, verified')).toBeOnTheScreen();
-    expect(await screen.findByLabelText('Rank 4, Rival 4, 297 kg')).toBeOnTheScreen();
+      expect(
+        await screen.findByLabelText('Rank 1, Rival 1, 300 kg, from 300 kg × 3, verified'),
+      ).toBeOnTheScreen();
+      expect(await screen.findByLabelText('Rank 4, Rival 4, 297 kg')).toBeOnTheScreen();
+    },
+  );
+
+  test('shows the own row once while it is in view', async () => {
+    const me = aRow(4, { displayName: 'Sam' });
+
+    await openBoardOf([aRow(1), aRow(2), aRow(3), me], me);
+
+    await screen.findByLabelText(/^Rank 1/);
+    await waitFor(() => expect(screen.getAllByLabelText(/\(you\)/)).toHaveLength(1));
   });
 
   test('pins a lifter below the top 100 with their true rank', async () => {
@@ -95,10 +117,48 @@ describe('the board', () => {
     expect(await screen.findByText('Log a set this week to take first place.')).toBeOnTheScreen();
   });
 
+  test('shows a set that is saved from the empty board', async () => {
+    const { device } = await openBoardOf([]);
+    await press('New set');
+    await fillIn(/^Weight/, '142.5');
+    const release = device.network.holdNextReply('POST /lifts');
+    device.network.answerNext('GET /leaderboard', 200, { periodKey: 'all', rows: [], me: null });
+    await press('Save set');
+    await waitFor(() => expect(boardCalls(device)).toHaveLength(2));
+
+    release();
+
+    await expectOwnRow('142.5 kg');
+  });
+
+  test('with Verified only, ranks the filmed set and not the heavier typed one', async () => {
+    const { lifter } = await openBoardAfter([{ weightKg: 200 }]);
+    const { id } = await lifter.saveLift({ performedAt: today, weightKg: 140 });
+    await lifter.upload(id, sampleVideoPath);
+    await lifter.waitForResult(id);
+
+    fireEvent(screen.getByRole('switch', { name: 'Verified only' }), 'valueChange', true);
+
+    await expectOwnRow('140 kg, from 140 kg × 5, verified');
+  });
+
+  test('tells a capped lifter why, and to film the lift', async () => {
+    await openBoardAfter([{ weightKg: 500, reps: 20 }]);
+
+    expect(await screen.findByText('Film your 500 kg × 20 to rank it')).toBeOnTheScreen();
+    expect(screen.getByText(/833.5 kg is over 500 kg/)).toBeOnTheScreen();
+  });
+
+  test('tells a lifter with only other variants what counts', async () => {
+    await openBoardAfter([{ variant: 'trap-bar' }]);
+
+    expect(await screen.findByText(/^Log a conventional or sumo working set/)).toBeOnTheScreen();
+  });
+
   test('is refreshed by pulling it down', async () => {
     const { lifter } = await openBoardAfter([{ weightKg: 140 }]);
     await expectOwnRow('140 kg');
-    await saveRanked(lifter, { weightKg: 150 });
+    await lifter.saveLift({ performedAt: today, weightKg: 150 });
 
     fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 
@@ -112,7 +172,7 @@ describe('opting out', () => {
     await expectOwnRow('140 kg');
 
     await openTab('Profile');
-    fireEvent(await screen.findByRole('switch'), 'valueChange', false);
+    fireEvent(await screen.findByRole('switch', { name: /leaderboard/ }), 'valueChange', false);
     await openTab('Leaderboard');
 
     await screen.findByText('You are not on the leaderboard');
@@ -139,6 +199,20 @@ describe('offline', () => {
 
     await expectOwnRow('140 kg');
     expect(screen.getByText(/^Last updated \d+ \w+ at \d\d:\d\d$/)).toBeOnTheScreen();
+  });
+
+  test('on a connection that hangs, the board gives its time and can be asked for again', async () => {
+    const { device, lifter } = await openBoardAfter([{ weightKg: 140 }]);
+    await expectOwnRow('140 kg');
+    device.network.holdNextReply('GET /leaderboard');
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await screen.findByText('The connection is slow');
+    await screen.findByText(/^Last updated/);
+    await lifter.saveLift({ performedAt: today, weightKg: 150 });
+
+    await press('Try now');
+
+    await expectOwnRow('150 kg');
   });
 
   test('a board that was never fetched says so, and loads on reconnecting', async () => {

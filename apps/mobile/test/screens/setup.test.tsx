@@ -44,6 +44,24 @@ test('a lifter can stay off the leaderboard from the start', async () => {
   expect(await saveAndRead(lifter)).toMatchObject({ leaderboardOptIn: false });
 });
 
+test('where another phone has finished Setup first, its profile stands', async () => {
+  const { lifter } = await openSetup();
+  const first = { displayName: 'Kim', unit: 'lb', bodyweightKg: 80, leaderboardOptIn: false };
+  await lifter.post('/me', first);
+
+  expect(await saveAndRead(lifter)).toMatchObject(first);
+  expect(await screen.findByText('This account was already set up')).toBeOnTheScreen();
+});
+
+test('an offensive name is refused on its field', async () => {
+  await openSetup();
+
+  await fillIn('Display name', 'shithead');
+  await press('Save');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/offensive/);
+});
+
 test('a name that is too short is refused on its field', async () => {
   await openSetup();
 
@@ -65,7 +83,7 @@ test('the bodyweight limit is given in the chosen unit', async () => {
 
 test("the server's refusal lands on its field", async () => {
   const { device } = await openSetup();
-  device.network.answerNext('PATCH /me', 422, {
+  device.network.answerNext('POST /me', 422, {
     message: 'Refused.',
     fields: { bodyweightKg: 'Weigh yourself again.' },
   });

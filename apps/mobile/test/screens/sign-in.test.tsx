@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import {
   anEmail,
@@ -46,6 +47,26 @@ test('an address typed with spaces and capitals opens the same account', async (
   await fillIn('Code', await codeFor(email));
 
   expect(await findLog()).toBeOnTheScreen();
+});
+
+test('a mailed code still signs in after the app has been closed', async () => {
+  const { device, code } = await openCodeStep();
+
+  await restartApp(device);
+  await fillIn('Code', code);
+
+  expect(await findSetup()).toBeOnTheScreen();
+});
+
+test.each([
+  ['Privacy', '/privacy'],
+  ['Deleting an account', '/delete-account'],
+])("the link %s opens the server's page", async (link, path) => {
+  const { device } = await openApp();
+
+  await press(link, 'link');
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(device.apiUrl + path);
 });
 
 test('a sign-in outlives a restart', async () => {

@@ -45,6 +45,21 @@ describe('signing out', () => {
     expect(device.confirm).not.toHaveBeenCalled();
   });
 
+  test.each(['goOffline', 'loseServer'])(
+    'asks first after %s, and can be called off',
+    async (cut) => {
+      const { device } = await openApp({ lifter: await signUpLifter() });
+      await openTab('Profile');
+      device.confirm.mockResolvedValue(false);
+      device.network[cut]();
+
+      await press('Sign out');
+
+      await waitFor(() => expect(device.confirm.mock.lastCall[0].title).toMatch(/no connection/));
+      expect(screen.getByRole('heading', { name: 'Profile' })).toBeOnTheScreen();
+    },
+  );
+
   test('warns of unsent sets, and can then be called off', async () => {
     const { device, lifter } = await openWithUnsentSet();
     device.confirm.mockResolvedValue(false);

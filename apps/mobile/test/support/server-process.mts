@@ -27,6 +27,7 @@ async function analyse(path: string) {
 
 const commands = {
   signUp: (options) => server.signUp(options),
+  moderate: (...words) => server.moderate(...words),
   codeFor: (email) => server.mail.codeFor(email),
   appleSignIn: (claims) => server.apple.signIn(claims),
   analyseNextAs: (userId, result) => void nextResults.set(userId, result),

@@ -36,6 +36,11 @@ export async function appleTokenWith(claims: object): Promise<string> {
   return (await backstage('appleSignIn', claims)).identityToken;
 }
 
+/** Runs the operator's command. */
+export function moderate(...words: string[]): Promise<string> {
+  return backstage('moderate', ...words);
+}
+
 /** Decides the lifter's next analysis. Any other counts as many reps as were logged. */
 export async function analyseNextAs(
   lifter: Lifter,

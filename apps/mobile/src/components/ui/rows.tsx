@@ -39,10 +39,14 @@ export function Row({ title, detail, icon, tone, value, trailing, onPress }: Row
       {icon && <TintedIcon name={icon} tone={tone} />}
       <View style={styles.words}>
         <View style={styles.titleLine}>
-          <Text variant="strong" ink={tone === 'danger' ? 'danger' : 'text'}>
+          <Text variant="strong" ink={tone === 'danger' ? 'danger' : 'text'} style={styles.text}>
             {title}
           </Text>
-          {value !== undefined && <Text ink="muted">{value}</Text>}
+          {value !== undefined && (
+            <Text ink="muted" style={styles.text}>
+              {value}
+            </Text>
+          )}
         </View>
         {detail !== undefined && (
           <Text variant="small" ink="muted">
@@ -75,6 +79,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   words: { flex: 1 },
+  // One long word, such as a name, then breaks and does not overflow.
+  text: { maxWidth: '100%' },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

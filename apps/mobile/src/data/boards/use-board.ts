@@ -1,15 +1,19 @@
 import { boardSchema, localDay, type Board, type BoardQuery } from '@chalkline/shared';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
 
 import { useApi, type Api } from '@/data/api/client';
+import { useLogbook } from '@/data/log/logbook-provider';
 
-export type BoardChoice = Pick<BoardQuery, 'category' | 'period'>;
+export const BOARDS_KEY = ['leaderboard'];
+
+export type BoardChoice = Pick<BoardQuery, 'category' | 'period' | 'verifiedOnly'>;
 
 /** A board with when it was fetched, and the day whose week or month it covers. */
 export type DatedBoard = Board & { fetchedAt: string; day: string };
 
-/** So that a board left open follows the sets that are still being logged. */
+/** So that a board left open follows the sets that others are still logging. */
 const POLL_MS = 30_000;
 
 export interface BoardState {
@@ -17,20 +21,41 @@ export interface BoardState {
   board: DatedBoard | null;
   /** Why the latest attempt failed, if it did. */
   error: Error | null;
+  isFetching: boolean;
+  /** Asks again, in place of any request that is still unanswered. */
   refresh: () => Promise<unknown>;
 }
 
 export function useBoard(choice: BoardChoice): BoardState {
   const api = useApi();
-  const { data, error, refetch } = useQuery({
-    queryKey: ['leaderboard', choice],
+  const queries = useQueryClient();
+  const queryKey = [...BOARDS_KEY, choice];
+  const { data, error, isFetching, refetch } = useQuery({
+    queryKey,
     queryFn: ({ signal }) => fetchBoard(api, choice, signal),
     // Together, these fetch afresh each time the tab is opened, and never while it is hidden.
     enabled: useIsFocused(),
     staleTime: 0,
     refetchInterval: POLL_MS,
   });
-  return { board: data ?? null, error, refresh: refetch };
+  useRefreshWhenLogChanges();
+
+  const refresh = (): Promise<unknown> => queries.cancelQueries({ queryKey }).then(() => refetch());
+  return { board: data ?? null, error, isFetching, refresh };
+}
+
+/** A set reaches the server some time after it is saved, often with the board already open. */
+function useRefreshWhenLogChanges(): void {
+  const queries = useQueryClient();
+  const { log } = useLogbook();
+  useEffect(
+    () =>
+      log.subscribe((now, before) => {
+        if (!before.isComplete || now.lifts === before.lifts) return;
+        void queries.invalidateQueries({ queryKey: BOARDS_KEY });
+      }),
+    [log, queries],
+  );
 }
 
 async function fetchBoard(api: Api, choice: BoardChoice, signal: AbortSignal): Promise<DatedBoard> {

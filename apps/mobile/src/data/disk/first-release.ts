@@ -16,7 +16,8 @@ export async function migrateFirstRelease(queries: QueryClient, disk: AccountDis
   });
   await migrate(disk.storage, 'leaderboard', (board, key) => {
     const [, , category, period] = key.split(':');
-    queries.setQueryData(['leaderboard', { category, period }], board);
+    const choice = { category, period, verifiedOnly: false };
+    queries.setQueryData(['leaderboard', choice], board);
   });
 }
 

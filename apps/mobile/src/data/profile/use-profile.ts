@@ -1,8 +1,14 @@
-import { userProfileSchema, type ProfileEdit, type UserProfile } from '@chalkline/shared';
+import {
+  userProfileSchema,
+  type ProfileEdit,
+  type ProfileFields,
+  type UserProfile,
+} from '@chalkline/shared';
 import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -10,7 +16,7 @@ import {
 import { useApi, type Api } from '@/data/api/client';
 import { statusOf } from '@/lib/api-errors';
 
-const PROFILE_KEY = ['profile'];
+export const PROFILE_KEY = ['profile'];
 
 /** The profile, which is null until Setup is done. */
 export function useProfileQuery(): UseQueryResult<UserProfile | null> {
@@ -25,7 +31,23 @@ export function useProfile(): UserProfile {
   return data;
 }
 
-/** Sends only the fields it is given. The first save completes Setup. */
+/** Where another phone has finished Setup first, its profile stands and is taken instead. */
+export function useFinishSetup(): (fields: ProfileFields) => Promise<'saved' | 'already-set-up'> {
+  const api = useApi();
+  const queries = useQueryClient();
+  return async (fields) => {
+    try {
+      await storeProfile(queries, userProfileSchema.parse((await api.post('/me', fields)).data));
+      return 'saved';
+    } catch (error) {
+      if (statusOf(error) !== 409) throw error;
+      await storeProfile(queries, await fetchProfile(api));
+      return 'already-set-up';
+    }
+  };
+}
+
+/** Sends only the fields it is given. */
 export function useSaveProfile(): UseMutationResult<UserProfile, Error, ProfileEdit> {
   const api = useApi();
   const queries = useQueryClient();
@@ -34,12 +56,17 @@ export function useSaveProfile(): UseMutationResult<UserProfile, Error, ProfileE
     scope: { id: 'profile' },
     mutationFn: async (edit) => userProfileSchema.parse((await api.patch('/me', edit)).data),
     onSuccess: async (profile) => {
-      await queries.cancelQueries({ queryKey: PROFILE_KEY });
-      queries.setQueryData(PROFILE_KEY, profile);
+      await storeProfile(queries, profile);
       // A name, and joining or leaving, show on the boards.
       void queries.invalidateQueries({ queryKey: ['leaderboard'] });
     },
   });
+}
+
+/** A fetch that is still on its way would bring back the old profile. */
+async function storeProfile(queries: QueryClient, profile: UserProfile | null): Promise<void> {
+  await queries.cancelQueries({ queryKey: PROFILE_KEY });
+  queries.setQueryData(PROFILE_KEY, profile);
 }
 
 async function fetchProfile(api: Api): Promise<UserProfile | null> {

@@ -1,4 +1,5 @@
-import { signedInSchema, type SignedIn } from '@chalkline/shared';
+import { signedInSchema } from '@chalkline/shared';
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { SignOutReason } from '@/data/api/client';
@@ -6,16 +7,20 @@ import type { KeyValueStore } from '@/device/key-value-store';
 
 export const KEYCHAIN_KEY = 'sign-in';
 
+/** Apple gives a lifter's name only once, so it is kept for Setup to offer. */
+const savedSignInSchema = signedInSchema.extend({ suggestedName: z.string().optional() });
+type SavedSignIn = z.infer<typeof savedSignInSchema>;
+
 export interface SignInState {
   /** False until the keychain has been read. */
   restored: boolean;
-  account: SignedIn | null;
+  account: SavedSignIn | null;
   /** The server has deleted the account, and this phone has yet to erase it. */
   isDeleted: boolean;
   /** Null where the lifter chose to sign out. */
   signOutReason: SignOutReason | null;
   restore: () => Promise<void>;
-  remember: (account: SignedIn) => Promise<void>;
+  remember: (account: SavedSignIn) => Promise<void>;
   forget: (reason?: SignOutReason) => Promise<void>;
   /** The server takes this token no more. */
   refuse: (token: string, reason: SignOutReason) => Promise<void>;
@@ -54,7 +59,7 @@ export function createSignInStore(keychain: KeyValueStore): StoreApi<SignInState
   }));
 }
 
-async function readAccount(keychain: KeyValueStore): Promise<SignedIn | null> {
+async function readAccount(keychain: KeyValueStore): Promise<SavedSignIn | null> {
   const text = await keychain.getItem(KEYCHAIN_KEY);
-  return text === null ? null : signedInSchema.parse(JSON.parse(text));
+  return text === null ? null : savedSignInSchema.parse(JSON.parse(text));
 }

@@ -1,19 +1,21 @@
-import { signedInSchema, type AppleSignIn, type EmailVerify } from '@chalkline/shared';
+import { signedInSchema, type EmailVerify } from '@chalkline/shared';
 
 import { createApi } from '@/data/api/client';
+import type { AppleCredential } from '@/device/apple-sign-in';
 import { useDevice } from '@/device/device';
 
+import { forgetPendingCode, rememberPendingCode } from './pending-code';
 import { useSignInState } from './sign-in-state';
 
 interface SignIn {
   sendCode: (email: string) => Promise<void>;
   withCode: (attempt: EmailVerify) => Promise<void>;
-  withApple: (attempt: AppleSignIn) => Promise<void>;
+  withApple: (credential: AppleCredential) => Promise<void>;
 }
 
 /** The calls that need no token. One that earns a token opens the account. */
 export function useSignIn(): SignIn {
-  const { apiUrl, reportError } = useDevice();
+  const { apiUrl, reportError, storage } = useDevice();
   const { remember } = useSignInState();
 
   async function post(path: string, body: object): Promise<unknown> {
@@ -21,15 +23,18 @@ export function useSignIn(): SignIn {
     return (await api.post(path, body)).data;
   }
 
-  async function signIn(path: string, attempt: object): Promise<void> {
-    await remember(signedInSchema.parse(await post(path, attempt)));
+  async function signIn(path: string, attempt: object, suggestedName?: string): Promise<void> {
+    const account = signedInSchema.parse(await post(path, attempt));
+    await forgetPendingCode(storage).catch(reportError);
+    await remember({ ...account, suggestedName });
   }
 
   return {
     sendCode: async (email) => {
       await post('/auth/email/start', { email });
+      await rememberPendingCode(storage, email).catch(reportError);
     },
     withCode: (attempt) => signIn('/auth/email/verify', attempt),
-    withApple: (attempt) => signIn('/auth/apple', attempt),
+    withApple: ({ name, ...attempt }) => signIn('/auth/apple', attempt, name),
   };
 }

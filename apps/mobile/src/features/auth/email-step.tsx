@@ -11,6 +11,7 @@ import { showFieldErrors } from '@/lib/field-errors';
 import { space } from '@/theme';
 
 import { AppleOption } from './apple-option';
+import { PageLinks } from './page-links';
 import { SignOutNotice } from './sign-out-notice';
 import { Welcome } from './welcome';
 
@@ -57,6 +58,7 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactNode {
           returnKeyType="send"
           onSubmitEditing={busy ? undefined : () => attempt()}
         />
+        <PageLinks />
       </View>
     </Screen>
   );

@@ -1,45 +1,55 @@
-import {
-  formatTotal,
-  MAX_UNVERIFIED_BODYWEIGHTS,
-  MAX_UNVERIFIED_KG,
-  type Unit,
-} from '@chalkline/shared';
-import type { ReactNode } from 'react';
+import { MAX_COUNTED_SETS_A_DAY, type Unit } from '@chalkline/shared';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text } from '@/components/ui';
+import { Row, RowGroup, Sheet } from '@/components/ui';
+import { VERIFIED } from '@/features/lifts/marks';
+import { WHAT_VERIFIED_SHOWS } from '@/lib/verified-wording';
 import { space } from '@/theme';
 
-import { VerifiedMark } from './row-value';
+import { describeCap } from './board-wording';
+import { SheetRows } from './sheet-rows';
 
 export function BoardRules({ unit }: { unit: Unit }): ReactNode {
+  const [isOpen, setOpen] = useState(false);
   return (
     <View style={styles.rules}>
-      <Rule
-        mark={<VerifiedMark />}
-        words="Verified: the reps and form were checked on video. It does not prove the weight on the bar."
-      />
-      <Rule
-        mark={<Icon name="information-circle-outline" ink="muted" size={16} />}
-        words={`A tie goes to whoever got there first. A lift over ${formatTotal(MAX_UNVERIFIED_KG, unit)}, or with an estimated 1RM over ${MAX_UNVERIFIED_BODYWEIGHTS} times bodyweight, counts only once it is verified.`}
-      />
-    </View>
-  );
-}
-
-function Rule({ mark, words }: { mark: ReactNode; words: string }): ReactNode {
-  return (
-    <View style={styles.rule}>
-      <View style={styles.mark}>{mark}</View>
-      <Text variant="small" ink="muted">
-        {words}
-      </Text>
+      <RowGroup>
+        <Row
+          icon="information-circle-outline"
+          tone="neutral"
+          title="How ranking works"
+          detail="Verified checks reps and form on video. It does not prove the load."
+          onPress={() => setOpen(true)}
+        />
+      </RowGroup>
+      {isOpen && (
+        <Sheet title="How ranking works" onClose={() => setOpen(false)}>
+          <SheetRows>
+            <Row icon={VERIFIED.icon} title="Verified" detail={WHAT_VERIFIED_SHOWS} />
+            <Row
+              icon="barbell-outline"
+              title="What counts"
+              detail={`Conventional and sumo working sets, and for volume the first ${MAX_COUNTED_SETS_A_DAY} of a day. Other variants count as a day trained. Warm-ups do not count.`}
+            />
+            <Row
+              icon="videocam-outline"
+              title="Very heavy lifts"
+              detail={`An estimated 1RM over ${describeCap('over-max-kg', unit)}, or over ${describeCap('over-max-bodyweights', unit)}, counts only once it is verified.`}
+            />
+            <Row icon="time-outline" title="Ties" detail="Whoever logged it first ranks higher." />
+            <Row
+              icon="flag-outline"
+              title="A row looks wrong?"
+              detail="Tap it to report it, or to hide that lifter."
+            />
+          </SheetRows>
+        </Sheet>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  rules: { gap: space.sm, paddingTop: space.lg },
-  rule: { flexDirection: 'row', gap: space.sm },
-  mark: { paddingTop: 2 },
+  rules: { paddingTop: space.md },
 });

@@ -1,11 +1,17 @@
 import {
   dayToDate,
+  formatSet,
   formatValue,
-  shownTotal,
+  formatVolume,
+  MAX_UNVERIFIED_BODYWEIGHTS,
+  MAX_UNVERIFIED_KG,
+  shownEstimate,
+  shownVolume,
   shownWeight,
   type BoardCategory,
   type BoardPeriod,
   type BoardRow,
+  type CapReason,
   type Day,
   type Unit,
 } from '@chalkline/shared';
@@ -34,32 +40,35 @@ export interface Measure {
   unit: Unit;
 }
 
-/** From here on, a fraction of a kilogram is only clutter. */
-const WHOLE_VOLUME_FROM = 10_000;
-
-export function describeValue(value: number, measure: Measure): { amount: string; unit: string } {
-  const shown = shownValue(value, measure);
+export function describeValue(row: BoardRow, measure: Measure): { value: string; unit: string } {
+  const shown = shownValue(row, measure);
   const otherUnits: Partial<Record<BoardCategory, string>> = {
     form: '/ 100',
     consistency: nounFor(shown, 'day'),
   };
-  return { amount: formatValue(shown), unit: otherUnits[measure.category] ?? measure.unit };
+  return { value: formatValue(shown), unit: otherUnits[measure.category] ?? measure.unit };
 }
 
 /** A row in one sentence, for a screen reader. */
 export function speakRow(row: BoardRow, measure: Measure, isOwn: boolean): string {
-  const { amount, unit } = describeValue(row.value, measure);
-  const name = isOwn ? `${row.displayName} (you)` : row.displayName;
-  const value = `${amount} ${unit.replace('/', 'out of')}`;
-  return `Rank ${row.rank}, ${name}, ${value}${row.verified ? ', verified' : ''}`;
+  const { value, unit } = describeValue(row, measure);
+  const parts = [
+    `Rank ${row.rank}`,
+    isOwn ? `${row.displayName} (you)` : row.displayName,
+    `${value} ${unit.replace('/', 'out of')}`,
+    row.set && `from ${formatSet(row.set, measure.unit)}`,
+    row.verified && 'verified',
+  ];
+  return parts.filter(Boolean).join(', ');
 }
 
-/** How far the lifter is from the next place up, or from the last place shown. */
-export function describeGap(me: BoardRow, rows: BoardRow[], measure: Measure): string {
+/** How far the lifter is from the next place shown above theirs. Null where all are hidden. */
+export function describeGap(me: BoardRow, rows: BoardRow[], measure: Measure): string | null {
+  if (me.rank === 1) return 'You lead';
   const rival = rows.filter((row) => row.rank < me.rank).at(-1);
-  if (!rival) return 'You lead';
+  if (!rival) return null;
 
-  const gap = shownValue(rival.value, measure) - shownValue(me.value, measure);
+  const gap = shownValue(rival, measure) - shownValue(me, measure);
   if (gap <= 0) return `Level with #${rival.rank}`;
   const otherGaps: Partial<Record<BoardCategory, string>> = {
     form: countOf(gap, 'point'),
@@ -78,24 +87,16 @@ export function describePeriod(period: BoardPeriod, day: Day): string {
   return [monday, sunday].map((end) => format(dayToDate(end), 'd MMM')).join(' – ');
 }
 
-/** What would put a lifter on a board, such as "Film a set this week". */
-export function describeWayIn(category: BoardCategory, period: BoardPeriod): string {
-  const action = category === 'form' ? 'Film a set' : 'Log a set';
-  return period === 'all' ? action : `${action} this ${period}`;
+/** The limit that a capped lift's estimate is over. */
+export function describeCap(reason: CapReason, unit: Unit): string {
+  if (reason === 'over-max-kg') return formatVolume(MAX_UNVERIFIED_KG, unit);
+  return `${MAX_UNVERIFIED_BODYWEIGHTS} times bodyweight`;
 }
 
-function shownValue(value: number, { category, unit }: Measure): number {
-  switch (category) {
-    case 'heaviest':
-      return shownWeight(value, unit);
-    case 'e1rm':
-      // Estimates come in half kilograms. Any other value is a single, which reads as it was lifted.
-      return Number.isInteger(value * 2) ? shownTotal(value, unit) : shownWeight(value, unit);
-    case 'volume': {
-      const volume = shownTotal(value, unit);
-      return volume < WHOLE_VOLUME_FROM ? volume : Math.round(volume);
-    }
-    default:
-      return value;
-  }
+function shownValue({ value, set }: BoardRow, { category, unit }: Measure): number {
+  if (category === 'form' || category === 'consistency') return value;
+  if (category === 'volume') return shownVolume(value, unit);
+  // From the set, since by way of half kilos 300 lb × 5 would read 351 lb.
+  if (category === 'e1rm' && set) return shownEstimate(set, unit);
+  return shownWeight(value, unit);
 }

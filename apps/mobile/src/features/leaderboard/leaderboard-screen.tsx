@@ -1,70 +1,58 @@
 import type { BoardRow } from '@chalkline/shared';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMutation } from '@tanstack/react-query';
-import { useScrollToTop } from 'expo-router';
-import { useRef, useState, type ReactNode } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
 
 import { TabScreen } from '@/components/ui';
 import { useBoard, type BoardChoice } from '@/data/boards/use-board';
+import { useSanctions } from '@/data/boards/use-moderation';
 import { useProfile } from '@/data/profile/use-profile';
-import { space, usePalette } from '@/theme';
+import { useToday } from '@/hooks/use-today';
 
+import { BoardList } from './board-list';
 import { BoardPicker } from './board-picker';
-import { BoardRules } from './board-rules';
-import { BoardTop } from './board-top';
+import { BoardStatus } from './board-status';
+import { CappedNotice } from './capped-notice';
+import { EmptyBoard } from './empty-board';
 import { JoinNotice } from './join-notice';
-import { ListedRow } from './listed-row';
-import { OwnStanding } from './own-standing';
-import { PODIUM_PLACES } from './podium';
+import { PinnedWayIn } from './pinned';
+import { RivalSheet } from './rival-sheet';
+import { SanctionNotices } from './sanction-notices';
+import { useUnrankedAdvice } from './use-unranked-advice';
+
+const FIRST_CHOICE: BoardChoice = { category: 'heaviest', period: 'week', verifiedOnly: false };
 
 export function LeaderboardScreen(): ReactNode {
-  const palette = usePalette();
   const { unit, leaderboardOptIn } = useProfile();
-  const [choice, setChoice] = useState<BoardChoice>({ category: 'heaviest', period: 'week' });
+  const today = useToday();
+  const [choice, setChoice] = useState(FIRST_CHOICE);
+  const [rival, setRival] = useState<BoardRow | null>(null);
   const state = useBoard(choice);
+  const { capped, wayIn } = useUnrankedAdvice(choice);
+  const isRemoved = useSanctions().some(({ kind }) => kind === 'lifter-removed');
+
   const { board } = state;
-  const hasRows = board !== null && board.rows.length > 0;
-  const pull = useMutation({ mutationFn: state.refresh });
-  const list = useRef<FlashListRef<BoardRow>>(null);
-  useScrollToTop(list);
+  const measure = { category: choice.category, unit };
+  const canBeRanked = leaderboardOptIn && !isRemoved;
+  const isEmpty = board?.rows.length === 0;
+  const needsWayIn = canBeRanked && board?.me === null && !isEmpty && !capped;
 
   return (
     <TabScreen title="Leaderboard">
-      <FlashList
-        ref={list}
-        data={board?.rows.slice(PODIUM_PLACES)}
-        renderItem={({ item }) =>
-          board && (
-            <ListedRow row={item} board={board} measure={{ category: choice.category, unit }} />
-          )
-        }
-        keyExtractor={(row) => String(row.rank)}
-        // Left on, a notice that appears above the rows would push the picker off the screen.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
-        refreshControl={
-          <RefreshControl
-            refreshing={pull.isPending}
-            onRefresh={() => pull.mutate()}
-            tintColor={palette.muted}
-          />
-        }
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <BoardPicker choice={choice} onChange={setChoice} />
-            {!leaderboardOptIn && <JoinNotice />}
-            <BoardTop state={state} choice={choice} />
-          </View>
-        }
-        ListFooterComponent={hasRows ? <BoardRules unit={unit} /> : null}
-      />
-      {hasRows && leaderboardOptIn && <OwnStanding board={board} choice={choice} />}
+      <BoardList board={board} measure={measure} onRefresh={state.refresh} onPressRival={setRival}>
+        <BoardPicker choice={choice} day={board?.day ?? today} onChange={setChoice} />
+        <SanctionNotices />
+        {!leaderboardOptIn && !isRemoved && <JoinNotice />}
+        {canBeRanked && capped && <CappedNotice {...capped} />}
+        <BoardStatus {...state} />
+        {isEmpty && <EmptyBoard wayIn={canBeRanked ? wayIn : null} />}
+      </BoardList>
+      {needsWayIn && <PinnedWayIn wayIn={wayIn} />}
+      {board && rival && (
+        <RivalSheet
+          row={rival}
+          board={{ ...choice, periodKey: board.periodKey }}
+          onClose={() => setRival(null)}
+        />
+      )}
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xl },
-  header: { gap: space.md },
-});

@@ -5,31 +5,35 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from '@/components/ui';
 import { corner, space, usePalette } from '@/theme';
 
-import type { Measure } from './board-wording';
-import { PODIUM_PLACES } from './podium';
+import type { RowItem } from './board-items';
+import { describeGap, type Measure } from './board-wording';
 import { RankedRow } from './ranked-row';
 
 interface ListedRowProps {
-  row: BoardRow;
+  item: RowItem;
   board: Board;
   measure: Measure;
+  onPressRival: (row: BoardRow) => void;
 }
 
-/** A row below the podium. The list draws rows one by one, and together they make a card. */
-export function ListedRow({ row, board, measure }: ListedRowProps): ReactNode {
+export function ListedRow({ item, board, measure, onPressRival }: ListedRowProps): ReactNode {
   const palette = usePalette();
+  const { row, isFirst, isLast } = item;
   const isOwn = row.rank === board.me?.rank;
-  const isFirst = row.rank === PODIUM_PLACES + 1;
   return (
     <View
       style={[
         { backgroundColor: isOwn ? palette.tint.accent : palette.card },
         isFirst && styles.firstRow,
-        row.rank === board.rows.length && styles.lastRow,
+        isLast && styles.lastRow,
       ]}
     >
       {!isFirst && <Divider />}
-      <RankedRow row={row} measure={measure} isOwn={isOwn} />
+      {isOwn ? (
+        <RankedRow row={row} measure={measure} isOwn gap={describeGap(row, board.rows, measure)} />
+      ) : (
+        <RankedRow row={row} measure={measure} onPress={onPressRival} />
+      )}
     </View>
   );
 }

@@ -1,15 +1,14 @@
-import type { Board, BoardRow } from '@chalkline/shared';
+import { formatSet, type Board, type BoardRow } from '@chalkline/shared';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RowGroup, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { corner, space, usePalette, type Palette } from '@/theme';
 
 import { Avatar } from './avatar';
-import { speakRow, type Measure } from './board-wording';
-import { RankedRow } from './ranked-row';
+import { describeGap, type Measure } from './board-wording';
+import { RowFrame, type BoardRowProps } from './row-frame';
 import { RowValue, VerifiedMark } from './row-value';
-import { useLargeText } from './use-large-text';
 
 /** From left to right, each with how far it stands below the winner's. */
 const STEPS = [
@@ -18,53 +17,41 @@ const STEPS = [
   { rank: 3, drop: 52 },
 ];
 
-export const PODIUM_PLACES = STEPS.length;
+interface PodiumProps {
+  board: Board;
+  measure: Measure;
+  onPressRival: (row: BoardRow) => void;
+}
 
-export function Podium({ board, measure }: { board: Board; measure: Measure }): ReactNode {
-  const ownRank = board.me?.rank;
-
-  if (useLargeText()) {
-    return (
-      <RowGroup>
-        {board.rows.slice(0, PODIUM_PLACES).map((row) => (
-          <RankedRow key={row.rank} row={row} measure={measure} isOwn={row.rank === ownRank} />
-        ))}
-      </RowGroup>
-    );
+export function Podium({ board: { rows, me }, measure, onPressRival }: PodiumProps): ReactNode {
+  function placeAt(rank: number): ReactNode {
+    const row = rows.find((ranked) => ranked.rank === rank);
+    // A place with someone ranked below it is taken, by a lifter that the viewer has hidden.
+    if (!row) return <EmptyPlace rank={rank} isTaken={rows.some((other) => other.rank > rank)} />;
+    if (rank !== me?.rank) return <Winner row={row} measure={measure} onPress={onPressRival} />;
+    return <Winner row={row} measure={measure} isOwn gap={describeGap(row, rows, measure)} />;
   }
 
   return (
     <View style={styles.podium}>
-      {STEPS.map(({ rank, drop }) => {
-        const row = board.rows[rank - 1];
-        return (
-          <View
-            key={rank}
-            style={[rank === 1 ? styles.firstPlace : styles.place, { marginTop: drop }]}
-          >
-            {row ? (
-              <Winner row={row} measure={measure} isOwn={rank === ownRank} />
-            ) : (
-              <OpenPlace rank={rank} />
-            )}
-          </View>
-        );
-      })}
+      {STEPS.map(({ rank, drop }) => (
+        <View
+          key={rank}
+          style={[rank === 1 ? styles.firstPlace : styles.place, { marginTop: drop }]}
+        >
+          {placeAt(rank)}
+        </View>
+      ))}
     </View>
   );
 }
 
-interface WinnerProps {
-  row: BoardRow;
-  measure: Measure;
-  isOwn: boolean;
-}
-
-function Winner({ row, measure, isOwn }: WinnerProps): ReactNode {
+function Winner(props: BoardRowProps): ReactNode {
+  const { row, measure, isOwn = false, gap } = props;
   const palette = usePalette();
   const leads = row.rank === 1;
   return (
-    <View accessible aria-label={speakRow(row, measure, isOwn)} style={styles.fill}>
+    <RowFrame {...props} style={styles.fill}>
       <View style={styles.portrait}>
         <Avatar name={row.displayName} size={leads ? 'leader' : 'podium'} isOwn={isOwn} />
         {row.verified && (
@@ -77,13 +64,23 @@ function Winner({ row, measure, isOwn }: WinnerProps): ReactNode {
         <Text variant="small" ink={isOwn ? 'accent' : 'neutral'} centred>
           {row.displayName}
         </Text>
-        <RowValue value={row.value} measure={measure} variant={leads ? 'heading' : 'strong'} />
+        <RowValue row={row} measure={measure} variant={leads ? 'heading' : 'strong'} />
+        {row.set && (
+          <Text variant="caption" ink="neutral" centred>
+            {formatSet(row.set, measure.unit)}
+          </Text>
+        )}
+        {gap && (
+          <Text variant="caption" ink="accent" centred>
+            {gap}
+          </Text>
+        )}
       </Step>
-    </View>
+    </RowFrame>
   );
 }
 
-function OpenPlace({ rank }: { rank: number }): ReactNode {
+function EmptyPlace({ rank, isTaken }: { rank: number; isTaken: boolean }): ReactNode {
   return (
     <View aria-hidden style={styles.fill}>
       <View style={styles.portrait}>
@@ -91,7 +88,7 @@ function OpenPlace({ rank }: { rank: number }): ReactNode {
       </View>
       <Step rank={rank}>
         <Text variant="small" ink="muted" centred>
-          Still open
+          {isTaken ? 'Hidden' : 'Still open'}
         </Text>
       </Step>
     </View>
@@ -119,7 +116,7 @@ function stepColour(rank: number, palette: Palette): string {
 }
 
 const styles = StyleSheet.create({
-  podium: { flexDirection: 'row', gap: space.xs },
+  podium: { flexDirection: 'row', gap: space.xs, paddingTop: space.sm },
   place: { flex: 1 },
   firstPlace: { flex: 1.25 },
   fill: { flexGrow: 1 },

@@ -1,4 +1,4 @@
-import { formatValue, type BoardRow } from '@chalkline/shared';
+import { formatSet, formatValue } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,42 +6,41 @@ import { Text } from '@/components/ui';
 import { space } from '@/theme';
 
 import { Avatar } from './avatar';
-import { speakRow, type Measure } from './board-wording';
+import { RowFrame, type BoardRowProps } from './row-frame';
 import { RowValue, VerifiedMark } from './row-value';
 import { useLargeText } from './use-large-text';
 
-interface RankedRowProps {
-  row: BoardRow;
-  measure: Measure;
-  isOwn: boolean;
-  detail?: string;
-}
-
-export function RankedRow({ row, measure, isOwn, detail }: RankedRowProps): ReactNode {
+export function RankedRow(props: BoardRowProps): ReactNode {
+  const { row, measure, isOwn = false, gap } = props;
   const isStacked = useLargeText();
-  const hasRoomForAvatar = !isStacked && detail === undefined;
-  const spoken = speakRow(row, measure, isOwn);
   return (
-    <View accessible aria-label={detail ? `${spoken}. ${detail}` : spoken} style={styles.row}>
+    <RowFrame {...props} style={styles.row}>
       <Text variant="strong" ink={isOwn ? 'accent' : 'muted'} centred style={styles.rank}>
         {formatValue(row.rank)}
       </Text>
-      {hasRoomForAvatar && <Avatar name={row.displayName} size="row" isOwn={isOwn} />}
+      {!isStacked && <Avatar name={row.displayName} size="row" isOwn={isOwn} />}
       <View style={[styles.body, isStacked ? styles.stacked : styles.sideBySide]}>
         <View style={styles.words}>
           <Text variant={isOwn ? 'strong' : 'body'}>{row.displayName}</Text>
-          {detail !== undefined && (
+          {gap && (
             <Text variant="small" ink="neutral">
-              {detail}
+              {gap}
             </Text>
           )}
         </View>
-        <View style={styles.result}>
-          {row.verified && <VerifiedMark />}
-          <RowValue value={row.value} measure={measure} />
+        <View style={isStacked ? styles.stacked : styles.result}>
+          <View style={styles.value}>
+            {row.verified && <VerifiedMark />}
+            <RowValue row={row} measure={measure} />
+          </View>
+          {row.set && (
+            <Text variant="caption" ink="muted">
+              {formatSet(row.set, measure.unit)}
+            </Text>
+          )}
         </View>
       </View>
-    </View>
+    </RowFrame>
   );
 }
 
@@ -60,5 +59,6 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   stacked: { alignItems: 'flex-start' },
   words: { flexShrink: 1, maxWidth: '100%' },
-  result: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  result: { alignItems: 'flex-end' },
+  value: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

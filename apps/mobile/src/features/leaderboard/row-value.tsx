@@ -1,3 +1,4 @@
+import type { BoardRow } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 
 import { Icon, Text } from '@/components/ui';
@@ -6,16 +7,16 @@ import { VERIFIED } from '@/features/lifts/marks';
 import { describeValue, type Measure } from './board-wording';
 
 interface RowValueProps {
-  value: number;
+  row: BoardRow;
   measure: Measure;
   variant?: 'strong' | 'heading';
 }
 
-export function RowValue({ value, measure, variant = 'strong' }: RowValueProps): ReactNode {
-  const { amount, unit } = describeValue(value, measure);
+export function RowValue({ row, measure, variant = 'strong' }: RowValueProps): ReactNode {
+  const { value, unit } = describeValue(row, measure);
   return (
     <Text variant={variant} centred>
-      {amount}
+      {value}
       <Text variant="small" ink="muted">{` ${unit}`}</Text>
     </Text>
   );

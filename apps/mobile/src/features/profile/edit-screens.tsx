@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useRef, type ComponentType, type ReactNode } from 'react';
 
 import { Button, Screen } from '@/components/ui';
-import { useProfile } from '@/data/profile/use-profile';
+import { useProfile, useSaveProfile } from '@/data/profile/use-profile';
 import { useDevice } from '@/device/device';
 import { DISCARD, useLeaveGuard } from '@/hooks/use-leave-guard';
 
@@ -20,13 +20,18 @@ export function BodyweightScreen(): ReactNode {
 
 interface EditScreenProps {
   Field: ComponentType<ProfileFieldProps>;
+  /** Picks what this screen saves, so that a field it does not show is never written back. */
   toEdit: (fields: ProfileFields) => ProfileEdit;
 }
 
 function EditScreen({ Field, toEdit }: EditScreenProps): ReactNode {
   const { confirm } = useDevice();
   const isDone = useRef(false);
-  const form = useProfileForm({ initial: useProfile(), toEdit, onSaved: close });
+  const { mutateAsync } = useSaveProfile();
+  // As a callback, `close` is skipped if the lifter has already left the form.
+  const form = useProfileForm(useProfile(), (fields) =>
+    mutateAsync(toEdit(fields), { onSuccess: close }),
+  );
   useLeaveGuard(form.isChanged, async () => isDone.current || confirm(DISCARD));
 
   function close(): void {

@@ -5,7 +5,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Mark, Row, RowGroup, Section, TabScreen, Text } from '@/components/ui';
 import { useSignOut } from '@/data/account/use-sign-out';
+import { PageLinks } from '@/features/auth/page-links';
 import { HistoryRows } from '@/features/import/history-rows';
+import { SanctionNotices } from '@/features/leaderboard/sanction-notices';
 import { space } from '@/theme';
 
 import { LifetimeTotals } from './lifetime-totals';
@@ -17,6 +19,7 @@ export function ProfileScreen(): ReactNode {
     <TabScreen title="Profile">
       <ScrollView contentContainerStyle={styles.content}>
         <LifetimeTotals />
+        <SanctionNotices />
         <Section title="You">
           <ProfileRows />
         </Section>
@@ -25,6 +28,12 @@ export function ProfileScreen(): ReactNode {
         </Section>
         <Section title="Account">
           <RowGroup>
+            <Row
+              icon="eye-off-outline"
+              tone="neutral"
+              title="Hidden lifters"
+              onPress={() => router.navigate('/profile/hidden')}
+            />
             <Row
               icon="log-out-outline"
               tone="neutral"
@@ -44,6 +53,7 @@ export function ProfileScreen(): ReactNode {
           <Text variant="small" ink="muted">
             Chalkline {Constants.expoConfig?.version}
           </Text>
+          <PageLinks />
         </View>
       </ScrollView>
     </TabScreen>

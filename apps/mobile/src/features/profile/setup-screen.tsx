@@ -2,14 +2,15 @@ import type { ProfileFields } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
-import { Button, Intro, RowGroup, Screen } from '@/components/ui';
+import { Button, Intro, RowGroup, Screen, showToast } from '@/components/ui';
 import { useSignOut } from '@/data/account/use-sign-out';
+import { useFinishSetup } from '@/data/profile/use-profile';
+import { useSignInState } from '@/data/sign-in/sign-in-state';
 
 import { BodyweightField, LeaderboardRow, NameField, UnitRow } from './profile-fields';
 import { useProfileForm } from './use-profile-form';
 
-const NEW_PROFILE: ProfileFields = {
-  displayName: '',
+const DEFAULTS: Omit<ProfileFields, 'displayName'> = {
   unit: 'kg',
   bodyweightKg: null,
   leaderboardOptIn: true,
@@ -17,9 +18,15 @@ const NEW_PROFILE: ProfileFields = {
 
 export function SetupScreen(): ReactNode {
   const signOut = useSignOut();
-  const { control, saving, save } = useProfileForm({
-    initial: NEW_PROFILE,
-    toEdit: (fields) => fields,
+  const finishSetup = useFinishSetup();
+  const displayName = useSignInState().account?.suggestedName ?? '';
+  const { control, saving, save } = useProfileForm({ ...DEFAULTS, displayName }, async (fields) => {
+    if ((await finishSetup(fields)) === 'saved') return;
+    showToast({
+      icon: 'person-outline',
+      title: 'This account was already set up',
+      detail: 'We kept that profile. You can change it in Profile.',
+    });
   });
 
   return (

@@ -3,7 +3,6 @@ import {
   profileFieldsSchema,
   shownWeight,
   typedWeightSchema,
-  type ProfileEdit,
   type ProfileFields,
   type Unit,
 } from '@chalkline/shared';
@@ -12,7 +11,6 @@ import { useForm, type Control, type Resolver } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useAttempt } from '@/components/ui';
-import { useSaveProfile } from '@/data/profile/use-profile';
 import { showFieldErrors } from '@/lib/field-errors';
 
 /** The profile as it is typed: bodyweight is text, in the lifter's unit. */
@@ -29,17 +27,12 @@ interface ProfileForm {
   save: () => void;
 }
 
-interface ProfileFormOptions {
-  initial: ProfileFields;
-  /** Picks what this form saves, so that a field it does not show is never written back. */
-  toEdit: (fields: ProfileFields) => ProfileEdit;
-  onSaved?: () => void;
-}
-
 const TEXT_FIELDS = { displayName: 'displayName', bodyweightKg: 'bodyweight' } as const;
 
-export function useProfileForm({ initial, toEdit, onSaved }: ProfileFormOptions): ProfileForm {
-  const { mutateAsync } = useSaveProfile();
+export function useProfileForm(
+  initial: ProfileFields,
+  submit: (fields: ProfileFields) => Promise<unknown>,
+): ProfileForm {
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: asTyped(initial),
     resolver,
@@ -47,8 +40,7 @@ export function useProfileForm({ initial, toEdit, onSaved }: ProfileFormOptions)
 
   async function send(fields: ProfileFields): Promise<void> {
     try {
-      // As a callback, `onSaved` is skipped if the lifter has already left the form.
-      await mutateAsync(toEdit(fields), { onSuccess: onSaved });
+      await submit(fields);
     } catch (error) {
       if (!showFieldErrors(error, setError, TEXT_FIELDS)) throw error;
     }

@@ -44,6 +44,7 @@ export function AccountStack(): ReactNode {
         <Stack.Screen name="import" options={{ title: 'Import History' }} />
         <Stack.Screen name="profile/name" options={{ title: 'Name' }} />
         <Stack.Screen name="profile/bodyweight" options={{ title: 'Bodyweight' }} />
+        <Stack.Screen name="profile/hidden" options={{ title: 'Hidden Lifters' }} />
         <Stack.Screen name="profile/delete" options={{ title: 'Delete Account' }} />
       </Stack.Protected>
       <Stack.Protected guard={profile === null}>

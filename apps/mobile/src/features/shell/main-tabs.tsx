@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui';
+import { useSanctions } from '@/data/boards/use-moderation';
 import { space, typeface, usePalette } from '@/theme';
 
 const TAB_BAR_HEIGHT = 60;
@@ -10,6 +11,7 @@ const TAB_BAR_HEIGHT = 60;
 export function MainTabs(): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const unreadCount = useSanctions().filter(({ seen }) => !seen).length;
   return (
     <Tabs
       screenOptions={{
@@ -26,7 +28,14 @@ export function MainTabs(): ReactNode {
         name="progress"
         options={tab('Progress', 'stats-chart', 'stats-chart-outline')}
       />
-      <Tabs.Screen name="leaderboard" options={tab('Leaderboard', 'podium', 'podium-outline')} />
+      <Tabs.Screen
+        name="leaderboard"
+        options={{
+          ...tab('Leaderboard', 'podium', 'podium-outline'),
+          tabBarBadge: unreadCount > 0 ? unreadCount : undefined,
+          tabBarBadgeStyle: { backgroundColor: palette.action, color: palette.onAction },
+        }}
+      />
       <Tabs.Screen name="profile" options={tab('Profile', 'person', 'person-outline')} />
     </Tabs>
   );

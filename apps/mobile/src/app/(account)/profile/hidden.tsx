@@ -1,0 +1,1 @@
+export { HiddenLiftersScreen as default } from '@/features/leaderboard/hidden-lifters-screen';
