@@ -81,6 +81,8 @@ export function scenes(liftId: string, video: string): Scene[] {
     },
     { name: 'share-card', path: `${lift}/share` },
     { name: 'progress', path: '/progress' },
+    { name: 'records', path: '/records' },
+    { name: 'progress-speed', path: '/progress', steps: scrollTo('Form score') },
     { name: 'progress-more', path: '/progress', steps: scrollTo('Training days') },
     { name: 'leaderboard', path: '/leaderboard' },
     { name: 'profile', path: '/profile' },

@@ -83,6 +83,21 @@ test('the old result stands while the new one is made, however often it is asked
   await analysis.release();
 });
 
+test('a filmed set is judged again when its variant changes', async () => {
+  const lift = await aFilmedLift(sam);
+
+  await sam.patch(`/lifts/${lift.id}`, { variant: 'deficit' });
+  await whenRescored(lift);
+
+  expect(analyse.mock.lastCall[1].variant).toBe('deficit');
+});
+
+test('an edit that keeps the variant keeps the score', async () => {
+  const { id, variant } = await aFilmedLift(sam);
+
+  expect((await sam.patch(`/lifts/${id}`, { variant, rpe: 9 })).body.rescoring).toBe(false);
+});
+
 test('a variant that changes during the analysis is judged as what it became', async () => {
   const lift = await aFilmedLift(sam);
   const analysis = holdNextAnalysis(server);

@@ -7,6 +7,6 @@ import { LiftsService } from './lifts.service';
 @Module({
   controllers: [LiftsController],
   providers: [LiftsService, LifterChanges],
-  exports: [LifterChanges],
+  exports: [LiftsService, LifterChanges],
 })
 export class LiftsModule {}

@@ -168,6 +168,8 @@ async function selectLifts(orm: Orm, where: SQL | undefined): Promise<Lift[]> {
     .orderBy(desc(lifts.performedAt), desc(lifts.createdAt), desc(lifts.id));
   return rows.map((row) => ({
     ...row,
+    // The first release stored a score for a missed attempt.
+    formScore: row.missed ? null : row.formScore,
     partlySeen: row.partlySeen ?? false,
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),

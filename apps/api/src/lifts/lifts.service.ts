@@ -12,7 +12,7 @@ import {
 import { ConflictException, GoneException, Injectable } from '@nestjs/common';
 import { isWithinInterval } from 'date-fns';
 
-import { Database } from '../infrastructure/database/database';
+import { Database, type Transaction } from '../infrastructure/database/database';
 import { Clock } from '../infrastructure/dependencies';
 import { invalidFields } from '../infrastructure/http/refusals';
 import { MediaStore } from '../infrastructure/media/media-store';
@@ -34,14 +34,23 @@ import { tieTimesOfEdit } from './tie-times';
 /** A phone's clock may be wrong by any amount, so only what cannot be stored is refused. */
 const STORABLE_MOMENTS = { start: EARLIEST_DAY, end: '9999-01-01' };
 
+type VariantListener = (tx: Transaction, lift: Lift) => Promise<void>;
+
 @Injectable()
 export class LiftsService {
+  private variantListener: VariantListener | undefined;
+
   constructor(
     private readonly database: Database,
     private readonly changes: LifterChanges,
     private readonly media: MediaStore,
     private readonly clock: Clock,
   ) {}
+
+  /** `listener` runs inside the edit's transaction. */
+  onVariantChange(listener: VariantListener): void {
+    this.variantListener = listener;
+  }
 
   list(userId: string): Promise<Lift[]> {
     return readLog(this.database.orm, userId);
@@ -81,6 +90,7 @@ export class LiftsService {
       const computed = { ...liftTotals(after), ...tieTimesOfEdit(before, after, now) };
       await updateLift(tx, id, { ...edit, ...weight, ...computed }, now);
       await refreshRecords(tx, userId, earlierOf(before.performedAt, after.performedAt));
+      if (after.variant !== before.variant) await this.variantListener?.(tx, after);
       return readLift(tx, userId, id);
     });
   }

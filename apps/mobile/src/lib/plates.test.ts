@@ -1,4 +1,5 @@
 import { toKg } from '@chalkline/shared';
+import { expect, test } from 'vitest';
 
 import { platesFor } from './plates';
 

@@ -8,7 +8,6 @@ import {
   type Lift,
   type WeightAndReps,
 } from '@chalkline/shared';
-import { sumBy } from 'es-toolkit';
 
 export type SessionSet = Pick<Lift, 'performedAt' | 'weightKg' | 'reps' | 'variant' | 'warmUp'>;
 
@@ -55,10 +54,6 @@ export function topSetOf<T extends WeightAndReps>(sets: readonly T[]): T {
       ? set.reps > other.reps
       : isHeavier(set.weightKg, other.weightKg),
   );
-}
-
-export function workingVolumeKg(sets: readonly Pick<Lift, 'volumeKg' | 'warmUp'>[]): number {
-  return sumBy(sets, (set) => (set.warmUp ? 0 : set.volumeKg));
 }
 
 function bestOf<T>(sets: readonly T[], beats: (set: T, other: T) => boolean): T {

@@ -1,6 +1,6 @@
 import type { AnalysisResult } from '@chalkline/analysis';
 import type { VideoInfo } from '@chalkline/analysis/video';
-import { failedReport } from '@chalkline/shared';
+import { failedReport, type Lift } from '@chalkline/shared';
 import { Inject, Injectable, NotFoundException } from '@nestjs/common';
 
 import { Database, type Transaction } from '../../infrastructure/database/database';
@@ -18,6 +18,7 @@ import {
   updateLift,
   type FilmedLift,
 } from '../../lifts/lifts.repository';
+import { LiftsService } from '../../lifts/lifts.service';
 import { timeLimitSeconds } from './time-limit';
 import { ANALYSIS_QUEUE, COPY_QUEUE } from './video-queues';
 
@@ -63,7 +64,11 @@ export class VideoStates {
     private readonly jobs: JobQueue,
     private readonly media: MediaStore,
     private readonly clock: Clock,
-  ) {}
+    lifts: LiftsService,
+  ) {
+    // A lift is judged by the checks of its variant.
+    lifts.onVariantChange((tx, lift) => this.rescoreIfIdle(tx, lift));
+  }
 
   /** Gives the lift's video key. Only a failed video is replaced, so a repeat changes nothing. */
   attach({ id, userId, videoKey }: LiftVideo, video: VideoInfo): Promise<string> {
@@ -99,10 +104,9 @@ export class VideoStates {
   /** A video whose analysis is under way needs no other, so a repeat changes nothing. */
   rescore(userId: string, id: string): Promise<void> {
     return this.changes.apply({ userId, kind: 'lifts' }, async (tx) => {
-      const { videoKey, status, rescoring } = await readLift(tx, userId, id);
-      if (!videoKey) throw new NotFoundException('That lift has no video to score.');
-      if (status !== 'analysing' && !rescoring)
-        await this.queueRescore(tx, { id, userId, videoKey });
+      const lift = await readLift(tx, userId, id);
+      if (!lift.videoKey) throw new NotFoundException('That lift has no video to score.');
+      await this.rescoreIfIdle(tx, lift);
     });
   }
 
@@ -140,6 +144,11 @@ export class VideoStates {
     const expireInSeconds = timeLimitSeconds(video, this.settings.ANALYSIS_TIMEOUT_SECONDS);
     const timing = { retryDelaySeconds: 1, expireInSeconds };
     await this.jobs.enqueue(tx, ANALYSIS_QUEUE, { videoKey: lift.videoKey }, timing);
+  }
+
+  private async rescoreIfIdle(tx: Transaction, { videoKey, ...lift }: Lift): Promise<void> {
+    const isIdle = lift.status !== 'analysing' && !lift.rescoring;
+    if (videoKey && isIdle) await this.queueRescore(tx, { ...lift, videoKey });
   }
 
   private async queueRescore(tx: Transaction, { id, videoKey }: LiftVideo): Promise<void> {

@@ -5,8 +5,8 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { usePalette } from '@/theme';
 
-const WIDTH = 112;
-const HEIGHT = 52;
+const WIDTH = 96;
+const HEIGHT = 48;
 const END_RADIUS = 4;
 
 /** The axis reaches this share below the lowest value, so that a small change looks small. */

@@ -19,9 +19,13 @@ export function failureOf({ status, errorReason, video }: LoggedLift): Failure |
   return errorReason ?? (isAboutFile ? 'video refused' : 'upload failed');
 }
 
-/** A set that the server has refused is shown, but counts in no record. */
+/** A set that the server has refused is shown, but counts in no record, total or chart. */
 export function isRefused({ unsent }: LoggedLift): boolean {
   return Boolean(unsent?.refusal);
+}
+
+export function withoutRefused(lifts: readonly LoggedLift[]): LoggedLift[] {
+  return lifts.filter((lift) => !isRefused(lift));
 }
 
 /** Whether the server has a video that it is analysing or has analysed, and so needs no other. */

@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Stat, StatRow } from '@/components/ui';
+import { withoutRefused } from '@/data/log/logged-lift';
 import { useLog } from '@/data/log/use-log';
 import { useProfile } from '@/data/profile/use-profile';
 import { useHeldWhileHidden } from '@/hooks/use-held-while-hidden';
@@ -14,7 +15,7 @@ export function LifetimeTotals(): ReactNode {
   const { unit } = useProfile();
   const { lifts: latest, status } = useLog();
   const lifts = useHeldWhileHidden(latest);
-  const totals = useMemo(() => trainingTotals(trainingDays(lifts)), [lifts]);
+  const totals = useMemo(() => trainingTotals(trainingDays(withoutRefused(lifts))), [lifts]);
   const first = lifts.at(-1);
   const detail = {
     loading: 'Loading your log',

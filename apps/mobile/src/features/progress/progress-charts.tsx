@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { memo, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Choices, Row, RowGroup, Section } from '@/components/ui';
+import { Chip, Choices, Section, TabScreen } from '@/components/ui';
 import { useProfile } from '@/data/profile/use-profile';
 import { useToday } from '@/hooks/use-today';
 import {
@@ -45,17 +45,23 @@ function Charts({ lifts }: { lifts: Lift[] }): ReactNode {
 
   if (!history) {
     return (
-      <NothingLifted
-        icon="stats-chart"
-        title="Log a lift to see progress"
-        detail="Your strength, form and volume are charted here from your first working set."
-      />
+      <TabScreen title="Progress">
+        <NothingLifted
+          icon="stats-chart"
+          title="Log a lift to see progress"
+          detail="Your strength, form and volume are charted here from your first working set."
+        />
+      </TabScreen>
     );
   }
 
+  const openRecords = (): void => router.navigate({ pathname: '/records', params: { group } });
   const ranged = { span, during: RANGE_PHRASES[range], unit };
   return (
-    <>
+    <TabScreen
+      title="Progress"
+      action={<Chip label="Records" icon="trophy-outline" onPress={openRecords} />}
+    >
       <View style={styles.ranges}>
         <Choices label="Range" choices={RANGE_CHOICES} value={range} onChange={chooseRange} />
       </View>
@@ -63,15 +69,6 @@ function Charts({ lifts }: { lifts: Lift[] }): ReactNode {
         <VariantChips groups={groups} value={group} onChange={choose} />
         <Summary history={history} {...ranged} />
         <StrengthCard history={history} {...ranged} />
-        <RowGroup>
-          <Row
-            icon="trophy"
-            tone="record"
-            title="Records"
-            detail="Your best for 1 to 10 reps"
-            onPress={() => router.navigate({ pathname: '/records', params: { group } })}
-          />
-        </RowGroup>
         <FormCard history={history} {...ranged} />
         <SpeedCard history={history} {...ranged} />
         {group === 'deadlift' && (
@@ -85,7 +82,7 @@ function Charts({ lifts }: { lifts: Lift[] }): ReactNode {
         <VolumeCard days={allDays} {...ranged} />
         <FrequencyCard days={allDays} today={span.to} />
       </ScrollView>
-    </>
+    </TabScreen>
   );
 }
 

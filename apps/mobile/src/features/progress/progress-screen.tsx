@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
 import { TabScreen } from '@/components/ui';
+import { withoutRefused } from '@/data/log/logged-lift';
 import { useLog } from '@/data/log/use-log';
 import { LogNotLoaded } from '@/features/lifts/log-not-loaded';
 import { useHeldWhileHidden } from '@/hooks/use-held-while-hidden';
@@ -9,10 +10,13 @@ import { ProgressCharts } from './progress-charts';
 
 export function ProgressScreen(): ReactNode {
   const log = useLog();
-  const lifts = useHeldWhileHidden(log.lifts);
+  const logged = useHeldWhileHidden(log.lifts);
+  const lifts = useMemo(() => withoutRefused(logged), [logged]);
+
+  if (log.isComplete) return <ProgressCharts lifts={lifts} />;
   return (
     <TabScreen title="Progress">
-      {log.isComplete ? <ProgressCharts lifts={lifts} /> : <LogNotLoaded />}
+      <LogNotLoaded />
     </TabScreen>
   );
 }

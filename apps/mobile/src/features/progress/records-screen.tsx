@@ -14,6 +14,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, RowGroup, Screen, Section, Stat, Text, Touchable } from '@/components/ui';
+import { withoutRefused } from '@/data/log/logged-lift';
 import { useLog } from '@/data/log/use-log';
 import { useProfile } from '@/data/profile/use-profile';
 import { LogNotLoaded } from '@/features/lifts/log-not-loaded';
@@ -29,7 +30,7 @@ export function RecordsScreen(): ReactNode {
   const { lifts, isComplete } = useLog();
   const { unit } = useProfile();
   const params = useLocalSearchParams<{ group?: string }>();
-  const { groups, group, groupLifts, choose } = useRecordGroup(lifts, params.group);
+  const { groups, group, groupLifts, choose } = useRecordGroup(withoutRefused(lifts), params.group);
   const { estimate } = standingRecords(groupLifts, group);
 
   if (!isComplete) return <LogNotLoaded />;

@@ -55,7 +55,13 @@ function listPlates(plates: number[]): string {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    paddingBottom: space.xs,
+  },
   sleeve: {
     width: 56,
     height: FULL_PLATE_HEIGHT,
@@ -66,5 +72,5 @@ const styles = StyleSheet.create({
   },
   shaft: { position: 'absolute', left: 0, right: 0, height: 4, borderRadius: 2 },
   plate: { width: 5, flexShrink: 1, borderRadius: 2 },
-  words: { flex: 1 },
+  words: { flexShrink: 1 },
 });

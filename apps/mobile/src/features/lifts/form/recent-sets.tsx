@@ -42,10 +42,12 @@ export function RecentSets({ unit }: { unit: Unit }): ReactNode {
 
   const typed = typedSet(weightText, repsText, unit);
   const isInForm = (set: Lift): boolean => typed !== null && isSameSet(set, { ...typed, variant });
-  const chips = { unit, variant, setsDone: done.length, isInForm, onPress: fillWith };
+  const setsDone = done.filter((set) => set.variant === variant).length;
+  const chips = { unit, variant, setsDone, isInForm, onPress: fillWith };
 
   return (
-    <View>
+    // Another day or variant opens each row afresh at its next set.
+    <View key={`${day} ${variant}`}>
       {day !== today && (
         <View style={styles.otherDay}>
           <Text variant="strong" ink="accent">
@@ -64,7 +66,6 @@ export function RecentSets({ unit }: { unit: Unit }): ReactNode {
       )}
       {lastTime && (
         <SetChips
-          key={lastTime.day}
           title="Last time"
           detail={shortDay(lastTime.day)}
           sets={lastTime.sets}

@@ -18,7 +18,7 @@ interface SetChipsProps {
   title: string;
   detail?: string;
   sets: Lift[];
-  /** How many sets the day has. The row opens at the one in the next place. */
+  /** How many sets of the variant the day has. The row opens at the next one. */
   setsDone: number;
   unit: Unit;
   /** The form's variant, which a chip need not name. */
@@ -30,8 +30,9 @@ interface SetChipsProps {
 /** One session as a row of chips that scrolls sideways. */
 export function SetChips({ title, detail, sets, setsDone, ...form }: SetChipsProps): ReactNode {
   const scroller = useRef<ScrollView>(null);
-  const next = Math.min(setsDone, sets.length - 1);
-  const highlighted = [...sets.slice(next), ...sets].find(form.isInForm);
+  const ofVariant = sets.filter((set) => set.variant === form.variant);
+  const next = ofVariant[setsDone] ?? ofVariant.at(-1);
+  const highlighted = next && form.isInForm(next) ? next : sets.find(form.isInForm);
 
   function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
     // The edge of the chip before it shows that the row scrolls.
@@ -60,14 +61,14 @@ export function SetChips({ title, detail, sets, setsDone, ...form }: SetChipsPro
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >
-        {sets.map((set, index) => (
+        {sets.map((set) => (
           <Chip
             key={set.id}
             label={labelOf(set, form)}
             aria-label={[title, formatSet(set, form.unit), ...setDetails(set)].join(', ')}
             icon={set.warmUp ? 'flame-outline' : undefined}
             highlighted={set === highlighted}
-            onLayout={index === next ? scrollToChip : undefined}
+            onLayout={set === next ? scrollToChip : undefined}
             onPress={() => form.onPress(set)}
           />
         ))}
@@ -86,6 +87,6 @@ function labelOf(set: Lift, { unit, variant }: { unit: Unit; variant: Variant })
 const styles = StyleSheet.create({
   // The chips run to the screen's edge.
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginRight: -space.lg },
-  title: { minWidth: 64, maxWidth: '30%' },
+  title: { minWidth: 64 },
   chips: { alignItems: 'center', gap: space.sm, paddingRight: space.lg },
 });

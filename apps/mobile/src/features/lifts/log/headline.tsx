@@ -19,13 +19,14 @@ import {
   dayNumber,
   rangeSpan,
   shownGain,
+  trainingDays,
   trainingHistory,
+  trainingTotals,
   weeklyBests,
   weekStart,
   withinSpan,
 } from '@/lib/progress';
 import { liftsOfGroup, recordGroupsIn } from '@/lib/records';
-import { workingVolumeKg } from '@/lib/sessions';
 import { formatDay } from '@/lib/wording';
 import { scoreTone, space } from '@/theme';
 
@@ -50,22 +51,25 @@ export function Headline({ lifts, unit, today }: HeadlineProps): ReactNode {
   const gain = shownGain(history, span, unit);
   const trend = weeklyBests(withinSpan(history.days, span));
   const monday = weekStart(today);
-  const weekKg = workingVolumeKg(recent.filter(({ performedAt }) => performedAt >= monday));
+  const thisWeek = recent.filter(({ performedAt }) => performedAt >= monday);
+  const weekKg = trainingTotals(trainingDays(thisWeek)).volumeKg;
 
   return (
     <>
       <View>
         <View style={styles.hero}>
-          <Stat
-            hero
-            label={
-              group === 'deadlift'
-                ? 'Best estimated 1RM'
-                : `${recordGroupName(group)} estimated 1RM`
-            }
-            value={formatValue(shownEstimate(estimate, unit))}
-            unit={unit}
-          />
+          <View style={styles.value}>
+            <Stat
+              hero
+              label={
+                group === 'deadlift'
+                  ? 'Best estimated 1RM'
+                  : `${recordGroupName(group)} estimated 1RM`
+              }
+              value={formatValue(shownEstimate(estimate, unit))}
+              unit={unit}
+            />
+          </View>
           <Sparkline points={trend.map(({ day, best }) => [dayNumber(day), best.est1rmKg])} />
         </View>
         {gain > 0 && (
@@ -101,11 +105,7 @@ function LatestForm({ lift }: { lift: Lift | undefined }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hero: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
+  hero: { flexDirection: 'row', alignItems: 'center' },
+  value: { flex: 1 },
   gain: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui';
 import { useOnline } from '@/data/api/connectivity';
 import type { Log } from '@/data/log/logbook';
+import { withoutRefused } from '@/data/log/logged-lift';
 import { countOf } from '@/lib/wording';
 import { space } from '@/theme';
 
@@ -22,7 +23,7 @@ export function LogSummary({ log, unit, today }: LogSummaryProps): ReactNode {
   return (
     <View style={styles.summary}>
       {isComplete ? (
-        <Headline lifts={lifts} unit={unit} today={today} />
+        <Headline lifts={withoutRefused(lifts)} unit={unit} today={today} />
       ) : (
         <Notice
           icon="time-outline"

@@ -4,12 +4,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, hideToast, Stat } from '@/components/ui';
-import { corner, space } from '@/theme';
+import { corner, HAIRLINE, space, usePalette } from '@/theme';
 
 import { useRestSeconds } from './use-rest-seconds';
 
 /** Log's main action. It has a strip of its own under the list, so that it covers no figure. */
 export function NewSetBar({ lastSet }: { lastSet: Lift | undefined }): ReactNode {
+  const palette = usePalette();
   const restSeconds = useRestSeconds(lastSet);
 
   function openNewSet(): void {
@@ -19,7 +20,7 @@ export function NewSetBar({ lastSet }: { lastSet: Lift | undefined }): ReactNode
   }
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, { borderColor: palette.divider }]}>
       {restSeconds !== null && <Stat label="Rest" value={formatClock(restSeconds)} />}
       <Button label="New set" icon="add" style={styles.button} onPress={openNewSet} />
     </View>
@@ -36,6 +37,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
+    borderTopWidth: HAIRLINE,
   },
   button: { flexGrow: 1, borderRadius: corner.pill },
 });

@@ -11,7 +11,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, RowGroup, Text } from '@/components/ui';
-import type { LoggedLift } from '@/data/log/logged-lift';
+import { isRefused, withoutRefused, type LoggedLift } from '@/data/log/logged-lift';
 import { summariseSession, type Session } from '@/lib/sessions';
 import { formatRecentDay } from '@/lib/wording';
 import { space } from '@/theme';
@@ -69,11 +69,11 @@ export function SessionCard(props: SessionCardProps): ReactNode {
 
 /** One with a video or a refusal has something to show, so it is never folded away. */
 function isPlainWarmUp(set: LoggedLift): boolean {
-  return set.warmUp && !isFilmed(set) && !set.unsent?.refusal;
+  return set.warmUp && !isFilmed(set) && !isRefused(set);
 }
 
 function Heading({ session, unit, today }: SessionCardProps): ReactNode {
-  const summary = summariseSession(session);
+  const summary = summariseSession({ ...session, sets: withoutRefused(session.sets) });
   const bestForm = maxBy(session.sets, (set) => set.formScore ?? -1);
   const form = bestForm && scoreMark(bestForm);
 

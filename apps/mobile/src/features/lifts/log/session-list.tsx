@@ -6,12 +6,13 @@ import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { Section, showToast } from '@/components/ui';
+import { withoutRefused } from '@/data/log/logged-lift';
 import type { LogResult } from '@/data/log/use-log';
 import { useProfile } from '@/data/profile/use-profile';
 import { useToday } from '@/hooks/use-today';
 import { explainError } from '@/lib/api-errors';
+import { trainingDays, trainingTotals } from '@/lib/progress';
 import { recordHolderIds } from '@/lib/records';
-import { workingVolumeKg } from '@/lib/sessions';
 import { countOf, formatMonth } from '@/lib/wording';
 import { space, usePalette } from '@/theme';
 
@@ -100,9 +101,9 @@ export function SessionList({
 }
 
 function totalsOf({ sessions }: MonthItem, unit: Unit): string {
-  const trained = sessions.filter(({ sets }) => sets.some((set) => !set.warmUp));
-  const volumeKg = workingVolumeKg(trained.flatMap(({ sets }) => sets));
-  return `${countOf(trained.length, 'session')} · ${formatVolume(volumeKg, unit)}`;
+  const sets = withoutRefused(sessions.flatMap((session) => session.sets));
+  const totals = trainingTotals(trainingDays(sets));
+  return `${countOf(totals.sessions, 'session')} · ${formatVolume(totals.volumeKg, unit)}`;
 }
 
 function countFilmed({ sessions }: MonthItem): string {
