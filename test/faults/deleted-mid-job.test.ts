@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 
 import { createStallingFfmpeg } from '../stand-ins/stalling-ffmpeg';
@@ -5,6 +7,7 @@ import { anUploadedLift } from '../support/filmed-lift';
 import { holdNextAnalysis } from '../support/hold-analysis';
 import { startTestServer } from '../support/test-server';
 import { scratchPath } from '../support/videos';
+import { waitFor } from '../support/wait-for';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -44,4 +47,19 @@ test.each(DELETIONS)('%s deleted while its copy is made leaves no file', async (
   await server.waitForJobs();
 
   expect(await server.mediaFiles()).toEqual([]);
+});
+
+test.each(DELETIONS)('%s deleted mid-analysis frees the analyser', async (_what, pathOf) => {
+  const sam = await server.signUp();
+  let isRunning = false;
+  vi.spyOn(server.analyser, 'analyse').mockImplementationOnce((_path, { signal }) => {
+    isRunning = true;
+    return sleep(3_600_000, null, { signal });
+  });
+  const lift = await anUploadedLift(sam);
+  await waitFor('the analysis to start', () => isRunning);
+
+  await sam.delete(pathOf(lift));
+
+  expect((await server.jobEnded({ liftId: lift.id })).outcome).toBe('cancelled');
 });

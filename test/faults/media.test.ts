@@ -1,7 +1,8 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { UnreadableVideoError } from '@chalkline/analysis/video';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { aFilmedLift, anUploadedLift, smallVideo } from '../support/filmed-lift';
 import { holdNextAnalysis } from '../support/hold-analysis';
@@ -44,6 +45,26 @@ test('the sweep spares a video that has waited a day for its analysis', async ()
   await analysis.release();
 });
 
+describe('a video whose damage shows only as it is decoded', () => {
+  beforeEach(() => {
+    vi.spyOn(server.analyser, 'analyse').mockRejectedValueOnce(new UnreadableVideoError('damaged'));
+  });
+
+  test('is "video damaged" at its first attempt', async () => {
+    expect(await aFilmedLift(sam)).toMatchObject({
+      status: 'failed',
+      errorReason: 'video damaged',
+    });
+  });
+
+  test('leaves no file', async () => {
+    await aFilmedLift(sam);
+    await server.jobEnded({ queue: 'analysis' });
+
+    expect(await server.mediaFiles()).toEqual([]);
+  });
+});
+
 describe('a playback copy that cannot be stored', () => {
   /** Skips the wait before the failed job's next try, as if it had been retried this often. */
   function retryNow(retries) {
@@ -61,9 +82,7 @@ describe('a playback copy that cannot be stored', () => {
   test('is made once the folder is mended', async () => {
     const mend = await block('playback');
     const { id } = await aFilmedLift(sam);
-    await waitFor('the copy to fail', () =>
-      server.logLines.join().includes('A job did not finish'),
-    );
+    await server.jobEnded({ queue: 'playback-copy', outcome: 'failed' });
 
     await mend();
     await retryNow(0);
@@ -71,14 +90,14 @@ describe('a playback copy that cannot be stored', () => {
     expect(await sam.waitForPlayback(id)).toHaveProperty('url');
   });
 
-  test('is given up on in the end, and its original is kept', async () => {
+  test('is given up on in the end, and its original goes', async () => {
     await block('playback');
     const { id, videoKey } = await aFilmedLift(sam);
 
     await retryNow(14);
-    await server.waitForJobs();
+    await server.jobEnded({ queue: 'playback-copy', outcome: 'done' });
 
     expect((await sam.get(`/lifts/${id}/video-url`)).status).toBe(404);
-    expect(await server.mediaFiles()).toContain(join(server.mediaDir, 'work', videoKey));
+    expect(await server.mediaFiles()).not.toContain(join(server.mediaDir, 'work', videoKey));
   });
 });

@@ -1,11 +1,15 @@
 import pg from 'pg';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
+import { VideoStates } from '../../apps/api/src/videos/lifecycle/video-states';
 import { databaseServerUrl, queryOnce } from '../../dev/database';
+import { aDatabaseLink } from '../stand-ins/database-link';
 import { startSmtpInbox } from '../stand-ins/smtp-inbox';
 import { createStallingFfmpeg } from '../stand-ins/stalling-ffmpeg';
 import { anUploadedLift } from '../support/filmed-lift';
+import { holdNextAnalysis } from '../support/hold-analysis';
 import { aLift, anEmail } from '../support/lifter';
+import { aServer } from '../support/one-test-server';
 import { aDeployment } from '../support/test-deployment';
 import { scratchPath } from '../support/videos';
 import { waitFor } from '../support/wait-for';
@@ -63,21 +67,64 @@ describe('while the database is down', () => {
     expect((await sam.post('/lifts', lift)).status).toBe(201);
   });
 
-  test('an analysis that could not be stored runs again afterwards', async () => {
-    const deployment = await aDeployment();
-    const ffmpeg = await createStallingFfmpeg(scratchPath('bin'));
-    const server = await deployment.start('all', { PATH: ffmpeg.PATH });
+  test('an analysis that ends is stored afterwards, at no cost in attempts', async () => {
+    const server = await aServer();
     const sam = await server.signUp();
+    const analysis = holdNextAnalysis(server);
     const { id } = await anUploadedLift(sam);
+    await analysis.started();
+    const storeResult = vi.spyOn(server.app.get(VideoStates), 'storeResult');
+
+    const bringBack = await takeDatabaseDown(server);
+    await analysis.release();
+    await waitFor('storing to fail', () => storeResult.mock.calls.length > 1);
+    await bringBack();
+
+    expect((await sam.waitForResult(id)).status).toBe('analysed');
+    expect(server.analyser.analyse).toHaveBeenCalledOnce();
+  });
+
+  test('a copy that ends is made again afterwards, long before its 15 minutes are up', async () => {
+    const server = await aServer();
+    const sam = await server.signUp();
+    const analysis = holdNextAnalysis(server);
+    const { id } = await anUploadedLift(sam);
+    const ffmpeg = await createStallingFfmpeg(scratchPath('bin'));
+    vi.stubEnv('PATH', ffmpeg.PATH);
+    onTestFinished(() => vi.unstubAllEnvs());
+    await analysis.release();
     await ffmpeg.nextCaller();
 
-    const bringBack = await takeDatabaseDown(deployment);
+    const bringBack = await takeDatabaseDown(server);
     await ffmpeg.release();
-    await server.logged('A job was left to expire and run again');
+    await server.jobEnded({ queue: 'playback-copy', outcome: 'failed' });
     await bringBack();
-    await deployment.expireJobs();
 
-    expect((await sam.waitForResult(id)).errorReason).toBe('no lifter detected');
+    expect(await sam.waitForPlayback(id)).toHaveProperty('url');
+  });
+});
+
+describe('while the database stalls', () => {
+  async function aStalledServer() {
+    const deployment = await aDeployment();
+    const link = await aDatabaseLink(deployment.databaseUrl);
+    const server = await deployment.start('api', { DATABASE_URL: link.url });
+    await server.visitor.get('/health');
+    link.stall();
+    return server;
+  }
+
+  test('/health is a 503', async () => {
+    const { visitor } = await aStalledServer();
+
+    expect((await visitor.get('/health')).status).toBe(503);
+  });
+
+  test('SIGTERM ends the process without waiting for its query', async () => {
+    const server = await aStalledServer();
+    await server.visitor.get('/health');
+
+    expect(await server.stop('SIGTERM')).toBe(1);
   });
 });
 

@@ -11,6 +11,7 @@ import { SettableClock } from '../stand-ins/settable-clock';
 import { httpClient } from './http-client';
 import { signUp, type SignUpOptions } from './lifter';
 import { createTestSite, type TestSite } from './test-site';
+import { waitFor } from './wait-for';
 
 export interface TestServerOptions extends Partial<
   Pick<Dependencies, 'analyser' | 'mailer' | 'appleKeys' | 'appleUrl'>
@@ -68,6 +69,13 @@ export async function startTestServer({
     analyser,
     apple,
     logLines,
+    /** Waits for the log line of a job with these fields, and gives it. */
+    jobEnded: (fields: Record<string, unknown>) =>
+      waitFor('the job to end', () =>
+        logLines
+          .map((text) => JSON.parse(text))
+          .find((line) => Object.keys(fields).every((name) => line[name] === fields[name])),
+      ),
     /** A client with no token. */
     visitor: httpClient(url),
     signUp: (options?: SignUpOptions) => signUp(url, mail, options),

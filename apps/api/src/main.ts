@@ -1,3 +1,4 @@
+import { withTimeout } from 'es-toolkit';
 import { execa } from 'execa';
 import type { Logger } from 'pino';
 
@@ -5,11 +6,15 @@ import { APPLE, publishedAppleKeys } from './auth/apple-tokens';
 import { createSmtpMailer } from './auth/smtp-mailer';
 import { systemClock, type Dependencies } from './infrastructure/dependencies';
 import { createLogger, describeError } from './infrastructure/logging';
+import { MetricsServer } from './infrastructure/monitoring/metrics-server';
 import { readSettings, type Settings } from './infrastructure/settings';
 import { migrateDatabase } from './migrate';
 import { ModerateCommand } from './moderation/moderate-command';
 import { createServer } from './server';
 import { AnalyserPool } from './videos/analysis/analyser-pool';
+
+/** Docker kills a process ten seconds after asking it to stop. */
+const STOP_TIMEOUT_MS = 9000;
 
 const COMMANDS: Record<string, (settings: Settings, words: string[]) => Promise<void>> = {
   all: (settings) => serve(settings, { api: true, worker: true }),
@@ -36,12 +41,18 @@ async function serve(settings: Settings, roles: { api: boolean; worker: boolean 
     await server.work();
   }
   const url = roles.api ? await server.listen() : undefined;
+  await server.app.get(MetricsServer).listen();
   logger.info({ ...roles, url }, 'Chalkline is running');
 
   await toldToStop;
   logger.info('Chalkline is stopping');
-  await server.close();
+  await withTimeout(() => server.close(), STOP_TIMEOUT_MS).catch((err: unknown) => {
+    logger.error({ err }, 'Chalkline did not stop cleanly');
+    process.exitCode = 1;
+  });
   await analyser.close();
+  // A connection to a stalled database never finishes closing, and would keep the process alive.
+  process.exit();
 }
 
 /** Runs one of the operator's actions on a server that neither listens nor works. */

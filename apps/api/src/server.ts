@@ -8,6 +8,7 @@ import { AppModule } from './app.module';
 import type { Dependencies } from './infrastructure/dependencies';
 import { configureHttp } from './infrastructure/http/configure-http';
 import { JobQueue } from './infrastructure/jobs/job-queue';
+import { Heartbeat } from './infrastructure/monitoring/heartbeat';
 import type { Settings } from './infrastructure/settings';
 import { migrateDatabase } from './migrate';
 
@@ -53,6 +54,7 @@ export async function createServer(
     },
     async work() {
       await app.init();
+      await app.get(Heartbeat).start();
       app.get(JobQueue).startWorking();
     },
     async close() {

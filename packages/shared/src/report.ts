@@ -24,6 +24,7 @@ export const failureReasonSchema = z.enum([
   'no lifter detected',
   'not a deadlift',
   'video too dark',
+  'video damaged',
   'service busy',
 ]);
 export type FailureReason = z.infer<typeof failureReasonSchema>;

@@ -10,6 +10,11 @@ const DEFAULT_ANALYSERS = Math.max(1, Math.floor(availableParallelism() / 2));
 const PORT_MESSAGE = 'must be a whole number up to 65535';
 
 const required = z.string('is not set');
+const port = z.coerce
+  .number(PORT_MESSAGE)
+  .int(PORT_MESSAGE)
+  .min(0, PORT_MESSAGE)
+  .max(65_535, PORT_MESSAGE);
 const count = z.coerce.number('must be a number').int('must be whole').min(1, 'must be 1 or more');
 
 function address(protocol: RegExp, example: string): z.ZodType<string> {
@@ -36,12 +41,9 @@ const environmentSchema = z.object({
     url.replace(/\/$/, ''),
   ),
   HOST: z.string().default('0.0.0.0'),
-  PORT: z.coerce
-    .number(PORT_MESSAGE)
-    .int(PORT_MESSAGE)
-    .min(0, PORT_MESSAGE)
-    .max(65_535, PORT_MESSAGE)
-    .default(3000),
+  PORT: port.default(3000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: port.optional(),
   OPERATOR_CONTACT: z.string().includes('@', 'must hold an e-mail address').optional(),
   APPLE_BUNDLE_ID: z.string().optional(),
   APPLE_TEAM_ID: z.string().optional(),

@@ -9,7 +9,7 @@ import {
   type NewLift,
 } from '@chalkline/shared';
 import { NotFoundException, type HttpException } from '@nestjs/common';
-import { and, desc, eq, getTableColumns, sql, sum, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNotNull, sql, sum, type SQL } from 'drizzle-orm';
 
 import { inBatches } from '../infrastructure/database/batches';
 import type { Orm, Transaction } from '../infrastructure/database/database';
@@ -81,8 +81,8 @@ export async function readVideoKeys(orm: Orm, userId: string): Promise<string[]>
   return rows.flatMap((row) => row.videoKey ?? []);
 }
 
-export function countAnalysing(orm: Orm): Promise<number> {
-  return orm.$count(lifts, eq(lifts.status, 'analysing'));
+export function countVideos(orm: Orm, userId: string): Promise<number> {
+  return orm.$count(lifts, and(eq(lifts.userId, userId), isNotNull(lifts.videoKey)));
 }
 
 /** Adds any number of lifts, and recomputes the records once. */

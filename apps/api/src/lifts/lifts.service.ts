@@ -15,7 +15,7 @@ import { isWithinInterval } from 'date-fns';
 import { Database, type Transaction } from '../infrastructure/database/database';
 import { Clock } from '../infrastructure/dependencies';
 import { invalidFields } from '../infrastructure/http/refusals';
-import { MediaStore } from '../infrastructure/media/media-store';
+import { VideoRemover } from '../infrastructure/media/video-remover';
 import { LifterChanges } from './lifter-changes';
 import {
   addLifts,
@@ -43,7 +43,7 @@ export class LiftsService {
   constructor(
     private readonly database: Database,
     private readonly changes: LifterChanges,
-    private readonly media: MediaStore,
+    private readonly videoRemover: VideoRemover,
     private readonly clock: Clock,
   ) {}
 
@@ -101,8 +101,7 @@ export class LiftsService {
       const existing = await findLift(tx, id);
       if (existing && existing.userId !== userId) throw noSuchLift();
       await deleteLift(tx, userId, id);
-      // Before the commit: should either fail, the phone asks again, and no file is orphaned.
-      if (existing?.videoKey) await this.media.removeVideo(existing.videoKey);
+      if (existing?.videoKey) await this.videoRemover.remove(tx, [existing.videoKey]);
     });
   }
 

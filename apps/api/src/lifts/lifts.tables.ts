@@ -57,9 +57,6 @@ export const lifts = pgTable(
     index('lifts_records_index')
       .on(table.userId)
       .where(sql`${table.isPrWeight} or ${table.isPrE1rm}`),
-    index('lifts_analysing_index')
-      .on(table.status)
-      .where(sql`${table.status} = 'analysing'`),
     uniqueIndex()
       .on(table.videoKey)
       .where(sql`${table.videoKey} is not null`),

@@ -8,7 +8,7 @@ import { markSessionsDeleted } from '../auth/deleted-sessions';
 import { Database, type Orm } from '../infrastructure/database/database';
 import { Clock } from '../infrastructure/dependencies';
 import { invalidFields } from '../infrastructure/http/refusals';
-import { MediaStore } from '../infrastructure/media/media-store';
+import { VideoRemover } from '../infrastructure/media/video-remover';
 import { LifterChanges, lockLifter } from '../lifts/lifter-changes';
 import { readVideoKeys } from '../lifts/lifts.repository';
 import { isOffensive } from './offensive-names';
@@ -19,7 +19,7 @@ export class ProfileService {
   constructor(
     private readonly database: Database,
     private readonly changes: LifterChanges,
-    private readonly media: MediaStore,
+    private readonly videoRemover: VideoRemover,
     private readonly appleGrants: AppleGrants,
     private readonly clock: Clock,
   ) {}
@@ -58,11 +58,10 @@ export class ProfileService {
     });
   }
 
-  /** Files go before the commit: after it, nothing would say whose they were. */
   deleteAccount(userId: string): Promise<void> {
     return this.database.transaction(async (tx) => {
       await lockLifter(tx, userId);
-      const videoKeys = await readVideoKeys(tx, userId);
+      await this.videoRemover.remove(tx, await readVideoKeys(tx, userId));
       await this.appleGrants.revoke(tx, userId);
       await markSessionsDeleted(tx, userId);
       const [user] = await tx.delete(users).where(eq(users.id, userId)).returning();
@@ -71,7 +70,6 @@ export class ProfileService {
       await tx
         .delete(verifications)
         .where(eq(verifications.identifier, `sign-in-otp-${user.email}`));
-      for (const key of videoKeys) await this.media.removeVideo(key);
     });
   }
 }

@@ -2,11 +2,12 @@ import { API_HEADER } from '@chalkline/shared';
 import { StandardSchemaValidationPipe } from '@nestjs/common';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import compression from 'compression';
-import type { NextFunction, Request, Response } from 'express';
+import type { NextFunction, Request, RequestHandler, Response } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 
 import { logRequests } from '../logging';
+import { Metrics } from '../metrics';
 import type { Settings } from '../settings';
 import { serveOpenApi } from './open-api';
 import { RefusalFilter } from './refusal.filter';
@@ -46,6 +47,7 @@ export function configureHttp(
   server.keepAliveTimeout = KEEP_ALIVE_MS;
 
   app.set('trust proxy', settings.TRUST_PROXY);
+  app.use(timeRequests(app.get(Metrics)));
   app.use(logRequests(logger), helmet(), markAsOurs, forbidCaching, compression());
   app.useBodyParser('json', { limit: MAX_JSON_BYTES });
   app.useGlobalPipes(validation);
@@ -62,4 +64,16 @@ function markAsOurs(_request: Request, response: Response, next: NextFunction): 
 function forbidCaching(_request: Request, response: Response, next: NextFunction): void {
   response.setHeader('Cache-Control', 'no-store');
   next();
+}
+
+/** By the route's pattern and not its path, so that a caller cannot make up new series. */
+function timeRequests({ requests }: Metrics): RequestHandler {
+  return (request, response, next) => {
+    const stopTimer = requests.startTimer({ method: request.method });
+    response.on('finish', () => {
+      const route = request.route as { path: string } | undefined;
+      stopTimer({ route: route?.path ?? 'none', status: response.statusCode });
+    });
+    next();
+  };
 }

@@ -7,6 +7,7 @@ import {
   UnprocessableEntityException,
 } from '@nestjs/common';
 import { formatDistanceStrict } from 'date-fns';
+import { DrizzleQueryError } from 'drizzle-orm';
 
 /** A 422 that says what is wrong with each field. */
 export function invalidFields(fields: Record<string, string>): HttpException {
@@ -30,6 +31,11 @@ export function unavailable(
   message = 'Chalkline is unavailable at the moment. Try again shortly.',
 ): HttpException {
   return new ServiceUnavailableException(message, { cause });
+}
+
+/** Whether trying again later may help. */
+export function isUnavailable(error: unknown): boolean {
+  return error instanceof ServiceUnavailableException || error instanceof DrizzleQueryError;
 }
 
 export class TooManyRequestsException extends HttpException {

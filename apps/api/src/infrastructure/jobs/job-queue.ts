@@ -9,11 +9,13 @@ import { minutesInYear } from 'date-fns/constants';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 
-import { connectionOptions, type Transaction } from '../database/database';
+import { connectionOptions, type Orm, type Transaction } from '../database/database';
 import { withStartUpLock } from '../database/start-up-lock';
 import { LOGGER, SETTINGS } from '../dependencies';
 import { unavailable } from '../http/refusals';
+import { Metrics } from '../metrics';
 import type { Settings } from '../settings';
+import { deleteJobs, findTurn } from './job-table';
 import { JobWorker, type JobHandler } from './job-worker';
 
 /** pg-boss only takes and settles jobs on these, which is a millisecond's work each time. */
@@ -26,6 +28,8 @@ const RETENTION_MINUTES = 10 * minutesInYear;
 const SCHEDULE_POLL_MS = 5000;
 
 export interface JobTiming {
+  /** Whose job it is. Owners take turns, however many jobs each has queued. */
+  owner?: string;
   startAfterSeconds?: number;
   retryDelaySeconds: number;
   /** Doubles the delay after each failure. */
@@ -44,6 +48,7 @@ export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy, OnAppl
   constructor(
     @Inject(SETTINGS) private readonly settings: Settings,
     @Inject(LOGGER) private readonly logger: Logger,
+    private readonly metrics: Metrics,
   ) {
     this.boss = new PgBoss({
       ...connectionOptions(settings),
@@ -63,10 +68,17 @@ export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy, OnAppl
     this.handlers.push({ queue, cron, run, concurrency: 1, pollMs: SCHEDULE_POLL_MS });
   }
 
+  get queues(): string[] {
+    return this.handlers.map(({ queue }) => queue);
+  }
+
   /** The job exists only if `tx` commits. */
   async enqueue(tx: Transaction, queue: string, data: object, timing: JobTiming): Promise<void> {
+    const turn = timing.owner ? await findTurn(tx, queue, timing.owner) : undefined;
     const options: PgBoss.SendOptions = {
       db: { executeSql: (text, values) => tx.$client.query(text, values) },
+      singletonKey: timing.owner,
+      priority: turn?.priority ?? 0,
       startAfter: timing.startAfterSeconds,
       retryLimit: RETRY_LIMIT,
       retryDelay: timing.retryDelaySeconds,
@@ -76,13 +88,21 @@ export class JobQueue implements OnApplicationBootstrap, OnModuleDestroy, OnAppl
     await this.boss.send(queue, data, options).catch((error: unknown) => {
       throw unavailable(error);
     });
+    tx.afterCommit(() => {
+      for (const worker of this.workers) if (worker.handler.queue === queue) worker.wake();
+    });
+  }
+
+  /** Drops every job whose data has one of these values in `field`. A running one is aborted. */
+  cancel(orm: Orm, field: string, values: string[]): Promise<void> {
+    return deleteJobs(orm, field, values);
   }
 
   startWorking(): void {
     this.workers = this.handlers.flatMap((handler) =>
       Array.from(
         { length: handler.concurrency },
-        () => new JobWorker(this.boss, handler, this.logger),
+        () => new JobWorker(this.boss, handler, this.logger, this.metrics),
       ),
     );
   }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, statfs } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 import { Inject, Injectable, type HttpException, type OnModuleInit } from '@nestjs/common';
@@ -28,6 +28,11 @@ export class MediaStore implements OnModuleInit {
 
   async onModuleInit(): Promise<void> {
     await mkdir(this.workFolder, { recursive: true });
+  }
+
+  async freeBytes(): Promise<number> {
+    const { bavail, bsize } = await statfs(this.workFolder);
+    return bavail * bsize;
   }
 
   newWorkName(): string {

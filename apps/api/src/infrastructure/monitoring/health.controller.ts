@@ -1,5 +1,4 @@
 import { Controller, Get, HttpStatus } from '@nestjs/common';
-import { sql } from 'drizzle-orm';
 
 import { Database } from '../database/database';
 import { Answers } from '../http/open-api';
@@ -13,7 +12,7 @@ export class HealthController {
   @Public()
   @Answers(HttpStatus.OK, 'The database answers.')
   async check(): Promise<{ status: 'ok' }> {
-    await this.database.orm.execute(sql`select 1`);
+    await this.database.ping();
     return { status: 'ok' };
   }
 }

@@ -1,17 +1,29 @@
+import type { AnalysisResult } from '@chalkline/analysis';
+import { failedReport } from '@chalkline/shared';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import { retry } from 'es-toolkit';
+import { z } from 'zod';
 
 import { Database } from '../../infrastructure/database/database';
 import { ANALYSER, SETTINGS, type Analyser } from '../../infrastructure/dependencies';
+import { isUnavailable } from '../../infrastructure/http/refusals';
 import { JobQueue } from '../../infrastructure/jobs/job-queue';
 import type { Job } from '../../infrastructure/jobs/job-worker';
 import { MediaStore } from '../../infrastructure/media/media-store';
 import type { Settings } from '../../infrastructure/settings';
+import type { FilmedLift } from '../../lifts/lifts.repository';
 import { ANALYSIS_QUEUE, findLiftOfJob } from '../lifecycle/video-queues';
 import { SERVICE_BUSY, VideoStates } from '../lifecycle/video-states';
 
 const MAX_ATTEMPTS = 3;
 /** Short, because a lifter is watching "Analysing…". */
 const POLL_MS = 150;
+/** A result waits out a restart of the database, which is quicker than analysing again. */
+const STORE_RETRIES = { retries: 60, delay: 500 };
+
+const VIDEO_DAMAGED: AnalysisResult = { report: failedReport('video damaged'), track: null };
+/** An error from an analyser process arrives as a plain object. */
+const unreadableVideoSchema = z.object({ name: z.literal('UnreadableVideoError') });
 
 /** Takes each uploaded video from "analysing" to a result, whatever goes wrong on the way. */
 @Injectable()
@@ -38,17 +50,24 @@ export class AnalysisJobs implements OnModuleInit {
     const lift = await findLiftOfJob(this.database.orm, job);
     if (!lift || (lift.status !== 'analysing' && !lift.rescoring)) return;
 
+    const result = job.attempt > MAX_ATTEMPTS ? SERVICE_BUSY : await this.analyse(lift, job.signal);
+    await retry(() => this.states.storeResult(lift, result), {
+      ...STORE_RETRIES,
+      shouldRetry: isUnavailable,
+      signal: job.signal,
+    });
+  }
+
+  private async analyse(lift: FilmedLift, signal: AbortSignal): Promise<AnalysisResult> {
     // The original is deleted once its playback copy exists.
-    const { videoKey, playback } = lift;
+    const { videoKey, playback, variant } = lift;
     const path =
       playback === 'ready' ? this.media.playbackPath(videoKey) : this.media.workPath(videoKey);
-    const result =
-      job.attempt > MAX_ATTEMPTS
-        ? SERVICE_BUSY
-        : await this.analyser.analyse(path, {
-            variant: lift.variant,
-            signal: job.signal,
-          });
-    await this.states.storeResult(lift, result);
+    try {
+      return await this.analyser.analyse(path, { variant, signal });
+    } catch (error) {
+      if (unreadableVideoSchema.safeParse(error).success) return VIDEO_DAMAGED;
+      throw error;
+    }
   }
 }

@@ -6,12 +6,14 @@ import { Inject, Injectable, NotFoundException } from '@nestjs/common';
 import { Database, type Transaction } from '../../infrastructure/database/database';
 import { Clock, SETTINGS } from '../../infrastructure/dependencies';
 import { JobQueue } from '../../infrastructure/jobs/job-queue';
+import { findTurn } from '../../infrastructure/jobs/job-table';
 import { MediaStore } from '../../infrastructure/media/media-store';
+import { VideoRemover } from '../../infrastructure/media/video-remover';
+import { Metrics } from '../../infrastructure/metrics';
 import type { Settings } from '../../infrastructure/settings';
 import { addAnalysis, deleteAnalysis } from '../../lifts/analyses.repository';
 import { LifterChanges, lockLifter } from '../../lifts/lifter-changes';
 import {
-  countAnalysing,
   findLiftByVideo,
   readLift,
   setPlayback,
@@ -20,7 +22,7 @@ import {
 } from '../../lifts/lifts.repository';
 import { LiftsService } from '../../lifts/lifts.service';
 import { timeLimitSeconds } from './time-limit';
-import { ANALYSIS_QUEUE, COPY_QUEUE } from './video-queues';
+import { ANALYSIS_QUEUE, COPY_QUEUE, jobDataOf } from './video-queues';
 
 /** A minute of 4K HDR takes several minutes on a small, busy machine. */
 const COPY_TIMING = { retryDelaySeconds: 5, retryBackoff: true, expireInSeconds: 15 * 60 };
@@ -50,7 +52,7 @@ interface LiftVideo {
  *   attach       status: logged or failed → analysing     queues the analysis
  *   storeResult  status: analysing → analysed or failed   queues the playback copy
  *   storeCopy    playback: pending → ready                deletes the original
- *   giveUpCopy   playback: pending → failed
+ *   giveUpCopy   playback: pending → failed               deletes the original
  *   rescore      rescoring: false → true                  queues the analysis
  *   storeResult  rescoring: true → false                  replaces the result, unless it failed
  *   remove       status: any → logged                     deletes the video and its result
@@ -63,6 +65,8 @@ export class VideoStates {
     private readonly changes: LifterChanges,
     private readonly jobs: JobQueue,
     private readonly media: MediaStore,
+    private readonly remover: VideoRemover,
+    private readonly metrics: Metrics,
     private readonly clock: Clock,
     lifts: LiftsService,
   ) {
@@ -84,8 +88,8 @@ export class VideoStates {
         { ...state, videoKey, videoWeightKg: before.weightKg },
         this.clock.now(),
       );
-      await this.queueAnalysis(tx, { id, userId, videoKey }, video);
-      if (before.videoKey) await this.media.removeVideo(before.videoKey);
+      if (before.videoKey) await this.remover.remove(tx, [before.videoKey]);
+      await this.queueUnlessFull(tx, { id, userId, videoKey }, video);
       return videoKey;
     });
   }
@@ -116,7 +120,7 @@ export class VideoStates {
       if ((await readLift(tx, userId, id)).videoKey !== videoKey) return;
       await deleteAnalysis(tx, id);
       await updateLift(tx, id, NO_VIDEO, this.clock.now());
-      await this.media.removeVideo(videoKey);
+      await this.remover.remove(tx, [videoKey]);
     });
   }
 
@@ -130,20 +134,19 @@ export class VideoStates {
     await this.media.removeWork(videoKey);
   }
 
-  giveUpCopy({ id, userId, videoKey }: LiftVideo): Promise<void> {
+  giveUpCopy(lift: LiftVideo): Promise<void> {
     return this.database.transaction(async (tx) => {
-      await lockLifter(tx, userId);
-      if (await findLiftByVideo(tx, videoKey)) await setPlayback(tx, id, 'failed');
+      await lockLifter(tx, lift.userId);
+      if (await findLiftByVideo(tx, lift.videoKey)) await this.discardOriginal(tx, lift);
     });
   }
 
-  private async queueAnalysis(tx: Transaction, lift: LiftVideo, video: VideoInfo): Promise<void> {
-    if ((await countAnalysing(tx)) > this.settings.ANALYSIS_QUEUE_DEPTH) {
-      return this.finishAnalysis(tx, lift, SERVICE_BUSY);
-    }
-    const expireInSeconds = timeLimitSeconds(video, this.settings.ANALYSIS_TIMEOUT_SECONDS);
-    const timing = { retryDelaySeconds: 1, expireInSeconds };
-    await this.jobs.enqueue(tx, ANALYSIS_QUEUE, { videoKey: lift.videoKey }, timing);
+  /** Only the videos ahead of this one count, so busy lifters cannot fill the queue for the rest. */
+  private async queueUnlessFull(tx: Transaction, lift: LiftVideo, video: VideoInfo): Promise<void> {
+    const { ANALYSIS_QUEUE_DEPTH, ANALYSIS_TIMEOUT_SECONDS } = this.settings;
+    const { jobsAhead } = await findTurn(tx, ANALYSIS_QUEUE, lift.userId);
+    if (jobsAhead >= ANALYSIS_QUEUE_DEPTH) return this.finishAnalysis(tx, lift, SERVICE_BUSY);
+    await this.queueAnalysis(tx, lift, timeLimitSeconds(video, ANALYSIS_TIMEOUT_SECONDS));
   }
 
   private async rescoreIfIdle(tx: Transaction, { videoKey, ...lift }: Lift): Promise<void> {
@@ -151,13 +154,14 @@ export class VideoStates {
     if (videoKey && isIdle) await this.queueRescore(tx, { ...lift, videoKey });
   }
 
-  private async queueRescore(tx: Transaction, { id, videoKey }: LiftVideo): Promise<void> {
-    await updateLift(tx, id, { rescoring: true }, this.clock.now());
-    const timing = {
-      retryDelaySeconds: 1,
-      expireInSeconds: this.settings.ANALYSIS_TIMEOUT_SECONDS,
-    };
-    await this.jobs.enqueue(tx, ANALYSIS_QUEUE, { videoKey }, timing);
+  private async queueRescore(tx: Transaction, lift: LiftVideo): Promise<void> {
+    await updateLift(tx, lift.id, { rescoring: true }, this.clock.now());
+    await this.queueAnalysis(tx, lift, this.settings.ANALYSIS_TIMEOUT_SECONDS);
+  }
+
+  private queueAnalysis(tx: Transaction, lift: LiftVideo, expireInSeconds: number): Promise<void> {
+    const timing = { owner: lift.userId, retryDelaySeconds: 1, expireInSeconds };
+    return this.jobs.enqueue(tx, ANALYSIS_QUEUE, jobDataOf(lift), timing);
   }
 
   private async finishRescore(
@@ -178,10 +182,20 @@ export class VideoStates {
     lift: LiftVideo,
     result: AnalysisResult,
   ): Promise<void> {
-    const status = result.report.errorReason === null ? 'analysed' : 'failed';
+    const { errorReason } = result.report;
+    const status = errorReason === null ? 'analysed' : 'failed';
     await addAnalysis(tx, lift.id, result, this.clock.now());
     await updateLift(tx, lift.id, { status }, this.clock.now());
-    const copy = { videoKey: lift.videoKey, turnDegrees: result.uprightTurnDegrees };
-    await this.jobs.enqueue(tx, COPY_QUEUE, copy, COPY_TIMING);
+    tx.afterCommit(() => this.metrics.analyses.inc({ outcome: errorReason ?? status }));
+
+    if (errorReason === 'video damaged') return this.discardOriginal(tx, lift);
+    const copy = { ...jobDataOf(lift), turnDegrees: result.uprightTurnDegrees };
+    await this.jobs.enqueue(tx, COPY_QUEUE, copy, { ...COPY_TIMING, owner: lift.userId });
+  }
+
+  /** An original says where it was filmed, so it is not kept once no copy will come of it. */
+  private async discardOriginal(tx: Transaction, { id, videoKey }: LiftVideo): Promise<void> {
+    await setPlayback(tx, id, 'failed');
+    await this.remover.remove(tx, [videoKey]);
   }
 }

@@ -32,11 +32,11 @@ export class WorkSweeper implements OnModuleInit {
       await this.removeUnlessNeeded(name);
   }
 
-  /** A lift needs its upload until the playback copy exists. Never rejects. */
+  /** A lift needs its upload until the playback copy is made or given up on. Never rejects. */
   async removeUnlessNeeded(name: string): Promise<void> {
     try {
       const lift = await findLiftByVideo(this.database.orm, name);
-      if (!lift || lift.playback === 'ready') await this.media.removeWork(name);
+      if (lift?.playback !== 'pending') await this.media.removeWork(name);
     } catch (err) {
       this.logger.warn({ err }, 'A file was left for the next sweep');
     }

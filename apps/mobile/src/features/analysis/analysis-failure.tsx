@@ -20,6 +20,10 @@ const WHAT_TO_CHANGE: Record<Failure, { icon: IconName; advice: string }> = {
     icon: 'moon-outline',
     advice: 'Film where the light falls on you, with no window or lamp behind you.',
   },
+  'video damaged': {
+    icon: 'videocam-off-outline',
+    advice: 'The file could not be played to its end. Save it again, or choose another video.',
+  },
   'service busy': {
     icon: 'hourglass-outline',
     advice: 'We could not get to your video just now. Try again in a minute.',
