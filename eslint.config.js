@@ -22,6 +22,7 @@ const LAYERS = {
     ['lib'],
   ],
   'apps/api/src': [
+    ['moderation', 'pages'],
     ['import', 'leaderboard'],
     ['videos', 'profile'],
     ['lifts'],

@@ -4,7 +4,7 @@ import type { ExpoConfig } from 'expo/config';
 const APP_ID = 'app.chalkline';
 
 /** The theme's two canvases, so that the splash gives way to the first screen with no flash. */
-const CANVAS = { dark: '#000000', light: '#F3F3F0' };
+const CANVAS = { dark: '#000000', light: '#F4F4F2' };
 
 const CAMERA_REASON =
   'Chalkline films your set so that it can score your form. No sound is recorded.';

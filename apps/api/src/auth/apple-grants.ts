@@ -59,7 +59,10 @@ export class AppleGrants implements OnModuleInit {
   private async exchange({ data, signal }: Job): Promise<void> {
     const { userId, encryptedCode } = exchangeJobSchema.parse(data);
     const token = await this.apple.exchange(await this.decrypt(encryptedCode), signal);
-    if (token === null) return this.logger.warn('Apple gave no token for a sign-in');
+    if (token === null) {
+      this.logger.warn('Apple gave no token for a sign-in');
+      return;
+    }
     const encryptedToken = await this.encrypt(token);
 
     await this.database.transaction(async (tx) => {

@@ -2,6 +2,7 @@ import { createPrivateKey } from 'node:crypto';
 import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
 
+import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
 /** One analysis keeps about two cores busy: one decoding, one finding the lifter. */
@@ -22,14 +23,10 @@ function address(protocol: RegExp, example: string): z.ZodType<string> {
 }
 
 /** A key's line breaks are often written as `\n`, to keep a setting on one line. */
-const privateKey = z.string().transform((text, context) => {
-  try {
-    return createPrivateKey(text.replaceAll('\\n', '\n'));
-  } catch {
-    context.addIssue('must be the text of a .p8 key file');
-    return z.NEVER;
-  }
-});
+const privateKey = z
+  .string()
+  .transform((text) => attempt(() => createPrivateKey(text.replaceAll('\\n', '\n')))[1])
+  .refine((key) => key !== null, { error: 'must be the text of a .p8 key file', abort: true });
 
 const environmentSchema = z.object({
   DATABASE_URL: required.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),

@@ -20,6 +20,8 @@ address, then delete the account.</p>
 <p>Your e-mail address and profile, every set, note, video and score, your places on the leaderboard, and
 your reports. Copies in our backups go when those backups are replaced. Cards, clips and exports that you
 have shared stay where you put them.</p>
+<p>We keep only your dead sign-in tokens, with nothing to say whose they were, so that your other phones
+learn of the deletion and clear themselves.</p>
 
 <h2>If you signed in with Apple</h2>
 <p>Should Chalkline still be listed in your iPhone's Settings, under your name and then

@@ -10,7 +10,7 @@ export interface Operator {
 const STYLE = `
   :root { color-scheme: dark light; --canvas: #000; --text: #F6F6F2; --quiet: #C4C7CB; --accent: #CDF545; }
   @media (prefers-color-scheme: light) {
-    :root { --canvas: #F3F3F0; --text: #131415; --quiet: #45484C; --accent: #3F6212; }
+    :root { --canvas: #F4F4F2; --text: #131415; --quiet: #45484C; --accent: #446B08; }
   }
   body { max-width: 38rem; margin: 0 auto; padding: 32px 16px 48px; overflow-wrap: break-word;
     background: var(--canvas); color: var(--quiet); font: 1.0625rem/1.5 Barlow, system-ui, sans-serif; }

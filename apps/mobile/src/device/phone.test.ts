@@ -94,6 +94,15 @@ test("a record is felt as the system's success", () => {
   expect(native.ExpoHaptics.notificationAsync).toHaveBeenCalledWith('success');
 });
 
+test('keeping the phone awake ends under the tag that it began with', () => {
+  const { activate, deactivate } = native.ExpoKeepAwake;
+  const stop = phone.keepAwake();
+
+  stop();
+
+  expect(deactivate).toHaveBeenCalledWith(...activate.mock.lastCall);
+});
+
 test("Open Settings opens the app's own page", async () => {
   await phone.openSettings();
 

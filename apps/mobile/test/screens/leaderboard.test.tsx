@@ -1,4 +1,4 @@
-import { localDay, toKg } from '@chalkline/shared';
+import { toKg } from '@chalkline/shared';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions, RefreshControl } from 'react-native';
 
@@ -14,8 +14,10 @@ import {
   sampleVideoPath,
   signUpLifter,
 } from '../support';
+import { fixToday } from '../support/fixed-date';
 
-const today = localDay(new Date());
+const today = '2025-06-11';
+fixToday(today);
 
 function setFontScale(fontScale: number) {
   Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });

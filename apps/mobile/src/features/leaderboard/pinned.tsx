@@ -2,7 +2,7 @@ import type { BoardRow } from '@chalkline/shared';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice } from '@/components/ui';
+import { Notice, Text } from '@/components/ui';
 import { corner, HAIRLINE, space, usePalette } from '@/theme';
 
 import { describeGap, type Measure } from './board-wording';
@@ -33,13 +33,17 @@ export function PinnedOwnRow({ me, rows, measure }: PinnedOwnRowProps): ReactNod
 }
 
 export function PinnedWayIn({ wayIn }: { wayIn: string }): ReactNode {
+  const advice = `${wayIn} to join in.`;
+  const isBrief = useLargeText();
   return (
     <Pinned>
-      <Notice
-        icon="podium-outline"
-        title="You are not ranked yet"
-        detail={`${wayIn} to join in.`}
-      />
+      {isBrief ? (
+        <Text variant="caption" ink="neutral" centred>
+          {advice}
+        </Text>
+      ) : (
+        <Notice icon="podium-outline" title="You are not ranked yet" detail={advice} />
+      )}
     </Pinned>
   );
 }

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui';
 import { corner, space, usePalette, type Palette } from '@/theme';
 
 import { Avatar } from './avatar';
-import { describeGap, type Measure } from './board-wording';
+import type { Measure } from './board-wording';
 import { RowFrame, type BoardRowProps } from './row-frame';
 import { RowValue, VerifiedMark } from './row-value';
 
@@ -29,7 +29,7 @@ export function Podium({ board: { rows, me }, measure, onPressRival }: PodiumPro
     // A place with someone ranked below it is taken, by a lifter that the viewer has hidden.
     if (!row) return <EmptyPlace rank={rank} isTaken={rows.some((other) => other.rank > rank)} />;
     if (rank !== me?.rank) return <Winner row={row} measure={measure} onPress={onPressRival} />;
-    return <Winner row={row} measure={measure} isOwn gap={describeGap(row, rows, measure)} />;
+    return <Winner row={row} measure={measure} isOwn />;
   }
 
   return (
@@ -47,7 +47,7 @@ export function Podium({ board: { rows, me }, measure, onPressRival }: PodiumPro
 }
 
 function Winner(props: BoardRowProps): ReactNode {
-  const { row, measure, isOwn = false, gap } = props;
+  const { row, measure, isOwn = false } = props;
   const palette = usePalette();
   const leads = row.rank === 1;
   return (
@@ -68,11 +68,6 @@ function Winner(props: BoardRowProps): ReactNode {
         {row.set && (
           <Text variant="caption" ink="neutral" centred>
             {formatSet(row.set, measure.unit)}
-          </Text>
-        )}
-        {gap && (
-          <Text variant="caption" ink="accent" centred>
-            {gap}
           </Text>
         )}
       </Step>

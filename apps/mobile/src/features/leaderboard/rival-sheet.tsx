@@ -7,7 +7,7 @@ import { useHiding } from '@/data/boards/use-hidden-lifters';
 import { useSendReport } from '@/data/boards/use-moderation';
 import { useProfile } from '@/data/profile/use-profile';
 import { WHAT_VERIFIED_SHOWS } from '@/lib/verified-wording';
-import { corner, space, usePalette } from '@/theme';
+import { corner, usePalette } from '@/theme';
 
 import { RankedRow } from './ranked-row';
 import { SheetRows } from './sheet-rows';
@@ -27,18 +27,8 @@ export function RivalSheet(props: RivalSheetProps): ReactNode {
 
   return (
     <Sheet title="Report or hide" onClose={onClose}>
-      <View style={styles.summary}>
-        <View style={[styles.row, { backgroundColor: palette.canvas }]}>
-          <RankedRow row={row} measure={measure} />
-        </View>
-        {row.verified && (
-          <Text variant="small" ink="muted">
-            <Text variant="smallStrong" ink="accent">
-              Verified.
-            </Text>{' '}
-            {WHAT_VERIFIED_SHOWS}
-          </Text>
-        )}
+      <View style={[styles.row, { backgroundColor: palette.canvas }]}>
+        <RankedRow row={row} measure={measure} />
       </View>
       {busy ? (
         <Spinner label="Sending" />
@@ -67,6 +57,14 @@ export function RivalSheet(props: RivalSheetProps): ReactNode {
           />
         </SheetRows>
       )}
+      {row.verified && (
+        <Text variant="small" ink="muted">
+          <Text variant="smallStrong" ink="accent">
+            Verified.
+          </Text>{' '}
+          {WHAT_VERIFIED_SHOWS}
+        </Text>
+      )}
     </Sheet>
   );
 }
@@ -88,7 +86,7 @@ function useRivalActions({ row, board, onClose }: RivalSheetProps): RivalActions
     showToast({
       icon: 'flag-outline',
       title: 'Report sent',
-      detail: 'A moderator will look at it. The lifter is not told who sent it.',
+      detail: 'A moderator will look at it. Your name is never shown to the lifter.',
     });
   });
   const hiding = useAttempt('The lifter was not hidden', async () => {
@@ -105,6 +103,5 @@ function useRivalActions({ row, board, onClose }: RivalSheetProps): RivalActions
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: space.sm },
   row: { borderRadius: corner.card },
 });

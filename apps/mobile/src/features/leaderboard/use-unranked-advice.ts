@@ -32,13 +32,14 @@ export function useUnrankedAdvice({ category, period, verifiedOnly }: BoardChoic
   const { bodyweightKg } = useProfile();
   const firstDay = firstDayOf(period, useToday());
   const lifts = useLog().lifts.filter((lift) => lift.performedAt >= firstDay);
-  const capped = bestCapped(lifts, bodyweightKg);
+  const workingSets = lifts.filter((lift) => isDeadlift(lift.variant) && !lift.warmUp);
+  const capped = bestCapped(workingSets, bodyweightKg);
 
   const when = period === 'all' ? '' : ` this ${period}`;
   if (verifiedOnly) return { capped, wayIn: `Get a set verified${when}` };
   if (capped || category === 'form') return { capped, wayIn: `Film a set${when}` };
-  // A lifter with sets and no row has logged only warm-ups or other variants.
-  const set = lifts.length > 0 ? 'conventional or sumo working set' : 'set';
+  const hasOnlyOtherSets = lifts.length > 0 && workingSets.length === 0;
+  const set = hasOnlyOtherSets ? 'conventional or sumo working set' : 'set';
   return { capped, wayIn: `Log a ${set}${when}` };
 }
 
@@ -49,7 +50,7 @@ function firstDayOf(period: BoardPeriod, today: Day): Day {
 
 function bestCapped(lifts: Lift[], bodyweightKg: number | null): CappedLift | undefined {
   const capped = lifts
-    .filter((lift) => isDeadlift(lift.variant) && !lift.warmUp && !lift.missed)
+    .filter((lift) => !lift.missed)
     .flatMap((lift) => {
       const reason = whyCapped(lift, bodyweightKg);
       return reason ? { lift, reason } : [];

@@ -33,7 +33,11 @@ export function MainTabs(): ReactNode {
         options={{
           ...tab('Leaderboard', 'podium', 'podium-outline'),
           tabBarBadge: unreadCount > 0 ? unreadCount : undefined,
-          tabBarBadgeStyle: { backgroundColor: palette.action, color: palette.onAction },
+          tabBarBadgeStyle: {
+            backgroundColor: palette.text,
+            color: palette.canvas,
+            fontFamily: typeface.semibold,
+          },
         }}
       />
       <Tabs.Screen name="profile" options={tab('Profile', 'person', 'person-outline')} />
