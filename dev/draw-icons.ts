@@ -3,10 +3,10 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
+import { markSvg } from '@chalkline/shared';
 import { Resvg } from '@resvg/resvg-js';
 import { runnerImport } from 'vite';
 
-import type * as Mark from '../apps/mobile/src/components/ui/mark-svg';
 import type * as Theme from '../apps/mobile/src/theme/palettes';
 
 const APP = fileURLToPath(new URL('../apps/mobile', import.meta.url));
@@ -16,7 +16,6 @@ async function importFromApp<Module>(file: string): Promise<Module> {
   return (await runnerImport<Module>(join(APP, file))).module;
 }
 
-const { markSvg } = await importFromApp<typeof Mark>('src/components/ui/mark-svg.ts');
 const { dark, light } = await importFromApp<typeof Theme>('src/theme/palettes.ts');
 
 /** What the App Store asks for. Expo scales it down for everything else. */

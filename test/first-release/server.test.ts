@@ -95,6 +95,15 @@ describe('once today’s rules have run over every set', () => {
   });
 });
 
+test('a verified set that is moved to a later day loses its mark', async () => {
+  const { id } = answers.lifters['sam@example.com'].log.findLast((lift) => lift.verified);
+  const today = server.clock.now().toISOString().slice(0, 10);
+
+  const moved = await bodyOf(sam.patch(`/lifts/${id}`, { performedAt: today }));
+
+  expect(moved).toMatchObject({ verified: false, videoUsed: 'earlier-day' });
+});
+
 describe('once the worker has started', () => {
   beforeAll(() => server.work());
 

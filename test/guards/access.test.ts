@@ -21,6 +21,7 @@ const OPEN_PATHS = [
   '/auth/email/verify',
   '/auth/apple',
   '/videos/{videoKey}.mp4',
+  '/clips/{name}.mp4',
 ];
 
 // Read from the server itself, so that a new route is tested without being listed here.

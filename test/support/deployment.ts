@@ -13,7 +13,7 @@ export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
 export type RunningServer = Awaited<ReturnType<Deployment['start']>>;
 
 /** Runs the production build as real processes, on one database, media folder and mail server. */
-export async function createDeployment(build: ProductionBuild) {
+export async function createDeployment(build: Pick<ProductionBuild, 'main'>) {
   const [site, inbox] = await Promise.all([createTestSite(), startSmtpInbox()]);
   const processes: ReturnType<typeof launch>[] = [];
 

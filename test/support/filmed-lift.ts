@@ -26,7 +26,11 @@ export async function aFilmedLift(lifter: Phone, fields?: Partial<NewLift>, vide
 /** Uploads a video, and gives the path of what a player would then be sent. */
 export async function playbackCopyOf(lifter: Phone, video: string) {
   const { id } = await anUploadedLift(lifter, {}, video);
-  const response = await fetch((await lifter.waitForPlayback(id)).url);
+  return download(await lifter.waitForPlayback(id));
+}
+
+export async function download({ url }: { url: string }) {
+  const response = await fetch(url);
   const path = scratchPath();
   await writeFile(path, Buffer.from(await response.arrayBuffer()));
   return path;

@@ -62,6 +62,12 @@ export function lifterAt(url: string, { token, userId }: SignedIn) {
         return ['analysed', 'failed'].includes(body.status) && body;
       }),
 
+    waitForClip: (liftId: string, overlay: boolean): Promise<PlaybackUrl> =>
+      waitFor('the clip', async () => {
+        const answer = await bodyOf(client.post(`/lifts/${liftId}/clip`, { overlay }));
+        return answer.url && answer;
+      }),
+
     waitForPlayback: (liftId: string): Promise<PlaybackUrl> =>
       waitFor('the playback copy', async () => {
         const { status, body } = await client.get(`/lifts/${liftId}/video-url`);

@@ -44,15 +44,15 @@ function readOptions(): Options {
 }
 
 async function analyseFile(analyser: Analyser, file: string, options: Options): Promise<void> {
-  const { report, track } = await analyser
+  const result = await analyser
     .analyse(pathOf(file), {
       onProgress: (share) => showStatus(`Analysing ${file}: ${Math.round(share * 100)}%`),
     })
     .finally(() => showStatus(''));
-  if (options.draw && track) await drawOnVideo(pathOf(file), track, pathOf(options.draw));
 
+  const { report } = result;
   console.log(options.json ? JSON.stringify({ file, ...report }) : formatReport(file, report));
-  if (options.draw && !track) fail('Nothing was drawn, since no set was found.');
+  if (options.draw) await drawOnVideo(pathOf(file), result, pathOf(options.draw));
 }
 
 /** npm runs a script from the project's root, but a path is typed from wherever the user is. */

@@ -1,6 +1,7 @@
 import { failedReport, type FailureReason, type Report, type Track } from '@chalkline/shared';
 import { timePull } from './bar/time-pull';
 import { buildTrack } from './build-track';
+import type { Fingerprint } from './fingerprint';
 import type { ObservedPull, ObservedSet } from './observation';
 import { buildReport } from './report/build-report';
 import type { TrackedPull, Tracks } from './tracks';
@@ -11,6 +12,8 @@ export interface AnalysisResult {
   track: Track | null;
   /** The clockwise turn that makes the video upright, where its own rotation flag does not. */
   uprightTurnDegrees?: 90 | 180 | 270;
+  /** What the video is known by, should it be sent again. */
+  fingerprint?: Fingerprint;
 }
 
 export type JudgeOptions = Pick<ObservedSet, 'variant'>;
@@ -24,7 +27,7 @@ export function judgeTracks(tracks: Tracks, options: JudgeOptions = {}): Analysi
   if (typeof set === 'string') return { report: failedReport(set), track: null };
 
   const report = buildReport(set);
-  return { report, track: buildTrack(set, report.view) };
+  return { report, track: buildTrack(set, report.view), fingerprint: tracks.fingerprint };
 }
 
 /** The reps and missed attempts in a video's tracks, or the reason why there are none. */

@@ -1,3 +1,4 @@
+import type { Fingerprint } from './fingerprint';
 import type { Size } from './geometry';
 import type { Facing, FineFrame, PlateFrame, PoseFrame } from './observation';
 import type { Rise } from './reps/rises';
@@ -21,4 +22,5 @@ export interface Tracks {
   /** The lifter through the whole clip, a few times a second. */
   coarsePoses: PoseFrame[];
   pulls: TrackedPull[];
+  fingerprint?: Fingerprint;
 }

@@ -1,14 +1,13 @@
 // A thread that runs the models. It is JavaScript so that Node can start it as it stands, from the
 // source, the server's bundle and the tests alike.
-import { workerData } from 'node:worker_threads';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
-import { move, transferableSymbol, valueSymbol } from 'piscina';
+import { Tinypool } from 'tinypool';
 
 // A planned layout for each size of crop would cost memory and save no time.
 const OPTIONS = { intraOpNumThreads: 1, enableMemPattern: false };
 
 const sessions = new Map();
-for (const path of workerData.paths) {
+for (const path of Tinypool.workerData.paths) {
   sessions.set(path, await InferenceSession.create(path, OPTIONS));
 }
 
@@ -19,8 +18,8 @@ export default async function run({ path, planes, width, height }) {
   const outputs = await session.run({ [session.inputNames[0]]: image });
   const numbers = Object.entries(outputs).map(([name, { data }]) => [name, data]);
   // The input is handed back too, so that no garbage piles up in this thread.
-  return move({
-    [valueSymbol]: Object.fromEntries(numbers),
-    [transferableSymbol]: [planes.buffer, ...numbers.map(([, data]) => data.buffer)],
+  return Tinypool.move({
+    [Tinypool.valueSymbol]: Object.fromEntries(numbers),
+    [Tinypool.transferableSymbol]: [planes.buffer, ...numbers.map(([, data]) => data.buffer)],
   });
 }

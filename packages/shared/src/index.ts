@@ -6,6 +6,7 @@ export * from './lift';
 export * from './moderation';
 export * from './pages';
 export * from './plausibility-cap';
+export * from './mark-svg';
 export * from './overlay';
 export * from './profile';
 export * from './records';

@@ -68,6 +68,9 @@ const liftStatusSchema = z.enum([
   'failed',
 ]);
 
+const videoUseSchema = z.enum(['another-set', 'earlier-day']);
+export type VideoUse = z.infer<typeof videoUseSchema>;
+
 export const liftSchema = z.object({
   id: z.string(),
   userId: z.string(),
@@ -87,6 +90,9 @@ export const liftSchema = z.object({
   verified: z.boolean(),
   videoWeightKg: z.number().nullable().describe('The weight that the video was sent with.'),
   weightRaised: z.boolean().describe('Above the weight that the video was sent with.'),
+  videoUsed: videoUseSchema
+    .nullable()
+    .describe('What the video has already verified, if that withholds the mark.'),
   analysisId: z.string().nullable(),
   formScore: scoreSchema.nullable(),
   partlySeen: z

@@ -18,3 +18,14 @@ export type UploadedVideo = z.infer<typeof uploadedVideoSchema>;
 
 export const playbackUrlSchema = z.object({ url: z.string(), expiresAt: z.iso.datetime() });
 export type PlaybackUrl = z.infer<typeof playbackUrlSchema>;
+
+export const clipRequestSchema = z.object({
+  overlay: z
+    .boolean('The overlay is true or false.')
+    .default(false)
+    .describe('Adds the drawing, the rep count and the weight.'),
+});
+export type ClipRequest = z.infer<typeof clipRequestSchema>;
+
+export const clipProgressSchema = z.object({ percent: z.int().min(0).max(100) });
+export type ClipProgress = z.infer<typeof clipProgressSchema>;

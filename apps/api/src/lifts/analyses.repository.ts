@@ -4,11 +4,12 @@ import { eq } from 'drizzle-orm';
 
 import type { Transaction } from '../infrastructure/database/database';
 import { analyses } from './analyses.tables';
+import { recogniseFootage } from './recognise-footage';
 
 export async function addAnalysis(
   tx: Transaction,
   liftId: string,
-  { report, track }: AnalysisResult,
+  { report, track, fingerprint }: AnalysisResult,
   createdAt: Date,
 ): Promise<void> {
   const { overall, detectedReps, errorReason } = report;
@@ -28,6 +29,7 @@ export async function addAnalysis(
     track,
     createdAt,
   });
+  if (fingerprint) await recogniseFootage(tx, liftId, fingerprint);
 }
 
 export async function deleteAnalysis(tx: Transaction, liftId: string): Promise<void> {

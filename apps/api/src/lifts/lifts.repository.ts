@@ -17,7 +17,7 @@ import { invalidFields } from '../infrastructure/http/refusals';
 import { analyses } from './analyses.tables';
 import { deletedLifts, lifts, type LiftRow } from './lifts.tables';
 import { refreshRecords } from './refresh-records';
-import { refreshVerified } from './refresh-verified';
+import { findLiftsWithFreedVideo, refreshVerified } from './refresh-verified';
 import { tieTimesOfNewLift } from './tie-times';
 
 // Only this folder writes the lifts table. Each `tx` holds the lifter's lock: see `LifterChanges`.
@@ -121,13 +121,31 @@ export async function updateLift(
   changes: Partial<LiftRow>,
   now: Date,
 ): Promise<void> {
+  const userId = await writeLift(tx, id, changes, now);
+  if (userId) await passOnFreedVideos(tx, userId, now);
+}
+
+/** A video verifies one set at a time, so when that set loses the mark, another may take it. */
+async function passOnFreedVideos(tx: Transaction, userId: string, now: Date): Promise<void> {
+  for (const id of await findLiftsWithFreedVideo(tx, userId)) await writeLift(tx, id, {}, now);
+}
+
+/** Gives the lift's owner. */
+async function writeLift(
+  tx: Transaction,
+  id: string,
+  changes: Partial<LiftRow>,
+  now: Date,
+): Promise<string | undefined> {
   // Phones tell a lift's versions apart by `updatedAt`, so it advances even if clocks disagree.
   const updatedAt = sql`greatest(${now.toISOString()}, ${lifts.updatedAt} + interval '1 millisecond')`;
-  await tx
+  const [lift] = await tx
     .update(lifts)
     .set({ ...changes, updatedAt })
-    .where(eq(lifts.id, id));
+    .where(eq(lifts.id, id))
+    .returning({ userId: lifts.userId });
   await refreshVerified(tx, id);
+  return lift?.userId;
 }
 
 /** Phones never see this column, so `updatedAt` stays as it is. */
@@ -139,10 +157,16 @@ export async function setPlayback(
   await tx.update(lifts).set({ playback }).where(eq(lifts.id, id));
 }
 
-export async function deleteLift(tx: Transaction, userId: string, id: string): Promise<void> {
+export async function deleteLift(
+  tx: Transaction,
+  userId: string,
+  id: string,
+  now: Date,
+): Promise<void> {
   await tx.insert(deletedLifts).values({ userId, id }).onConflictDoNothing();
   const [lift] = await tx.delete(lifts).where(isOwnLift(userId, id)).returning();
   if (lift?.isPrWeight || lift?.isPrE1rm) await refreshRecords(tx, userId, lift.performedAt);
+  if (lift?.verified) await passOnFreedVideos(tx, userId, now);
 }
 
 export async function wasDeleted(orm: Orm, userId: string, id: string): Promise<boolean> {
@@ -151,7 +175,8 @@ export async function wasDeleted(orm: Orm, userId: string, id: string): Promise<
 }
 
 async function selectLifts(orm: Orm, where: SQL | undefined): Promise<Lift[]> {
-  const { playback, countsSince, weightSince, repsSince, ...shownColumns } = getTableColumns(lifts);
+  const { playback, footageId, countsSince, weightSince, repsSince, ...shownColumns } =
+    getTableColumns(lifts);
   const rows = await orm
     .select({
       ...shownColumns,

@@ -100,7 +100,7 @@ export class LiftsService {
     return this.changes.apply({ userId, kind: 'lift-deleted' }, async (tx) => {
       const existing = await findLift(tx, id);
       if (existing && existing.userId !== userId) throw noSuchLift();
-      await deleteLift(tx, userId, id);
+      await deleteLift(tx, userId, id, this.clock.now());
       if (existing?.videoKey) await this.videoRemover.remove(tx, [existing.videoKey]);
     });
   }

@@ -1,4 +1,4 @@
-import type { Variant } from '@chalkline/shared';
+import type { Variant, VideoUse } from '@chalkline/shared';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -45,6 +45,9 @@ export const lifts = pgTable(
     /** Null with no video, and for a set raised under version 1.0.0, which did not record it. */
     videoWeightKg: doublePrecision(),
     weightRaised: boolean().notNull().default(false),
+    /** Shared by every video that was made from the same filming. */
+    footageId: uuid(),
+    videoUsed: text().$type<VideoUse>(),
     // When the server got each thing that a leaderboard value is made from. They break ties.
     countsSince: moment().defaultNow(),
     weightSince: moment().defaultNow(),
@@ -57,6 +60,12 @@ export const lifts = pgTable(
     index('lifts_records_index')
       .on(table.userId)
       .where(sql`${table.isPrWeight} or ${table.isPrE1rm}`),
+    index('lifts_verified_footage_index')
+      .on(table.footageId)
+      .where(sql`${table.verified}`),
+    index('lifts_video_used_index')
+      .on(table.userId)
+      .where(sql`${table.videoUsed} = 'another-set'`),
     uniqueIndex()
       .on(table.videoKey)
       .where(sql`${table.videoKey} is not null`),

@@ -109,6 +109,12 @@ describe('the Verified mark', () => {
     expect(lift.verified).toBe(false);
   });
 
+  test('it is withheld, with the reason, where no loaded bar is seen', async () => {
+    await openAnalysis({ fields: { reps: 3 }, result: fixedAnalysis(3, { loadedBar: 'absent' }) });
+
+    expect(await screen.findByText(/We could not see a loaded bar/)).toBeVisible();
+  });
+
   test('correcting the reps through Edit earns it', async () => {
     await openAnalysis({ fields: { reps: 5 }, result: fixedAnalysis(3) });
     await press('Edit');

@@ -1,6 +1,6 @@
 import { access } from 'node:fs/promises';
 import { modelPath, workerPath, type PoseModel } from '@chalkline/pose-models';
-import { Piscina } from 'piscina';
+import { Tinypool } from 'tinypool';
 import type { Frame } from '../video/picture';
 import { paintCrop, type Crop } from './crop';
 
@@ -30,7 +30,7 @@ export async function startModelThreads(
 
   // The runtime reads the process's environment, which a worker thread cannot change.
   process.env.ORT_DISABLE_TELEMETRY = '1';
-  const pool = new Piscina<unknown, Record<string, Float32Array>>({
+  const pool = new Tinypool({
     filename: workerPath(),
     workerData: { paths },
     // Or each thread would start this process's TypeScript loader.
@@ -44,6 +44,8 @@ export async function startModelThreads(
     const planes = paintCrop(frame, crop, model.white);
     const { width, height } = crop;
     const task = { path: modelPath(model, modelsDir), planes, width, height };
-    return pool.run(task, { transferList: [planes.buffer] });
+    return pool.run(task, { transferList: [planes.buffer] }) as Promise<
+      Record<string, Float32Array>
+    >;
   };
 }

@@ -1,5 +1,6 @@
 import { isVideoTooLong, median } from '@chalkline/shared';
 import { timePull } from '../bar/time-pull';
+import { takeFingerprint } from '../fingerprint/fingerprint';
 import { lerp } from '../geometry';
 import type { Facing } from '../observation';
 import type { Models } from '../pose/models';
@@ -61,6 +62,10 @@ async function trackFrames(
     facing,
     coarsePoses: lifter?.skeletons.map(({ seconds, pose }) => ({ seconds, pose })) ?? [],
     pulls,
+    fingerprint: await takeFingerprint(
+      frames,
+      pulls.map((pull) => pull.rise),
+    ),
   };
 }
 

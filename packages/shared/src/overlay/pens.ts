@@ -15,6 +15,7 @@ const WHITE = '#F6F6F2';
 const LIME = '#CDF545';
 const RED = '#FF7B7B';
 const SHADE = 'rgba(0, 0, 0, 0.66)';
+export const OVERLAY_COLOURS = { white: WHITE, lime: LIME, red: RED, shade: SHADE };
 
 /** Amber and red are left out: they mean a fault, and a slow pull is none. */
 export const PACE_COLOURS: Record<Pace, string> = {

@@ -14,7 +14,7 @@ export function storageUnavailable(cause: unknown): HttpException {
 
 /**
  * The media folder. `work/` holds what is passing through: uploads, each named by its video's key,
- * and unfinished copies. `playback/` holds what is kept.
+ * unfinished copies and exported clips. `playback/` holds what is kept.
  */
 @Injectable()
 export class MediaStore implements OnModuleInit {
@@ -37,6 +37,11 @@ export class MediaStore implements OnModuleInit {
 
   newWorkName(): string {
     return randomUUID();
+  }
+
+  /** A video has at most two clips in the work folder. */
+  clipName(videoKey: string, overlay: boolean): string {
+    return `${videoKey}-${overlay ? 'drawn' : 'plain'}`;
   }
 
   workPath(name: string): string {
@@ -66,12 +71,17 @@ export class MediaStore implements OnModuleInit {
     return untouched;
   }
 
+  renameWork(name: string, newName: string): Promise<void> {
+    return rename(this.workPath(name), this.workPath(newName));
+  }
+
   removeWork(name: string): Promise<void> {
     return removeFile(this.workPath(name));
   }
 
   async removeVideo(videoKey: string): Promise<void> {
     await this.removeWork(videoKey);
+    for (const overlay of [true, false]) await this.removeWork(this.clipName(videoKey, overlay));
     await removeFile(this.playbackPath(videoKey));
   }
 }

@@ -69,3 +69,11 @@ export const RESCORES_PER_LIFTER: Limit = {
   hours: 1,
   problem: 'Too many videos have been scored again.',
 };
+
+/** Only a clip that has to be made counts. */
+export const CLIPS_PER_LIFTER: Limit = {
+  name: 'clips',
+  uses: 60,
+  hours: 1,
+  problem: 'Too many clips have been made.',
+};

@@ -6,6 +6,7 @@ import { findLiftByVideo, type FilmedLift } from '../../lifts/lifts.repository';
 
 export const ANALYSIS_QUEUE = 'analysis';
 export const COPY_QUEUE = 'playback-copy';
+export const CLIP_QUEUE = 'clip';
 
 /** A job finds its lift by the video, so it does nothing once the video is replaced. */
 const videoJobSchema = z.object({ videoKey: z.string() });

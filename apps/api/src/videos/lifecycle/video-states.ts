@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { AnalysisResult } from '@chalkline/analysis';
 import type { VideoInfo } from '@chalkline/analysis/video';
 import { failedReport, type Lift } from '@chalkline/shared';
@@ -33,6 +35,8 @@ const NO_VIDEO = {
   status: 'logged',
   videoKey: null,
   videoWeightKg: null,
+  footageId: null,
+  videoUsed: null,
   playback: null,
   rescoring: false,
   verified: false,
@@ -85,7 +89,7 @@ export class VideoStates {
       await updateLift(
         tx,
         id,
-        { ...state, videoKey, videoWeightKg: before.weightKg },
+        { ...state, videoKey, videoWeightKg: before.weightKg, footageId: randomUUID() },
         this.clock.now(),
       );
       if (before.videoKey) await this.remover.remove(tx, [before.videoKey]);

@@ -9,9 +9,9 @@ import { MediaStore } from '../../infrastructure/media/media-store';
 import { findLiftByVideo } from '../../lifts/lifts.repository';
 
 /** A live upload or copy is never still for this long: a silent connection is cut much sooner. */
-const ABANDONED_AFTER_MINUTES = 15;
+export const ABANDONED_AFTER_MINUTES = 15;
 
-/** Clears the work folder of what a killed server left behind. */
+/** Clears the work folder of old clips, and of what a killed server left behind. */
 @Injectable()
 export class WorkSweeper implements OnModuleInit {
   constructor(

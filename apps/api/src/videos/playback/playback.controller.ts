@@ -7,6 +7,7 @@ import { Answers } from '../../infrastructure/http/open-api';
 import { Public } from '../../infrastructure/http/public';
 import { LiftId } from '../../lifts/lift-id';
 import { PlaybackService } from './playback.service';
+import { sendVideo } from './send-video';
 
 @Controller()
 export class PlaybackController {
@@ -30,7 +31,6 @@ export class PlaybackController {
     @Query() query: unknown,
     @Res() response: Response,
   ): void {
-    // The media folder may lie under a hidden one, which Express would otherwise refuse to read.
-    response.sendFile(this.playback.fileFor(videoKey, query), { dotfiles: 'allow' });
+    sendVideo(response, this.playback.fileFor(videoKey, query));
   }
 }

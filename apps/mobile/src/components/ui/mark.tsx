@@ -1,9 +1,8 @@
+import { markSvg } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { SvgXml } from 'react-native-svg';
 
 import { usePalette } from '@/theme';
-
-import { markSvg } from './mark-svg';
 
 export function Mark({ size }: { size: number }): ReactNode {
   const palette = usePalette();

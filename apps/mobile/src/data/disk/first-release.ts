@@ -44,6 +44,7 @@ function upgradeLift(lift: FirstReleaseLift): Lift {
     ...lift,
     ...PLAIN_SET,
     videoWeightKg,
+    videoUsed: null,
     missed: false,
     fastestRepMps: null,
     rescoring: false,

@@ -19,6 +19,7 @@ const NO_VIDEO = {
   verified: false,
   videoWeightKg: null,
   weightRaised: false,
+  videoUsed: null,
   analysisId: null,
   formScore: null,
   partlySeen: false,
@@ -96,7 +97,8 @@ function edited(lift: LoggedLift, change: Extract<Change, { kind: 'edit' }>): Lo
 
 /** Unsent edits can take the Verified mark away, or undo that. Only the server can give it. */
 function keepsMark(lift: Lift, onServer: Lift | undefined): boolean {
-  return onServer?.verified === true && lift.reps === onServer.reps && !lift.weightRaised;
+  if (!onServer?.verified || lift.weightRaised) return false;
+  return lift.reps === onServer.reps && lift.performedAt <= onServer.performedAt;
 }
 
 function filmed(lift: LoggedLift, video: QueuedVideo, isUploading: boolean): LoggedLift {

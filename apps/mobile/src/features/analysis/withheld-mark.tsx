@@ -16,11 +16,13 @@ interface WithheldMarkProps {
   analysis: ScoredAnalysis;
 }
 
+const MENDED_BY_AN_EDIT: WithheldReason[] = ['rep-count', 'later-day'];
+
 /** Says why a lift goes without the Verified mark. */
 export function WithheldMark({ lift, analysis }: WithheldMarkProps): ReactNode {
-  const { detectedReps, overall } = analysis;
-  const { reps: loggedReps, weightRaised } = lift;
-  const reason = whyNotVerified({ loggedReps, detectedReps, overall, weightRaised });
+  const { detectedReps, overall, loadedBar } = analysis;
+  const loggedReps = lift.reps;
+  const reason = whyNotVerified({ ...lift, loggedReps, detectedReps, overall, loadedBar });
   if (reason === null) return null;
 
   const explanations: Record<WithheldReason, string> = {
@@ -28,6 +30,10 @@ export function WithheldMark({ lift, analysis }: WithheldMarkProps): ReactNode {
     'rep-count': `We counted ${countOf(detectedReps, 'rep')}; you logged ${loggedReps}.`,
     'low-score': `The mark needs a score of ${MIN_VERIFIED_SCORE} or more.`,
     'weight-raised': 'The weight was raised after the video was sent.',
+    'no-loaded-bar': 'We could not see a loaded bar. Film with the plates in the picture.',
+    'video-used': 'This video has already verified a set. Each set needs a video of its own.',
+    'later-day':
+      'This video was first verified for an earlier day, so it cannot verify a later one.',
   };
   const edit = (): void => router.navigate(`/lifts/${lift.id}/edit`);
 
@@ -38,7 +44,11 @@ export function WithheldMark({ lift, analysis }: WithheldMarkProps): ReactNode {
         tone="neutral"
         title="Not verified"
         detail={explanations[reason]}
-        trailing={reason === 'rep-count' && <Button label="Edit" kind="secondary" onPress={edit} />}
+        trailing={
+          MENDED_BY_AN_EDIT.includes(reason) && (
+            <Button label="Edit" kind="secondary" onPress={edit} />
+          )
+        }
       />
     </RowGroup>
   );
