@@ -44,6 +44,12 @@ test.each(['verified', 'failed'])('the %s analysis says what it said', async (na
   expect(analysis).toMatchObject(answers.analyses[name]);
 });
 
+test('an analysed set has the speed of its fastest rep', async () => {
+  const speeds = answers.analyses.verified.reps.map((rep) => rep.meanSpeedMps);
+
+  expect((await sam.readLift(liftIds.verified)).fastestRepMps).toBe(Math.max(...speeds));
+});
+
 test('a track can still be drawn', async () => {
   const { body } = await sam.get(`/lifts/${liftIds.verified}/track`);
 

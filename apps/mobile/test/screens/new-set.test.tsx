@@ -179,6 +179,35 @@ test('a chip fills the form with its set', async () => {
   await expectOnServer(lifter, [romanian, romanian, {}]);
 });
 
+test('a weight typed over a suggested warm-up is a working set', async () => {
+  const { lifter } = await openLog([{ weightKg: 60, warmUp: true }, {}]);
+
+  await saveSet('185', '3');
+
+  await expectOnServer(lifter, [{ weightKg: 185, warmUp: false }, {}, {}]);
+});
+
+test('a warm-up that the lifter chose stays one when its weight changes', async () => {
+  await openLog([{}]);
+  await press('New set');
+
+  await press('Warm-up', 'checkbox');
+  await fillIn(/^Weight/, '60');
+
+  await screen.findByText('300 kg');
+  expect(screen.getByRole('checkbox', { name: 'Warm-up' })).toBeChecked();
+});
+
+test("a warm-up's chip brings its flag", async () => {
+  const { lifter } = await openLog([{}, { weightKg: 60, warmUp: true }]);
+  await press('New set');
+
+  await press(/^Last time, 60 kg/);
+  await press('Save warm-up');
+
+  await expectOnServer(lifter, [{ weightKg: 60, warmUp: true }, {}, {}]);
+});
+
 test('the plates for each side follow the weight', async () => {
   await openLog([], { unit: 'lb' });
 

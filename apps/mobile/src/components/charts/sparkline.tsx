@@ -12,14 +12,17 @@ const END_RADIUS = 4;
 /** The axis reaches this share below the lowest value, so that a small change looks small. */
 const FLOOR_SHARE = 0.03;
 
+/** Two points are a line, and not yet a trend. */
+const FEWEST_POINTS = 3;
+
 type Point = [x: number, y: number];
 
-/** A trend with no axes, beside words that say the same. It needs two points, left to right. */
+/** A trend with no axes, beside words that say the same. Its points run left to right. */
 export function Sparkline({ points }: { points: Point[] }): ReactNode {
   const { accent } = usePalette();
   const first = points.at(0);
   const last = points.at(-1);
-  if (!first || !last || first === last) return null;
+  if (!first || !last || points.length < FEWEST_POINTS) return null;
 
   const values = points.map(([, value]) => value);
   const floor = Math.min(...values) * (1 - FLOOR_SHARE);

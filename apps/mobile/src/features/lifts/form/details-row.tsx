@@ -21,6 +21,12 @@ export function DetailsRow(): ReactNode {
   const { field: rpe } = useController<SetValues, 'rpe'>({ name: 'rpe' });
   const { field: warmUp } = useController<SetValues, 'warmUp'>({ name: 'warmUp' });
 
+  function toggleWarmUp(): void {
+    warmUp.onChange(!warmUp.value);
+    // Marks the flag as touched, which tells it from a suggested one.
+    warmUp.onBlur();
+  }
+
   return (
     <View style={styles.row}>
       <PickerChip
@@ -46,7 +52,7 @@ export function DetailsRow(): ReactNode {
         aria-checked={warmUp.value}
         label="Warm-up"
         highlighted={warmUp.value}
-        onPress={() => warmUp.onChange(!warmUp.value)}
+        onPress={toggleWarmUp}
       />
     </View>
   );

@@ -13,6 +13,7 @@ import { space } from '@/theme';
 
 import { SetChips } from './set-chips';
 import { dayOf, TODAY, typedSet, valuesOf, type SetValues } from './set-values';
+import { useDroppingSuggestedWarmUp } from './use-dropping-suggested-warm-up';
 
 const AS_IF_TYPED = { shouldDirty: true, shouldValidate: true };
 
@@ -31,6 +32,7 @@ export function RecentSets({ unit }: { unit: Unit }): ReactNode {
     () => recentSessions(lifts, day, variant),
     [lifts, day, variant],
   );
+  useDroppingSuggestedWarmUp();
   if (day === today && !lastTime && done.length === 0) return null;
 
   function fillWith(set: Lift): void {

@@ -66,6 +66,6 @@ function describeRecords(lift: Lift, unit: Unit): Record<'first' | 'weight' | 'e
 }
 
 function describeSave(lift: Lift, unit: Unit, today: Day): string {
-  const saved = `Saved ${formatSet(lift, unit)}`;
+  const saved = `Saved ${lift.warmUp ? 'warm-up ' : ''}${formatSet(lift, unit)}`;
   return lift.performedAt === today ? saved : `${saved} to ${formatWeekday(lift.performedAt)}`;
 }

@@ -22,7 +22,14 @@ export function NewSetBar({ lastSet }: { lastSet: Lift | undefined }): ReactNode
   return (
     <View style={[styles.bar, { borderColor: palette.divider }]}>
       {restSeconds !== null && <Stat label="Rest" value={formatClock(restSeconds)} />}
-      <Button label="New set" icon="add" style={styles.button} onPress={openNewSet} />
+      <Button
+        label="New set"
+        icon="add"
+        // An empty log has Record as its main action.
+        kind={lastSet ? 'main' : 'secondary'}
+        style={styles.button}
+        onPress={openNewSet}
+      />
     </View>
   );
 }
