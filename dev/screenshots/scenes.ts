@@ -23,6 +23,9 @@ const scrollTo = (text: string) => (page: Page) =>
     .last()
     .evaluate((element: { scrollIntoView(): void }) => element.scrollIntoView());
 
+const drawingShown = (page: Page): Promise<void> =>
+  page.getByRole('switch', { name: 'Drawing' }).waitFor();
+
 async function record(page: Page): Promise<void> {
   await press(page, 'Record');
   await press(page, 'Start recording');
@@ -69,7 +72,7 @@ export function scenes(liftId: string, video: string): Scene[] {
       name: 'replay',
       path: `${lift}/analysis`,
       async steps(page) {
-        await page.getByRole('switch', { name: 'Drawing' }).waitFor();
+        await drawingShown(page);
         await press(page, /^Rep 5, score/);
         await press(page, /^Rounded back.*expected/);
       },
@@ -78,6 +81,14 @@ export function scenes(liftId: string, video: string): Scene[] {
       name: 'scoring',
       path: `${lift}/analysis`,
       steps: (page) => press(page, /^How scoring works/),
+    },
+    { name: 'full-screen', path: `${lift}/study`, steps: drawingShown },
+    { name: 'compare-with', path: `${lift}/compare` },
+    { name: 'compare', path: `${lift}/compare/${liftId}`, steps: drawingShown },
+    {
+      name: 'send-video',
+      path: `${lift}/clip`,
+      steps: (page) => page.getByRole('button', { name: 'Share', disabled: false }).waitFor(),
     },
     { name: 'share-card', path: `${lift}/share` },
     { name: 'progress', path: '/progress' },

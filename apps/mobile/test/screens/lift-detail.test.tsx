@@ -21,7 +21,7 @@ async function openVerifiedLift() {
   const lift = await lifter.waitForResult(id);
   const { device } = await openApp({ lifter, url: `/lifts/${id}` });
   await screen.findByText('Verified');
-  return { lift, device };
+  return { lifter, lift, device };
 }
 
 test('an edit of the note alone leaves the weight unrounded', async () => {
@@ -113,4 +113,36 @@ test('a link to a set that is gone says so', async () => {
   await openApp({ lifter: await signUpLifter(), url: `/lifts/${aLift().id}` });
 
   expect(await screen.findByText('This set is not in your log')).toBeVisible();
+});
+
+test('a video removed offline leaves the server on reconnecting, and the set stays', async () => {
+  const { lifter, device } = await openVerifiedLift();
+  device.network.goOffline();
+  await press('Remove video');
+  await screen.findByText('Add a video for a score');
+
+  device.network.goOnline();
+
+  await expectOnServer(lifter, [{ status: 'logged', videoKey: null }]);
+});
+
+test('an analysed video is replaced by another', async () => {
+  const { lifter, lift } = await openVerifiedLift();
+  await press('Replace video');
+
+  await press('Upload');
+
+  await screen.findByLabelText(/^Range of motion/);
+  expect((await lifter.readLift(lift.id)).videoKey).not.toBe(lift.videoKey);
+});
+
+test('a replacement that is not confirmed keeps the old video', async () => {
+  const { device } = await openVerifiedLift();
+  device.confirm.mockResolvedValueOnce(false);
+  await press('Replace video');
+
+  await press('Upload');
+
+  await waitFor(() => expect(device.confirm).toHaveBeenCalled());
+  expect(screen.getByText('Verified')).toBeVisible();
 });

@@ -68,10 +68,10 @@ describe('seeking', () => {
     await expectPlayer({ playing: true, currentTime: 4.05 });
   });
 
-  test('the whole set stops at its end, ready to play again', async () => {
+  test('the whole set stops after its last rep, ready to play again', async () => {
     await openReplay();
     await press('Play');
-    act(() => player().reachEnd());
+    act(() => player().reach(6.05));
 
     await expectPlayer({ playing: false, currentTime: 0 });
     expect(screen.getByRole('button', { name: 'Play' })).toBeVisible();
@@ -92,6 +92,15 @@ describe('seeking', () => {
     const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
 
     await press(/expected under 8 cm/);
+
+    expect(scrollTo).toHaveBeenCalledTimes(1);
+  });
+
+  test("tapping a rep's row brings the video into view", async () => {
+    await openReplay();
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+    await press(/^Rep 2, score/);
 
     expect(scrollTo).toHaveBeenCalledTimes(1);
   });
@@ -158,6 +167,50 @@ describe('playing', () => {
   });
 });
 
+describe('in full screen', () => {
+  async function openFullScreen(seconds) {
+    await openReplay();
+    act(() => player().reach(seconds));
+    await press('Full screen');
+    await screen.findByRole('button', { name: 'Close' });
+    await screen.findByLabelText(DRAWING);
+  }
+
+  test('the video opens on the moment that was showing', async () => {
+    await openFullScreen(3);
+
+    await expectPlayer({ currentTime: 3 });
+  });
+
+  test.each([
+    ['Forward one frame', 3.04],
+    ['Back one frame', 2.96],
+  ])('"%s" of 25 a second goes from 3 s to %d', async (button, seconds) => {
+    await openFullScreen(3);
+    player().videoTrack = { frameRate: 25 };
+
+    await press(button);
+
+    await expectPlayer({ playing: false, currentTime: expect.closeTo(seconds) });
+  });
+
+  test('a step stays within the set', async () => {
+    await openFullScreen(6);
+
+    await press('Forward one frame');
+
+    await expectPlayer({ currentTime: 6 });
+  });
+
+  test('it plays at half speed', async () => {
+    await openFullScreen(0);
+    await press('Half speed', 'radio');
+    await press('Play');
+
+    await expectPlayer({ playing: true, playbackRate: 0.5 });
+  });
+});
+
 describe('fetching the video', () => {
   test('the player waits while the playback copy is being made', async () => {
     const device = await createTestDevice();
@@ -215,7 +268,7 @@ describe('fetching the video', () => {
 
     await press(/^Rep 3, score/);
 
-    expect(await screen.findByText(/The bar swung 11 cm away/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^The bar swung 11 cm away/)).toBeOnTheScreen();
   });
 
   test('a video that did not load can be asked for again', async () => {
@@ -227,11 +280,13 @@ describe('fetching the video', () => {
     expect(await videoIsShown()).toBeVisible();
   });
 
-  test('without its track the video plays bare', async () => {
+  test('a drawing that did not load says so, and can be asked for again', async () => {
     const device = await createTestDevice();
     device.network.answerNext(/track$/, 503);
     await openReplay({ device });
 
-    expect(screen.queryByLabelText(DRAWING)).toBeNull();
+    await press('Load the drawing');
+
+    expect(await screen.findByLabelText(DRAWING)).toBeVisible();
   });
 });

@@ -1,11 +1,20 @@
 import { toKg } from '@chalkline/shared';
 import { screen, waitFor, within } from '@testing-library/react-native';
 
-import { openAnalysis, openApp, press, signUpLifter } from '../support';
+import {
+  createTestDevice,
+  fixedAnalysis,
+  openAnalysis,
+  openApp,
+  press,
+  restartApp,
+  saveAnalysedLift,
+  signUpLifter,
+} from '../support';
 
-async function openCard({ profile, earlier, ...fields } = {}) {
+async function openCard({ profile, other, ...fields } = {}) {
   const lifter = await signUpLifter(profile);
-  if (earlier) await lifter.saveLift({ performedAt: '2025-01-01', ...earlier });
+  if (other) await lifter.saveLift({ performedAt: '2025-01-01', ...other });
   const { id } = await lifter.saveLift(fields);
   return { lifter, ...(await openApp({ lifter, url: `/lifts/${id}/share` })) };
 }
@@ -48,13 +57,13 @@ test('a record with no video gets a card', async () => {
 });
 
 test('more reps at a lighter weight is labelled as a record estimate', async () => {
-  await openCard({ earlier: { weightKg: 150, reps: 1 }, weightKg: 140, reps: 5 });
+  await openCard({ other: { weightKg: 150, reps: 1 }, weightKg: 140, reps: 5 });
 
   expect(await screen.findByText('PR · Estimated 1RM')).toBeVisible();
 });
 
 test('a set that beat nothing has no record label', async () => {
-  const { device } = await openCard({ earlier: { weightKg: 200 }, weightKg: 140 });
+  const { device } = await openCard({ other: { weightKg: 200 }, weightKg: 140 });
 
   expect((await exportCard(device)).queryByText(/PR/)).toBeNull();
 });
@@ -87,4 +96,51 @@ test('a failed export says so', async () => {
   await press('Export');
 
   expect(await screen.findByText('The card was not exported')).toBeOnTheScreen();
+});
+
+test('a record that has been beaten is a past one', async () => {
+  await openCard({ other: { performedAt: '2025-05-01', weightKg: 200 }, weightKg: 140 });
+
+  expect(await screen.findByText('Past PR · Heaviest lift')).toBeVisible();
+});
+
+test('the card names the variant and the RPE', async () => {
+  await openCard({ variant: 'sumo', rpe: 8.5 });
+
+  expect(await screen.findByText(/Deadlift · Sumo/)).toBeVisible();
+  expect(screen.getByText(/RPE 8.5/)).toBeVisible();
+});
+
+test("a missed attempt's card claims no record and no estimate", async () => {
+  const result = fixedAnalysis(1, { overall: null, detectedReps: 0 });
+  const { device } = await openAnalysis({ result });
+  await press('Share Card');
+
+  const card = await exportCard(device);
+
+  expect(card.getByText('Missed attempt')).toBeVisible();
+  expect(card.queryByText(/PR|1RM/)).toBeNull();
+});
+
+test('a set whose analysis was never opened has its whole card offline', async () => {
+  const lifter = await signUpLifter();
+  const { id } = await saveAnalysedLift(lifter);
+  const { device } = await openApp({ lifter });
+  await waitFor(() => expect(device.cache.contents()).toContain('rangeOfMotion'));
+
+  device.network.goOffline();
+  await restartApp(device, `/lifts/${id}/share`);
+
+  expect(await screen.findByText('95')).toBeVisible();
+});
+
+test('with the analysis out of reach, the card still has the overall score', async () => {
+  const lifter = await signUpLifter();
+  const { id } = await saveAnalysedLift(lifter);
+  const device = await createTestDevice();
+  device.network.answerNext(/analysis$/, 503);
+  device.network.answerNext(/analysis$/, 503);
+  await openApp({ lifter, device, url: `/lifts/${id}/share` });
+
+  expect((await exportCard(device)).getByText('Form 86')).toBeVisible();
 });

@@ -10,6 +10,7 @@ import {
   leaveUploadProgress,
   openLog,
   press,
+  record,
   restartApp,
   sampleVideoPath,
   saveFilmedSet,
@@ -120,4 +121,38 @@ test('a lift that failed from another phone asks for a video', async () => {
   await openApp({ lifter, url: `/lifts/${id}` });
 
   expect(await screen.findByText(/Choose one to retry/)).toBeVisible();
+});
+
+test('a file that is no video is not offered again', async () => {
+  const { device } = await openLog();
+  device.network.answerNext(UPLOAD, 422, { message: 'No.', fields: { video: 'It is no video.' } });
+
+  await saveFilmedSet();
+
+  expect(await screen.findByText('Choose another video')).toBeVisible();
+  expect(screen.queryByText('Retry')).toBeNull();
+});
+
+test('a connection that hangs is explained, and Try now gets past it', async () => {
+  const { device } = await openLog();
+  device.network.hangNext('POST /lifts');
+  await saveFilmedSet();
+  await screen.findByText('Waiting for the connection');
+
+  await press('Try now');
+
+  expect(await findAnalysis()).toBeVisible();
+});
+
+test('a take for a saved set outlives an app that is closed in Preview', async () => {
+  const { device } = await openLog([{}]);
+  await press(/^140 kg/);
+  await press('Record');
+  await record();
+  await screen.findByText('Use video');
+
+  await restartApp(device);
+  await press('Use it');
+
+  expect(await findAnalysis()).toBeVisible();
 });

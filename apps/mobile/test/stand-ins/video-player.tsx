@@ -5,6 +5,9 @@ import { useEffect, useEffectEvent, useMemo } from 'react';
 /** The player of the latest screen to show a video. */
 export const nowShowing: { player?: TestPlayer } = {};
 
+/** Every player that a screen holds, the oldest first. */
+export const players = new Set<TestPlayer>();
+
 /** Stands in for expo-video's player. It really fetches its URL, but time passes only when told. */
 export class TestPlayer {
   private events = new EventEmitter();
@@ -75,9 +78,11 @@ export function useVideoPlayer(uri: string | null, setUp?: (player: TestPlayer) 
   const start = useEffectEvent(() => setUp?.(player));
   useEffect(() => {
     nowShowing.player = player;
+    players.add(player);
     start();
     void player.load();
     return () => {
+      players.delete(player);
       if (nowShowing.player === player) nowShowing.player = undefined;
     };
   }, [player]);

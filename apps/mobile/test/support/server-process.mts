@@ -17,7 +17,7 @@ const holds = new Map();
 
 async function analyse(path: string) {
   const [lift] = await server.query('select user_id, reps from lifts where video_key = $1', [
-    basename(path),
+    basename(path, '.mp4'),
   ]);
   await holds.get(lift.user_id)?.released;
   const result = nextResults.get(lift.user_id) ?? fixedAnalysis(lift.reps);

@@ -13,3 +13,14 @@ export function repAt(reps: RepFeedback[], seconds: number): RepFeedback | undef
   'worklet';
   return reps.filter((rep) => seconds >= setUpSeconds(rep) && seconds <= rep.endSeconds).pop();
 }
+
+export interface Span {
+  fromSeconds: number;
+  toSeconds: number;
+}
+
+/** From the first rep's set-up to the end of the last, without the walk to the bar and back. */
+export function spanOf(reps: RepFeedback[]): Span {
+  const [first, last] = [reps[0], reps.at(-1)];
+  return { fromSeconds: first ? setUpSeconds(first) : 0, toSeconds: last?.endSeconds ?? 0 };
+}

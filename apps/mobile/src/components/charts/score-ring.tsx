@@ -34,7 +34,8 @@ export function ScoreRing({
         <Circle {...RING} stroke={palette.well} />
         <Circle
           {...RING}
-          stroke={palette.fill[tone]}
+          // A round cap would leave a dot on an empty ring.
+          stroke={score > 0 ? palette.fill[tone] : 'none'}
           strokeLinecap="round"
           strokeDasharray={[(CIRCUMFERENCE * score) / 100, CIRCUMFERENCE]}
           transform="rotate(-90 50 50)"

@@ -1,22 +1,41 @@
-import { oldestFirst, type Lift } from '@chalkline/shared';
+import { oldestFirst, recordGroupOf, type Lift } from '@chalkline/shared';
+import { useQueries } from '@tanstack/react-query';
+import { takeWhile } from 'es-toolkit';
 
+import { useApi } from '@/data/api/client';
 import { useLog } from '@/data/log/use-log';
-import { compareFocus, type FocusChange } from '@/lib/focus';
+import { followFocus, type FocusState } from '@/lib/focus';
 
-import { useAnalysis } from './use-analysis';
+import { analysisQuery } from './use-analysis';
 
-/** The top cue of the latest analysed set. */
+/** Enough to see three sets with no gain, with a few between them that could not be judged. */
+const SETS_FOLLOWED = 8;
+
+/** The cue to take into the next set. */
 export function useFocusCue(): string | undefined {
   const latest = useLog().lifts.find(({ status }) => status === 'analysed');
-  return useAnalysis(latest).data?.focus?.cue;
+  return useFocus(latest).focus?.cue;
 }
 
-/** How a set did on the focus of the analysed set before it. */
-export function useFocusChange(lift: Lift): FocusChange | null {
-  const previous = useLog().lifts.find(
-    (other) => other.status === 'analysed' && oldestFirst(other, lift) < 0,
+/** What became of the cue in a set, given the filmed sets of the same lift before it. */
+export function useFocus(lift: Lift | undefined): FocusState {
+  const api = useApi();
+  const newestFirst = useLog()
+    .lifts.filter((other) => other.status === 'analysed' && lift && leadsUpTo(other, lift))
+    .slice(0, SETS_FOLLOWED);
+  const results = useQueries({ queries: newestFirst.map((each) => analysisQuery(api, each)) });
+
+  // Past a report that has not loaded, a set would be held against the wrong one.
+  const loaded = takeWhile(results, ({ data }) => data !== undefined);
+  const sets = newestFirst.flatMap((each, index) => {
+    const report = loaded[index]?.data;
+    return report ? [{ lift: each, report }] : [];
+  });
+  return followFocus(sets.reverse());
+}
+
+function leadsUpTo(other: Lift, lift: Lift): boolean {
+  return (
+    recordGroupOf(other.variant) === recordGroupOf(lift.variant) && oldestFirst(other, lift) <= 0
   );
-  const earlier = useAnalysis(previous).data;
-  const later = useAnalysis(lift).data;
-  return earlier && later ? compareFocus(earlier, later) : null;
 }

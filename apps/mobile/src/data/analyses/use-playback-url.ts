@@ -1,4 +1,4 @@
-import { playbackUrlSchema, type PlaybackUrl } from '@chalkline/shared';
+import { playbackUrlSchema, type Lift, type PlaybackUrl } from '@chalkline/shared';
 import { useQuery, useQueryClient, type QueryState } from '@tanstack/react-query';
 
 import { useApi } from '@/data/api/client';
@@ -6,7 +6,6 @@ import { statusOf } from '@/lib/api-errors';
 
 interface PlaybackUrlResult {
   url: string | null;
-  /** The server is still making the copy that phones can play. */
   isPreparing: boolean;
   isError: boolean;
   /** Drops the URL and asks for another. */
@@ -17,14 +16,13 @@ const ASK_AGAIN_MS = 1000;
 const MINUTE_MS = 60_000;
 
 /** Where a lift's video can be played. It waits for the video, and is renewed before it expires. */
-export function usePlaybackUrl(liftId: string): PlaybackUrlResult {
+export function usePlaybackUrl({ id, videoKey }: Lift): PlaybackUrlResult {
   const api = useApi();
   const queryClient = useQueryClient();
-  const queryKey = ['playback-url', liftId];
+  const queryKey = ['playback-url', id, videoKey];
   const { data, isError, failureReason } = useQuery({
     queryKey,
-    queryFn: async () =>
-      playbackUrlSchema.parse((await api.get(`/lifts/${liftId}/video-url`)).data),
+    queryFn: async () => playbackUrlSchema.parse((await api.get(`/lifts/${id}/video-url`)).data),
     retry: (_, error) => isBeingPrepared(error),
     retryDelay: ASK_AGAIN_MS,
     staleTime: ({ state }) => usableMs(state),
@@ -40,7 +38,8 @@ export function usePlaybackUrl(liftId: string): PlaybackUrlResult {
   };
 }
 
-function isBeingPrepared(error: unknown): boolean {
+/** The server is still making the copy that phones can play. */
+export function isBeingPrepared(error: unknown): boolean {
   return statusOf(error) === 409;
 }
 

@@ -1,14 +1,14 @@
-import { trackSchema, type Track } from '@chalkline/shared';
+import { trackSchema, type Lift, type Track } from '@chalkline/shared';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApi } from '@/data/api/client';
 
-/** An analysed lift keeps its video, so its track never changes. */
-export function useTrack(liftId: string): UseQueryResult<Track> {
+export function useTrack({ id, analysisId }: Lift): UseQueryResult<Track> {
   const api = useApi();
   return useQuery({
-    queryKey: ['track', liftId],
-    queryFn: async () => trackSchema.parse((await api.get(`/lifts/${liftId}/track`)).data),
+    queryKey: ['track', id, analysisId],
+    queryFn: async () => trackSchema.parse((await api.get(`/lifts/${id}/track`)).data),
+    // A track changes only with its analysis.
     staleTime: Infinity,
   });
 }

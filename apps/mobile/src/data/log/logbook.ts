@@ -111,6 +111,9 @@ export class Logbook {
     return this.queue.current.take;
   }
 
+  /** Calls `listener` at each change to the queue, `take` included. Returns how to stop. */
+  readonly watchQueue = (listener: () => void): (() => void) => this.queue.subscribe(listener);
+
   /** Undefined discards the take's file. `sendVideo` with that file uses the take. */
   setTake(take: Take | undefined): Promise<void> {
     return this.queue.update((queue) => withTake(queue, take));

@@ -21,8 +21,8 @@ export class QueueStore {
     return this.state.getState();
   }
 
-  subscribe(listener: (queue: Queue, before: Queue) => void): void {
-    this.state.subscribe(listener);
+  subscribe(listener: (queue: Queue, before: Queue) => void): () => void {
+    return this.state.subscribe(listener);
   }
 
   async open(): Promise<'read' | 'set-aside'> {

@@ -69,13 +69,14 @@ export class ServerCopy {
     return { queryKey: ['lift', liftId], queryFn: () => this.check(liftId) };
   }
 
-  /** Asks the server for one lift, and takes in a change of its status. */
+  /** Asks the server for one lift, and takes in any change to it. */
   async check(liftId: string): Promise<Lift | null> {
     const known = this.find(liftId);
     const seen = await this.api.get(liftId);
     // The reply to an edit or a delete may have overtaken this one, which must not undo it.
     const isOvertaken = this.find(liftId) !== known;
-    if (!isOvertaken && seen?.status !== known?.status) await this.settle(liftId, seen);
+    if (!isOvertaken && (seen?.status !== known?.status || seen?.updatedAt !== known?.updatedAt))
+      await this.settle(liftId, seen);
     return seen;
   }
 

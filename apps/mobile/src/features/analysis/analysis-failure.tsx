@@ -32,7 +32,7 @@ const WHAT_TO_CHANGE: Record<Failure, { icon: IconName; advice: string }> = {
     icon: 'cloud-offline-outline',
     advice: 'The video did not reach us. Try again on Wi-Fi, or where the signal is stronger.',
   },
-  'video refused': { icon: 'videocam-off-outline', advice: 'Choose another video.' },
+  'video refused': { icon: 'videocam-off-outline', advice: 'We cannot use this file.' },
 };
 
 export function AnalysisFailure({
@@ -44,7 +44,7 @@ export function AnalysisFailure({
 }): ReactNode {
   const { unit } = useProfile();
   const { icon, advice } = WHAT_TO_CHANGE[reason];
-  // A better signal would not help a refused video, and `RetryVideo` gives the server's cause.
+  // A refusal brings the server's own cause, which `RetryVideo` shows.
   const detail = lift.video?.refusal ? undefined : advice;
   return (
     <Screen footer={<RetryVideo lift={lift} />}>

@@ -1,22 +1,24 @@
-import type { Lift } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 
 import { Notice, type NoticeProps } from '@/components/ui';
-import { useFocusChange } from '@/data/analyses/use-focus';
-import type { FocusChange } from '@/lib/focus';
+import { useProfile } from '@/data/profile/use-profile';
+import type { FocusOutcome, FollowUp } from '@/lib/focus';
+import { followUpWords } from '@/lib/focus-words';
 
-const OUTCOMES: Record<FocusChange['outcome'], NoticeProps> = {
-  better: { title: 'Your focus got better', icon: 'checkmark-circle', tone: 'good' },
-  steady: { title: 'No clear change in your focus', icon: 'locate', tone: 'neutral' },
-  worse: { title: 'Your focus got worse', icon: 'alert-circle', tone: 'fair' },
+const LOOKS: Record<FocusOutcome, Pick<NoticeProps, 'icon' | 'tone'>> = {
+  'now-seen': { icon: 'eye' },
+  gone: { icon: 'checkmark-circle', tone: 'good' },
+  borderline: { icon: 'trending-down' },
+  smaller: { icon: 'trending-down' },
+  same: { icon: 'locate' },
+  worse: { icon: 'trending-up', tone: 'fair' },
+  lighter: { icon: 'barbell' },
+  missed: { icon: 'locate' },
+  unseen: { icon: 'eye-off' },
 };
 
-/** Says whether the last cue worked. */
-export function FocusResult({ lift }: { lift: Lift }): ReactNode {
-  const change = useFocusChange(lift);
-  if (!change) return null;
-
-  const { outcome, name, before, after, unit } = change;
-  const detail = `${name} on a typical rep: ${before}${unit} last time, ${after}${unit} now.`;
-  return <Notice {...OUTCOMES[outcome]} detail={detail} />;
+/** Says what became of the last cue. */
+export function FocusResult({ followUp }: { followUp: FollowUp }): ReactNode {
+  const { unit } = useProfile();
+  return <Notice {...LOOKS[followUp.outcome]} {...followUpWords(followUp, unit)} />;
 }

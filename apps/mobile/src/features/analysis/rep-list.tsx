@@ -1,4 +1,4 @@
-import { faultsOf, type RepFeedback, type ScoredAnalysis } from '@chalkline/shared';
+import { faultsOf, type RepFeedback, type ScoredReport } from '@chalkline/shared';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,10 +7,10 @@ import type { Replay } from '@/features/replay/use-replay';
 import { space } from '@/theme';
 
 import { RepDetail } from './rep-detail';
-import { repTone } from './scores';
+import { DASH, repTone } from './scores';
 
 interface RepListProps {
-  analysis: ScoredAnalysis;
+  report: ScoredReport;
   replay: Replay;
   /** Brings the video into view. */
   onWatch: () => void;
@@ -20,7 +20,7 @@ export function RepList(props: RepListProps): ReactNode {
   return (
     <Section title="Rep by rep">
       <RowGroup>
-        {props.analysis.reps.map((rep) => (
+        {props.report.reps.map((rep) => (
           <RepRow key={rep.repIndex} rep={rep} {...props} />
         ))}
       </RowGroup>
@@ -28,24 +28,21 @@ export function RepList(props: RepListProps): ReactNode {
   );
 }
 
-function RepRow({
-  rep,
-  analysis,
-  replay,
-  onWatch,
-}: RepListProps & { rep: RepFeedback }): ReactNode {
-  const [expanded, setExpanded] = useState(analysis.reps.length === 1);
+function RepRow({ rep, report, replay, onWatch }: RepListProps & { rep: RepFeedback }): ReactNode {
+  const [expanded, setExpanded] = useState(report.reps.length === 1);
   const speed = rep.meanSpeedMps === null ? '' : ` · ${rep.meanSpeedMps.toFixed(2)} m/s`;
 
   function toggle(): void {
-    if (!expanded) replay.loopRep(rep);
     setExpanded(!expanded);
+    if (expanded) return;
+    replay.loopRep(rep);
+    onWatch();
   }
 
   return (
     <View>
       <Touchable
-        aria-label={`Rep ${rep.repIndex}, score ${rep.score}. ${headlineOf(rep)}${speed}`}
+        aria-label={`Rep ${rep.repIndex}, ${rep.score === null ? 'no score' : `score ${rep.score}`}. ${headlineOf(rep)}${speed}`}
         aria-expanded={expanded}
         onPress={toggle}
         style={styles.row}
@@ -61,8 +58,8 @@ function RepRow({
             {headlineOf(rep)}
           </Text>
         </View>
-        <Text variant="heading" ink={repTone(analysis, rep)}>
-          {rep.score}
+        <Text variant="heading" ink={repTone(report, rep)}>
+          {rep.score ?? DASH}
         </Text>
         <Icon name={expanded ? 'chevron-up' : 'chevron-down'} ink="muted" size={18} />
       </Touchable>
@@ -74,7 +71,8 @@ function RepRow({
 function headlineOf(rep: RepFeedback): string {
   const faults = faultsOf(rep).map(({ title }) => title);
   const points = rep.completed ? faults : ['Missed attempt', ...faults];
-  return points.length > 0 ? points.join(' · ') : 'No fault seen';
+  if (points.length > 0) return points.join(' · ');
+  return rep.score === null ? 'Too little seen to judge' : 'No fault seen';
 }
 
 const styles = StyleSheet.create({

@@ -1,60 +1,80 @@
-import { formatSet, type Lift, type ScoredAnalysis } from '@chalkline/shared';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ScoreRing } from '@/components/charts/score-ring';
 import { Badge, Text, Touchable } from '@/components/ui';
-import { useProfile } from '@/data/profile/use-profile';
 import { VERIFIED } from '@/features/lifts/marks';
-import { formatWeekday } from '@/lib/wording';
+import type { FilmedSet } from '@/lib/filmed-set';
 import { space } from '@/theme';
 
-import { overallScore } from './scores';
+import { checksSeen, overallScore } from './scores';
+import { SetHeading } from './set-heading';
+import { SubScoreBars } from './sub-score-bars';
 
-interface ScoreSummaryProps {
-  lift: Lift;
-  analysis: ScoredAnalysis;
-  onExplain: () => void;
-}
+const RING_SIZE = 116;
+/** What the longest bar's words need. With large text the bars go under the ring. */
+const BARS_WIDTH = 180;
 
-const RING_SIZE = 148;
-
-/** The ring, the set that earned it, and the verdict. */
-export function ScoreSummary({ lift, analysis, onExplain }: ScoreSummaryProps): ReactNode {
-  const { unit } = useProfile();
-  const { score, tone, caveats, spoken } = overallScore(analysis);
-  // A long set wraps before its reps, not after the sign.
-  const set = formatSet(lift, unit).replace('× ', '×\u00A0');
+/** The set, its five scores and the verdict. */
+export function ScoreSummary({
+  lift,
+  report,
+  onExplain,
+}: FilmedSet & { onExplain: () => void }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const { figure, percent, tone, caption, spoken } = overallScore(report);
 
   return (
     <View style={styles.summary}>
       <View style={styles.top}>
-        <ScoreRing label={spoken} score={score ?? 0} tone={tone} size={RING_SIZE}>
-          <Text variant="hero">{score ?? '–'}</Text>
-          <Text variant="label" ink="muted" allowFontScaling={false}>
-            {caveats[0] ?? 'Overall'}
+        <SetHeading lift={lift} size="title" />
+        {lift.verified && (
+          <Touchable aria-label="Verified: what it means" onPress={onExplain} style={styles.mark}>
+            <Badge {...VERIFIED} />
+          </Touchable>
+        )}
+      </View>
+      <View style={styles.scores}>
+        <View style={styles.overall}>
+          <ScoreRing label={spoken} score={percent} tone={tone} size={RING_SIZE}>
+            <Text variant="hero" allowFontScaling={false} style={styles.figure}>
+              {figure}
+            </Text>
+            <Text variant="caption" ink="muted" allowFontScaling={false}>
+              {caption}
+            </Text>
+          </ScoreRing>
+          <Text variant="caption" ink="muted">
+            {checksSeen(report)}
           </Text>
-        </ScoreRing>
-        <View style={styles.set}>
-          <Text variant="label" ink="muted">
-            {formatWeekday(lift.performedAt)}
-          </Text>
-          <Text variant="title">{set}</Text>
-          {lift.verified && (
-            <Touchable aria-label="Verified: what it means" onPress={onExplain} style={styles.mark}>
-              <Badge {...VERIFIED} />
-            </Touchable>
-          )}
+        </View>
+        <View style={[styles.bars, { flexBasis: BARS_WIDTH * fontScale }]}>
+          <SubScoreBars report={report} />
         </View>
       </View>
-      <Text variant="heading">{analysis.verdict}</Text>
+      <Text variant="heading">{report.verdict}</Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: space.lg, marginBottom: space.xs },
-  top: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  set: { flex: 1, alignItems: 'flex-start' },
+  summary: { gap: space.md },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
   mark: { justifyContent: 'center' },
+  scores: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.lg,
+  },
+  overall: { alignItems: 'center', gap: space.sm },
+  figure: { fontSize: 40, lineHeight: 44 },
+  bars: { flexGrow: 1, flexShrink: 1, gap: space.xs },
 });

@@ -1,11 +1,18 @@
-import type { RepFeedback, ScoredReport, ScoreName } from '@chalkline/shared';
+import { isCapped, type RepFeedback, type ScoredReport, type ScoreName } from '@chalkline/shared';
 
+import type { TimelineMark } from '@/features/replay/timeline';
 import { scoreTone, type Tone } from '@/theme';
+
+/** Stands where nothing was measured. */
+export const DASH = '–';
 
 /** One of a report's five scores, as Analysis and the share card both show it. */
 export interface ShownScore {
   label: string;
-  score: number | null;
+  /** The number, or a dash. */
+  figure: string;
+  /** How much of its ring or bar is filled. */
+  percent: number;
   tone: Tone;
   /** What the number needs beside it to be read rightly. */
   caveats: string[];
@@ -23,30 +30,63 @@ const LABELS: Record<ScoreName, string> = {
 
 const SUB_SCORES: ScoreName[] = ['form', 'rangeOfMotion', 'movementPattern', 'injuryRisk'];
 
-export function overallScore(report: ScoredReport): ShownScore {
-  return shownScore(report, 'overall');
+/** `caption` is the word under the number. */
+export function overallScore(report: ScoredReport): ShownScore & { caption: string } {
+  const shown = shownScore(report, 'overall');
+  return {
+    ...shown,
+    caption: report.overall === null ? 'No score' : (shown.caveats[0] ?? 'Overall'),
+  };
 }
 
 export function subScores(report: ScoredReport): ShownScore[] {
   return SUB_SCORES.map((name) => shownScore(report, name));
 }
 
+/** Such as "7 of 10 checks seen". */
+export function checksSeen({ checks }: ScoredReport): string {
+  const seen = checks.filter(({ outcome }) => outcome !== 'unseen');
+  return `${seen.length} of ${checks.length} checks seen`;
+}
+
 /** However tidy a missed attempt was, it must not look like a good rep. */
 export function repTone(report: ScoredReport, rep: RepFeedback): Tone {
-  return rep.completed ? scoreTone(rep.score, report.partlySeen.includes('overall')) : 'neutral';
+  return rep.completed ? scoreTone(rep.score, isCapped(report, 'overall')) : 'neutral';
+}
+
+/** Each rep on the scrubber, in its score's colour. */
+export function repMarks(report: ScoredReport): TimelineMark[] {
+  return report.reps.map((rep) => ({
+    fromSeconds: rep.startSeconds,
+    toSeconds: rep.endSeconds,
+    tone: repTone(report, rep),
+  }));
 }
 
 function shownScore(report: ScoredReport, name: ScoreName): ShownScore {
   const label = LABELS[name];
   const score = report[name];
-  const partlySeen = report.partlySeen.includes(name);
+  if (score === null) {
+    return {
+      label,
+      figure: DASH,
+      percent: 0,
+      tone: 'neutral',
+      caveats: [],
+      spoken: `${label} not judged`,
+    };
+  }
   const caveats = [
     ...(name === 'injuryRisk' ? ['Higher is safer'] : []),
-    ...(partlySeen ? ['Partly seen'] : []),
+    ...(isCapped(report, name) ? ['Partly seen'] : []),
   ];
-  const spoken = [
-    score === null ? `${label} not judged` : `${label} ${score} out of 100`,
-    ...caveats,
-  ].join('. ');
-  return { label, score, tone: scoreTone(score, partlySeen), caveats, spoken };
+  return {
+    label,
+    figure: String(score),
+    percent: score,
+    // The first analyser scored missed attempts too.
+    tone: report.detectedReps === 0 ? 'neutral' : scoreTone(score, isCapped(report, name)),
+    caveats,
+    spoken: [`${label} ${score} out of 100`, ...caveats].join('. '),
+  };
 }

@@ -1,8 +1,9 @@
-import { FAIR_SCORE_FROM, GOOD_SCORE_FROM, MIN_VERIFIED_SCORE } from '@chalkline/shared';
+import { FAIR_SCORE_FROM, GOOD_SCORE_FROM } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Sheet, Text, TintedIcon, type IconName } from '@/components/ui';
+import { WHAT_VERIFIED_SHOWS } from '@/lib/verified-wording';
 import { space } from '@/theme';
 
 const TOPICS: { icon: IconName; title: string; words: string }[] = [
@@ -15,18 +16,18 @@ const TOPICS: { icon: IconName; title: string; words: string }[] = [
     icon: 'body',
     title: 'The drawing',
     words:
-      'White joins your joints, lime follows your back and the bar, and red marks a fault. The dotted line is a straight bar path.',
+      "White joins your joints, lime follows your back, and red marks a fault. The bar's path is blue where it was slow and lime where it was fast. The dotted line is straight up.",
   },
   {
     icon: 'eye-off',
-    title: 'Partly seen',
+    title: 'Checks seen',
     words:
-      'What the camera missed is neither praised nor faulted. It costs a few points, so that a lift in full view scores best.',
+      'What the camera missed is neither praised nor faulted. It costs a few points, so that a lift in full view scores best. With too little in view, or no completed rep, there is no score.',
   },
   {
     icon: 'shield-checkmark',
     title: 'Verified',
-    words: `We counted the reps that you logged, and they scored ${MIN_VERIFIED_SCORE} or more. It does not prove the weight on the bar.`,
+    words: WHAT_VERIFIED_SHOWS,
   },
   {
     icon: 'medkit',

@@ -1,17 +1,17 @@
-import type { ScoredAnalysis } from '@chalkline/shared';
+import type { ScoredReport } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 
-import { Card, Divider, Section, Text } from '@/components/ui';
+import { Card, Divider, Section } from '@/components/ui';
 import { usePalette } from '@/theme';
 
 import { RepBars } from './rep-bars';
 import { repTone } from './scores';
 
 /** Score and bar speed by rep, so that fatigue shows. */
-export function SetAtAGlance({ analysis }: { analysis: ScoredAnalysis }): ReactNode {
-  const { reps, speedLossPercent } = analysis;
+export function SetAtAGlance({ report }: { report: ScoredReport }): ReactNode {
+  const { reps, speedLossPercent } = report;
   const palette = usePalette();
-  if (reps.length < 2) return null;
+  if (reps.length < 2 || report.overall === null) return null;
 
   const fastestMps = Math.max(...reps.map(({ meanSpeedMps }) => meanSpeedMps ?? 0));
   return (
@@ -21,24 +21,25 @@ export function SetAtAGlance({ analysis }: { analysis: ScoredAnalysis }): ReactN
           title="Score by rep"
           fullValue={100}
           decimals={0}
-          bars={reps.map((rep) => ({ value: rep.score, colour: palette[repTone(analysis, rep)] }))}
+          bars={reps.map((rep) => ({
+            value: rep.score,
+            colour: palette.fill[repTone(report, rep)],
+          }))}
         />
-        <Divider />
-        {fastestMps > 0 ? (
-          <RepBars
-            title="Bar speed, m/s"
-            aside={speedLossPercent ? `Slowed by ${speedLossPercent}%` : undefined}
-            fullValue={fastestMps}
-            decimals={2}
-            bars={reps.map(({ meanSpeedMps }) => ({
-              value: meanSpeedMps,
-              colour: meanSpeedMps === fastestMps ? palette.accent : palette.outline,
-            }))}
-          />
-        ) : (
-          <Text variant="small" ink="muted">
-            Bar speed could not be measured. It needs a full-size plate, seen from the side.
-          </Text>
+        {fastestMps > 0 && (
+          <>
+            <Divider />
+            <RepBars
+              title="Bar speed, m/s"
+              aside={speedLossPercent ? `Slowed by ${speedLossPercent}%` : undefined}
+              fullValue={fastestMps}
+              decimals={2}
+              bars={reps.map(({ meanSpeedMps }) => ({
+                value: meanSpeedMps,
+                colour: meanSpeedMps === fastestMps ? palette.accent : palette.outline,
+              }))}
+            />
+          </>
         )}
       </Card>
     </Section>

@@ -1,37 +1,33 @@
-import type { ScoredAnalysis } from '@chalkline/shared';
+import type { ScoredReport } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Meter, Text } from '@/components/ui';
+import { Meter, Text } from '@/components/ui';
 import { space } from '@/theme';
 
 import { subScores } from './scores';
 
-export function SubScoreBars({ analysis }: { analysis: ScoredAnalysis }): ReactNode {
-  return (
-    <Card>
-      {subScores(analysis).map(({ label, score, tone, caveats, spoken }) => (
-        <View key={label} style={styles.bar}>
-          <View aria-hidden style={styles.words}>
-            <Text variant="smallStrong">
-              {label}
-              <Text variant="small" ink="muted">
-                {caveats.map((caveat) => ` · ${caveat}`)}
-              </Text>
-            </Text>
-            <Text variant="strong" ink={tone} style={styles.score}>
-              {score ?? '–'}
-            </Text>
-          </View>
-          <Meter label={spoken} percent={score ?? 0} tone={tone} />
-        </View>
-      ))}
-    </Card>
-  );
+export function SubScoreBars({ report }: { report: ScoredReport }): ReactNode {
+  return subScores(report).map(({ label, figure, percent, tone, caveats, spoken }) => (
+    <View key={label} style={styles.bar}>
+      <View aria-hidden style={styles.words}>
+        <Text variant="small" ink="neutral">
+          {label}
+          <Text variant="caption" ink="muted">
+            {caveats.map((caveat) => ` · ${caveat.toLowerCase()}`)}
+          </Text>
+        </Text>
+        <Text variant="smallStrong" ink={tone} style={styles.score}>
+          {figure}
+        </Text>
+      </View>
+      <Meter label={spoken} percent={percent} tone={tone} />
+    </View>
+  ));
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: space.xs },
-  words: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
+  bar: { gap: 2, paddingBottom: 2 },
+  words: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
   score: { flexShrink: 0, marginLeft: 'auto' },
 });

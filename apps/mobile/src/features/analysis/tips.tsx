@@ -1,47 +1,71 @@
-import type { Tip } from '@chalkline/shared';
+import { formatWeight, type Lift, type Tip } from '@chalkline/shared';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card, Section, Text } from '@/components/ui';
-import { space } from '@/theme';
+import { useLog } from '@/data/log/use-log';
+import { useProfile } from '@/data/profile/use-profile';
+import { drillWeightKg } from '@/lib/drill-weight';
+import { drillShareOf, type Focus } from '@/lib/focus';
+import { space, usePalette } from '@/theme';
 
-export function Tips({ tips }: { tips: Tip[] }): ReactNode {
-  return (
-    <Section title="Tips for next session">
-      {tips.map((tip, index) => (
-        <TipCard key={tip.cue} tip={tip} rank={index + 1} />
-      ))}
-      <Text variant="small" ink="muted">
-        Coaching guidance only. Not medical advice.
-      </Text>
-    </Section>
-  );
+interface TipProps {
+  lift: Lift;
+  tip: Tip;
 }
 
-function TipCard({ tip, rank }: { tip: Tip; rank: number }): ReactNode {
-  const { seen, cue, drill } = tip;
+/** The one cue for the next session. */
+export function FirstTip({ lift, tip, focus }: TipProps & { focus: Focus | null }): ReactNode {
+  const palette = usePalette();
+  const isSecondCue = focus?.isSecondCue === true && focus.cue === tip.cue;
   return (
-    <Card style={styles.tip}>
-      <Text variant="strong" ink="accent">
-        {rank}
+    <Card accessible style={[styles.tip, { backgroundColor: palette.tint.accent }]}>
+      <Text variant="label" ink="accent">
+        {isSecondCue ? 'Try another cue' : 'Next session'}
       </Text>
-      <View accessible style={styles.words}>
-        {seen !== '' && <Text>{seen}</Text>}
-        <Text variant="strong">{cue}</Text>
-        {drill !== null && (
-          <Text variant="small" ink="neutral">
-            <Text variant="smallStrong" ink="accent">
-              Drill:
-            </Text>{' '}
-            {drill}
-          </Text>
-        )}
-      </View>
+      <TipWords lift={lift} tip={tip} />
     </Card>
   );
 }
 
+export function OtherTips({ lift, tips }: { lift: Lift; tips: Tip[] }): ReactNode {
+  if (tips.length === 0) return null;
+  return (
+    <Section title="After that">
+      {tips.map((tip) => (
+        <Card key={tip.cue} accessible style={styles.tip}>
+          <TipWords lift={lift} tip={tip} />
+        </Card>
+      ))}
+    </Section>
+  );
+}
+
+function TipWords({ lift, tip }: TipProps): ReactNode {
+  const { unit } = useProfile();
+  const { lifts } = useLog();
+  const share = drillShareOf(tip);
+  const weight = share && formatWeight(drillWeightKg(share, lift, lifts, unit), unit);
+  return (
+    <>
+      {tip.seen !== '' && (
+        <Text variant="small" ink="neutral">
+          {tip.seen}
+        </Text>
+      )}
+      <Text variant="strong">{tip.cue}</Text>
+      {tip.drill !== null && (
+        <Text variant="small" ink="neutral">
+          <Text variant="smallStrong" ink="accent">
+            {weight ? `Drill at ${weight}:` : 'Drill:'}
+          </Text>{' '}
+          {tip.drill}
+        </Text>
+      )}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  tip: { flexDirection: 'row' },
-  words: { flex: 1, gap: space.sm },
+  tip: { gap: space.xs, paddingVertical: space.md },
 });

@@ -2,7 +2,7 @@ import {
   MIN_VERIFIED_SCORE,
   whyNotVerified,
   type Lift,
-  type ScoredAnalysis,
+  type ScoredReport,
   type WithheldReason,
 } from '@chalkline/shared';
 import { router } from 'expo-router';
@@ -13,17 +13,18 @@ import { countOf } from '@/lib/wording';
 
 interface WithheldMarkProps {
   lift: Lift;
-  analysis: ScoredAnalysis;
+  report: ScoredReport;
 }
 
 const MENDED_BY_AN_EDIT: WithheldReason[] = ['rep-count', 'later-day'];
 
 /** Says why a lift goes without the Verified mark. */
-export function WithheldMark({ lift, analysis }: WithheldMarkProps): ReactNode {
-  const { detectedReps, overall, loadedBar } = analysis;
+export function WithheldMark({ lift, report }: WithheldMarkProps): ReactNode {
+  const { detectedReps, overall, loadedBar } = report;
   const loggedReps = lift.reps;
   const reason = whyNotVerified({ ...lift, loggedReps, detectedReps, overall, loadedBar });
-  if (reason === null) return null;
+  // A missed attempt has a notice of its own.
+  if (reason === null || detectedReps === 0) return null;
 
   const explanations: Record<WithheldReason, string> = {
     'no-score': 'The mark needs a form score.',

@@ -1,9 +1,10 @@
-import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ButtonRow, Text } from '@/components/ui';
 import { space } from '@/theme';
+
+import { LoopingVideo } from './looping-video';
 
 interface PreviewScreenProps {
   uri: string;
@@ -12,26 +13,13 @@ interface PreviewScreenProps {
 }
 
 export function PreviewScreen({ uri, onRetake, onUse }: PreviewScreenProps): ReactNode {
-  const player = useVideoPlayer(uri, (created) => {
-    created.loop = true;
-    created.muted = true;
-    // Otherwise iOS stops the lifter's music.
-    created.audioMixingMode = 'mixWithOthers';
-  });
-  useEffect(() => player.play(), [player]);
-
   return (
     <View style={styles.screen}>
       <Text variant="strong" role="heading" centred style={styles.words}>
         Preview
       </Text>
       <View style={styles.stage}>
-        <VideoView
-          aria-label="Your recording"
-          player={player}
-          contentFit="contain"
-          style={styles.video}
-        />
+        <LoopingVideo uri={uri} label="Your recording" />
       </View>
       <Text variant="small" ink="muted" centred style={styles.words}>
         Check that all of you and the plate stay in the picture.
@@ -48,5 +36,4 @@ const styles = StyleSheet.create({
   screen: { flex: 1, gap: space.md, padding: space.lg },
   words: { flexShrink: 0 },
   stage: { flex: 1 },
-  video: { width: '100%', height: '100%' },
 });

@@ -1,10 +1,10 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
-import { Icon } from '@/components/ui';
 import { useLogbook } from '@/data/log/logbook-provider';
-import { corner, usePalette } from '@/theme';
+
+import { Still } from './still';
 
 interface VideoThumbnailProps {
   /** Undefined where the video was sent from another phone. */
@@ -12,9 +12,8 @@ interface VideoThumbnailProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** A frame of a kept video, whole, over a blurred copy. An icon stands in where there is none. */
+/** A frame of a video that is kept on this phone. */
 export function VideoThumbnail({ fileName, style }: VideoThumbnailProps): ReactNode {
-  const palette = usePalette();
   const { videos } = useLogbook();
   const { data: uri } = useQuery({
     queryKey: ['thumbnail', fileName],
@@ -22,29 +21,5 @@ export function VideoThumbnail({ fileName, style }: VideoThumbnailProps): ReactN
     staleTime: Infinity,
   });
 
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label="Your video"
-      style={[styles.frame, { backgroundColor: palette.well }, style]}
-    >
-      <Icon name="videocam" ink="muted" size={28} />
-      {uri !== undefined && (
-        <>
-          <Image source={{ uri }} blurRadius={24} style={StyleSheet.absoluteFill} />
-          <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
-        </>
-      )}
-    </View>
-  );
+  return <Still source={uri === undefined ? undefined : { uri }} style={style} />;
 }
-
-const styles = StyleSheet.create({
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: corner.card,
-  },
-});

@@ -1,9 +1,10 @@
 import { formatSet, type Unit } from '@chalkline/shared';
-import { useQueries, useQueryClient } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { showFailure, showToast } from '@/components/ui';
+import { useKeptAnalyses } from '@/data/analyses/use-kept-analyses';
 import { useOnline } from '@/data/api/connectivity';
 import type { Log } from '@/data/log/logbook';
 import { useLogbook } from '@/data/log/logbook-provider';
@@ -18,14 +19,16 @@ const POLL_MS = 2000;
 export function AnalysisWatcher(): null {
   usePolling();
   useResultToasts();
-  useForgettingDeleted();
+  useKeptAnalyses();
   return null;
 }
 
 function usePolling(): void {
   const { copy } = useLogbook();
   const isOnline = useOnline();
-  const analysing = useLog().lifts.filter(({ status }) => status === 'analysing');
+  const analysing = useLog().lifts.filter(
+    ({ status, rescoring }) => status === 'analysing' || rescoring,
+  );
   useQueries({
     queries: analysing.map(({ id }) => ({
       ...copy.checkQuery(id),
@@ -47,23 +50,15 @@ function useResultToasts(): void {
       const isWatched = pathname === `/lifts/${id}/upload`;
       if (profile && lift && !isWatched) showResult(lift, profile.unit);
     }
+    for (const { id, analysisId } of before.lifts.filter(({ rescoring }) => rescoring)) {
+      const lift = now.lifts.find((each) => each.id === id);
+      if (!profile || !lift?.analysisId || lift.rescoring) continue;
+      if (lift.analysisId !== analysisId) showResult(lift, profile.unit);
+      else
+        showFailure({ title: 'We could not score it again', detail: 'The earlier result stands.' });
+    }
   });
   useEffect(() => log.subscribe((now, before) => onChange(now, before)), [log]);
-}
-
-/** A deleted lift's analysis must not stay behind in the offline cache. */
-function useForgettingDeleted(): void {
-  const queries = useQueryClient();
-  const { lifts, isComplete } = useLog();
-  useEffect(() => {
-    if (!isComplete) return;
-    const analysed = lifts.filter(({ status }) => status === 'analysed');
-    const ids = new Set<unknown>(analysed.map(({ id }) => id));
-    queries.removeQueries({
-      queryKey: ['analysis'],
-      predicate: ({ queryKey: [, liftId], state }) => state.data !== undefined && !ids.has(liftId),
-    });
-  }, [queries, lifts, isComplete]);
 }
 
 function showResult(lift: LoggedLift, unit: Unit): void {
@@ -74,6 +69,12 @@ function showResult(lift: LoggedLift, unit: Unit): void {
   };
   if (failure !== null) {
     showFailure({ ...about, title: `No score: ${failure}` });
+  } else if (lift.status === 'analysed' && lift.formScore === null) {
+    showToast({
+      ...about,
+      icon: 'body',
+      title: lift.missed ? 'A missed attempt' : 'Analysed, with no score',
+    });
   } else if (lift.formScore !== null) {
     const tone = scoreTone(lift.formScore, lift.partlySeen);
     showToast({ ...about, icon: 'body', tone, title: `Your form scored ${lift.formScore}` });

@@ -7,10 +7,16 @@ import { useLift, useLog } from '@/data/log/use-log';
 
 import { LogNotLoaded } from './log-not-loaded';
 
+interface LiftRouteProps {
+  /** The part of the route that holds the lift's id. */
+  param?: 'id' | 'otherId';
+  children: (lift: LoggedLift) => ReactNode;
+}
+
 /** Finds the lift that a route under /lifts/[id] names, and says so where there is none. */
-export function LiftRoute({ children }: { children: (lift: LoggedLift) => ReactNode }): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const lift = useLift(id);
+export function LiftRoute({ param = 'id', children }: LiftRouteProps): ReactNode {
+  const params = useLocalSearchParams<{ id: string; otherId: string }>();
+  const lift = useLift(params[param]);
   const { isComplete } = useLog();
 
   if (lift) return children(lift);

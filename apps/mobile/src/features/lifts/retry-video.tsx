@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { Button, FieldError, Text } from '@/components/ui';
-import { reasonOf, type LoggedLift } from '@/data/log/logged-lift';
-import { VideoSources } from '@/features/capture/video-sources';
+import { failureOf, reasonOf, type LoggedLift } from '@/data/log/logged-lift';
 
+import { AddVideo } from './add-video';
+import { ScoreAgainButton } from './score-again-button';
 import { useSendVideo } from './use-send-video';
 
 interface RetryVideoProps {
@@ -11,17 +12,28 @@ interface RetryVideoProps {
   onQueued?: () => void;
 }
 
-/** The ways on from a failed lift: the same video again where this phone has it, or another. */
-export function RetryVideo({ lift: { id, video }, onQueued }: RetryVideoProps): ReactNode {
-  const send = useSendVideo(id, onQueued);
+/** The ways on from a failed lift: the same video again where that could work, or another. */
+export function RetryVideo({ lift, onQueued }: RetryVideoProps): ReactNode {
+  const { video } = lift;
+  const send = useSendVideo(lift, onQueued);
+  const failure = failureOf(lift);
+  const isFileAtFault = failure === 'video refused' || failure === 'video damaged';
+  const canResend = video !== undefined && !isFileAtFault;
+
+  function prompt(): string {
+    if (isFileAtFault) return 'Choose another video';
+    return video ? 'Or use another video' : 'That video is not on this phone. Choose one to retry.';
+  }
+
   return (
     <>
       {video?.refusal && <FieldError message={reasonOf(video.refusal)} />}
-      {video && <Button label="Retry" icon="refresh" onPress={() => send(video.fileName)} />}
+      {canResend && <Button label="Retry" icon="refresh" onPress={() => send(video.fileName)} />}
       <Text variant="small" ink="muted" centred>
-        {video ? 'Or use another video' : 'That video is not on this phone. Choose one to retry.'}
+        {prompt()}
       </Text>
-      <VideoSources onChosen={send} isMain={!video} />
+      <AddVideo lift={lift} isMain={!canResend} onQueued={onQueued} />
+      {!video && !isFileAtFault && <ScoreAgainButton lift={lift} />}
     </>
   );
 }

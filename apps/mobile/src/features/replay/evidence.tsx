@@ -33,6 +33,20 @@ export function Evidence({ finding, rep }: { finding: Finding; rep: RepFeedback 
   );
 }
 
+/** A rep's first remark. It stands by the video, since the rep's own row may be far below. */
+export function RepRemark({
+  rep: { repIndex, improvements, strengths },
+}: {
+  rep: RepFeedback;
+}): ReactNode {
+  const [remark] = [...improvements, ...strengths];
+  return (
+    <Text variant="small" ink="neutral">
+      <Text variant="smallStrong">Rep {repIndex}.</Text> {remark}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
   evidence: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },

@@ -1,4 +1,3 @@
-import type { RepFeedback } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -11,7 +10,10 @@ import type { Replay } from './use-replay';
 const WHOLE_SET = 0;
 
 /** Chooses between the whole set and one rep on a loop. */
-export function RepChips({ replay, reps }: { replay: Replay; reps: RepFeedback[] }): ReactNode {
+export function RepChips({ replay }: { replay: Replay }): ReactNode {
+  const { reps } = replay;
+  if (reps.length < 2) return null;
+
   function choose(chosenIndex: number): void {
     const rep = reps.find(({ repIndex }) => repIndex === chosenIndex);
     if (rep) replay.loopRep(rep);

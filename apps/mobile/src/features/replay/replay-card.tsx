@@ -1,72 +1,79 @@
-import type { RepFeedback } from '@chalkline/shared';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Divider, IconButton, Notice } from '@/components/ui';
-import { useOnline } from '@/data/api/connectivity';
-import { space, type Tone } from '@/theme';
+import { Card, Divider, IconButton, Text } from '@/components/ui';
+import { space } from '@/theme';
 
-import { Evidence } from './evidence';
+import { Evidence, RepRemark } from './evidence';
+import { DrawingUnavailable, VideoUnavailable } from './load-notices';
+import { PlayButton } from './player-controls';
 import { RepChips } from './rep-chips';
-import { Stage } from './stage';
-import { Timeline } from './timeline';
+import { ReplayStage } from './replay-stage';
+import { StageSwitch } from './stage-switch';
+import { Timeline, type TimelineMark } from './timeline';
 import type { Replay } from './use-replay';
 
-interface ReplayCardProps {
+export function ReplayCard({
+  replay,
+  marks,
+}: {
   replay: Replay;
-  liftId: string;
-  reps: RepFeedback[];
-  toneOf: (rep: RepFeedback) => Tone;
-}
-
-export function ReplayCard({ replay, liftId, reps, toneOf }: ReplayCardProps): ReactNode {
-  const { playing, selection, video } = replay;
+  marks: TimelineMark[];
+}): ReactNode {
+  const { lift, selection, video } = replay;
   if (video.status === 'failed') return <VideoUnavailable onRetry={video.reload} />;
 
-  return (
-    <Card style={styles.card}>
-      <Stage replay={replay} liftId={liftId} reps={reps} />
-      <View style={styles.transport}>
-        <IconButton
-          kind="main"
-          label={playing ? 'Pause' : 'Play'}
-          icon={playing ? 'pause' : 'play'}
-          onPress={replay.togglePlaying}
-        />
-        <Timeline replay={replay} reps={reps} toneOf={toneOf} />
-      </View>
-      {reps.length > 1 && <RepChips replay={replay} reps={reps} />}
-      {selection?.finding && (
-        <>
-          <Divider />
-          <View accessible style={styles.evidence}>
-            <Evidence finding={selection.finding} rep={selection.rep} />
-          </View>
-        </>
-      )}
-    </Card>
-  );
-}
+  const isSlow = replay.rate < 1;
+  const openFullScreen = (): void =>
+    router.navigate(`/lifts/${lift.id}/study?at=${replay.seconds.get()}`);
 
-function VideoUnavailable({ onRetry }: { onRetry: () => void }): ReactNode {
-  const title = useOnline() ? 'The video did not load' : 'The video needs a connection';
   return (
-    <Notice
-      icon="videocam-off-outline"
-      title={title}
-      detail="Your scores and coaching are all here."
-    >
-      <Button label="Load the video" kind="quiet" onPress={onRetry} />
-    </Notice>
+    <View style={styles.replay}>
+      <Card style={styles.card}>
+        <ReplayStage replay={replay} style={styles.stage}>
+          <StageSwitch
+            label="Quarter speed"
+            on={isSlow}
+            onChange={(on) => replay.setRate(on ? 0.25 : 1)}
+          >
+            <Text variant="strong" ink={isSlow ? 'accent' : 'text'} allowFontScaling={false}>
+              ¼×
+            </Text>
+          </StageSwitch>
+        </ReplayStage>
+        <View style={styles.transport}>
+          <PlayButton transport={replay} />
+          <Timeline transport={replay} marks={marks} />
+          <IconButton label="Full screen" icon="expand" kind="secondary" onPress={openFullScreen} />
+        </View>
+        <RepChips replay={replay} />
+        {selection && (
+          <>
+            <Divider />
+            <View accessible style={styles.evidence}>
+              {selection.finding ? (
+                <Evidence finding={selection.finding} rep={selection.rep} />
+              ) : (
+                <RepRemark rep={selection.rep} />
+              )}
+            </View>
+          </>
+        )}
+      </Card>
+      <DrawingUnavailable lift={lift} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  replay: { gap: space.sm },
   card: { gap: 0, padding: 0, overflow: 'hidden' },
+  stage: { width: '100%', aspectRatio: 1 },
   transport: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.lg,
+    gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },

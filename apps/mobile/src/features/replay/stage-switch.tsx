@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Touchable } from '@/components/ui';
+import { Icon, Touchable } from '@/components/ui';
 import { corner, dark } from '@/theme';
 
 interface StageSwitchProps {
@@ -27,6 +27,14 @@ export function StageSwitch({
     >
       {children}
     </Touchable>
+  );
+}
+
+export function DrawingSwitch({ on, onChange }: Omit<StageSwitchProps, 'label'>): ReactNode {
+  return (
+    <StageSwitch label="Drawing" on={on} onChange={onChange}>
+      <Icon name={on ? 'body' : 'body-outline'} ink={on ? 'accent' : 'text'} />
+    </StageSwitch>
   );
 }
 

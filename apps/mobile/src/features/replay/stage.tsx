@@ -1,62 +1,88 @@
-import { frameLifter, type RepFeedback } from '@chalkline/shared';
+import { frameLifter, type Lift, type RepFeedback, type StageSize } from '@chalkline/shared';
 import { VideoView } from 'expo-video';
-import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { useTrack } from '@/data/analyses/use-track';
 import { dark, FixedPalette } from '@/theme';
 
-import { Annotations } from './annotations';
+import { Overlay } from './overlay';
 import { StageMessage } from './stage-message';
-import type { Replay } from './use-replay';
+import type { Video } from './use-video';
 
 interface StageProps {
-  replay: Replay;
-  liftId: string;
+  lift: Lift;
+  video: Video;
+  seconds: SharedValue<number>;
+  /** The reps to frame, whose faults the drawing marks. */
   reps: RepFeedback[];
+  drawn: boolean;
+  mirrored?: boolean;
+  onPress: () => void;
+  style: StyleProp<ViewStyle>;
 }
 
-/** The video, zoomed to the lifter, under its drawing. Without a track it plays whole and bare. */
-export function Stage({ replay, liftId, reps }: StageProps): ReactNode {
-  const { player, status } = replay.video;
-  const { data: track, isPending: awaitsTrack } = useTrack(liftId);
-  const [size, setSize] = useState(0);
+/**
+ * The video, zoomed to the lifter, under its drawing. Without a track it plays whole and bare.
+ * Its children lie on top once there is a picture.
+ */
+export function Stage({
+  lift,
+  video,
+  seconds,
+  reps,
+  drawn,
+  mirrored,
+  onPress,
+  style,
+  children,
+}: PropsWithChildren<StageProps>): ReactNode {
+  const { data: track, isPending: awaitsTrack } = useTrack(lift);
+  const [{ width, height }, setSize] = useState<StageSize>({ width: 1, height: 1 });
   const picture = useMemo(
     () =>
-      track && size > 0
-        ? frameLifter(track, reps, { width: size, height: size })
-        : { left: 0, top: 0, width: size, height: size },
-    [track, reps, size],
+      track ? frameLifter(track, reps, { width, height }) : { left: 0, top: 0, width, height },
+    [track, reps, width, height],
   );
   // Shown before its track came, the video would jump as it was zoomed.
-  const isShown = status === 'ready' && !awaitsTrack;
+  const isShown = video.status === 'ready' && !awaitsTrack;
 
   return (
     <FixedPalette value={dark}>
-      <View style={styles.stage} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout.width)}>
-        <View style={[styles.picture, picture]}>
-          <VideoView
-            player={player}
-            nativeControls={false}
-            contentFit="contain"
-            allowsVideoFrameAnalysis={false}
-            // Android's default surface is drawn apart from the views that must crop it.
-            surfaceType="textureView"
-            style={styles.video}
-          />
-        </View>
-        {isShown ? (
-          <Annotations replay={replay} reps={reps} track={track} picture={picture} />
-        ) : (
-          <StageMessage preparing={status === 'preparing'} />
-        )}
+      <View
+        style={[styles.stage, style]}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      >
+        <Pressable
+          accessible={false}
+          onPress={onPress}
+          style={[StyleSheet.absoluteFill, mirrored && styles.mirrored]}
+        >
+          <View style={[styles.picture, picture]}>
+            <VideoView
+              player={video.player}
+              nativeControls={false}
+              contentFit="contain"
+              allowsVideoFrameAnalysis={false}
+              // Android's default surface is drawn apart from the views that must crop it.
+              surfaceType="textureView"
+              style={styles.video}
+            />
+          </View>
+          {isShown && drawn && track && (
+            <Overlay track={track} picture={picture} reps={reps} seconds={seconds} />
+          )}
+        </Pressable>
+        {isShown ? children : <StageMessage preparing={video.status === 'preparing'} />}
       </View>
     </FixedPalette>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { width: '100%', aspectRatio: 1, overflow: 'hidden', backgroundColor: dark.well },
+  stage: { overflow: 'hidden', backgroundColor: dark.card },
+  mirrored: { transform: [{ scaleX: -1 }] },
   picture: { position: 'absolute', pointerEvents: 'none' },
   video: { width: '100%', height: '100%' },
 });

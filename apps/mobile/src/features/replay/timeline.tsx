@@ -1,18 +1,20 @@
-import type { RepFeedback } from '@chalkline/shared';
-import { clamp } from 'es-toolkit';
+import type { Span } from '@chalkline/shared';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
 import { corner, TOUCH_TARGET, usePalette, type Tone } from '@/theme';
 
-import type { Replay } from './use-replay';
+import type { Transport } from './transport';
+
+export interface TimelineMark extends Span {
+  tone: Tone;
+}
 
 interface TimelineProps {
-  replay: Replay;
-  reps: RepFeedback[];
-  toneOf: (rep: RepFeedback) => Tone;
+  transport: Transport;
+  marks: TimelineMark[];
 }
 
 /** How far a screen reader's swipe moves the video. */
@@ -22,18 +24,17 @@ const DRAG_POINTS = 4;
 /** Keeps touch-and-go reps apart. */
 const MARK_GAP = 2;
 
-/** The whole video as a line, with each rep in its score's colour. Touch it to pause anywhere. */
-export function Timeline({ replay, reps, toneOf }: TimelineProps): ReactNode {
-  const { seconds, pauseAt, setScrubbing } = replay;
-  const { durationSeconds } = replay.video;
+/** The scrubber. It spans the lifting, not the whole video. Touch it to pause anywhere. */
+export function Timeline({ transport, marks }: TimelineProps): ReactNode {
+  const { seconds, pauseAt, setScrubbing } = transport;
+  const { fromSeconds, toSeconds } = transport.span;
   const palette = usePalette();
   const [width, setWidth] = useState(0);
-  const pointsPerSecond = durationSeconds > 0 ? width / durationSeconds : 0;
+  const pointsPerSecond = width / (toSeconds - fromSeconds);
 
-  const moveTo = (to: number): void => pauseAt(clamp(to, 0, durationSeconds));
-  const follow = ({ x }: { x: number }): void => moveTo((x / width) * durationSeconds);
+  const follow = ({ x }: { x: number }): void => pauseAt(fromSeconds + x / pointsPerSecond);
   const step = ({ nativeEvent: { actionName } }: AccessibilityActionEvent): void =>
-    moveTo(seconds.get() + (actionName === 'increment' ? STEP_SECONDS : -STEP_SECONDS));
+    pauseAt(seconds.get() + (actionName === 'increment' ? STEP_SECONDS : -STEP_SECONDS));
 
   const tap = Gesture.Tap().runOnJS(true).onStart(follow);
   const drag = Gesture.Pan()
@@ -44,7 +45,7 @@ export function Timeline({ replay, reps, toneOf }: TimelineProps): ReactNode {
     .onEnd(() => setScrubbing(false));
 
   const playhead = useAnimatedStyle(() => ({
-    transform: [{ translateX: Math.min(seconds.get() * pointsPerSecond, width) }],
+    transform: [{ translateX: clamp((seconds.get() - fromSeconds) * pointsPerSecond, 0, width) }],
   }));
 
   return (
@@ -60,15 +61,15 @@ export function Timeline({ replay, reps, toneOf }: TimelineProps): ReactNode {
         style={styles.timeline}
       >
         <View style={[styles.track, { backgroundColor: palette.well }]}>
-          {reps.map((rep) => (
+          {marks.map((mark) => (
             <View
-              key={rep.repIndex}
+              key={mark.toSeconds}
               style={[
                 styles.mark,
                 {
-                  left: rep.startSeconds * pointsPerSecond,
-                  right: width - rep.endSeconds * pointsPerSecond + MARK_GAP,
-                  backgroundColor: palette[toneOf(rep)],
+                  left: (mark.fromSeconds - fromSeconds) * pointsPerSecond,
+                  right: (toSeconds - mark.toSeconds) * pointsPerSecond + MARK_GAP,
+                  backgroundColor: palette.fill[mark.tone],
                 },
               ]}
             />

@@ -1,3 +1,4 @@
+import type { Lift } from '@chalkline/shared';
 import { useEventListener } from 'expo';
 import { useFocusEffect } from 'expo-router';
 import type { VideoPlayer } from 'expo-video';
@@ -14,27 +15,32 @@ export interface Playback {
   seconds: SharedValue<number>;
   /** What the lifter asked for. The player itself also stops to seek and to buffer. */
   playing: boolean;
-  slow: boolean;
+  /** 1 is the speed that it was filmed at. */
+  rate: number;
   play: () => void;
   pause: () => void;
   seek: (seconds: number) => void;
-  setSlow: (slow: boolean) => void;
+  setRate: (rate: number) => void;
+  /** Plays on at a multiple of `rate`, which keeps a video in step with another. */
+  playOn: (factor?: number) => void;
+  /** How long one frame lasts. */
+  frameSeconds: () => number;
   /** Tells the player that many seeks are coming, or that they have ended. */
   setScrubbing: (scrubbing: boolean) => void;
 }
 
-const SLOW_RATE = 0.25;
+/** For a video that does not state its own. */
+const USUAL_FRAMES_PER_SECOND = 30;
 
 /** A video and a clock in step with it. What is asked before it loads is done once it has. */
-export function usePlayback(liftId: string, startSeconds: number): Playback {
+export function usePlayback(lift: Lift, startSeconds: number): Playback {
   const [playing, setPlaying] = useState(false);
-  const [slow, setSlow] = useState(false);
+  const [rate, setRate] = useState(1);
   const scrubbing = useRef(false);
   const clock = useClock(startSeconds);
-  const video = useVideo(liftId, (loaded) => seekPlayer(loaded, clock.seconds.get()));
+  const video = useVideo(lift, (loaded) => seekPlayer(loaded, clock.seconds.get()));
   const { player } = video;
   const ready = video.status === 'ready';
-  const rate = slow ? SLOW_RATE : 1;
 
   useEffect(() => {
     if (!ready) return;
@@ -65,8 +71,12 @@ export function usePlayback(liftId: string, startSeconds: number): Playback {
     video,
     seconds: clock.seconds,
     playing,
-    slow,
-    setSlow,
+    rate,
+    setRate,
+    playOn: (factor = 1) => {
+      if (ready && playing) playAtRate(player, rate * factor);
+    },
+    frameSeconds: () => 1 / (player.videoTrack?.frameRate ?? USUAL_FRAMES_PER_SECOND),
     play: () => setPlaying(true),
     pause: () => {
       // At once, or the video would run on past a seek that follows.

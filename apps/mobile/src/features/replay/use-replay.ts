@@ -1,13 +1,11 @@
-import {
-  setUpSeconds,
-  type Finding,
-  type RepFeedback,
-  type ScoredAnalysis,
-} from '@chalkline/shared';
+import { setUpSeconds, spanOf, type Finding, type Lift, type RepFeedback } from '@chalkline/shared';
+import { clamp } from 'es-toolkit';
 import { useEventListener } from 'expo';
 import { useState } from 'react';
 
-import { usePlayback, type Playback } from './use-playback';
+import type { Transport } from './transport';
+import { usePlayback } from './use-playback';
+import type { Video } from './use-video';
 
 /** A rep that loops and, while the video is paused on it, one of its findings. */
 interface Selection {
@@ -15,20 +13,21 @@ interface Selection {
   finding?: Finding;
 }
 
-export interface Replay extends Omit<Playback, 'play' | 'pause' | 'seek'> {
+export interface Replay extends Transport {
+  lift: Lift;
+  reps: RepFeedback[];
+  video: Video;
   selection: Selection | null;
-  togglePlaying: () => void;
   playSet: () => void;
   loopRep: (rep: RepFeedback) => void;
   showFinding: (finding: Finding, rep: RepFeedback) => void;
-  pauseAt: (seconds: number) => void;
 }
 
 /** Playback in a lifter's terms: the whole set, one rep on a loop, or the moment of a finding. */
-export function useReplay({ liftId, reps: [firstRep] }: ScoredAnalysis): Replay {
-  // A video opens with the walk to the bar, which nobody wants to watch.
-  const setStart = firstRep ? setUpSeconds(firstRep) : 0;
-  const { play, pause, seek, ...playback } = usePlayback(liftId, setStart);
+export function useReplay(lift: Lift, reps: RepFeedback[], startSeconds = 0): Replay {
+  const span = spanOf(reps);
+  const withinSet = (seconds: number): number => clamp(seconds, span.fromSeconds, span.toSeconds);
+  const { play, playOn, pause, seek, ...playback } = usePlayback(lift, withinSet(startSeconds));
   const [selection, select] = useState<Selection | null>(null);
   const { playing, video } = playback;
 
@@ -44,23 +43,26 @@ export function useReplay({ liftId, reps: [firstRep] }: ScoredAnalysis): Replay 
     seek(seconds);
   }
 
-  useEventListener(video.player, 'timeUpdate', ({ currentTime }) => {
-    if (!playing || !selection) return;
-    if (currentTime >= selection.rep.endSeconds) seek(setUpSeconds(selection.rep));
-  });
-
-  useEventListener(video.player, 'playToEnd', () => {
+  function onEnd(): void {
     if (!playing) return;
     if (selection) {
       seek(setUpSeconds(selection.rep));
-      video.player.play();
+      playOn();
     } else {
-      pauseOn(setStart, null);
+      pauseOn(span.fromSeconds, null);
     }
+  }
+
+  useEventListener(video.player, 'playToEnd', onEnd);
+  useEventListener(video.player, 'timeUpdate', ({ currentTime }) => {
+    if (currentTime >= (selection?.rep.endSeconds ?? span.toSeconds)) onEnd();
   });
 
   return {
     ...playback,
+    lift,
+    reps,
+    span,
     selection,
     togglePlaying: () => {
       // Playing on from a finding keeps its rep looping.
@@ -68,9 +70,9 @@ export function useReplay({ liftId, reps: [firstRep] }: ScoredAnalysis): Replay 
       if (playing) pause();
       else play();
     },
-    playSet: () => playFrom(setStart, null),
+    playSet: () => playFrom(span.fromSeconds, null),
     loopRep: (rep) => playFrom(setUpSeconds(rep), { rep }),
     showFinding: (finding, rep) => pauseOn(finding.atSeconds, { rep, finding }),
-    pauseAt: (seconds) => pauseOn(seconds, null),
+    pauseAt: (seconds) => pauseOn(withinSet(seconds), null),
   };
 }

@@ -1,3 +1,4 @@
+import type { Lift } from '@chalkline/shared';
 import { useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
 import { useRef, useState } from 'react';
@@ -10,24 +11,22 @@ export interface Video {
   /** Each playback URL gets a new one. */
   player: VideoPlayer;
   status: 'loading' | 'preparing' | 'ready' | 'failed';
-  /** 0 until the video has first loaded. */
-  durationSeconds: number;
   reload: () => void;
 }
 
 /** A lift's video, kept playable. `onLoad` is called for each new player, once it can seek. */
-export function useVideo(liftId: string, onLoad: (player: VideoPlayer) => void): Video {
-  const { url, isPreparing, isError, renew } = usePlaybackUrl(liftId);
+export function useVideo(lift: Lift, onLoad: (player: VideoPlayer) => void): Video {
+  const { url, isPreparing, isError, renew } = usePlaybackUrl(lift);
   const player = useVideoPlayer(url, setUpPlayer);
-  const [loaded, setLoaded] = useState<{ player: VideoPlayer; durationSeconds: number }>();
+  const [loadedPlayer, setLoadedPlayer] = useState<VideoPlayer>();
   const [failedPlayer, setFailedPlayer] = useState<VideoPlayer>();
   const hasFailedBefore = useRef(false);
-  const isLoaded = loaded?.player === player;
+  const isLoaded = loadedPlayer === player;
 
   // iOS can call a player ready before it knows the video's length, and not say so again.
   function noteIfLoaded(status: VideoPlayerStatus): void {
     if (isLoaded || status !== 'readyToPlay' || player.duration <= 0) return;
-    setLoaded({ player, durationSeconds: player.duration });
+    setLoadedPlayer(player);
     onLoad(player);
   }
 
@@ -49,8 +48,7 @@ export function useVideo(liftId: string, onLoad: (player: VideoPlayer) => void):
     return isPreparing ? 'preparing' : 'loading';
   }
 
-  const durationSeconds = loaded?.durationSeconds ?? 0;
-  return { player, status: currentStatus(), durationSeconds, reload: renew };
+  return { player, status: currentStatus(), reload: renew };
 }
 
 function setUpPlayer(player: VideoPlayer): void {

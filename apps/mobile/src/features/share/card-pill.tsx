@@ -7,7 +7,7 @@ import { corner, dark, type Tone } from '@/theme';
 import { px } from './card-size';
 import { CardText } from './card-text';
 
-interface CardPillProps {
+export interface CardPillProps {
   label: string;
   icon: IconName;
   tone: Tone;

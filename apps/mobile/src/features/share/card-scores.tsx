@@ -10,15 +10,15 @@ import { px } from './card-size';
 import { CardText } from './card-text';
 
 export function CardScores({ report }: { report: ScoredReport }): ReactNode {
-  const { score, tone, caveats, spoken } = overallScore(report);
+  const { figure, percent, tone, caption, spoken } = overallScore(report);
   return (
     <View style={styles.panel}>
-      <ScoreRing label={spoken} score={score ?? 0} tone={tone} size={px(320)}>
+      <ScoreRing label={spoken} score={percent} tone={tone} size={px(320)}>
         <CardText variant="hero" size={120}>
-          {score ?? '–'}
+          {figure}
         </CardText>
         <CardText variant="label" ink="muted" size={24}>
-          {caveats[0] ?? 'Overall'}
+          {caption}
         </CardText>
       </ScoreRing>
       <View style={styles.bars}>
@@ -30,7 +30,7 @@ export function CardScores({ report }: { report: ScoredReport }): ReactNode {
   );
 }
 
-function ScoreBar({ label, score, tone, caveats: [caveat] }: ShownScore): ReactNode {
+function ScoreBar({ label, figure, percent, tone, caveats: [caveat] }: ShownScore): ReactNode {
   return (
     <View style={styles.bar}>
       <View style={styles.words}>
@@ -39,11 +39,11 @@ function ScoreBar({ label, score, tone, caveats: [caveat] }: ShownScore): ReactN
           {caveat !== undefined && <CardText ink="muted" size={24}>{`  ${caveat}`}</CardText>}
         </CardText>
         <CardText variant="hero" ink={tone} size={40}>
-          {score ?? '–'}
+          {figure}
         </CardText>
       </View>
       <View style={styles.track}>
-        <View style={[styles.track, { width: `${score ?? 0}%`, backgroundColor: dark[tone] }]} />
+        <View style={[styles.track, { width: `${percent}%`, backgroundColor: dark[tone] }]} />
       </View>
     </View>
   );

@@ -1,13 +1,15 @@
-import type { Lift, ScoredReport, UserProfile } from '@chalkline/shared';
+import { VARIANT_NAMES, type Lift, type ScoredReport, type UserProfile } from '@chalkline/shared';
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Mark } from '@/components/ui';
 import { VERIFIED } from '@/features/lifts/marks';
+import { useHeldRecords } from '@/features/lifts/use-held-records';
 import { formatDay } from '@/lib/wording';
-import { dark, FixedPalette } from '@/theme';
+import { dark, FixedPalette, scoreTone } from '@/theme';
 
 import { CardBackdrop } from './card-backdrop';
+import { claimOf } from './card-claim';
 import { CardHeadline } from './card-headline';
 import { CardPill } from './card-pill';
 import { CardScores } from './card-scores';
@@ -23,20 +25,25 @@ interface ShareCardProps {
 }
 
 export function ShareCard({ ref, lift, report, lifter }: ShareCardProps): ReactNode {
+  const claim = claimOf(lift, useHeldRecords(lift));
+  const score = lift.formScore;
   return (
     <FixedPalette value={dark}>
       <View ref={ref} collapsable={false} style={styles.card}>
-        <CardBackdrop colour={lift.isPrWeight || lift.isPrE1rm ? dark.record : dark.accent} />
+        <CardBackdrop colour={claim?.tone === 'record' ? dark.record : dark.accent} />
         <View>
           <CardText variant="heading" size={46}>
             {lifter.displayName}
           </CardText>
           <CardText variant="small" ink="muted" size={36}>
-            Deadlift · {formatDay(lift.performedAt)}
+            {lift.variant === 'conventional'
+              ? 'Deadlift'
+              : `Deadlift · ${VARIANT_NAMES[lift.variant]}`}{' '}
+            · {formatDay(lift.performedAt)}
           </CardText>
         </View>
-        <CardHeadline lift={lift} unit={lifter.unit} />
-        {report ? (
+        <CardHeadline lift={lift} claim={claim} unit={lifter.unit} />
+        {report && score !== null ? (
           <CardScores report={report} />
         ) : (
           <LoadedBar weightKg={lift.weightKg} unit={lifter.unit} />
@@ -48,6 +55,13 @@ export function ShareCard({ ref, lift, report, lifter }: ShareCardProps): ReactN
               Chalkline
             </CardText>
           </View>
+          {!report && score !== null && (
+            <CardPill
+              label={`Form ${score}`}
+              icon="body"
+              tone={scoreTone(score, lift.partlySeen)}
+            />
+          )}
           {lift.verified && <CardPill {...VERIFIED} />}
         </View>
       </View>

@@ -2,7 +2,7 @@ import type { Lift } from '@chalkline/shared';
 import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, NotLoaded, Screen, Text, useAttempt } from '@/components/ui';
+import { Button, LoadingState, Notice, Screen, Text, useAttempt } from '@/components/ui';
 import { useAnalysis } from '@/data/analyses/use-analysis';
 import { useProfile } from '@/data/profile/use-profile';
 import { useDevice } from '@/device/device';
@@ -14,16 +14,14 @@ import { ShareCard } from './share-card';
 export function ShareScreen({ lift }: { lift: Lift }): ReactNode {
   const profile = useProfile();
   const { captureView, shareFile } = useDevice();
-  const { data: report, error, refetch } = useAnalysis(lift);
+  const { data: report, isLoading, isError, refetch } = useAnalysis(lift);
   const card = useRef<View>(null);
 
   const { busy, attempt: exportCard } = useAttempt('The card was not exported', async () => {
     await shareFile(await captureView(card, CARD_PIXELS), 'png');
   });
 
-  if (lift.status === 'analysed' && !report) {
-    return <NotLoaded what="your scores" error={error} retry={refetch} />;
-  }
+  if (isLoading) return <LoadingState label="Loading your scores" />;
 
   return (
     <Screen
@@ -38,6 +36,15 @@ export function ShareScreen({ lift }: { lift: Lift }): ReactNode {
         <Text variant="small" ink="muted" centred>
           Only this picture is shared, never your video or note.
         </Text>
+        {isError && (
+          <Notice
+            icon="cloud-offline-outline"
+            title="This card has only your overall score"
+            detail="The other four need a connection."
+          >
+            <Button label="Try again" kind="quiet" onPress={() => void refetch()} />
+          </Notice>
+        )}
       </View>
     </Screen>
   );

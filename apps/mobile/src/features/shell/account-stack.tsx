@@ -14,6 +14,9 @@ const HEADER: NativeStackNavigationOptions = {
   headerShadowVisible: false,
 };
 
+/** From iOS 26 a swipe anywhere goes back, which would fight a video's scrubber. */
+const SCRUBBED: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };
+
 /** Setup until there is a profile, then the tabs and the screens that open above them. */
 export function AccountStack(): ReactNode {
   const { data: profile, error, refetch } = useProfileQuery();
@@ -33,11 +36,14 @@ export function AccountStack(): ReactNode {
         <Stack.Screen name="lifts/[id]/index" options={{ title: 'Set' }} />
         <Stack.Screen name="lifts/[id]/edit" options={{ title: 'Edit Set' }} />
         <Stack.Screen name="lifts/[id]/upload" options={{ title: 'Your Video' }} />
+        <Stack.Screen name="lifts/[id]/analysis" options={{ title: 'Analysis', ...SCRUBBED }} />
+        <Stack.Screen name="lifts/[id]/study" options={{ headerShown: false, ...SCRUBBED }} />
+        <Stack.Screen name="lifts/[id]/compare/index" options={{ title: 'Compare With' }} />
         <Stack.Screen
-          name="lifts/[id]/analysis"
-          // From iOS 26 a swipe anywhere goes back, which would fight the replay's timeline.
-          options={{ title: 'Analysis', fullScreenGestureEnabled: false }}
+          name="lifts/[id]/compare/[otherId]"
+          options={{ title: 'Compare', ...SCRUBBED }}
         />
+        <Stack.Screen name="lifts/[id]/clip" options={{ title: 'Send Video' }} />
         <Stack.Screen name="lifts/[id]/share" options={{ title: 'Share Card' }} />
         <Stack.Screen name="records" options={{ title: 'Records' }} />
         <Stack.Screen name="sessions" options={{ title: 'Sets' }} />

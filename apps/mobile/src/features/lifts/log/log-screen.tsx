@@ -4,6 +4,7 @@ import { Chip, TabScreen } from '@/components/ui';
 import { useLog } from '@/data/log/use-log';
 
 import { useResumingDraft } from '../form/use-draft';
+import { useResumingTake } from '../use-resuming-take';
 import { LogNotLoaded } from '../log-not-loaded';
 import { EmptyLog } from './empty-log';
 import { isFilmed } from './log-items';
@@ -13,6 +14,7 @@ import { SessionList } from './session-list';
 export function LogScreen(): ReactNode {
   const log = useLog();
   const [wantsFilmed, setWantsFilmed] = useState(false);
+  useResumingTake();
   useResumingDraft();
 
   const hasFilmed = log.lifts.some(isFilmed);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { LiftDetailScreen } from '@/features/lifts/detail/lift-detail-screen';
+import { LiftDetailScreen } from '@/features/lift-detail/lift-detail-screen';
 import { LiftRoute } from '@/features/lifts/lift-route';
 
 export default function LiftDetailRoute(): ReactNode {

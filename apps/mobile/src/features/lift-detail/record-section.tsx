@@ -2,20 +2,17 @@ import type { Lift } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 
 import { Badge, Row, RowGroup, Section } from '@/components/ui';
-import { useLog } from '@/data/log/use-log';
-
-import { recordMark } from '../marks';
+import { recordMark } from '@/features/lifts/marks';
+import { useHeldRecords } from '@/features/lifts/use-held-records';
 
 export function RecordSection({ lift }: { lift: Lift }): ReactNode {
-  const { weight, estimate } = useLog().records;
-  if (!lift.isPrWeight && !lift.isPrE1rm) return null;
+  const { holdsWeight, holdsEstimate } = useHeldRecords(lift);
+  if (lift.missed || (!lift.isPrWeight && !lift.isPrE1rm)) return null;
   return (
     <Section title="Records">
       <RowGroup>
-        {lift.isPrWeight && <RecordRow title="Heaviest lift" isStanding={weight?.id === lift.id} />}
-        {lift.isPrE1rm && (
-          <RecordRow title="Best estimated 1RM" isStanding={estimate?.id === lift.id} />
-        )}
+        {lift.isPrWeight && <RecordRow title="Heaviest lift" isStanding={holdsWeight} />}
+        {lift.isPrE1rm && <RecordRow title="Best estimated 1RM" isStanding={holdsEstimate} />}
       </RowGroup>
     </Section>
   );
