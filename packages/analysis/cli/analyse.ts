@@ -1,12 +1,14 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { createAnalyser, type Analyser } from '../src';
+import { createAnalyser, decideRises, judgeTracks, type Analyser } from '../src';
 import { drawOnVideo } from './draw-on-video';
 import { formatReport } from './format-report';
+import { formatRises, riseRow } from './format-rises';
 
-const USAGE = `Usage: npm run analyse -- [--json] [--draw OUT.mp4] FILE...
+const USAGE = `Usage: npm run analyse -- [--json] [--rises] [--draw OUT.mp4] FILE...
 
   --json      Print one line of JSON for each file.
+  --rises     Also print each rise: its features, and why it was counted or not.
   --draw OUT  Also write the video with joints, back line and bar path. Takes one FILE.`;
 
 const CLEAR_LINE = '\r\x1b[K';
@@ -14,6 +16,7 @@ const CLEAR_LINE = '\r\x1b[K';
 interface Options {
   files: string[];
   json?: boolean;
+  rises?: boolean;
   draw?: string;
 }
 
@@ -32,7 +35,7 @@ try {
 
 function readOptions(): Options {
   const { values, positionals: files } = parseArgs({
-    options: { json: { type: 'boolean' }, draw: { type: 'string' } },
+    options: { json: { type: 'boolean' }, rises: { type: 'boolean' }, draw: { type: 'string' } },
     allowPositionals: true,
   });
   if (files.length === 0) throw new Error('Name at least one video.');
@@ -44,14 +47,17 @@ function readOptions(): Options {
 }
 
 async function analyseFile(analyser: Analyser, file: string, options: Options): Promise<void> {
-  const result = await analyser
-    .analyse(pathOf(file), {
+  const tracks = await analyser
+    .trackVideo(pathOf(file), {
       onProgress: (share) => showStatus(`Analysing ${file}: ${Math.round(share * 100)}%`),
     })
     .finally(() => showStatus(''));
-
+  const result = judgeTracks(tracks);
   const { report } = result;
-  console.log(options.json ? JSON.stringify({ file, ...report }) : formatReport(file, report));
+
+  const rises = options.rises ? decideRises(tracks).map(riseRow) : undefined;
+  if (options.json) console.log(JSON.stringify({ file, ...report, rises }));
+  else console.log(formatReport(file, report) + (rises ? formatRises(rises) : ''));
   if (options.draw) await drawOnVideo(pathOf(file), result, pathOf(options.draw));
 }
 

@@ -2,16 +2,20 @@ import { failedReport, type FailureReason, type Report, type Track } from '@chal
 import { timePull } from './bar/time-pull';
 import { buildTrack } from './build-track';
 import type { Fingerprint } from './fingerprint';
+import type { Fingerprint } from './fingerprint';
 import type { ObservedPull, ObservedSet } from './observation';
 import { buildReport } from './report/build-report';
-import type { TrackedPull, Tracks } from './tracks';
+import type { DecidedRise } from './reps/decide-set';
+import { facingOf, findPulls } from './reps/find-reps';
+import { overlap } from './reps/rises';
+import type { PullTracks, Tracks, TurnDegrees } from './tracks';
 
 export interface AnalysisResult {
   report: Report;
   /** Null where the analysis failed. */
   track: Track | null;
   /** The clockwise turn that makes the video upright, where its own rotation flag does not. */
-  uprightTurnDegrees?: 90 | 180 | 270;
+  uprightTurnDegrees?: TurnDegrees;
   /** What the video is known by, should it be sent again. */
   fingerprint?: Fingerprint;
 }
@@ -27,7 +31,12 @@ export function judgeTracks(tracks: Tracks, options: JudgeOptions = {}): Analysi
   if (typeof set === 'string') return { report: failedReport(set), track: null };
 
   const report = buildReport(set);
-  return { report, track: buildTrack(set, report.view), fingerprint: tracks.fingerprint };
+  return {
+    report,
+    track: buildTrack(set, report.view),
+    uprightTurnDegrees: tracks.uprightTurnDegrees,
+    fingerprint: tracks.fingerprint,
+  };
 }
 
 /** The reps and missed attempts in a video's tracks, or the reason why there are none. */
@@ -35,16 +44,28 @@ export function observeSet(
   tracks: Tracks,
   { variant }: JudgeOptions = {},
 ): ObservedSet | FailureReason {
-  const { picture, highlights, facing, coarsePoses, pulls } = tracks;
+  const { picture, highlights, coarsePoses } = tracks;
   if (highlights < HIGHLIGHTS.hopeless) return 'video too dark';
-  if (pulls.length > 0) {
-    return { picture, facing, variant, frames: coarsePoses, pulls: pulls.map(observePull) };
+
+  const found = findPulls(tracks);
+  if (found.length > 0) {
+    const pulls = found.map((pull) => observePull(pull, tracks.pulls));
+    return { picture, facing: facingOf(found), variant, frames: coarsePoses, pulls };
   }
   if (tracks.isAnyoneThere) return 'not a deadlift';
   return highlights < HIGHLIGHTS.poor ? 'video too dark' : 'no lifter detected';
 }
 
-function observePull({ rise, completed, plate, frames }: TrackedPull): ObservedPull {
+function observePull({ rise, outcome }: DecidedRise, tracked: PullTracks[]): ObservedPull {
+  // Saved tracks have no close pass over a rise that only today's rules take for a pull.
+  const { plate = [], frames = [] } = tracked.find((pull) => overlap(pull, rise)) ?? {};
   const { startSeconds, topSeconds, endSeconds } = timePull(rise, plate);
-  return { completed, startSeconds, lockoutSeconds: topSeconds, endSeconds, frames, plate };
+  return {
+    completed: outcome === 'rep',
+    startSeconds,
+    lockoutSeconds: topSeconds,
+    endSeconds,
+    frames,
+    plate,
+  };
 }

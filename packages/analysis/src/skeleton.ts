@@ -1,4 +1,4 @@
-import { mean } from '@chalkline/shared';
+import { mean, medianBy } from 'es-toolkit';
 import { middleOf } from './body';
 import { distance, toDegrees, type Point } from './geometry';
 import type { Joint, PoseFrame } from './observation';
@@ -43,6 +43,13 @@ const MIN_LENGTH_PIXELS = 75;
 
 export function isPerson({ confidence, length }: Skeleton): boolean {
   return confidence >= MIN_PERSON_CONFIDENCE && length >= MIN_LENGTH_PIXELS;
+}
+
+/** A body in plain view scores over this, and one behind a plate or out of the picture under it. */
+export const CLEAR_CONFIDENCE = 0.48;
+
+export function isClear(skeletons: Skeleton[]): boolean {
+  return medianBy(skeletons, ({ confidence }) => confidence) >= CLEAR_CONFIDENCE;
 }
 
 export function reachesDown({ wrist, hip, knee }: Skeleton): boolean {

@@ -5,8 +5,8 @@ import { during } from '../series';
 /** The bar settles this soon after the body. Any later creep is a shrug, not the pull. */
 const SETTLING_SECONDS = 0.4;
 
-/** The near plate travels further than the shoulders. Whatever travels much less is not the plate. */
-const MIN_TRAVEL_SHARE = 0.85;
+/** Whatever travels much less than the rise as a whole is not the plate. */
+const MIN_TRAVEL_SHARE = 0.7;
 
 /** The plate's own rise during the body's, if it made one. */
 export function plateRise(body: Rise, plate: PlateFrame[]): Rise | undefined {

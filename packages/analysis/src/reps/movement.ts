@@ -1,118 +1,114 @@
-import { median } from '@chalkline/shared';
-import type { Point } from '../geometry';
-import { isUpright, STANDING_DEGREES, tilt, type Skeleton } from '../skeleton';
-import { platformUnder, type Platform } from './platform';
-import { during, nearestTo } from '../series';
-import type { CameraDrift } from '../tracking/camera';
-import type { Rise } from './rises';
+import { mapValues, sumBy, union } from 'es-toolkit';
+import { during, nearest, nearestTo } from '../series';
+import { isClear, skeletonOf, type Skeleton } from '../skeleton';
+import type { Motion, SparseTracks } from '../tracks';
+import {
+  driftAt,
+  lowerHalf,
+  motionHeights,
+  risingPatches,
+  sharedHeights,
+  type RisingPatch,
+} from './motion';
+import { findPlatform, platformUnder, type Platform } from './platform';
+import { findRises, overlap, secondsAt, type Height, type Rise } from './rises';
 
-/** The body through one rise. Each phase holds a few skeletons, since any one may be wrong. */
+/** One rise, with the patches and the body that made it. The camera's drift is taken off. */
 export interface Movement {
   rise: Rise;
-  /** Where the lifter is during this rise: a hand-held camera moves between reps. */
+  patches: RisingPatch[];
   platform: Platform;
+  /** The `y` of the picture's upper edge, at the top of the rise. */
+  pictureTop: number;
+  // Each phase holds a few skeletons, since any one may be wrong.
   bottom: Skeleton[];
   climb: Skeleton[];
   top: Skeleton[];
-  cameraShift: Point;
 }
 
-const LOOKS_A_PHASE = 3;
-const MIN_CONFIDENCE = 0.3;
+/** In body lengths: about 20 cm. Less than this is fidgeting. */
+export const MIN_TRAVEL = 0.15;
 
-/** Time enough to drop under a clean and start to stand up with it. */
-const CATCH_SECONDS = 2.5;
+const SKELETONS_A_PHASE = 3;
 
-// In body lengths. Each limit lies about midway between a deadlift and what it rules out.
-/** Wrists below shoulders: 0.4 on long arms, about 0 under a bar on the shoulders. */
-const HANGING = 0.2;
-/** The same at the top, where wrists behind a plate are often guessed at chest height. */
-export const RACKED = 0.12;
-/** Wrists above knees at the bottom: 0.1 for a shallow Romanian deadlift, 0.3 when standing. */
-const HIGHEST_GRIP = 0.22;
-/** A stride is 0.5, and looks shorter going away. Ankles may sink at will: a plate uncovers them. */
-const MAX_SHUFFLE = { sideways: 0.33, up: 0.2 };
-/** From the floor to standing is 0.3 to 0.45, and to a stall above the knee about 0.3. */
-const WHOLE_PULL = 0.38;
-/** Someone who walks into the picture seems to rise by more than this. */
-const MAX_TRAVEL = 0.7;
+/** Every time that something went up on the platform, in time order. */
+export function findMovements({ coarsePoses, motion }: SparseTracks): Movement[] {
+  const skeletons = coarsePoses.map(({ seconds, pose }) => {
+    const drift = driftAt(motion, seconds);
+    const steadied = mapValues(pose, (at) => ({ ...at, x: at.x - drift.x, y: at.y - drift.y }));
+    return skeletonOf({ seconds, pose: steadied });
+  });
+  const platform = findPlatform(skeletons);
+  if (!platform) return [];
 
-/** Arms lie by the thighs at lockout. A swing or a clean ends with them level. */
-const MAX_ARM_DEGREES = 55;
-
-export function movementOf(rise: Rise, skeletons: Skeleton[], drift: CameraDrift): Movement {
-  const bottom = nearestTo(skeletons, rise.startSeconds, LOOKS_A_PHASE);
-  const top = during(skeletons, rise.topSeconds, rise.leaveSeconds).slice(0, LOOKS_A_PHASE);
-  const climb = during(skeletons, rise.startSeconds, rise.topSeconds);
-  const [from, to] = [drift(rise.startSeconds), drift(rise.topSeconds)];
-  const cameraShift = { x: to.x - from.x, y: to.y - from.y };
-  return { rise, platform: platformUnder([...climb, ...top]), bottom, climb, top, cameraShift };
+  const minTravel = MIN_TRAVEL * platform.bodyLength;
+  const heights = withUnseenFalls(motionHeights(motion, platform), skeletons, minTravel);
+  const roughRises = findRises(heights, minTravel);
+  const movements: Movement[] = [];
+  for (const rough of roughRises) {
+    // In a deep hitch the body sinks and rises again, while the bar makes one rise.
+    if (movements.some(({ rise }) => overlap(rise, rough))) continue;
+    const patches = risingPatches(motion, heights, rough);
+    // The head and hips also move while the bar lies still, so the rise is timed without them.
+    const barHeights = withUnseenFalls(
+      sharedHeights(motion, lowerHalf(patches)),
+      skeletons,
+      minTravel,
+    );
+    const ofBar = findRises(barHeights, minTravel).find((own) => overlap(own, rough));
+    const rise = ofBar ? withWayDown(ofBar, roughRises) : rough;
+    const pictureTop = -driftAt(motion, rise.topSeconds).y;
+    movements.push({ rise, patches, pictureTop, ...bodyDuring(rise, skeletons, platform) });
+  }
+  return movements;
 }
 
-/** A rise on the spot with the hands hanging from a low grip: no squat, good morning or walk. */
-export function looksLikePull(movement: Movement): boolean {
-  const { rise, bottom, platform } = movement;
-  const grip = typical(bottom, ({ knee, wrist }) => knee.y - wrist.y) / platform.bodyLength;
-  return (
-    isOnTheSpot(movement) &&
-    rise.travel <= MAX_TRAVEL * platform.bodyLength &&
-    grip <= HIGHEST_GRIP &&
-    handsHang(movement)
-  );
+/** A cut or a passer-by can hide the whole way down. The poses on both sides of it still show the fall. */
+function withUnseenFalls(heights: Height[], skeletons: Skeleton[], minTravel: number): Height[] {
+  const clear = skeletons.filter((skeleton) => isClear([skeleton]));
+  const falls = clear.flatMap((after, index) => {
+    const before = clear[index - 1] ?? after;
+    const ofBody = Math.min(after.shoulder.y - before.shoulder.y, after.wrist.y - before.wrist.y);
+    const seen = nearest(heights, before.seconds).height - nearest(heights, after.seconds).height;
+    const pixels = ofBody - Math.abs(seen);
+    return pixels > minTravel ? [{ seconds: (before.seconds + after.seconds) / 2, pixels }] : [];
+  });
+  return heights.map(({ seconds, height }) => ({
+    seconds,
+    height: height - sumBy(during(falls, 0, seconds), ({ pixels }) => pixels),
+  }));
 }
 
-/** As they do in a swing or a power clean. */
-export function handsEndHigh({ top, platform }: Movement): boolean {
-  const armDegrees = typical(top, ({ shoulder, wrist }) => tilt(shoulder, wrist));
-  return armDegrees > MAX_ARM_DEGREES || handDrop(top) < RACKED * platform.bodyLength;
+/** A dropped bar outruns its patches, so the way down is taken from all that moves. */
+function withWayDown(ofBar: Rise, roughRises: Rise[]): Rise {
+  const { leaveSeconds, endSeconds, comesDown } =
+    roughRises.findLast((rough) => overlap(rough, ofBar)) ?? ofBar;
+  const topSeconds = Math.min(ofBar.topSeconds, leaveSeconds);
+  return {
+    ...ofBar,
+    topSeconds,
+    leaveSeconds,
+    endSeconds,
+    comesDown: comesDown || ofBar.comesDown,
+  };
 }
 
-/** Behind a plate the hips can be misplaced, so a whole pull's travel is proof too. */
-export function reachesStanding({ rise, climb, top, platform }: Movement): boolean {
-  const finish = [...climb.slice(-1), ...top];
-  return (
-    finish.some((skeleton) => isUpright(skeleton, STANDING_DEGREES)) ||
-    rise.travel >= WHOLE_PULL * platform.bodyLength
-  );
-}
-
-/** For a rise of the hands: the arms did most of it, as in a row or a curl. */
-export function isArmWork(movement: Movement): boolean {
-  const { rise, bottom, top } = movement;
-  return isOnTheSpot(movement) && handDrop(bottom) - handDrop(top) > rise.travel / 2;
-}
-
-/** A squat, a swing or a good morning: the body rises on the spot, but the hands do not hang. */
-export function isAnotherLift(movement: Movement): boolean {
-  return isOnTheSpot(movement) && (!handsHang(movement) || handsEndHigh(movement));
-}
-
-/** A clean starts as a pull, but straight after it comes a squat with the bar on the shoulders. */
-export function isCaught({ rise }: Movement, next: Movement | undefined): boolean {
-  if (!next || next.rise.startSeconds - rise.topSeconds > CATCH_SECONDS) return false;
-  return !handsHang(next) && handsEndHigh(next);
-}
-
-function isOnTheSpot({ bottom, climb, top, platform, cameraShift }: Movement): boolean {
-  const moved = (axis: 'x' | 'y'): number =>
-    typical(top, ({ ankle }) => ankle[axis]) -
-    typical(bottom, ({ ankle }) => ankle[axis]) -
-    cameraShift[axis];
-  return (
-    typical([...climb, ...top], ({ confidence }) => confidence) >= MIN_CONFIDENCE &&
-    Math.abs(moved('x')) <= MAX_SHUFFLE.sideways * platform.bodyLength &&
-    -moved('y') <= MAX_SHUFFLE.up * platform.bodyLength
-  );
-}
-
-function handsHang({ climb, platform }: Movement): boolean {
-  return handDrop(climb) >= HANGING * platform.bodyLength;
-}
-
-function handDrop(phase: Skeleton[]): number {
-  return typical(phase, ({ shoulder, wrist }) => wrist.y - shoulder.y);
-}
-
-function typical(phase: Skeleton[], measure: (skeleton: Skeleton) => number): number {
-  return median(phase.map(measure));
+function bodyDuring(
+  rise: Rise,
+  skeletons: Skeleton[],
+  usualPlatform: Platform,
+): Pick<Movement, 'platform' | 'bottom' | 'climb' | 'top'> {
+  const { startSeconds, topSeconds, leaveSeconds } = rise;
+  const held = during(skeletons, topSeconds, leaveSeconds).slice(0, SKELETONS_A_PHASE);
+  const top = held.length > 0 ? held : nearestTo(skeletons, topSeconds, 1);
+  const bottom = nearestTo(skeletons, startSeconds, SKELETONS_A_PHASE);
+  const halfway = nearestTo(skeletons, secondsAt(rise, 0.5), SKELETONS_A_PHASE);
+  const climb = union(during(skeletons, startSeconds, topSeconds), halfway);
+  return {
+    // A hand-held camera comes nearer and backs away between reps.
+    platform: isClear(top) ? platformUnder([...climb, ...top]) : usualPlatform,
+    bottom,
+    climb,
+    top,
+  };
 }

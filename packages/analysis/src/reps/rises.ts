@@ -51,8 +51,10 @@ export function findRises(heights: Height[], minTravel: number): Rise[] {
   return [rise, ...findRises(rest, minTravel)];
 }
 
+type WayUp = Pick<Rise, 'startSeconds' | 'topSeconds'>;
+
 /** Whether two rises are on their way up at the same time. */
-export function overlap(a: Rise, b: Rise): boolean {
+export function overlap(a: WayUp, b: WayUp): boolean {
   return a.startSeconds < b.topSeconds && b.startSeconds < a.topSeconds;
 }
 

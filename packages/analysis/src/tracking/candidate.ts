@@ -1,9 +1,13 @@
 import type { Point } from '../geometry';
+import { driftAt, lowerHalf } from '../reps/motion';
+import type { Movement } from '../reps/movement';
 import type { Platform } from '../reps/platform';
 import type { Rise } from '../reps/rises';
-import type { Skeleton } from '../skeleton';
+import { during } from '../series';
+import { skeletonOf, type Skeleton } from '../skeleton';
+import type { SparseTracks } from '../tracks';
 
-/** A rise that may well be a pull, with what the sparse pass knows of it. */
+/** A pull that is to be followed closely. Its points are where they lie in the picture. */
 export interface Candidate {
   rise: Rise;
   /** Where the lifter is during this rise: a hand-held camera moves between reps. */
@@ -12,4 +16,19 @@ export interface Candidate {
   skeletons: Skeleton[];
   /** Points of the picture that went up with the hands, as they lie near the top. */
   carried: Point[];
+}
+
+export function candidateOf(
+  { rise, platform, patches, bottom, top }: Movement,
+  { coarsePoses, motion }: SparseTracks,
+): Candidate {
+  const drift = driftAt(motion, rise.topSeconds);
+  const inPicture = ({ x, y }: Point): Point => ({ x: x + drift.x, y: y + drift.y });
+  const moments = [...bottom, ...top].map(({ seconds }) => seconds);
+  return {
+    rise,
+    platform: { ...platform, feet: inPicture(platform.feet) },
+    skeletons: during(coarsePoses, Math.min(...moments), Math.max(...moments)).map(skeletonOf),
+    carried: lowerHalf(patches).map((patch) => inPicture(patch.top)),
+  };
 }

@@ -1,36 +1,43 @@
 import type { Models } from '../pose/models';
+import { findPlatform, isSamePlatform, type Platform } from '../reps/platform';
+import { skeletonOf, type Skeleton } from '../skeleton';
+import type { SparseTracks } from '../tracks';
 import type { FrameStore } from '../video/frame-store';
-import type { Skeleton } from '../skeleton';
-import { followLifter, type Lifter } from './follow';
-import { findPlatform, isSamePlatform } from '../reps/platform';
-import { survey, surveyMoments, type Glance } from './survey';
+import { followPlatform } from './follow';
+import { survey, surveyMoments, type Sample } from './survey';
 
 /** Most lifters are at the bar by now, so following can begin while the rest is being decoded. */
 const OPENING_SECONDS = 9;
 
-/** Surveys the clip, and follows whoever lifts in it. The lifter is null where no one is seen. */
+/** Surveys the clip, and follows whoever lifts in it. */
 export async function findLifter(
   frames: FrameStore,
   models: Models,
-): Promise<{ glances: Glance[]; lifter: Lifter | null }> {
+): Promise<{ samples: Sample[]; tracks: SparseTracks }> {
+  let followed: Platform | undefined;
+  let tracks: SparseTracks = {
+    picture: frames.size,
+    coarsePoses: [],
+    motion: { times: [], cameraDrift: [], trails: [] },
+  };
+
   /** Follows afresh only where these sightings show that the wrong spot was watched. */
-  async function corrected(lifter: Lifter | null, sightings: Skeleton[]): Promise<Lifter | null> {
+  async function followFrom(sightings: Skeleton[]): Promise<void> {
     const platform = findPlatform(sightings);
-    if (!platform || (lifter && isSamePlatform(lifter.platform, platform))) return lifter;
-    return followLifter(frames, models, platform);
+    if (!platform || (followed && isSamePlatform(followed, platform))) return;
+    followed = platform;
+    tracks = await followPlatform(frames, models, platform);
   }
 
   const moments = surveyMoments(frames.durationSeconds);
-  const opening = await survey(
-    frames,
-    models,
-    moments.filter((seconds) => seconds <= OPENING_SECONDS),
-  );
-  const byOpening = await corrected(null, opening);
+  const openingMoments = moments.filter((seconds) => seconds <= OPENING_SECONDS);
+  const samples = await survey(frames, models, openingMoments);
+  await followFrom(samples);
 
-  const glances = [...opening, ...(await survey(frames, models, moments.slice(opening.length)))];
-  const bySurvey = await corrected(byOpening, glances);
+  samples.push(...(await survey(frames, models, moments.slice(openingMoments.length))));
+  await followFrom(samples);
 
   // A distant lifter is only a few pixels tall in the survey, and is measured better in the crop.
-  return { glances, lifter: await corrected(bySurvey, bySurvey?.skeletons ?? []) };
+  await followFrom(tracks.coarsePoses.map(skeletonOf));
+  return { samples, tracks };
 }

@@ -6,40 +6,33 @@ import type { FrameStore } from '../video/frame-store';
 import { shrink, type Picture } from '../video/picture';
 import { skeletonOf, type Skeleton } from '../skeleton';
 
-/** One look at the whole picture. */
-export interface Glance extends Skeleton {
+/** Whoever is seen in the whole of one frame. */
+export interface Sample extends Skeleton {
   /** The bright end of the frame, from video's black of 16 to its white of 235. */
   highlights: number;
 }
 
 const SECONDS_APART = 2;
-const MIN_LOOKS = 8;
+const MIN_SAMPLES = 8;
 
 /** About the area that Lightning was trained on. A side must be a whole number of its strides. */
 const INPUT_PIXELS = 200 * 200;
 const STRIDE = 32;
 
 export function surveyMoments(durationSeconds: number): number[] {
-  const looks = Math.max(MIN_LOOKS, Math.round(durationSeconds / SECONDS_APART));
-  return evenlySpaced(0, durationSeconds, looks);
+  const count = Math.max(MIN_SAMPLES, Math.round(durationSeconds / SECONDS_APART));
+  return evenlySpaced(0, durationSeconds, count);
 }
 
-export async function survey(
-  frames: FrameStore,
-  models: Models,
-  moments: number[],
-): Promise<Glance[]> {
+export function survey(frames: FrameStore, models: Models, moments: number[]): Promise<Sample[]> {
   const crop = wholePicture(frames.size);
-  const glances: Glance[] = [];
-  for (const seconds of moments) {
-    const frame = await frames.frameAt(seconds);
-    const skeleton = skeletonOf({ seconds, pose: await models.quickPose(frame, crop) });
-    glances.push({ ...skeleton, highlights: highlightsOf(frame) });
-  }
-  return glances;
+  return frames.mapAt(moments, async (frame) => ({
+    ...skeletonOf({ seconds: frame.seconds, pose: await models.quickPose(frame, crop) }),
+    highlights: highlightsOf(frame),
+  }));
 }
 
-function wholePicture(picture: Size): Crop {
+export function wholePicture(picture: Size): Crop {
   const zoom = Math.sqrt(INPUT_PIXELS / (picture.width * picture.height));
   const toInput = (side: number): number =>
     STRIDE * Math.max(1, Math.round((side * zoom) / STRIDE));

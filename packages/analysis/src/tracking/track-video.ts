@@ -1,22 +1,21 @@
-import { isVideoTooLong, median } from '@chalkline/shared';
+import { isVideoTooLong } from '@chalkline/shared';
+import { medianBy } from 'es-toolkit';
 import { timePull } from '../bar/time-pull';
 import { takeFingerprint } from '../fingerprint/fingerprint';
 import { lerp } from '../geometry';
-import type { Facing } from '../observation';
 import type { Models } from '../pose/models';
-import { secondsAt, type Rise } from '../reps/rises';
-import { during } from '../series';
-import type { Skeleton } from '../skeleton';
-import type { TrackedPull, Tracks } from '../tracks';
+import { facingOf, findPulls } from '../reps/find-reps';
+import { driftAt } from '../reps/motion';
+import type { PullTracks, SparseTracks, Tracks } from '../tracks';
 import { probeVideo, UnreadableVideoError } from '../video';
 import { FrameStore } from '../video/frame-store';
-import { findPullsBehindPlate, isHiddenDuring } from './behind-plate';
-import { measureCameraDrift } from './camera';
+import { turned } from '../video/orientation';
+import { candidateOf } from './candidate';
 import { findLifter } from './find-lifter';
-import { findPulls } from './find-pulls';
 import { trackFine } from './fine/track-fine';
-import type { Lifter } from './follow';
+import { trackPlate } from './plate/track-plate';
 import { isAnyoneThere } from './presence';
+import { findUprightTurn } from './upright';
 
 export interface TrackOptions {
   signal?: AbortSignal;
@@ -27,7 +26,7 @@ export interface TrackOptions {
 /** Roughly the share of the work that the sparse pass takes. */
 const SPARSE_SHARE = 0.6;
 
-/** All the pixel work: a sparse pass over the whole clip, then a close one over each likely pull. */
+/** All the pixel work: a sparse pass over the whole clip, then a close one over each pull. */
 export async function trackVideo(
   models: Models,
   path: string,
@@ -36,10 +35,17 @@ export async function trackVideo(
   const video = await probeVideo(path);
   if (isVideoTooLong(video.durationSeconds)) throw new UnreadableVideoError('tooLong');
 
-  const frames = await FrameStore.open(path, video, signal);
-  const tracks = await trackFrames(frames, models, onProgress).finally(() => frames.close());
-  onProgress?.(1);
-  return tracks;
+  let frames = await FrameStore.open(path, video, signal);
+  try {
+    const uprightTurnDegrees = await findUprightTurn(frames, models);
+    if (uprightTurnDegrees) {
+      await frames.close();
+      frames = await FrameStore.open(path, turned(video, uprightTurnDegrees), signal);
+    }
+    return { ...(await trackFrames(frames, models, onProgress)), uprightTurnDegrees };
+  } finally {
+    await frames.close();
+  }
 }
 
 async function trackFrames(
@@ -48,19 +54,15 @@ async function trackFrames(
   onProgress?: (share: number) => void,
 ): Promise<Tracks> {
   frames.onAdvance = (share) => onProgress?.(SPARSE_SHARE * share);
-  const { glances, lifter } = await findLifter(frames, models);
-  const { facing, pulls } = lifter
-    ? await trackPulls(frames, models, lifter, (share) =>
-        onProgress?.(lerp(SPARSE_SHARE, 1, share)),
-      )
-    : { facing: 1 as const, pulls: [] };
+  const { samples, tracks } = await findLifter(frames, models);
+  const pulls = await trackPulls(frames, models, tracks, (share) =>
+    onProgress?.(lerp(SPARSE_SHARE, 1, share)),
+  );
+  onProgress?.(1);
   return {
-    picture: frames.size,
-    highlights: median(glances.map((glance) => glance.highlights)),
-    isAnyoneThere:
-      pulls.length > 0 || (lifter !== null && (await isAnyoneThere(frames, models, glances))),
-    facing,
-    coarsePoses: lifter?.skeletons.map(({ seconds, pose }) => ({ seconds, pose })) ?? [],
+    ...tracks,
+    highlights: medianBy(samples, (sample) => sample.highlights),
+    isAnyoneThere: pulls.length > 0 || (await isAnyoneThere(frames, models, samples)),
     pulls,
     fingerprint: await takeFingerprint(
       frames,
@@ -72,32 +74,27 @@ async function trackFrames(
 async function trackPulls(
   frames: FrameStore,
   models: Models,
-  lifter: Lifter,
+  tracks: SparseTracks,
   onProgress: (share: number) => void,
-): Promise<Pick<Tracks, 'facing' | 'pulls'>> {
-  const footage = { frames, drift: await measureCameraDrift(frames) };
-  const found = await findPulls(footage, lifter);
-  const rises = found.map((pull) => pull.rise);
-  const facing = facingOf(lifter.skeletons, rises);
+): Promise<PullTracks[]> {
+  const footage = { frames, drift: (seconds: number) => driftAt(tracks.motion, seconds) };
+  const found = findPulls(tracks);
+  const facing = facingOf(found);
 
-  const isInDoubt = found.length === 0 || isHiddenDuring(lifter.skeletons, rises);
-  const byPlate = isInDoubt ? await findPullsBehindPlate(footage, models) : [];
-  if (byPlate.length > found.filter((pull) => pull.completed).length)
-    return { facing, pulls: byPlate };
-
-  const pulls: TrackedPull[] = [];
-  for (const candidate of found) {
+  const pulls: PullTracks[] = [];
+  for (const pull of found) {
     onProgress(pulls.length / found.length);
-    const { rise, completed } = candidate;
-    const plate = candidate.plate ?? [];
-    const timed = { ...candidate, rise: timePull(rise, plate) };
-    pulls.push({ rise, completed, plate, frames: await trackFine(footage, models, timed, facing) });
+    const candidate = candidateOf(pull, tracks);
+    const knownPlate = pulls.find(({ plate }) => plate.length > 0)?.plate.at(-1);
+    const plate = await trackPlate(footage, candidate, knownPlate);
+    const rise = timePull(pull.rise, plate);
+    const fine = await trackFine(footage, models, { ...candidate, rise }, facing);
+    pulls.push({
+      startSeconds: rise.startSeconds,
+      topSeconds: rise.topSeconds,
+      plate,
+      frames: fine,
+    });
   }
-  return { facing, pulls };
-}
-
-/** Bent over, the shoulders are ahead of the hips. */
-function facingOf(skeletons: Skeleton[], rises: Rise[]): Facing {
-  const bent = rises.flatMap((rise) => during(skeletons, rise.startSeconds, secondsAt(rise, 0.5)));
-  return median(bent.map(({ shoulder, hip }) => shoulder.x - hip.x)) < 0 ? -1 : 1;
+  return pulls;
 }

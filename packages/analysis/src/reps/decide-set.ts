@@ -1,0 +1,118 @@
+import { medianBy } from 'es-toolkit';
+import { noLift, otherLift, type Decision } from './decide-rise';
+import type { RiseFeatures } from './features';
+import type { Movement } from './movement';
+
+export interface DecidedRise extends Movement, Decision {
+  features: RiseFeatures;
+}
+
+/** Gives a new decision for one rise, or null to let its decision stand. */
+type SetRule = (rise: DecidedRise, all: DecidedRise[]) => Decision | null;
+
+const SET_RULES: SetRule[] = [
+  caught,
+  movesLikeTheOthers,
+  emptyHanded,
+  partOfOtherLifting,
+  shortOfTheOthers,
+];
+
+/** A loaded barbell gives 10 to 60 patches. Shadows and clothes give up to about 4. */
+const PLAIN_LOAD_PATCHES = 7;
+
+/** Reps of one set carry the same bar. A rise with under this share of the most was made without. */
+const SAME_LOAD_SHARE = 0.3;
+
+/** A squat or a row moves about as many patches as a deadlift. A cheer moves under this share. */
+const SAME_BULK_SHARE = 0.5;
+
+/** In body lengths: about 7 cm. Reps of one set end within half of this, soft lockouts included. */
+const SAME_HEIGHT = 0.05;
+
+export function isPull({ outcome }: Decision): boolean {
+  return outcome === 'rep' || outcome === 'missed';
+}
+
+/** Looks at each rise again, beside the clip's other rises. */
+export function decideSet(alone: DecidedRise[]): DecidedRise[] {
+  let rises = alone;
+  for (const rule of SET_RULES)
+    rises = rises.map((rise, _, all) => ({ ...rise, ...rule(rise, all) }));
+  return rises;
+}
+
+/** A clean starts as a pull, but at once comes a squat in which the bar and the whole body rise. */
+function caught(own: DecidedRise, all: DecidedRise[]): Decision | null {
+  const next = all[all.indexOf(own) + 1];
+  if (!isPull(own) || next?.outcome !== 'other lift') return null;
+  const { startSeconds, topSeconds } = own.rise;
+  const isAtOnce = next.rise.startSeconds - topSeconds < 2 * (topSeconds - startSeconds);
+  const isCaught = isAtOnce && next.patches.length >= own.patches.length;
+  return isCaught ? otherLift('it was caught on the shoulders') : null;
+}
+
+/** A passer-by or a plate can spoil one rep's poses. Rises of one bar by one distance take a vote. */
+function movesLikeTheOthers(own: DecidedRise, all: DecidedRise[]): Decision | null {
+  const slack = SAME_HEIGHT * own.platform.bodyLength;
+  const alike = withTheBar(all).filter(
+    ({ rise }) => Math.abs(rise.travel - own.rise.travel) < slack,
+  );
+  const votes = alike.filter(({ outcome }) => outcome !== 'no lift').map(({ outcome }) => outcome);
+  const outcome = votes.find(
+    (vote) => votes.filter((other) => other === vote).length > votes.length / 2,
+  );
+  if (!alike.includes(own) || !outcome || outcome === own.outcome) return null;
+  return { outcome, reason: 'the bar moved as in the other rises' };
+}
+
+/** Setting up, or standing up after the last rep. */
+function emptyHanded(own: DecidedRise, all: DecidedRise[]): Decision | null {
+  if (!isPull(own)) return null;
+  const loaded = withTheBar(all);
+  if (loaded.length > 0) return loaded.includes(own) ? null : noLift('the bar stayed down');
+
+  // A stick cannot be seen end-on. Where no load shows, it is enough to stand and go down again.
+  const isLowered = all.some(({ outcome, rise }) => outcome === 'rep' && rise.comesDown);
+  const showsSomeLoad = own.features.loadPatchCount >= PLAIN_LOAD_PATCHES / 2;
+  const counts = own.outcome === 'rep' && (isLowered || showsSomeLoad);
+  return counts ? null : noLift('nothing was seen to be lifted');
+}
+
+/** The pull that only picked the bar up for a set of rows or swings. */
+function partOfOtherLifting(own: DecidedRise, all: DecidedRise[]): Decision | null {
+  const reps = all.filter(({ outcome }) => outcome === 'rep');
+  const others = all
+    .filter(({ outcome, rise }) => outcome === 'other lift' && rise.comesDown)
+    .filter(({ patches }) => patches.length >= SAME_BULK_SHARE * own.patches.length);
+  const isOutnumbered = others.length >= Math.max(2, reps.length);
+  return isPull(own) && isOutnumbered ? otherLift('it was part of another exercise') : null;
+}
+
+/** A stall high on the thighs looks upright, but the bar, hands and shoulders all end too low. */
+function shortOfTheOthers(own: DecidedRise, all: DecidedRise[]): Decision | null {
+  if (!isPull(own)) return null;
+  if (!own.rise.comesDown)
+    return own.outcome === 'rep' ? null : noLift('the clip ends on the way up');
+
+  const reps = all.filter((other) => other !== own && other.outcome === 'rep');
+  const heights = [
+    ({ features }: DecidedRise) => features.travel,
+    // Against the body's size at the time, or a camera that comes nearer would fail the first rep.
+    ({ top, platform }: Movement) =>
+      medianBy(top, ({ wrist }) => platform.feet.y - wrist.y) / platform.bodyLength,
+    ({ top }: Movement) => medianBy(top, ({ shoulder }) => -shoulder.y) / own.platform.bodyLength,
+  ];
+  const isShort = heights.every(
+    (heightOf) => heightOf(own) < medianBy(reps, heightOf) - SAME_HEIGHT,
+  );
+  return isShort ? { outcome: 'missed', reason: 'it ended lower than the other reps' } : null;
+}
+
+/** The rises in which the set's load went up. None where no lift shows a load. */
+function withTheBar(all: DecidedRise[]): DecidedRise[] {
+  const lifts = all.filter(({ outcome }) => outcome !== 'no lift');
+  const most = Math.max(...lifts.map(({ features }) => features.loadPatchCount));
+  if (most < PLAIN_LOAD_PATCHES) return [];
+  return all.filter(({ features }) => features.loadPatchCount >= SAME_LOAD_SHARE * most);
+}

@@ -1,0 +1,158 @@
+import { lerp, type Point } from '../geometry';
+import { shrink, type Picture } from '../video/picture';
+
+// Pyramidal Lucas-Kanade. It runs for hundreds of patches a frame, so it reuses its buffers.
+
+/** One picture, then the same at a half and at a quarter of its size. */
+export type Pyramid = [Picture, Picture, Picture];
+
+export const STILL: Point = { x: 0, y: 0 };
+
+/** A patch is the square of pixels within this distance of a point. */
+export const PATCH_REACH = 3;
+
+/** A border of one pixel gives the gradient at the patch's edge. */
+const SIDE = 2 * PATCH_REACH + 3;
+
+/** A step in brightness of this much can come from noise and compression alone. */
+const NOISE = 1.5;
+
+/** A patch that changes much less downwards than sideways is on an upright edge, and can slide. */
+const MIN_GRADIENT_RATIO = 0.4;
+
+/** Shares of a patch's contrast that its move leaves unexplained. */
+const MISMATCH = { sure: 0.25, lost: 0.55 };
+
+/** Draws a move towards zero along any straight edge, where the pictures say nothing of it. */
+const REGULARISATION = 0.005;
+
+const MAX_STEPS = 5;
+const CONVERGED_PIXELS = 0.3;
+const STILL_PIXELS = 0.1;
+
+const template = new Float32Array(SIDE * SIDE);
+const moved = new Float32Array(SIDE * SIDE);
+
+interface Match extends Point {
+  mismatch: number;
+}
+
+export function pyramidOf(picture: Picture): Pyramid {
+  const half = shrink(picture, 2);
+  return [picture, half, shrink(half, 2)];
+}
+
+/** Whether a patch looks different once it has moved up, so that its rise could be seen. */
+export function hasTexture(picture: Picture, at: Point): boolean {
+  const downwards = difference(picture, picture, at, picture.width);
+  return (
+    downwards >= NOISE && downwards >= MIN_GRADIENT_RATIO * difference(picture, picture, at, 1)
+  );
+}
+
+/** How far a patch has moved from one picture to the next. Null where it is lost. */
+export function flowAt(before: Pyramid, after: Pyramid, at: Point, lastMove: Point): Point | null {
+  // Most of a gym stands still, and needs no search.
+  const onePixel = difference(before[0], before[0], at, before[0].width);
+  if (difference(before[0], after[0], at, 0) <= STILL_PIXELS * onePixel) return STILL;
+
+  // Trying the last move first is cheap, and keeps a patch from jumping along a row of bricks.
+  const asBefore = align(before[0], after[0], at, lastMove);
+  if (asBefore.mismatch <= MISMATCH.sure) return asBefore;
+
+  const quarter = align(before[2], after[2], scaled(at, 1 / 4), scaled(lastMove, 1 / 4));
+  const half = align(before[1], after[1], scaled(at, 1 / 2), scaled(quarter, 2));
+  const searched = align(before[0], after[0], at, scaled(half, 2));
+  const best = searched.mismatch < asBefore.mismatch ? searched : asBefore;
+  return best.mismatch <= MISMATCH.lost ? best : null;
+}
+
+/** The mean step in brightness from a patch of `a` to the pixels `offset` further on in `b`. */
+function difference(a: Picture, b: Picture, { x, y }: Point, offset: number): number {
+  let total = 0;
+  let count = 0;
+  for (let row = -PATCH_REACH; row < PATCH_REACH; row++) {
+    const middle = ((y | 0) + row) * a.width + (x | 0);
+    // Half of the pixels are enough, taken as the squares of one colour on a chessboard.
+    for (let at = middle - PATCH_REACH + (row & 1); at < middle + PATCH_REACH; at += 2, count++) {
+      total += Math.abs((a.pixels[at] ?? 0) - (b.pixels[at + offset] ?? 0));
+    }
+  }
+  return total / count;
+}
+
+/** Gauss-Newton steps from a guess. */
+function align(before: Picture, after: Picture, at: Point, guess: Point): Match {
+  sample(before, at.x, at.y, template);
+  let { x, y } = guess;
+  let mismatch = Infinity;
+  for (let step = 0; step < MAX_STEPS; step++) {
+    sample(after, at.x + x, at.y + y, moved);
+    // Sums of the products of the changes along x, along y and in time. Starting at 1 keeps a
+    // blank patch from dividing by zero.
+    let [xx, yy] = [1, 1];
+    let [xy, xt, yt, tt, contrast] = [0, 0, 0, 0, 0];
+    for (let row = 1; row < SIDE - 1; row++) {
+      for (let pixel = row * SIDE + 1; pixel < (row + 1) * SIDE - 1; pixel++) {
+        const value = template[pixel] ?? 0;
+        const dx = ((template[pixel + 1] ?? 0) - (template[pixel - 1] ?? 0)) / 2;
+        const dy = ((template[pixel + SIDE] ?? 0) - (template[pixel - SIDE] ?? 0)) / 2;
+        const dt = value - (moved[pixel] ?? 0);
+        xx += dx * dx;
+        yy += dy * dy;
+        xy += dx * dy;
+        xt += dx * dt;
+        yt += dy * dt;
+        tt += dt * dt;
+        contrast += value * value + NOISE ** 2;
+      }
+    }
+    const pull = REGULARISATION * (xx + yy);
+    const determinant = (xx + pull) * (yy + pull) - xy * xy;
+    const stepX = ((yy + pull) * (xt - pull * x) - xy * (yt - pull * y)) / determinant;
+    const stepY = ((xx + pull) * (yt - pull * y) - xy * (xt - pull * x)) / determinant;
+    x += stepX;
+    y += stepY;
+    mismatch = Math.sqrt(tt / contrast);
+    if (Math.abs(stepX) + Math.abs(stepY) < CONVERGED_PIXELS) break;
+  }
+  return { x, y, mismatch };
+}
+
+/**
+ * Fills a buffer with the pixels around a point. Their mean is taken off, so that a change of
+ * exposure is no mismatch. Past the picture's edge, the edge repeats.
+ */
+function sample(picture: Picture, x: number, y: number, into: Float32Array): void {
+  const { width, height, pixels } = picture;
+  const left = (Math.floor(x) - PATCH_REACH - 1) | 0;
+  const top = (Math.floor(y) - PATCH_REACH - 1) | 0;
+  const right = x - Math.floor(x);
+  const down = y - Math.floor(y);
+  let total = 0;
+  for (let row = 0, index = 0; row < SIDE; row++) {
+    const above = within(top + row, height) * width;
+    const below = within(top + row + 1, height) * width;
+    let previous = 0;
+    for (let column = 0; column <= SIDE; column++) {
+      const at = within(left + column, width);
+      const next = lerp(pixels[above + at] ?? 0, pixels[below + at] ?? 0, down);
+      if (column > 0) {
+        const value = lerp(previous, next, right);
+        into[index++] = value;
+        total += value;
+      }
+      previous = next;
+    }
+  }
+  const mean = total / into.length;
+  for (let index = 0; index < into.length; index++) into[index] = (into[index] ?? 0) - mean;
+}
+
+function within(index: number, length: number): number {
+  return Math.min(Math.max(index, 0), length - 1);
+}
+
+function scaled({ x, y }: Point, by: number): Point {
+  return { x: x * by, y: y * by };
+}
