@@ -15,6 +15,9 @@ const FRAMES_TO_SPARE = 48;
 /** Every clip is scaled to this area. It leaves a lifter about as tall as the models' input. */
 const KEPT_PIXELS = 768 * 432;
 
+/** From this size up, shrinking a frame smooths its blocks' edges, so the decoder need not. */
+const PIXELS_TO_SPARE = 2 * KEPT_PIXELS;
+
 /** Enough to keep two cores busy. Each further one holds more 4K frames in memory. */
 const DECODING_THREADS = '4';
 
@@ -80,9 +83,19 @@ function decodingArguments(path: string, video: VideoInfo): string[] {
   return [
     ...['-v', 'error', '-threads', DECODING_THREADS, '-filter_threads', '1'],
     ...(video.framesPerSecond >= FRAMES_TO_SPARE ? ['-skip_frame', 'noref'] : []),
+    ...(video.width * video.height >= PIXELS_TO_SPARE ? ['-skip_loop_filter', 'noref'] : []),
     ...probedInputArguments(path, video),
     ...['-map', '0:V:0', '-vf', filtersFor(video).join(',')],
-    ...['-fps_mode', 'passthrough', '-enc_time_base', '1:1000', '-c:v', 'rawvideo'],
+    ...[
+      '-fps_mode',
+      'passthrough',
+      '-enc_time_base',
+      '1:1000',
+      '-c:v',
+      'rawvideo',
+      '-threads',
+      '1',
+    ],
     ...['-f', 'tee', `${frames}|${milliseconds}`],
   ];
 }
