@@ -64,10 +64,7 @@ async function trackFrames(
     highlights: medianBy(samples, (sample) => sample.highlights),
     isAnyoneThere: pulls.length > 0 || (await isAnyoneThere(frames, models, samples)),
     pulls,
-    fingerprint: await takeFingerprint(
-      frames,
-      pulls.map((pull) => pull.rise),
-    ),
+    fingerprint: await takeFingerprint(frames, pulls),
   };
 }
 
