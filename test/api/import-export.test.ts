@@ -3,7 +3,7 @@ import { parse } from 'csv-parse/sync';
 import { afterAll, expect, test } from 'vitest';
 
 import { fixedAnalysis } from '../stand-ins/fixed-analysis';
-import { importCsv } from '../support/csv';
+import { importCsv, strongCsv } from '../support/csv';
 import { aFilmedLift } from '../support/filmed-lift';
 import { bodyOf } from '../support/http-client';
 import type { Lifter } from '../support/lifter';
@@ -17,6 +17,8 @@ const SETS = [
   { performedAt: '2025-02-17', weightKg: 13.75, reps: 20, note: '\'Easy\', he said;\n"no" 💪' },
   { performedAt: '2025-02-17', weightKg: 140, reps: 5, note: null },
   { performedAt: '2025-02-17', weightKg: 140, reps: 5, note: null },
+  { performedAt: '2025-02-18', weightKg: 60, reps: 5, variant: 'sumo', warmUp: true },
+  { performedAt: '2025-02-18', weightKg: 180, reps: 3, variant: 'trap-bar', rpe: 8.5 },
 ];
 
 async function lifterWithSets() {
@@ -56,7 +58,7 @@ test('an analysed lift is exported with all five scores', async () => {
   ]);
 });
 
-test('a new account gets the same dates, weights, reps and notes from it', async () => {
+test('a new account gets the same sets from it', async () => {
   const kim = await server.signUp();
 
   await importCsv(kim, await exportOf(await lifterWithSets()));
@@ -82,4 +84,15 @@ test('the same account gains nothing from it, even after an edit', async () => {
   const { body } = await importCsv(sam, file);
 
   expect(body).toMatchObject({ sets: [], skipped: { alreadyLogged: SETS.length } });
+});
+
+test('it brings back a deleted set, even one that was first imported', async () => {
+  const sam = await server.signUp();
+  await importCsv(sam, strongCsv([{ weight: 140 }]));
+  const file = await exportOf(sam);
+  await sam.delete(`/lifts/${(await sam.readLog())[0].id}`);
+
+  await importCsv(sam, file);
+
+  expect(await sam.readLog()).toMatchObject([{ weightKg: 140 }]);
 });

@@ -7,11 +7,12 @@ export interface StrongSet {
   weight?: number;
   reps?: number;
   note?: string;
+  rpe?: number | '';
 }
 
 /** A file in Strong's layout, in kilograms. */
 export function strongCsv(sets: StrongSet[]) {
-  const header = 'Date,Workout Name,Duration,Exercise Name,Set Order,Weight (kg),Reps,Notes';
+  const header = 'Date,Workout Name,Duration,Exercise Name,Set Order,Weight (kg),Reps,Notes,RPE';
   return [header, ...sets.map(strongRow)].join('\n');
 }
 
@@ -22,8 +23,9 @@ function strongRow({
   weight = 140,
   reps = 5,
   note = '',
+  rpe = '',
 }: StrongSet) {
-  return `${date},"Evening Workout",1h 5m,"${exercise}",${order},${weight},${reps},"${note}"`;
+  return `${date},"Evening Workout",1h 5m,"${exercise}",${order},${weight},${reps},"${note}",${rpe}`;
 }
 
 export function importCsv(lifter: HttpClient, file: string, query = '') {

@@ -1,4 +1,4 @@
-import { noteSchema } from '@chalkline/shared';
+import { noteSchema, PLAIN_SET, variantSchema } from '@chalkline/shared';
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -8,7 +8,7 @@ import { readHistory } from './read/read-history';
 
 function aLift(fields: Partial<ExportedLift>): ExportedLift {
   const set = { performedAt: '2025-02-17', weightKg: 140, reps: 5, est1rmKg: 163.5 };
-  return { id: 'a', ...set, note: null, verified: false, scores: null, ...fields };
+  return { id: 'a', ...set, ...PLAIN_SET, note: null, verified: false, scores: null, ...fields };
 }
 
 async function roundTrip(fields: Partial<ExportedLift>) {
@@ -40,9 +40,13 @@ test('any note comes back exactly, whatever it starts with', async () => {
 
 test('any weight comes back exactly', async () => {
   await fc.assert(
-    fc.asyncProperty(fc.double({ min: 1e-9, max: 600, noNaN: true }), async (weightKg) => {
+    fc.asyncProperty(fc.double({ min: 0.01, max: 600, noNaN: true }), async (weightKg) => {
       expect(await roundTrip({ weightKg })).toMatchObject([{ weightKg }]);
     }),
     { seed: 1, examples: [[600], [1.125]] },
   );
+});
+
+test.each(variantSchema.options)('the variant %s comes back', async (variant) => {
+  expect(await roundTrip({ variant })).toMatchObject([{ variant }]);
 });

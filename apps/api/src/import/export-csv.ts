@@ -11,12 +11,21 @@ import { addFormulaGuard } from './formula-guard';
 
 export interface ExportedLift extends Pick<
   Lift,
-  'id' | 'performedAt' | 'weightKg' | 'reps' | 'est1rmKg' | 'note' | 'verified'
+  | 'id'
+  | 'performedAt'
+  | 'weightKg'
+  | 'reps'
+  | 'est1rmKg'
+  | 'note'
+  | 'verified'
+  | 'variant'
+  | 'rpe'
+  | 'warmUp'
 > {
   scores: Pick<Report, ScoreName> | null;
 }
 
-/** The import's `chalkline` layout reads these headings back. */
+/** The import reads these back. New columns go last, so that none moves in a lifter's sheet. */
 const COLUMNS: Record<string, (lift: ExportedLift) => string | number | null | undefined> = {
   Date: (lift) => lift.performedAt,
   Exercise: () => 'Deadlift',
@@ -34,6 +43,9 @@ const COLUMNS: Record<string, (lift: ExportedLift) => string | number | null | u
   Verified: (lift) => (lift.verified ? 'yes' : 'no'),
   Note: (lift) => addFormulaGuard(lift.note ?? ''),
   'Chalkline ID': (lift) => lift.id,
+  Variant: (lift) => lift.variant,
+  RPE: (lift) => lift.rpe,
+  'Warm-up': (lift) => (lift.warmUp ? 'yes' : 'no'),
 };
 
 export function exportCsv(lifts: ExportedLift[]): string {

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { Database } from '../infrastructure/database/database';
 import { analyses } from '../lifts/analyses.tables';
@@ -18,13 +18,12 @@ export class ExportService {
 
   /** The whole log as CSV, oldest first. */
   async export(userId: string): Promise<string> {
-    const { id, performedAt, weightKg, reps, est1rmKg, note, verified } = lifts;
     const log = await this.database.orm
-      .select({ id, performedAt, weightKg, reps, est1rmKg, note, verified, scores })
+      .select({ ...getTableColumns(lifts), scores })
       .from(lifts)
-      .leftJoin(analyses, eq(analyses.liftId, id))
+      .leftJoin(analyses, eq(analyses.liftId, lifts.id))
       .where(eq(lifts.userId, userId))
-      .orderBy(performedAt, lifts.createdAt, id);
+      .orderBy(lifts.performedAt, lifts.createdAt, lifts.id);
     return exportCsv(log);
   }
 }

@@ -1,4 +1,6 @@
+import type { Variant } from '@chalkline/shared';
 import {
+  boolean,
   date,
   doublePrecision,
   integer,
@@ -18,9 +20,15 @@ export const importedSets = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     liftId: uuid().notNull(),
+    /** The same for the sets of one import. Null for a set that was deleted under version 1.0. */
+    importId: uuid(),
     performedAt: date().notNull(),
     weightKg: doublePrecision().notNull(),
     reps: integer().notNull(),
+    /** Its name in the file. Null where version 1.0 imported it, with no variant, RPE or warm-up. */
+    exercise: text(),
+    variant: text().$type<Variant>().notNull().default('conventional'),
+    warmUp: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.userId, table.liftId] })],
 );

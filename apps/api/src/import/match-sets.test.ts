@@ -1,11 +1,19 @@
-import { fromKg, toKg, type Unit } from '@chalkline/shared';
+import { fromKg, PLAIN_SET, toKg, type Unit } from '@chalkline/shared';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { matchSets, type IdentifiedSet } from './match-sets';
 
 function aSet(fields: Partial<IdentifiedSet> = {}): IdentifiedSet {
-  return { liftId: '', performedAt: '2025-02-17', weightKg: 140, reps: 5, ...fields };
+  return {
+    liftId: '',
+    performedAt: '2025-02-17',
+    weightKg: 140,
+    reps: 5,
+    exercise: fields.variant ?? 'Deadlift',
+    ...PLAIN_SET,
+    ...fields,
+  };
 }
 
 function newSets(sets: IdentifiedSet[], logged: IdentifiedSet[], imported: IdentifiedSet[] = []) {
@@ -16,12 +24,15 @@ test('one logged set accounts for only one of three identical rows', () => {
   expect(newSets([aSet(), aSet(), aSet()], [aSet({ liftId: 'a' })])).toHaveLength(2);
 });
 
-test.each([{ performedAt: '2025-02-18' }, { reps: 4 }, { weightKg: 141 }])(
-  'a set with %o is another set',
-  (difference) => {
-    expect(newSets([aSet(difference)], [aSet({ liftId: 'a' })])).toHaveLength(1);
-  },
-);
+test.each([
+  { performedAt: '2025-02-18' },
+  { reps: 4 },
+  { weightKg: 141 },
+  { variant: 'trap-bar' },
+  { warmUp: true },
+])('a set with %o is another set', (difference) => {
+  expect(newSets([aSet(difference)], [aSet({ liftId: 'a' })])).toHaveLength(1);
+});
 
 test.each([
   [140.25, 140],
@@ -44,6 +55,18 @@ test('102.1 kg in a file is the 225 lb that was typed', () => {
   const typed = aSet({ liftId: 'a', weightKg: toKg(225, 'lb') });
 
   expect(newSets([aSet({ weightKg: 102.1 })], [typed])).toEqual([]);
+});
+
+test('an exercise that was imported as another variant is not added again', () => {
+  const imported = [aSet({ liftId: 'a', exercise: 'Pulls', variant: 'paused' })];
+
+  expect(newSets([aSet({ exercise: 'Pulls' })], imported, imported)).toEqual([]);
+});
+
+test('a warm-up that version 1.0 took as a working set is not added again', () => {
+  const imported = [aSet({ liftId: 'a', exercise: null })];
+
+  expect(newSets([aSet({ warmUp: true })], imported, imported)).toEqual([]);
 });
 
 test('an exact weight is paired before a nearby one', () => {

@@ -1,5 +1,6 @@
 import {
   fromKg,
+  recordGroupOf,
   shownWeight,
   unitSchema,
   type LiftFields,
@@ -8,9 +9,11 @@ import {
 } from '@chalkline/shared';
 import { groupBy } from 'es-toolkit';
 
-export type IdentifiedSet = Pick<LiftFields, 'performedAt' | 'weightKg' | 'reps'> & {
+export interface IdentifiedSet extends Omit<LiftFields, 'note' | 'rpe'> {
   liftId: string;
-};
+  /** Its name in a file, where that is known. */
+  exercise?: string | null;
+}
 
 export interface KnownSets {
   /** What earlier imports added, as their files gave it. */
@@ -21,58 +24,67 @@ export interface KnownSets {
 
 export interface MatchedSets<T> extends Pick<SkippedRows, 'alreadyLogged' | 'deleted'> {
   newSets: T[];
+  /** The file's other sets, by the id of the lift that each one is. */
+  pairs: Map<string, T>;
 }
 
 type KeyOf = (set: IdentifiedSet) => string;
 
-/**
- * The ways that two sets can be the same, surest first. Apps round a converted weight to one or two
- * decimals, and no plate is as light as that. The time of day plays no part: a spreadsheet changes it.
- */
-const LIKENESSES: KeyOf[] = [
-  (set) => set.liftId,
-  withWeightTo(0.01, 'kg'),
-  withWeightTo(0.1, 'lb'),
-  withWeightTo(0.1, 'kg'),
+/** Apps round a converted weight to one or two decimals, and no plate is as light as that. */
+const SAME_LOAD = [withWeightTo(0.01, 'kg'), withWeightTo(0.1, 'lb'), withWeightTo(0.1, 'kg')];
+
+/** The second finds a set that an earlier import took as another variant. */
+const SAME_KIND: KeyOf[] = [
+  ({ variant, warmUp }) => `${recordGroupOf(variant)} ${String(warmUp)}`,
+  ({ exercise, warmUp }) => `${String(exercise)} ${String(warmUp)}`,
 ];
 
-/** Pairs a file's sets off with known lifts, one for one, so that identical rows stay separate sets. */
+/**
+ * Pairs a file's sets off with known lifts, one for one, so that identical rows stay separate sets.
+ * The surest pairs are made first. The time of day plays no part: a spreadsheet changes it.
+ */
 export function matchSets<T extends IdentifiedSet>(sets: T[], known: KnownSets): MatchedSets<T> {
-  const pairedIds = new Set<string>();
+  const pairs = new Map<string, T>();
   let newSets = sets;
-  for (const keyOf of LIKENESSES) {
-    newSets = pairOff(newSets, known.imported, keyOf, pairedIds);
-    newSets = pairOff(newSets, known.logged, keyOf, pairedIds);
+
+  function pairOff(lifts: IdentifiedSet[], ...keys: KeyOf[]): void {
+    const unpaired = lifts.filter((lift) => !pairs.has(lift.liftId));
+    if (newSets.length === 0 || unpaired.length === 0) return;
+    const keyOf: KeyOf = (set) => keys.map((part) => part(set)).join(' ');
+    const liftsByKey = new Map(Object.entries(groupBy(unpaired, keyOf)));
+    newSets = newSets.filter((set) => {
+      const partner = liftsByKey.get(keyOf(set))?.pop();
+      if (partner) pairs.set(partner.liftId, set);
+      return !partner;
+    });
   }
-  // A file with no decimals at all may be an earlier one that a spreadsheet has rounded.
-  for (const unit of unitSchema.options) {
-    if (!sets.every((set) => Number.isInteger(shownWeight(set.weightKg, unit)))) continue;
-    newSets = pairOff(newSets, known.imported, withWeightTo(1, unit), pairedIds);
+
+  pairOff(known.logged, (set) => set.liftId);
+  for (const kind of SAME_KIND) {
+    for (const load of SAME_LOAD) {
+      pairOff(known.imported, kind, load);
+      pairOff(known.logged, kind, load);
+    }
+    for (const unit of unitsRoundedTo(sets)) pairOff(known.imported, kind, withWeightTo(1, unit));
   }
-  const alreadyLogged = known.logged.filter((lift) => pairedIds.has(lift.liftId)).length;
-  return { newSets, alreadyLogged, deleted: pairedIds.size - alreadyLogged };
+  // Version 1.0 kept no names, and took some files' warm-ups as working sets.
+  const unnamed = known.imported.filter((set) => !set.exercise);
+  pairOff(unnamed, (set) => recordGroupOf(set.variant), withWeightTo(0.01, 'kg'));
+
+  const alreadyLogged = known.logged.filter((lift) => pairs.has(lift.liftId)).length;
+  return { newSets, pairs, alreadyLogged, deleted: pairs.size - alreadyLogged };
 }
 
-/** Adds each lift that finds a partner to `pairedIds`, and gives the sets that found none. */
-function pairOff<T extends IdentifiedSet>(
-  sets: T[],
-  lifts: IdentifiedSet[],
-  keyOf: KeyOf,
-  pairedIds: Set<string>,
-): T[] {
-  if (sets.length === 0 || lifts.length === 0) return sets;
-  const unpaired = lifts.filter((lift) => !pairedIds.has(lift.liftId));
-  const liftsByKey = new Map(Object.entries(groupBy(unpaired, keyOf)));
-  return sets.filter((set) => {
-    const partner = liftsByKey.get(keyOf(set))?.pop();
-    if (partner) pairedIds.add(partner.liftId);
-    return !partner;
-  });
+/** A file with no decimals at all may be an earlier one that a spreadsheet has rounded. */
+function unitsRoundedTo(sets: IdentifiedSet[]): Unit[] {
+  return unitSchema.options.filter((unit) =>
+    sets.every((set) => Number.isInteger(shownWeight(set.weightKg, unit))),
+  );
 }
 
 function withWeightTo(step: number, unit: Unit): KeyOf {
-  // A half must round up, as in a spreadsheet, even where conversion left it a hair short.
-  const hair = 1e-6;
+  // A half must round up, as in a spreadsheet, even where conversion left it a fraction short.
+  const tolerance = 1e-6;
   return ({ performedAt, reps, weightKg }) =>
-    `${performedAt} ${reps} ${Math.round(fromKg(weightKg, unit) / step + hair)}`;
+    `${performedAt} ${reps} ${Math.round(fromKg(weightKg, unit) / step + tolerance)}`;
 }

@@ -137,15 +137,18 @@ async function writeLift(
   changes: Partial<LiftRow>,
   now: Date,
 ): Promise<string | undefined> {
-  // Phones tell a lift's versions apart by `updatedAt`, so it advances even if clocks disagree.
-  const updatedAt = sql`greatest(${now.toISOString()}, ${lifts.updatedAt} + interval '1 millisecond')`;
   const [lift] = await tx
     .update(lifts)
-    .set({ ...changes, updatedAt })
+    .set({ ...changes, updatedAt: nextUpdatedAt(now) })
     .where(eq(lifts.id, id))
     .returning({ userId: lifts.userId });
   await refreshVerified(tx, id);
   return lift?.userId;
+}
+
+/** Phones tell a lift's versions apart by `updatedAt`, so it advances even if clocks disagree. */
+export function nextUpdatedAt(now: Date): SQL {
+  return sql`greatest(${now.toISOString()}, ${lifts.updatedAt} + interval '1 millisecond')`;
 }
 
 /** Phones never see this column, so `updatedAt` stays as it is. */

@@ -1,6 +1,9 @@
 import { refusalSchema, type Refusal } from '@chalkline/shared';
 import { isAxiosError } from 'axios';
 
+/** Why the app itself did not make a call. Its message is fit to show a lifter. */
+export class NotSentError extends Error {}
+
 /** The HTTP status of a failed call, or null where no answer came. */
 export function statusOf(error: unknown): number | null {
   return isAxiosError(error) ? (error.response?.status ?? null) : null;
@@ -14,6 +17,7 @@ export function refusalOf(error: unknown): Refusal | null {
 
 /** One sentence on a failed call, fit to show a lifter. */
 export function explainError(error: unknown): string {
+  if (error instanceof NotSentError) return error.message;
   if (isAxiosError(error) && !error.response) {
     return 'Chalkline could not be reached. Check your connection.';
   }

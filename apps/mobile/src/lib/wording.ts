@@ -8,6 +8,11 @@ export function formatDay(day: Day): string {
   return format(dayToDate(day), 'd MMM yyyy');
 }
 
+/** Such as "7 Jan 2027 – 9 Feb 2027", or the one day where both are the same. */
+export function formatDays(first: Day, last: Day): string {
+  return first === last ? formatDay(first) : `${formatDay(first)} – ${formatDay(last)}`;
+}
+
 /** Such as "Thu 7 Jan 2027". */
 export function formatWeekday(day: Day): string {
   return format(dayToDate(day), 'EEE d MMM yyyy');

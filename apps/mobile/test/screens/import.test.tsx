@@ -1,8 +1,16 @@
 import { IMPORT_TOO_BIG_MESSAGE, MAX_IMPORT_BYTES, toKg } from '@chalkline/shared';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { importCsv, strongCsv } from '../../../../test/support/csv';
-import { openApp, openLog, openTab, press, saveSet, signUpLifter } from '../support';
+import {
+  expectOnServer,
+  openApp,
+  openLog,
+  openTab,
+  press,
+  saveSet,
+  signUpLifter,
+} from '../support';
 
 const HISTORY = strongCsv([
   { date: '2025-02-17', order: 'W', weight: 60 },
@@ -22,41 +30,128 @@ async function choose(device, file: string | Buffer) {
   await press('Choose a file');
 }
 
-describe('import', () => {
-  test('the preview shows the sets, their dates, the best lift and what is left out', async () => {
-    const { lifter, device } = await openProfile();
+async function preview(file = HISTORY) {
+  const { lifter, device } = await openProfile();
+  await choose(device, file);
+  return { lifter, device };
+}
 
-    await choose(device, HISTORY);
+describe('the preview', () => {
+  test('sums up the sets', async () => {
+    await preview();
 
     expect(await screen.findByText('17 Feb 2025 – 3 Mar 2025')).toBeOnTheScreen();
     expect(screen.getByText('Best lift 150 kg × 3')).toBeOnTheScreen();
-    expect(screen.getByText('Warm-ups')).toBeOnTheScreen();
-    expect(screen.getByText('Including Romanian Deadlift (Barbell).')).toBeOnTheScreen();
-    expect(await lifter.readLog()).toEqual([]);
   });
 
-  test('confirming opens the Log with the sets in it, and celebrates no record', async () => {
-    const { device } = await openProfile();
-    await choose(device, HISTORY);
+  test('lists each deadlift with its count and variant', async () => {
+    await preview();
 
+    expect(await screen.findByText('3 sets · Conventional')).toBeOnTheScreen();
+    expect(screen.getByText('1 set · Romanian')).toBeOnTheScreen();
+  });
+
+  test('lets an exercise be left out', async () => {
+    await preview();
+
+    await press(/Romanian Deadlift/);
+    await press('Leave out', 'radio');
+
+    expect(await screen.findByRole('button', { name: 'Import 3 sets' })).toBeOnTheScreen();
+  });
+
+  test('lets any other name be picked', async () => {
+    const { lifter } = await preview(strongCsv([{}, { exercise: 'Big pulls' }]));
+
+    await press(/Pick another exercise/);
+    await press(/Big pulls/);
+    await press('Deficit', 'radio');
     await press('Import 2 sets');
 
-    await screen.findByText('2 sets imported');
+    await expectOnServer(lifter, [{ variant: 'deficit' }, { variant: 'conventional' }]);
+  });
+
+  test('lets warm-ups be left out', async () => {
+    await preview();
+
+    fireEvent(await screen.findByLabelText('Include warm-ups'), 'valueChange', false);
+
+    expect(await screen.findByRole('button', { name: 'Import 3 sets' })).toBeOnTheScreen();
+  });
+
+  test('stays as it was when a change fails', async () => {
+    const { device } = await preview();
+    await press(/Romanian Deadlift/);
+    device.network.goOffline();
+
+    await press('Leave out', 'radio');
+
+    await screen.findByText(/^Nothing was changed/);
+    expect(screen.getByText('1 set · Romanian')).toBeOnTheScreen();
+  });
+});
+
+describe('a file with no unit', () => {
+  const file = strongCsv([{ weight: 315, reps: 5 }]).replace(' (kg)', '');
+
+  test('comes in with the unit that the lifter gives', async () => {
+    const { lifter } = await preview(file);
+
+    await press('Pounds');
+    await press('Import 1 set');
+
+    await expectOnServer(lifter, [{ weightKg: toKg(315, 'lb') }]);
+  });
+
+  test('can have its unit changed in the preview', async () => {
+    await preview(file);
+    await press('Kilograms');
+
+    await press('Pounds', 'radio');
+
+    expect(await screen.findByText('Best lift 315 lb × 5')).toBeOnTheScreen();
+  });
+});
+
+describe('import', () => {
+  test('confirming opens the Log with the sets in it', async () => {
+    await preview();
+
+    await press('Import 4 sets');
+
     expect(await screen.findAllByText('140 kg × 5')).not.toEqual([]);
+  });
+
+  test('no imported record is celebrated', async () => {
+    const { device } = await preview();
+
+    await press('Import 4 sets');
+
+    await screen.findByText('4 sets imported');
     expect(device.celebrate).not.toHaveBeenCalled();
   });
 
-  test('a file with no unit asks for one, and the answer can be changed in the preview', async () => {
-    const { lifter, device } = await openProfile();
-    await choose(device, strongCsv([{ weight: 315, reps: 5 }]).replace(' (kg)', ''));
+  test('an import can be undone', async () => {
+    const { lifter } = await openProfile();
+    await importCsv(lifter, HISTORY);
+    await press(/Import history/);
 
-    await press('Kilograms');
-    await press('Pounds', 'radio');
-    await screen.findByText('Best lift 315 lb × 5');
-    await press('Import 1 set');
+    await press('Undo');
 
-    await screen.findByText('1 set imported');
-    expect(await lifter.readLog()).toMatchObject([{ weightKg: toKg(315, 'lb') }]);
+    await screen.findByText('Import undone');
+    expect(await lifter.readLog()).toEqual([]);
+  });
+
+  test('no file is sent ahead of a set that is still on the phone', async () => {
+    const { device } = await openLog();
+    for (let time = 0; time < 9; time++) device.network.answerNext('POST /lifts', 503);
+    await saveSet('140', '5');
+    await openTab('Profile');
+
+    await choose(device, HISTORY);
+
+    await screen.findByText(/an import could double them/);
+    expect(device.network.calls).not.toContain('POST /lifts/import');
   });
 
   test('a file that was imported before has nothing new', async () => {
@@ -112,16 +207,16 @@ describe('import', () => {
     await choose(device, HISTORY);
     await screen.findByText('Ready to import');
     device.network.holdNextReply('POST /lifts/import');
-    await press('Import 2 sets');
-    await waitFor(async () => expect(await lifter.readLog()).toHaveLength(2));
+    await press('Import 4 sets');
+    await waitFor(async () => expect(await lifter.readLog()).toHaveLength(4));
     device.network.goOffline();
     await screen.findByText(/Trying again adds no set twice/);
 
     device.network.goOnline();
-    await press('Import 2 sets');
+    await press('Import 4 sets');
 
-    await screen.findByText('2 sets imported');
-    expect(await lifter.readLog()).toHaveLength(2);
+    await screen.findByText('4 sets imported');
+    expect(await lifter.readLog()).toHaveLength(4);
   });
 });
 

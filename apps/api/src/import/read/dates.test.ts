@@ -25,25 +25,44 @@ test.each([
   '19. Okt. 2025',
   '19 de out. de 2025',
   'Sunday, October 19, 2025',
+  '20251019',
+  '19 10月 2025, 18:05',
+  '2025年10月19日',
+  '19 окт. 2025, 18:05',
   '45949',
   '45949,75',
 ])('%s is 19 October 2025', (cell) => {
   expect(read(cell).day).toBe('2025-10-19');
 });
 
-test.each(['en-US', 'en-GB', 'de-DE', 'de-AT', 'fr-FR', 'fr-CA', 'es', 'it', 'pt', 'nl'])(
-  'every month is read as %s writes it, after a weekday',
-  (locale) => {
-    const dates = Array.from({ length: 12 }, (_, month) => new Date(2025, month, 19));
+test.each([
+  'en-US',
+  'en-GB',
+  'de-DE',
+  'de-AT',
+  'fr-FR',
+  'fr-CA',
+  'es',
+  'it',
+  'pt',
+  'nl',
+  'sv',
+  'da',
+  'nb',
+  'pl',
+  'tr',
+  'ru',
+  'uk',
+])('every month is read as %s writes it, after a weekday', (locale) => {
+  const dates = Array.from({ length: 12 }, (_, month) => new Date(2025, month, 19));
 
-    for (const month of ['2-digit', 'short', 'long'] as const) {
-      const style = { weekday: 'short', day: 'numeric', month, year: 'numeric' } as const;
-      const cells = dates.map((date) => date.toLocaleDateString(locale, style));
+  for (const month of ['2-digit', 'short', 'long'] as const) {
+    const style = { weekday: 'short', day: 'numeric', month, year: 'numeric' } as const;
+    const cells = dates.map((date) => date.toLocaleDateString(locale, style));
 
-      expect(cells.map((cell) => read(cell).day)).toEqual(dates.map(localDay));
-    }
-  },
-);
+    expect(cells.map((cell) => read(cell).day)).toEqual(dates.map(localDay));
+  }
+});
 
 test('German Excel’s “Mrz” is March', () => {
   expect(read('19. Mrz 25').day).toBe('2025-03-19');

@@ -18,8 +18,12 @@ export interface Moment {
 const EITHER_ORDER = /^\D*(\d\d?)[/-](\d\d?)(?:[/-](\d{4})|\/(\d\d))(?![\d:])/;
 
 const PLAIN_SPELLINGS = [
-  // 2026-01-31, 2026/1/31
-  /^\D*(?<year>\d{4})[-/.] ?(?<month>\d\d?)[-/.] ?(?<day>\d\d?)(?!\d)/,
+  // 20260131
+  /^(?<year>\d{4})(?<month>\d\d)(?<day>\d\d)(?!\d)/,
+  // 31 1月 2026, as Hevy writes it in Chinese
+  /^(?<day>\d\d?) (?<month>\d\d?)[月월] (?<year>\d{4})(?!\d)/,
+  // 2026-01-31, 2026/1/31, 2026年1月31日
+  /^\D*(?<year>\d{4})[-/.年년] ?(?<month>\d\d?)[-/.月월] ?(?<day>\d\d?)(?!\d)/,
   // 31.01.2026: everywhere that uses dots puts the day first.
   /^\D*(?<day>\d\d?)\. ?(?<month>\d\d?)\. ?(?<year>\d{4}|\d\d)(?![\d:])/,
   // 31 Jan 2026, 31-Jan-26, 31. Januar 2026

@@ -1,8 +1,8 @@
 import type { Unit } from '@chalkline/shared';
-import { maxBy } from 'es-toolkit';
+import { difference, mapValues } from 'es-toolkit';
 
-import { COLUMNS, LAYOUTS, type Column, type Layout } from './layouts';
-import { isOneOf } from './names';
+import { HEADINGS, IRRELEVANT_HEADINGS, WEIGHT_HEADINGS, type Column } from './columns';
+import { plainName } from './names';
 
 const REQUIRED_COLUMNS: Column[] = ['date', 'exercise', 'reps'];
 
@@ -11,39 +11,37 @@ const MAX_HEADINGS = 100;
 
 /** Where a file keeps each column. */
 export interface Header {
-  layout: Layout;
   headings: string[];
-  columns: Map<Column, number>;
+  /** A sheet may have a column twice, such as Notes and Comments. */
+  columns: Record<Column, number[]>;
   weights: { index: number; unit: Unit | null }[];
+  /** The columns that are neither read nor known to be irrelevant. */
+  unknown: number[];
+  isOwnExport: boolean;
   /** What no set can do without, and this file lacks. */
   missing: string[];
 }
 
-/** Reads a row as headings. Undefined where it is too unlike any layout's. */
-export function readHeader(cells: string[]): Header | undefined {
-  if (cells.length > MAX_HEADINGS) return undefined;
-  const candidates = Object.values(LAYOUTS)
-    .map((layout) => locateColumns(layout, cells))
-    .filter((header) => header.missing.length <= 1);
-  const complete = candidates.filter((header) => header.missing.length === 0);
-  return maxBy(complete, knownHeadings) ?? maxBy(candidates, knownHeadings);
-}
+/** Reads a row as headings. Undefined where it is too unlike any. */
+export function readHeader(headings: string[]): Header | undefined {
+  if (headings.length > MAX_HEADINGS) return undefined;
+  const plain = headings.map(plainName);
+  const all = [...headings.keys()];
+  const indexesOf = (names: string[]): number[] =>
+    names.map(plainName).flatMap((name) => all.filter((index) => plain[index] === name));
 
-function knownHeadings({ columns, weights }: Header): number {
-  return columns.size + weights.length;
-}
+  const columns = mapValues(HEADINGS, indexesOf);
+  const isOwnExport = columns.liftId.length > 0;
+  // Our own export's pounds are rounded, and its kilograms exact.
+  const weights = WEIGHT_HEADINGS.filter(({ unit }) => !isOwnExport || unit === 'kg').flatMap(
+    ({ names, unit }) => indexesOf(names).map((index) => ({ index, unit })),
+  );
 
-function locateColumns(layout: Layout, cells: string[]): Header {
-  const columns = new Map<Column, number>();
-  for (const column of COLUMNS) {
-    const index = cells.findIndex(isOneOf(layout.headings[column] ?? []));
-    if (index >= 0) columns.set(column, index);
-  }
-  const weights = Object.entries(layout.weights)
-    .map(([heading, unit]) => ({ index: cells.findIndex(isOneOf([heading])), unit }))
-    .filter(({ index }) => index >= 0);
-
-  const missing: string[] = REQUIRED_COLUMNS.filter((column) => !columns.has(column));
+  const missing: string[] = REQUIRED_COLUMNS.filter((column) => columns[column].length === 0);
   if (weights.length === 0) missing.push('weight');
-  return { layout, headings: cells, columns, weights, missing };
+  if (missing.length > 1) return undefined;
+
+  const read = [...Object.values(columns).flat(), ...weights.map(({ index }) => index)];
+  const unknown = isOwnExport ? [] : difference(all, [...read, ...indexesOf(IRRELEVANT_HEADINGS)]);
+  return { headings, columns, weights, unknown, isOwnExport, missing };
 }

@@ -4,12 +4,6 @@ export function isOneOf(names: readonly string[]): (text: string) => boolean {
   return (text) => known.has(plainName(text));
 }
 
-/** Like `isOneOf`, for a name anywhere in the text. */
-export function holdsOneOf(names: readonly string[]): (text: string) => boolean {
-  const anyName = new RegExp(names.map(plainName).join('|'));
-  return (text) => anyName.test(plainName(text));
-}
-
 export function plainName(text: string): string {
   return text
     .normalize('NFKD')

@@ -8,7 +8,7 @@ test.each([
   ['is empty', ''],
   ['is not UTF-8', Buffer.from(`${FITNOTES}\n${aRow({ note: 'Gürtel' })}`, 'latin1')],
   ['is not UTF-8', Buffer.from(`\uFEFF${FITNOTES}`, 'utf16le')],
-  ['not a CSV export from Strong, Hevy, FitNotes or Chalkline', 'Date,Payee,Amount'],
+  ['not a CSV export from Strong, Hevy, FitNotes, Fitbod or Chalkline', 'Date,Payee,Amount'],
   ['No weight column', 'Date,Exercise,Reps'],
   ['a line of over 100,000 characters', `${FITNOTES}\n${aRow({ note: 'a'.repeat(100_001) })}`],
   ['more than the 20,000 deadlift sets', FITNOTES + `\n${aRow()}`.repeat(20_001)],

@@ -21,6 +21,15 @@ export function unreadableCell(row: number, what: string, cell: string): ImportE
   );
 }
 
+export function misplacedCells(row: number, count: 'more' | 'fewer'): ImportError {
+  return badFile(
+    `Row ${row} has ${count} cells than there are headings. Look there for a stray comma or quotation mark.`,
+  );
+}
+
 export function excerpt(cell: string): string {
-  return cell.trim().slice(0, QUOTED_CHARACTERS);
+  return cell
+    .trim()
+    .slice(0, QUOTED_CHARACTERS)
+    .replace(/[\p{Cc}\p{Cs}]/gu, ' ');
 }

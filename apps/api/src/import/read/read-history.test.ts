@@ -78,11 +78,11 @@ describe('what is left out', () => {
     'Deadlift (Smith Machine)',
     'Sumo Deadlift High Pull',
     'Rumänisches Kreuzheben (Langhantel)',
-  ])('%s is another lift, and is named', async (exercise) => {
+  ])('%s is left out unless it is asked for, and is listed', async (exercise) => {
     expect(await read([FITNOTES, aRow({ exercise })])).toMatchObject({
       sets: [],
       skipped: { otherLifts: 1 },
-      otherDeadlifts: [exercise],
+      exercises: [{ name: exercise, setCount: 1, mayBeDeadlift: true, variant: null }],
     });
   });
 
@@ -95,7 +95,7 @@ describe('what is left out', () => {
     ]);
 
     expect(sets).toHaveLength(3);
-    expect(skipped).toEqual({ warmUps: 1, otherLifts: 0, outsideLimits: 0 });
+    expect(skipped).toEqual({ warmUps: 1, otherLifts: 0, outsideLimits: 0, notDone: 0 });
   });
 
   test.each([
@@ -160,7 +160,7 @@ describe('notes', () => {
     expect((await read([FITNOTES, aRow({ note: cell })])).sets).toMatchObject([{ note }]);
   });
 
-  test('a note in a row of its own goes to that workout’s sets that have none', async () => {
+  test('a note in a row of its own goes to that workout’s first set', async () => {
     const { sets } = await read([
       STRONG,
       '2025-02-17,Back,Deadlift,Note,,,New shoes',
@@ -170,6 +170,30 @@ describe('notes', () => {
     ]);
 
     expect(sets.map((set) => set.note)).toEqual(['New shoes', 'Straps', null]);
+  });
+
+  test('each exercise of a workout keeps its own note', async () => {
+    const { sets } = await read([
+      STRONG,
+      '2025-02-17,Back,Deadlift,Note,,,Belt',
+      '2025-02-17,Back,Deadlift,1,100,5,',
+      '2025-02-17,Back,Sumo Deadlift,Note,,,Wider',
+      '2025-02-17,Back,Sumo Deadlift,1,100,5,',
+    ]);
+
+    expect(sets.map((set) => set.note)).toEqual(['Belt', 'Wider']);
+  });
+
+  test.each([
+    ['a warm-up', 'W,60,5'],
+    ['a set outside the limits', '1,60,25'],
+  ])('the note of %s that is left out joins the first working set’s', async (_what, cells) => {
+    const rows = [
+      `2025-02-17,Back,Deadlift,${cells},Stiff`,
+      '2025-02-17,Back,Deadlift,2,100,5,Belt',
+    ];
+
+    expect((await read([STRONG, ...rows])).sets).toMatchObject([{ note: 'Belt\nStiff' }]);
   });
 
   test('only a note over 500 characters is shortened', async () => {

@@ -1,66 +1,118 @@
 import {
   liftFieldsSchema,
   type Day,
+  type ImportResult,
   type LiftFields,
   type SkippedRows,
   type Unit,
 } from '@chalkline/shared';
-import { sortBy } from 'es-toolkit';
+import { difference, groupBy, partition, sortBy, sumBy } from 'es-toolkit';
 
-import { readMoment } from './dates';
-import { readNote, type Note } from './notes';
-import { readReps, readWeightKg } from './numbers';
-import { cellOf, type Row } from './rows';
-import { siftRows, type SiftedRows } from './sift-rows';
+import { readMoment, type DateOrder } from './dates';
+import { plainName } from './names';
+import { joinNotes, readNotes, type Note } from './notes';
+import { readEffort, readReps, readWeightKg } from './numbers';
+import { badFile, excerpt } from './problems';
+import { cellOf } from './rows';
+import { SiftedRows, type SetRow, type SiftOptions } from './sift-rows';
 
-/** Enough to show a lifter why their Romanian or trap-bar sets are missing. */
-const NAMED_VARIATIONS = 3;
-
-export interface FileSet
-  extends Pick<LiftFields, 'performedAt' | 'weightKg' | 'reps' | 'note'>, Note {
-  minuteOfDay: number;
+export interface FileSet extends LiftFields, Note {
+  /** As the file names it. */
+  exercise: string;
   /** Empty unless the file is Chalkline's own. */
   liftId: string;
 }
 
-export interface History {
+export interface History extends Pick<ImportResult, 'exercises' | 'unreadColumns'> {
   /** Oldest first. */
   sets: FileSet[];
-  skipped: Pick<SkippedRows, 'otherLifts' | 'warmUps' | 'outsideLimits'>;
-  otherDeadlifts: string[];
+  skipped: Omit<SkippedRows, 'alreadyLogged' | 'deleted'>;
+  isOwnExport: boolean;
 }
 
-interface ReadOptions {
+export interface ReadOptions extends SiftOptions {
   /** For the weights that the file gives no unit for. */
   unit?: Unit;
   /** Later sets are left out. */
   today: Day;
 }
 
-/** The deadlift sets in an app's CSV export. Throws `ImportError` where it would have to guess. */
-export async function readHistory(file: Buffer, { unit, today }: ReadOptions): Promise<History> {
-  const sifted = await siftRows(file);
-  const { rows, otherLifts, warmUps, variations } = sifted;
-  const sets = rows
-    .map((row) => readSet(row, sifted, unit))
-    .filter((set) => set.performedAt <= today && liftFieldsSchema.safeParse(set).success);
+/** A row with its cells read. */
+interface Entry extends Omit<LiftFields, 'note' | 'variant' | 'warmUp'> {
+  row: SetRow;
+  minuteOfDay: number;
+  notes: string[];
+}
+
+const limitsSchema = liftFieldsSchema.pick({ performedAt: true, weightKg: true, reps: true });
+
+/** Apps fill the columns that a set does not use with zeros. */
+const EMPTY_CELL = /^[\s0.,]*$/;
+
+/** The deadlift sets in a CSV file. Throws `ImportError` where it would have to guess. */
+export async function readHistory(file: Buffer, options: ReadOptions): Promise<History> {
+  const { rows, noteRows, dateOrders, exercises, skipped } = await SiftedRows.of(file, options);
+  refuseNumberedSets(rows);
+  const [entries, outside] = partition(
+    rows.map((row) => readEntry(row, dateOrders, options.unit)),
+    (entry) => entry.performedAt <= options.today && limitsSchema.safeParse(entry).success,
+  );
+  keepNotesOf([...noteRows, ...outside.map(({ row }) => row)], entries);
   return {
-    sets: sortBy(sets, ['performedAt', 'minuteOfDay']),
-    skipped: { outsideLimits: rows.length - sets.length, warmUps, otherLifts },
-    otherDeadlifts: [...variations].slice(0, NAMED_VARIATIONS),
+    sets: sortBy(entries, ['performedAt', 'minuteOfDay']).flatMap(toSets),
+    skipped: { ...skipped, outsideLimits: sumBy(outside, ({ row }) => row.setCount) },
+    exercises: exercises.all,
+    unreadColumns: findUnreadColumns(rows),
+    isOwnExport: rows.some(({ header }) => header.isOwnExport),
   };
 }
 
-function readSet(row: Row, sifted: SiftedRows, unit: Unit | undefined): FileSet {
-  const date = cellOf(row, 'date');
-  const { day, minuteOfDay } = readMoment(date, row.number, sifted.dateOrders);
-  const noteRow = cellOf(row, 'note') ? row : (sifted.noteRows.get(date) ?? row);
+function readEntry(row: SetRow, dateOrders: Set<DateOrder>, unit: Unit | undefined): Entry {
+  const { day, minuteOfDay } = readMoment(cellOf(row, 'date'), row.number, dateOrders);
+  const { rpe, notes } = readEffort(row);
   return {
+    row,
     performedAt: day,
     minuteOfDay,
     weightKg: readWeightKg(row, unit),
     reps: readReps(row),
-    liftId: cellOf(row, 'liftId'),
-    ...readNote(noteRow),
+    rpe,
+    notes: [...notes, ...readNotes(row)],
   };
+}
+
+function toSets({ row, notes, minuteOfDay, ...fields }: Entry): FileSet[] {
+  const { exercise, variant, warmUp, setCount } = row;
+  const set = { ...fields, ...joinNotes(notes), exercise, variant, warmUp };
+  return Array.from({ length: setCount }, () => ({ ...set, liftId: cellOf(row, 'liftId') }));
+}
+
+/** The note of a row that is left out goes to the first working set of its exercise and workout. */
+function keepNotesOf(leftOut: SetRow[], entries: Entry[]): void {
+  const workouts = groupBy(entries, ({ row }) => row.workout);
+  for (const [workout, rows] of Object.entries(groupBy(leftOut, (row) => row.workout))) {
+    const taken = workouts[workout] ?? [];
+    const first = taken.find(({ row }) => !row.warmUp) ?? taken[0];
+    const alreadyKept = taken.flatMap(({ notes }) => notes);
+    if (first) first.notes = first.notes.concat(difference(rows.flatMap(readNotes), alreadyKept));
+  }
+}
+
+/** Under "Sets", rows that run 1, 2, 3 in every workout may be three sets, or six. */
+function refuseNumberedSets(rows: SetRow[]): void {
+  if (!rows[0]?.header.headings.map(plainName).includes('sets')) return;
+  const workouts = Object.values(groupBy(rows, (row) => row.workout));
+  const isCountingUp = workouts.every((each) => each.every((row, at) => row.setCount === at + 1));
+  if (isCountingUp && workouts.length < rows.length) {
+    throw badFile(
+      'The Sets column could number the sets or count them. Rename it “Set” if it numbers them, or “Number of sets” if it counts them.',
+    );
+  }
+}
+
+function findUnreadColumns(rows: SetRow[]): string[] {
+  const { unknown = [], headings = [] } = rows[0]?.header ?? {};
+  return unknown
+    .filter((index) => rows.some(({ cells }) => !EMPTY_CELL.test(cells[index] ?? '')))
+    .map((index) => excerpt(headings[index] ?? '') || `Column ${index + 1}`);
 }

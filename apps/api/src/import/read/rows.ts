@@ -7,8 +7,8 @@ import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseText } from 'csv-parse/sync';
 import { isEqual } from 'es-toolkit';
 
+import type { Column } from './columns';
 import { readHeader, type Header } from './header';
-import type { Column } from './layouts';
 import { badFile } from './problems';
 
 const DELIMITERS = [',', ';', '\t'];
@@ -31,7 +31,8 @@ const CSV_OPTIONS: Options = {
   relax_quotes: true,
 };
 
-const UNKNOWN_LAYOUT = 'This is not a CSV export from Strong, Hevy, FitNotes or Chalkline.';
+const UNKNOWN_LAYOUT =
+  'This is not a CSV export from Strong, Hevy, FitNotes, Fitbod or Chalkline. A sheet of your own needs the headings Date, Exercise, Weight and Reps.';
 
 export interface Row {
   /** As a spreadsheet numbers it. */
@@ -42,8 +43,13 @@ export interface Row {
 
 /** Empty where the file has no such column. */
 export function cellOf({ cells, header }: Row, column: Column): string {
-  const index = header.columns.get(column);
+  const [index] = header.columns[column];
   return index === undefined ? '' : (cells[index] ?? '');
+}
+
+/** The cells that are not blank, of a column that a file may have more than once. */
+export function cellsOf({ cells, header }: Row, column: Column): string[] {
+  return header.columns[column].map((index) => cells[index] ?? '').filter((cell) => cell.trim());
 }
 
 /** The rows below the headings. */

@@ -30,7 +30,8 @@ export class ChangeSender {
 
   private request = new AbortController();
   private isPaused = true;
-  private isSending = false;
+  /** The round of sending that is under way. */
+  private round: Promise<void> | undefined;
   private wasWoken = false;
   private waitMs = FIRST_WAIT_MS;
   private cancelRetry: (() => void) | undefined;
@@ -45,16 +46,22 @@ export class ChangeSender {
   /** Sends now, without waiting out a back-off. */
   wake(): void {
     this.cancelRetry?.();
-    this.wasWoken = this.isSending;
-    if (this.isPaused || this.isSending) return;
-    this.isSending = true;
-    void this.sendRound().then(() => {
-      this.isSending = false;
+    this.wasWoken = this.round !== undefined;
+    if (this.isPaused || this.round) return;
+    this.round = this.sendRound().then(() => {
+      this.round = undefined;
       this.planNextRound();
     });
   }
 
-  /** Also gives up a request that hangs. */
+  /** Sends now, and says whether the server then has every change that it has not refused. */
+  async sendAll(): Promise<boolean> {
+    this.wake();
+    while (this.round) await this.round;
+    return this.nextChange([]) === undefined;
+  }
+
+  /** Gives up a request that hangs, and sends again. */
   restart(): void {
     this.request.abort();
     this.wake();

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Row, RowGroup, Spinner, useAttempt } from '@/components/ui';
-
-import { useExport } from './use-export';
+import { useExport } from '@/data/import/use-export';
 
 /** Profile's ways to bring a history in and take it out. */
 export function HistoryRows(): ReactNode {
@@ -13,7 +12,7 @@ export function HistoryRows(): ReactNode {
       <Row
         icon="download-outline"
         title="Import history"
-        detail="From Strong, Hevy or FitNotes"
+        detail="From Strong, Hevy, a spreadsheet and more"
         onPress={() => router.navigate('/import')}
       />
       <Row

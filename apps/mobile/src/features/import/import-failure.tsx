@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Button, EmptyState, ErrorState, Screen } from '@/components/ui';
-
-import { explainImportError, isFileRefused } from './use-import';
+import { isFileRefused } from '@/data/import/use-import';
+import { explainError } from '@/lib/api-errors';
 
 interface ImportFailureProps {
   error: Error;
@@ -11,7 +11,7 @@ interface ImportFailureProps {
 }
 
 export function ImportFailure({ error, onRetry, onChooseFile }: ImportFailureProps): ReactNode {
-  const detail = explainImportError(error);
+  const detail = explainError(error);
   if (!isFileRefused(error)) {
     return (
       <Screen footer={<Button label="Choose another file" kind="quiet" onPress={onChooseFile} />}>

@@ -5,11 +5,15 @@ import { Button, Notice, Row, RowGroup, Screen, Section, Text, TintedIcon } from
 import { useOnline } from '@/data/api/connectivity';
 import { space } from '@/theme';
 
+import { PastImports } from './past-imports';
+
 const WHERE_TO_EXPORT = {
   Strong: 'Profile › Settings › Export Data',
   Hevy: 'Profile › Settings › Export & Import Data',
   FitNotes: 'Settings › Spreadsheet Export',
+  Fitbod: 'Log › Settings › Export Workout Data',
   Chalkline: 'Profile › Export log',
+  'Your own sheet': 'With the headings Date, Exercise, Weight and Reps',
 };
 
 export function ImportGuide({ onChooseFile }: { onChooseFile: () => void }): ReactNode {
@@ -31,10 +35,11 @@ export function ImportGuide({ onChooseFile }: { onChooseFile: () => void }): Rea
           Bring your deadlifts
         </Text>
         <Text ink="muted">
-          Conventional and sumo sets come in with their notes, so your charts and records start
-          where you are. You see a preview before anything is added.
+          Every variant comes in with its RPE, warm-ups and notes, so your charts and records start
+          where you are. You see a preview first, and can undo it.
         </Text>
       </View>
+      <PastImports />
       <Section title="First, save a CSV from your app">
         <RowGroup>
           {Object.entries(WHERE_TO_EXPORT).map(([app, path]) => (

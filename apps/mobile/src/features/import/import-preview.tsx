@@ -1,51 +1,74 @@
-import { MAX_NOTE_CHARACTERS, type ImportResult, type Unit } from '@chalkline/shared';
+import type { ImportResult } from '@chalkline/shared';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button, Choices, FieldError, Notice, Screen, Section, showToast } from '@/components/ui';
+import {
+  Button,
+  Choices,
+  FieldError,
+  Row,
+  RowGroup,
+  Screen,
+  Section,
+  showToast,
+  Toggle,
+} from '@/components/ui';
+import { useImport, type ImportRequest } from '@/data/import/use-import';
 import { useProfile } from '@/data/profile/use-profile';
 import { explainError } from '@/lib/api-errors';
 import { countOf } from '@/lib/wording';
 
+import { ExerciseList } from './exercise-list';
 import { LeftOut } from './left-out';
 import { NewSets } from './new-sets';
+import { PreviewNotices } from './preview-notices';
 import { UNITS } from './unit-question';
-import { useImport, type ImportRequest } from './use-import';
 
 interface ImportPreviewProps {
   request: ImportRequest;
+  /** While `isUpdating`, it is still the answer to the request before. */
   result: ImportResult;
-  onChooseUnit: (unit: Unit) => void;
+  isUpdating: boolean;
+  /** Why the last change was not made. */
+  changeError: Error | null;
+  onChange: (change: Partial<ImportRequest>) => void;
   onChooseFile: () => void;
 }
 
-export function ImportPreview({
-  request,
-  result,
-  onChooseUnit,
-  onChooseFile,
-}: ImportPreviewProps): ReactNode {
+export function ImportPreview(props: ImportPreviewProps): ReactNode {
+  const { request, result, isUpdating, changeError, onChange, onChooseFile } = props;
   const profile = useProfile();
-  const { mutate: importFile, isPending, error } = useImport();
-  const sets = countOf(result.sets.length, 'set');
+  const { mutate: importFile, isPending: isImporting, error } = useImport();
+  const hasNewSets = result.sets.length > 0;
+  const sets = countOf(hasNewSets ? result.sets.length : result.filledIn, 'set');
+
+  function change(fields: Partial<ImportRequest>): void {
+    if (!isImporting) onChange(fields);
+  }
 
   function showLog(): void {
-    showToast({ icon: 'checkmark-circle', tone: 'accent', title: `${sets} imported` });
+    const words = hasNewSets
+      ? { title: `${sets} imported`, detail: 'You can undo this in Import history.' }
+      : { title: `${sets} filled in` };
+    showToast({ icon: 'checkmark-circle', tone: 'accent', ...words });
     router.dismissTo('/');
   }
 
   const footer = (
     <>
+      {changeError && <FieldError message={`Nothing was changed. ${explainError(changeError)}`} />}
       {error && <FieldError message={`${explainError(error)} Trying again adds no set twice.`} />}
-      <Button
-        label={`Import ${sets}`}
-        busy={isPending}
-        onPress={() => importFile(request, { onSuccess: showLog })}
-      />
+      {(hasNewSets || result.filledIn > 0) && (
+        <Button
+          label={`${hasNewSets ? 'Import' : 'Fill in'} ${sets}`}
+          busy={isImporting || isUpdating}
+          onPress={() => importFile(request, { onSuccess: showLog })}
+        />
+      )}
       <Button
         label="Choose another file"
         kind="quiet"
-        disabled={isPending}
+        disabled={isImporting}
         onPress={onChooseFile}
       />
     </>
@@ -53,31 +76,50 @@ export function ImportPreview({
 
   return (
     <Screen footer={footer}>
-      <NewSets
-        sets={result.sets}
-        fileName={request.file.name}
-        unit={request.unit ?? profile.unit}
-      />
+      {hasNewSets && (
+        <NewSets
+          sets={result.sets}
+          fileName={request.file.name}
+          unit={request.unit ?? profile.unit}
+        />
+      )}
+      <PreviewNotices result={result} />
       {request.unit && (
         <Section title="The file’s weights are in">
           <Choices
             label="The file’s unit"
             choices={UNITS}
             value={request.unit}
-            onChange={(unit) => {
-              if (!isPending) onChooseUnit(unit);
-            }}
+            onChange={(unit) => change({ unit })}
           />
         </Section>
       )}
-      {result.shortenedNotes > 0 && (
-        <Notice
-          icon="cut-outline"
-          title={`${countOf(result.shortenedNotes, 'note')} will be shortened`}
-          detail={`A note holds ${MAX_NOTE_CHARACTERS} characters.`}
+      {result.exercises.length > 0 && (
+        <ExerciseList
+          exercises={result.exercises}
+          onChoose={(place, variant) =>
+            change({ choices: new Map(request.choices).set(place, variant) })
+          }
         />
       )}
-      <LeftOut result={result} />
+      {(!request.warmUps ||
+        result.skipped.warmUps > 0 ||
+        result.sets.some((set) => set.warmUp)) && (
+        <RowGroup>
+          <Row
+            title="Include warm-ups"
+            detail="They set no record and count in no total."
+            trailing={
+              <Toggle
+                label="Include warm-ups"
+                value={request.warmUps}
+                onChange={(warmUps) => change({ warmUps })}
+              />
+            }
+          />
+        </RowGroup>
+      )}
+      <LeftOut skipped={result.skipped} />
     </Screen>
   );
 }

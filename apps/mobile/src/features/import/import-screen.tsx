@@ -1,55 +1,54 @@
-import type { Unit } from '@chalkline/shared';
-import type { ReactNode } from 'react';
+import type { ImportResult } from '@chalkline/shared';
+import { useState, type ReactNode } from 'react';
 
 import { LoadingState, showFailure } from '@/components/ui';
+import { usePreview, type ImportRequest } from '@/data/import/use-import';
 import { useDevice } from '@/device/device';
 import { refusalOf } from '@/lib/api-errors';
 
 import { ImportFailure } from './import-failure';
 import { ImportGuide } from './import-guide';
 import { ImportPreview } from './import-preview';
-import { NothingToImport } from './nothing-to-import';
 import { UnitQuestion } from './unit-question';
-import { usePreview } from './use-import';
 
 /** Pick a file, give its unit if it has none, check the preview, confirm. */
 export function ImportScreen(): ReactNode {
   const { csvFiles } = useDevice();
   const preview = usePreview();
+  const [last, setLast] = useState<{ request: ImportRequest; result: ImportResult }>();
+
+  function read(request: ImportRequest): void {
+    preview.mutate(request, { onSuccess: (result) => setLast({ request, result }) });
+  }
 
   function chooseFile(): void {
     csvFiles.pick().then((file) => {
-      if (file) preview.mutate({ file });
+      if (file) read({ file, choices: new Map(), warmUps: true });
     }, showPickerFailure);
   }
 
   if (preview.isIdle) return <ImportGuide onChooseFile={chooseFile} />;
-  if (preview.isPending) return <LoadingState label="Reading the file" />;
 
-  const request = preview.variables;
-  const chooseUnit = (unit: Unit): void => preview.mutate({ ...request, unit });
-
-  if (preview.isError) {
-    if (refusalOf(preview.error)?.fields?.unit) return <UnitQuestion onAnswer={chooseUnit} />;
+  const { variables: asked, error, isPending } = preview;
+  if (refusalOf(error)?.fields?.unit) {
+    return <UnitQuestion onAnswer={(unit) => read({ ...asked, unit })} />;
+  }
+  if (last?.request.file === asked.file) {
+    // A change that failed is dropped, so that what is confirmed is what is shown.
+    const request = isPending ? asked : last.request;
     return (
-      <ImportFailure
-        error={preview.error}
-        onRetry={() => preview.mutate(request)}
+      <ImportPreview
+        request={request}
+        result={last.result}
+        isUpdating={isPending}
+        changeError={error}
+        onChange={(change) => read({ ...request, ...change })}
         onChooseFile={chooseFile}
       />
     );
   }
-  if (preview.data.sets.length === 0) {
-    return <NothingToImport result={preview.data} onChooseFile={chooseFile} />;
-  }
-  return (
-    <ImportPreview
-      request={request}
-      result={preview.data}
-      onChooseUnit={chooseUnit}
-      onChooseFile={chooseFile}
-    />
-  );
+  if (!error) return <LoadingState label="Reading the file" />;
+  return <ImportFailure error={error} onRetry={() => read(asked)} onChooseFile={chooseFile} />;
 }
 
 function showPickerFailure(): void {

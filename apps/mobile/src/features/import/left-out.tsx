@@ -4,7 +4,6 @@ import {
   LIFT_WEIGHT_RANGE,
   MAX_REPS,
   skippedRowsSchema,
-  type ImportResult,
   type SkippedRows,
   type Unit,
 } from '@chalkline/shared';
@@ -16,26 +15,23 @@ import { useProfile } from '@/data/profile/use-profile';
 const REASONS = skippedRowsSchema.keyof().options;
 
 /** What a file holds that will not be imported, and why. */
-export function LeftOut({ result }: { result: ImportResult }): ReactNode {
-  const wording = wordReasons(result.otherDeadlifts, useProfile().unit);
-  const reasons = REASONS.filter((reason) => result.skipped[reason] > 0);
+export function LeftOut({ skipped }: { skipped: SkippedRows }): ReactNode {
+  const wording = wordReasons(useProfile().unit);
+  const reasons = REASONS.filter((reason) => skipped[reason] > 0);
   if (reasons.length === 0) return null;
 
   return (
     <Section title="Sets left out">
       <RowGroup>
         {reasons.map((reason) => (
-          <Row key={reason} {...wording[reason]} value={formatValue(result.skipped[reason])} />
+          <Row key={reason} {...wording[reason]} value={formatValue(skipped[reason])} />
         ))}
       </RowGroup>
     </Section>
   );
 }
 
-function wordReasons(
-  otherDeadlifts: string[],
-  unit: Unit,
-): Record<keyof SkippedRows, { title: string; detail?: string }> {
+function wordReasons(unit: Unit): Record<keyof SkippedRows, { title: string; detail?: string }> {
   return {
     alreadyLogged: { title: 'Already in your log' },
     deleted: { title: 'Deleted by you', detail: 'You imported these before, then deleted them.' },
@@ -43,10 +39,8 @@ function wordReasons(
       title: 'Outside the limits',
       detail: `A set has 1 to ${MAX_REPS} reps, a weight up to ${formatWeight(LIFT_WEIGHT_RANGE.maxKg, unit)} and a date that is not in the future.`,
     },
+    notDone: { title: 'Not completed', detail: 'The file does not tick these off.' },
     warmUps: { title: 'Warm-ups' },
-    otherLifts: {
-      title: 'Other lifts',
-      detail: otherDeadlifts.length > 0 ? `Including ${otherDeadlifts.join(', ')}.` : undefined,
-    },
+    otherLifts: { title: 'Other exercises' },
   };
 }

@@ -1,8 +1,9 @@
 import {
-  estimatedMaxKg,
   formatEstimate,
-  formatValue,
   formatSet,
+  formatValue,
+  isDeadlift,
+  VARIANT_NAMES,
   type ImportResult,
   type Unit,
 } from '@chalkline/shared';
@@ -10,7 +11,7 @@ import type { ReactNode } from 'react';
 
 import { Stat, Row, RowGroup } from '@/components/ui';
 import { topSetOf } from '@/lib/sessions';
-import { countOf, formatDay, nounFor } from '@/lib/wording';
+import { countOf, formatDay, formatDays, nounFor } from '@/lib/wording';
 
 interface NewSetsProps {
   /** At least one, oldest first. */
@@ -21,9 +22,9 @@ interface NewSetsProps {
 
 export function NewSets({ sets, fileName, unit }: NewSetsProps): ReactNode {
   const days = [...new Set(sets.map((set) => set.performedAt))];
-  const firstAndLast = days.filter((_, index) => index === 0 || index === days.length - 1);
-  const best = topSetOf(sets);
-  const estimate = { ...best, est1rmKg: estimatedMaxKg(best.weightKg, best.reps) };
+  const deadlifts = sets.filter(({ variant, warmUp }) => isDeadlift(variant) && !warmUp);
+  const best = topSetOf(deadlifts.length > 0 ? deadlifts : sets);
+  const [firstDay = best.performedAt] = days;
 
   return (
     <>
@@ -38,12 +39,12 @@ export function NewSets({ sets, fileName, unit }: NewSetsProps): ReactNode {
         <Row
           icon="calendar-outline"
           title={countOf(days.length, 'session')}
-          detail={firstAndLast.map(formatDay).join(' – ')}
+          detail={formatDays(firstDay, days.at(-1) ?? firstDay)}
         />
         <Row
           icon="barbell-outline"
           title={`Best lift ${formatSet(best, unit)}`}
-          detail={`${formatDay(best.performedAt)} · Est. 1RM ${formatEstimate(estimate, unit)}`}
+          detail={`${VARIANT_NAMES[best.variant]} · ${formatDay(best.performedAt)} · Est. 1RM ${formatEstimate(best, unit)}`}
         />
       </RowGroup>
     </>

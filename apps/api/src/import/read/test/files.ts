@@ -6,9 +6,9 @@ export const FITNOTES = 'Date,Exercise,Category,Weight (kgs),Reps,Comment';
 export const STRONG = 'Date,Workout Name,Exercise Name,Set Order,Weight (kg),Reps,Notes';
 export const HEVY = 'title,start_time,exercise_title,exercise_notes,set_type,weight_kg,reps';
 
-export function read(file: string | string[] | Buffer, unit?: Unit) {
+export function read(file: string | string[] | Buffer, unit?: Unit, options = {}) {
   const bytes = Buffer.from(Array.isArray(file) ? file.join('\n') : file);
-  return readHistory(bytes, { unit, today: '2026-01-01' });
+  return readHistory(bytes, { unit, today: '2026-01-01', ...options });
 }
 
 /** Each set as "day kg × reps". */

@@ -1,0 +1,49 @@
+import { MAX_NOTE_CHARACTERS, type ImportResult } from '@chalkline/shared';
+import type { ReactNode } from 'react';
+
+import { Notice, type NoticeProps } from '@/components/ui';
+import { countOf } from '@/lib/wording';
+
+const UP_TO_DATE: NoticeProps = {
+  icon: 'checkmark-done',
+  title: 'Nothing new',
+  detail: 'Your log is already up to date with this file.',
+};
+
+const NO_DEADLIFTS: NoticeProps = {
+  icon: 'search-outline',
+  title: 'No deadlifts found',
+  detail: 'If yours goes by another name, pick it below.',
+};
+
+/** What a lifter should know before they confirm. */
+export function PreviewNotices({ result }: { result: ImportResult }): ReactNode {
+  const { sets, skipped, filledIn, shortenedNotes, unreadColumns } = result;
+  const wasImported = skipped.alreadyLogged + skipped.deleted > 0;
+  return (
+    <>
+      {sets.length + filledIn === 0 && <Notice {...(wasImported ? UP_TO_DATE : NO_DEADLIFTS)} />}
+      {filledIn > 0 && (
+        <Notice
+          icon="create-outline"
+          title={`${countOf(filledIn, 'earlier set')} will be filled in`}
+          detail="They gain the RPE, note or stance that your last import left out."
+        />
+      )}
+      {unreadColumns.length > 0 && (
+        <Notice
+          icon="help-circle-outline"
+          title={`${countOf(unreadColumns.length, 'column')} will not be read`}
+          detail={`${unreadColumns.join(', ')}. Check that the sets are right without.`}
+        />
+      )}
+      {shortenedNotes > 0 && (
+        <Notice
+          icon="cut-outline"
+          title={`${countOf(shortenedNotes, 'note')} will be shortened`}
+          detail={`A note holds ${MAX_NOTE_CHARACTERS} characters.`}
+        />
+      )}
+    </>
+  );
+}
