@@ -16,9 +16,9 @@ export class PastImportsController {
     return this.imports.list(userId);
   }
 
-  @Delete(':id')
+  @Delete(':importId')
   @Answers(HttpStatus.NO_CONTENT, 'Its sets are gone, but for any that have a video.')
-  undo(@UserId() userId: string, @UuidParam('id') id: string): Promise<void> {
-    return this.imports.undo(userId, id);
+  undo(@UserId() userId: string, @UuidParam('importId') importId: string): Promise<void> {
+    return this.imports.undo(userId, importId);
   }
 }
