@@ -79,6 +79,10 @@ test('an imported set is not imported twice', async () => {
   expect(body.sets).toEqual([]);
 });
 
+test('an import can be found, to undo it', async () => {
+  expect((await sam.get('/imports')).body).toMatchObject([{ id: expect.any(String), setCount: 2 }]);
+});
+
 describe('once today’s rules have run over every set', () => {
   const flagsOf = (log) => log.map((lift) => [lift.isPrWeight, lift.isPrE1rm, lift.verified]);
 

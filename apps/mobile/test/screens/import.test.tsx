@@ -156,7 +156,7 @@ describe('import', () => {
 
   test('a file that was imported before has nothing new', async () => {
     const { lifter, device } = await openProfile();
-    await importCsv(lifter, HISTORY);
+    await importCsv(lifter, HISTORY, 'variants=true&warmUps=true');
 
     await choose(device, HISTORY);
 

@@ -97,7 +97,7 @@ function edited(lift: LoggedLift, change: Extract<Change, { kind: 'edit' }>): Lo
 
 /** Unsent edits can take the Verified mark away, or undo that. Only the server can give it. */
 function keepsMark(lift: Lift, onServer: Lift | undefined): boolean {
-  if (!onServer?.verified || lift.weightRaised) return false;
+  if (!onServer?.verified || lift.videoKey === null || lift.weightRaised) return false;
   return lift.reps === onServer.reps && lift.performedAt <= onServer.performedAt;
 }
 
