@@ -26,6 +26,7 @@ export const HEADINGS = {
   done: ['Completed', 'Done'],
   rpe: ['RPE'],
   note: ['Note', 'Notes', 'Notizen', 'exercise_notes', 'Comment', 'Comments'],
+  workoutNote: ['Workout Notes', 'Workout-Notizen'],
   liftId: ['Chalkline ID'],
 };
 export type Column = keyof typeof HEADINGS;

@@ -31,6 +31,8 @@ export function readHeader(headings: string[]): Header | undefined {
     names.map(plainName).flatMap((name) => all.filter((index) => plain[index] === name));
 
   const columns = mapValues(HEADINGS, indexesOf);
+  // Only in Hevy's file is this about the whole workout.
+  columns[plain.includes('starttime') ? 'workoutNote' : 'note'].push(...indexesOf(['Description']));
   const isOwnExport = columns.liftId.length > 0;
   // Our own export's pounds are rounded, and its kilograms exact.
   const weights = WEIGHT_HEADINGS.filter(({ unit }) => !isOwnExport || unit === 'kg').flatMap(

@@ -12,10 +12,10 @@ export interface Note {
 /** By code points, as the limit counts. One is left over for the ellipsis. */
 const OVER_THE_LIMIT = new RegExp(`^(.{${MAX_NOTE_CHARACTERS - 1}})..`, 'su');
 
-export function readNotes(row: Row): string[] {
+export function readNotes(row: Row, column: 'note' | 'workoutNote'): string[] {
   const notes = row.header.isOwnExport
-    ? [removeFormulaGuard(cellOf(row, 'note'))]
-    : cellsOf(row, 'note').map((cell) => cell.trim());
+    ? [removeFormulaGuard(cellOf(row, column))]
+    : cellsOf(row, column).map((cell) => cell.trim());
   return notes.map((note) => note.replaceAll('\0', '')).filter(Boolean);
 }
 

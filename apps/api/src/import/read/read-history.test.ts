@@ -196,6 +196,16 @@ describe('notes', () => {
     expect((await read([STRONG, ...rows])).sets).toMatchObject([{ note: 'Belt\nStiff' }]);
   });
 
+  test('a note on the whole workout goes to its first working set', async () => {
+    const { sets } = await read([
+      `${STRONG},Workout Notes`,
+      '2025-02-17,Back,Deadlift,1,100,5,,Slept badly',
+      '2025-02-17,Back,Sumo Deadlift,1,100,5,,Slept badly',
+    ]);
+
+    expect(sets.map((set) => set.note)).toEqual(['Slept badly', null]);
+  });
+
   test('only a note over 500 characters is shortened', async () => {
     const rows = [500, 501].map((length) => aRow({ note: '💪'.repeat(length) }));
 

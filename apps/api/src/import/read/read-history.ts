@@ -6,7 +6,7 @@ import {
   type SkippedRows,
   type Unit,
 } from '@chalkline/shared';
-import { difference, groupBy, partition, sortBy, sumBy } from 'es-toolkit';
+import { compact, difference, groupBy, partition, sortBy, sumBy } from 'es-toolkit';
 
 import { readMoment, type DateOrder } from './dates';
 import { plainName } from './names';
@@ -51,13 +51,20 @@ const EMPTY_CELL = /^[\s0.,]*$/;
 
 /** The deadlift sets in a CSV file. Throws `ImportError` where it would have to guess. */
 export async function readHistory(file: Buffer, options: ReadOptions): Promise<History> {
-  const { rows, noteRows, dateOrders, exercises, skipped } = await SiftedRows.of(file, options);
+  const sifted = await SiftedRows.of(file, options);
+  const { rows, noteRows, workoutNotes, dateOrders, exercises, skipped } = sifted;
   refuseNumberedSets(rows);
   const [entries, outside] = partition(
     rows.map((row) => readEntry(row, dateOrders, options.unit)),
     (entry) => entry.performedAt <= options.today && limitsSchema.safeParse(entry).success,
   );
-  keepNotesOf([...noteRows, ...outside.map(({ row }) => row)], entries);
+  const leftOut = groupBy([...noteRows, ...outside.map(({ row }) => row)], (row) => row.workout);
+  for (const [workout, group] of Object.entries(groupBy(entries, ({ row }) => row.workout))) {
+    addNotes(group, leftOut[workout]?.flatMap((row) => readNotes(row, 'note')) ?? []);
+  }
+  for (const [date, group] of Object.entries(groupBy(entries, ({ row }) => cellOf(row, 'date')))) {
+    addNotes(group, compact([workoutNotes.get(date)]));
+  }
   return {
     sets: sortBy(entries, ['performedAt', 'minuteOfDay']).flatMap(toSets),
     skipped: { ...skipped, outsideLimits: sumBy(outside, ({ row }) => row.setCount) },
@@ -77,7 +84,7 @@ function readEntry(row: SetRow, dateOrders: Set<DateOrder>, unit: Unit | undefin
     weightKg: readWeightKg(row, unit),
     reps: readReps(row),
     rpe,
-    notes: [...notes, ...readNotes(row)],
+    notes: [...notes, ...readNotes(row, 'note')],
   };
 }
 
@@ -87,15 +94,11 @@ function toSets({ row, notes, minuteOfDay, ...fields }: Entry): FileSet[] {
   return Array.from({ length: setCount }, () => ({ ...set, liftId: cellOf(row, 'liftId') }));
 }
 
-/** The note of a row that is left out goes to the first working set of its exercise and workout. */
-function keepNotesOf(leftOut: SetRow[], entries: Entry[]): void {
-  const workouts = groupBy(entries, ({ row }) => row.workout);
-  for (const [workout, rows] of Object.entries(groupBy(leftOut, (row) => row.workout))) {
-    const taken = workouts[workout] ?? [];
-    const first = taken.find(({ row }) => !row.warmUp) ?? taken[0];
-    const alreadyKept = taken.flatMap(({ notes }) => notes);
-    if (first) first.notes = first.notes.concat(difference(rows.flatMap(readNotes), alreadyKept));
-  }
+/** Gives a group's first working set those of the notes that none of its sets has. */
+function addNotes(group: Entry[], notes: string[]): void {
+  const first = group.find(({ row }) => !row.warmUp) ?? group[0];
+  const alreadyKept = group.flatMap((entry) => entry.notes);
+  if (first) first.notes = first.notes.concat(difference(notes, alreadyKept));
 }
 
 /** Under "Sets", rows that run 1, 2, 3 in every workout may be three sets, or six. */

@@ -10,6 +10,7 @@ import { orderShownBy, type DateOrder } from './dates';
 import { Exercises, type ExerciseOptions } from './exercises';
 import { guessVariant, mayBeDeadlift } from './guess-variant';
 import { isDone, isNoteRow, isRestRow, isWarmUp } from './marks';
+import { readNotes } from './notes';
 import { readSetCount } from './numbers';
 import { badFile, misplacedCells, unreadableCell } from './problems';
 import { cellOf, cellsOf, readRows, type Row } from './rows';
@@ -31,6 +32,8 @@ export class SiftedRows {
   readonly rows: SetRow[] = [];
   /** The rows that are left out, but whose note is to be kept. */
   readonly noteRows: SetRow[] = [];
+  /** By date cell, since the note may stand on the row of any exercise in the workout. */
+  readonly workoutNotes = new Map<string, string>();
   readonly dateOrders = new Set<DateOrder>();
   readonly exercises: Exercises;
   readonly skipped: Pick<SkippedRows, 'notDone' | 'warmUps' | 'otherLifts'> = {
@@ -60,6 +63,7 @@ export class SiftedRows {
 
     const order = orderShownBy(date);
     if (order) this.dateOrders.add(order);
+    for (const note of readNotes(row, 'workoutNote')) this.workoutNotes.set(date, note);
 
     const exercise = this.exercises.of(row);
     const { name, variant } = exercise;

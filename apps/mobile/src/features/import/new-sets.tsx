@@ -1,5 +1,4 @@
 import {
-  formatEstimate,
   formatSet,
   formatValue,
   isDeadlift,
@@ -44,7 +43,7 @@ export function NewSets({ sets, fileName, unit }: NewSetsProps): ReactNode {
         <Row
           icon="barbell-outline"
           title={`Best lift ${formatSet(best, unit)}`}
-          detail={`${VARIANT_NAMES[best.variant]} · ${formatDay(best.performedAt)} · Est. 1RM ${formatEstimate(best, unit)}`}
+          detail={`${VARIANT_NAMES[best.variant]} · ${formatDay(best.performedAt)}`}
         />
       </RowGroup>
     </>

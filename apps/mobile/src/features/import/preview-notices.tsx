@@ -34,7 +34,7 @@ export function PreviewNotices({ result }: { result: ImportResult }): ReactNode 
         <Notice
           icon="help-circle-outline"
           title={`${countOf(unreadColumns.length, 'column')} will not be read`}
-          detail={`${unreadColumns.join(', ')}. Check that the sets are right without.`}
+          detail={`The sets come in without “${unreadColumns.join('”, “')}”.`}
         />
       )}
       {shortenedNotes > 0 && (
