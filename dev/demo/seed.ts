@@ -2,6 +2,7 @@ import type { SignedIn } from '@chalkline/shared';
 import type { INestApplication } from '@nestjs/common';
 
 import { Sessions } from '../../apps/api/src/auth/sessions';
+import { randomCode, SignInCodes } from '../../apps/api/src/auth/sign-in-codes';
 import { LifterChanges } from '../../apps/api/src/lifts/lifter-changes';
 import { addLifts } from '../../apps/api/src/lifts/lifts.repository';
 import { LiftsService } from '../../apps/api/src/lifts/lifts.service';
@@ -43,8 +44,9 @@ export async function filmSets(
 }
 
 export async function signInAs(app: INestApplication, email: string): Promise<SignedIn> {
-  const sessions = app.get(Sessions);
-  return sessions.startWithCode({ email, code: await sessions.createCode(email) });
+  const code = randomCode();
+  await app.get(SignInCodes).store(email, code);
+  return app.get(Sessions).startWithCode({ email, code });
 }
 
 async function seedLog(

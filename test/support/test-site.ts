@@ -69,6 +69,14 @@ export async function createTestSite() {
       return everything.filter((trace) => texts.some((text) => trace.includes(text)));
     },
 
+    /** Stands for the many further requests that would use up what has been counted of a limit. */
+    useUp: ({ name, uses }: { name: string; uses: number }) =>
+      query('update rate_limits set points = $1 where key like $2', [uses, `${name}:%`]),
+
+    /** Moves every rate limit on by this long. */
+    passHours: (hours: number) =>
+      query('update rate_limits set expire = expire - $1', [hours * 3_600_000]),
+
     countJobs,
     waitForJobs: () => waitFor('the job queue to empty', async () => (await countJobs()) === 0),
 

@@ -13,7 +13,7 @@ import { accountDeleted, notSignedIn } from '../infrastructure/http/refusals';
 import { isDeletedSession } from './deleted-sessions';
 import { Sessions } from './sessions';
 
-interface LifterRequest extends Request {
+export interface LifterRequest extends Request {
   userId?: string;
 }
 

@@ -2,17 +2,13 @@ import type { AppleSignIn, EmailVerify, SignedIn } from '@chalkline/shared';
 import { Inject, Injectable } from '@nestjs/common';
 
 import { MAILER, type Mailer } from '../infrastructure/dependencies';
-import { unavailable } from '../infrastructure/http/refusals';
-import {
-  CODES_PER_ADDRESS,
-  CODES_PER_NETWORK,
-  GUESSES_PER_ADDRESS,
-  GUESSES_PER_NETWORK,
-} from '../infrastructure/rate-limits/limits';
+import { invalidFields, unavailable } from '../infrastructure/http/refusals';
 import { RateLimiter } from '../infrastructure/rate-limits/rate-limiter';
 import { AppleGrants } from './apple-grants';
 import { appleTokenRefused, AppleTokens, MAX_TOKEN_AGE_HOURS } from './apple-tokens';
-import { Sessions } from './sessions';
+import { usesOfSentCode, usesOfWrongGuess } from './code-limits';
+import { NO_LIVE_CODE, Sessions } from './sessions';
+import { randomCode, SignInCodes } from './sign-in-codes';
 
 /** A nonce is remembered for longer than its token is accepted. */
 const APPLE_NONCES = { name: 'apple-nonce', hours: 2 * MAX_TOKEN_AGE_HOURS };
@@ -21,27 +17,35 @@ const APPLE_NONCES = { name: 'apple-nonce', hours: 2 * MAX_TOKEN_AGE_HOURS };
 export class AuthService {
   constructor(
     private readonly sessions: Sessions,
+    private readonly codes: SignInCodes,
     private readonly appleTokens: AppleTokens,
     private readonly appleGrants: AppleGrants,
     private readonly limiter: RateLimiter,
     @Inject(MAILER) private readonly mailer: Mailer,
   ) {}
 
+  /** Only a mail that was sent is counted, and replaces the code before it. */
   async sendCode(email: string, network: string): Promise<void> {
-    await this.limiter.spend(CODES_PER_NETWORK, network);
-    await this.limiter.spend(CODES_PER_ADDRESS, email);
-    const code = await this.sessions.createCode(email);
+    const uses = usesOfSentCode(email, network);
+    await this.limiter.spendAll(uses);
+    const code = randomCode();
     try {
       await this.mailer.sendSignInCode(email, code);
     } catch (error) {
+      await this.limiter.refund(uses);
       throw unavailable(error, 'The e-mail could not be sent. Try again shortly.');
     }
+    await this.codes.store(email, code);
   }
 
+  /** Only a wrong guess at a live code is counted. */
   async signInWithCode(attempt: EmailVerify, network: string): Promise<SignedIn> {
-    await this.limiter.spend(GUESSES_PER_NETWORK, network);
-    await this.limiter.spend(GUESSES_PER_ADDRESS, attempt.email);
-    return this.sessions.startWithCode(attempt);
+    if (!(await this.codes.isWaiting(attempt.email))) throw invalidFields({ code: NO_LIVE_CODE });
+    const uses = usesOfWrongGuess(attempt.email, network);
+    await this.limiter.spendAll(uses);
+    const signedIn = await this.sessions.startWithCode(attempt);
+    await this.limiter.refund(uses);
+    return signedIn;
   }
 
   async signInWithApple(attempt: AppleSignIn): Promise<SignedIn> {

@@ -1,35 +1,32 @@
 import {
-  CODE_DIGITS,
-  CODE_MINUTES,
   signedInSchema,
   type AppleSignIn,
   type EmailVerify,
   type SignedIn,
 } from '@chalkline/shared';
 import { Inject, Injectable } from '@nestjs/common';
-import { drizzleAdapter } from 'better-auth/adapters/drizzle';
 import { isAPIError } from 'better-auth/api';
 import { betterAuth } from 'better-auth/minimal';
 import { bearer } from 'better-auth/plugins/bearer';
 import { emailOTP } from 'better-auth/plugins/email-otp';
-import { hoursToSeconds, minutesToSeconds } from 'date-fns';
+import { hoursToSeconds } from 'date-fns';
 
 import { Database } from '../infrastructure/database/database';
 import { SETTINGS } from '../infrastructure/dependencies';
 import { invalidFields, unavailable } from '../infrastructure/http/refusals';
-import { keyedHash } from '../infrastructure/keyed-hash';
 import type { Settings } from '../infrastructure/settings';
 import { AppleTokens } from './apple-tokens';
-import * as schema from './auth.tables';
+import { baseOptions, codeOptions } from './better-auth-options';
 
 const SESSION_DAYS = 90;
 /** A session's end moves at most this often, so that reading the log is not a write each time. */
 const RENEWAL_HOURS = 1;
-const GUESSES_PER_CODE = 5;
+
+export const NO_LIVE_CODE = 'That code has expired, or has been used. Ask for a new one.';
 
 const CODE_PROBLEMS: Record<string, string> = {
   INVALID_OTP: 'That code is not right. Check it, or ask for a new one.',
-  OTP_EXPIRED: 'That code has expired. Ask for a new one.',
+  OTP_EXPIRED: NO_LIVE_CODE,
   TOO_MANY_ATTEMPTS: 'That code has had too many tries. Ask for a new one.',
 };
 
@@ -39,19 +36,8 @@ export class Sessions {
   private readonly api;
 
   constructor(@Inject(SETTINGS) settings: Settings, database: Database, appleTokens: AppleTokens) {
-    const secret = settings.AUTH_SECRET;
-    const codes = emailOTP({
-      otpLength: CODE_DIGITS,
-      expiresIn: minutesToSeconds(CODE_MINUTES),
-      allowedAttempts: GUESSES_PER_CODE,
-      storeOTP: { hash: (code) => Promise.resolve(keyedHash(secret, 'sign-in code', code)) },
-      // It would report success for a mail that failed, so AuthService does the sending.
-      sendVerificationOTP: () => Promise.reject(new Error('better-auth sends no mail here.')),
-    });
     this.api = betterAuth({
-      secret,
-      baseURL: settings.PUBLIC_URL,
-      database: drizzleAdapter(database.orm, { provider: 'pg', schema, usePlural: true }),
+      ...baseOptions(settings, database.orm),
       session: {
         expiresIn: hoursToSeconds(SESSION_DAYS * 24),
         updateAge: hoursToSeconds(RENEWAL_HOURS),
@@ -63,16 +49,8 @@ export class Sessions {
         },
       },
       // Tokens are stored unsigned, so a copy of the database signs nobody in.
-      plugins: [codes, bearer({ requireSignature: true })],
-      // Its log quotes failed queries, tokens and all.
-      logger: { disabled: true },
-      telemetry: { enabled: false },
+      plugins: [emailOTP(codeOptions(settings)), bearer({ requireSignature: true })],
     }).api;
-  }
-
-  /** Replaces any code that this address already has. */
-  createCode(email: string): Promise<string> {
-    return this.api.createVerificationOTP({ body: { email, type: 'sign-in' } }).catch(refuse);
   }
 
   async startWithCode({ email, code }: EmailVerify): Promise<SignedIn> {

@@ -22,8 +22,11 @@ import type { Request } from 'express';
 import readBody from 'raw-body';
 
 import { UserId } from '../auth/auth.guard';
+import { OwnConcurrency } from '../auth/lifter-concurrency';
 import { Answers } from '../infrastructure/http/open-api';
 import { invalidFields } from '../infrastructure/http/refusals';
+import { ALL_IMPORTS_AT_ONCE, IMPORTS_AT_ONCE } from '../infrastructure/rate-limits/concurrencies';
+import { ConcurrencyLimiter } from '../infrastructure/rate-limits/concurrency-limiter';
 import { IMPORTS_PER_LIFTER } from '../infrastructure/rate-limits/limits';
 import { RateLimiter } from '../infrastructure/rate-limits/rate-limiter';
 import { ExportService } from './export.service';
@@ -32,6 +35,8 @@ import { ImportError } from './read/problems';
 
 @Controller('lifts')
 export class ImportController {
+  private readonly allImports = new ConcurrencyLimiter(ALL_IMPORTS_AT_ONCE);
+
   constructor(
     private readonly importer: ImportService,
     private readonly exporter: ExportService,
@@ -39,6 +44,7 @@ export class ImportController {
   ) {}
 
   @Post('import')
+  @OwnConcurrency(IMPORTS_AT_ONCE)
   @ApiConsumes('text/csv')
   @ApiBody({ type: String })
   @Answers(HttpStatus.OK, 'The sets that are new, and what was left out.', importResultSchema)
@@ -48,7 +54,9 @@ export class ImportController {
     @Req() request: Request,
   ): Promise<ImportResult> {
     await this.limiter.spend(IMPORTS_PER_LIFTER, userId);
-    return this.importer.import(userId, await readCsvBody(request), query).catch(refuse);
+    return this.allImports.run('everyone', async () =>
+      this.importer.import(userId, await readCsvBody(request), query).catch(refuse),
+    );
   }
 
   @Get('export')

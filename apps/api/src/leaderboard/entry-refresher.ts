@@ -6,6 +6,7 @@ import { Database, type Orm, type Transaction } from '../infrastructure/database
 import { Clock } from '../infrastructure/dependencies';
 import { JobQueue, type JobTiming } from '../infrastructure/jobs/job-queue';
 import { LifterChanges, lockLifter, type LifterChange } from '../lifts/lifter-changes';
+import { hasMoreLiftsThan } from '../lifts/lifts.repository';
 import { staleLifters } from './leaderboard.tables';
 import { writeEntries } from './write-entries';
 
@@ -18,8 +19,8 @@ const REFRESH_TIMING: JobTiming = {
 };
 const refreshJobSchema = z.object({ userId: z.string() });
 
-/** A refresh reads the whole log, so only these changes wait for one. */
-const SHOWN_AT_ONCE: LifterChange['kind'][] = ['opt-in', 'lift-deleted', 'sanction'];
+/** A log of this many sets is ranked in about the time that a delete takes anyway. */
+const SHORT_LOG_SETS = 1000;
 
 const EVERY_FIVE_MINUTES = '*/5 * * * *';
 
@@ -67,7 +68,8 @@ export class EntryRefresher implements OnModuleInit {
     });
   }
 
-  private async markStale(tx: Transaction, { userId, kind }: LifterChange): Promise<void> {
+  private async markStale(tx: Transaction, change: LifterChange): Promise<void> {
+    const { userId } = change;
     const changedAt = this.clock.now();
     const hasJob = await isStale(tx, userId);
     await tx
@@ -75,9 +77,15 @@ export class EntryRefresher implements OnModuleInit {
       .values({ userId, changedAt })
       .onConflictDoUpdate({ target: staleLifters.userId, set: { changedAt } });
 
-    if (SHOWN_AT_ONCE.includes(kind)) await refreshIfStale(tx, userId);
+    if (await showsAtOnce(tx, change)) await refreshIfStale(tx, userId);
     else if (!hasJob) await this.jobs.enqueue(tx, REFRESH_QUEUE, { userId }, REFRESH_TIMING);
   }
+}
+
+/** A refresh reads the whole log, so few changes wait for one. The rest share a job. */
+async function showsAtOnce(orm: Orm, { userId, kind }: LifterChange): Promise<boolean> {
+  if (kind === 'lift-deleted') return !(await hasMoreLiftsThan(orm, userId, SHORT_LOG_SETS));
+  return kind === 'opt-in' || kind === 'sanction';
 }
 
 async function isStale(orm: Orm, userId: string): Promise<boolean> {

@@ -81,6 +81,16 @@ export async function readVideoKeys(orm: Orm, userId: string): Promise<string[]>
   return rows.flatMap((row) => row.videoKey ?? []);
 }
 
+export async function hasMoreLiftsThan(orm: Orm, userId: string, count: number): Promise<boolean> {
+  const beyond = await orm
+    .select({ id: lifts.id })
+    .from(lifts)
+    .where(eq(lifts.userId, userId))
+    .offset(count)
+    .limit(1);
+  return beyond.length > 0;
+}
+
 export function countVideos(orm: Orm, userId: string): Promise<number> {
   return orm.$count(lifts, and(eq(lifts.userId, userId), isNotNull(lifts.videoKey)));
 }

@@ -3,8 +3,9 @@ import { ConflictException, Injectable, NotFoundException } from '@nestjs/common
 import { eq } from 'drizzle-orm';
 
 import { AppleGrants } from '../auth/apple-grants';
-import { users, verifications } from '../auth/auth.tables';
+import { users } from '../auth/auth.tables';
 import { markSessionsDeleted } from '../auth/deleted-sessions';
+import { forgetCode } from '../auth/sign-in-codes';
 import { Database, type Orm } from '../infrastructure/database/database';
 import { Clock } from '../infrastructure/dependencies';
 import { invalidFields } from '../infrastructure/http/refusals';
@@ -65,11 +66,7 @@ export class ProfileService {
       await this.appleGrants.revoke(tx, userId);
       await markSessionsDeleted(tx, userId);
       const [user] = await tx.delete(users).where(eq(users.id, userId)).returning();
-      if (!user) return;
-      // better-auth files an unused code under the address, with no link to the user.
-      await tx
-        .delete(verifications)
-        .where(eq(verifications.identifier, `sign-in-otp-${user.email}`));
+      if (user) await forgetCode(tx, user.email);
     });
   }
 }

@@ -15,6 +15,7 @@ import { PlaybackService } from './playback/playback.service';
 import { SignedUrls } from './playback/signed-urls';
 import { ThumbnailController } from './thumbnail/thumbnail.controller';
 import { ThumbnailService } from './thumbnail/thumbnail.service';
+import { UploadQuota } from './upload/upload-quota';
 import { UploadController } from './upload/upload.controller';
 import { UploadService } from './upload/upload.service';
 
@@ -30,6 +31,7 @@ import { UploadService } from './upload/upload.service';
   providers: [
     VideoStates,
     WorkSweeper,
+    UploadQuota,
     UploadService,
     AnalysisService,
     AnalysisJobs,

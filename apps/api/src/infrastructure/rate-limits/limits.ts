@@ -6,45 +6,20 @@ export interface Limit {
   problem: string;
 }
 
-const TOO_MANY_CODES = 'Too many codes have been asked for.';
-const TOO_MANY_GUESSES = 'Too many codes have been tried.';
-
-export const CODES_PER_ADDRESS: Limit = {
-  name: 'codes-address',
-  uses: 10,
-  hours: 1,
-  problem: TOO_MANY_CODES,
-};
-
-/** A gym shares one address on the internet, so there is room for a whole meet to sign in. */
-export const CODES_PER_NETWORK: Limit = {
-  name: 'codes-network',
-  uses: 500,
-  hours: 1,
-  problem: TOO_MANY_CODES,
-};
-
-/** Asking for fresh codes buys no more guesses: a day's guessing has one chance in 25,000. */
-export const GUESSES_PER_ADDRESS: Limit = {
-  name: 'guesses-address',
-  uses: 40,
-  hours: 24,
-  problem: TOO_MANY_GUESSES,
-};
-
-export const GUESSES_PER_NETWORK: Limit = {
-  name: 'guesses-network',
-  uses: 1000,
-  hours: 1,
-  problem: TOO_MANY_GUESSES,
-};
-
 /** Room for weeks of filming offline, all sent at once. */
 export const UPLOADS_PER_LIFTER: Limit = {
   name: 'uploads',
   uses: 120,
   hours: 1,
   problem: 'Too many videos have been sent.',
+};
+
+/** About 600 sets as the app records them, or 50 of the largest videos. */
+export const UPLOADED_MEGABYTES_PER_LIFTER: Limit = {
+  name: 'uploaded-megabytes',
+  uses: 10 * 1024,
+  hours: 24,
+  problem: "You have sent a day's limit of 10 GB of video.",
 };
 
 /** One import is up to four requests, and the largest file costs the server a few seconds. */

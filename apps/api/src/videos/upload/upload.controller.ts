@@ -4,7 +4,9 @@ import { ApiBody, ApiConsumes, ApiQuery } from '@nestjs/swagger';
 import type { Request, Response } from 'express';
 
 import { UserId } from '../../auth/auth.guard';
+import { OwnConcurrency } from '../../auth/lifter-concurrency';
 import { Answers } from '../../infrastructure/http/open-api';
+import { UPLOADS_AT_ONCE } from '../../infrastructure/rate-limits/concurrencies';
 import { LiftId } from '../../lifts/lift-id';
 import { receiveUpload } from './receive-upload';
 import { UploadService } from './upload.service';
@@ -14,6 +16,7 @@ export class UploadController {
   constructor(private readonly uploads: UploadService) {}
 
   @Post()
+  @OwnConcurrency(UPLOADS_AT_ONCE)
   @ApiConsumes('multipart/form-data')
   @ApiBody({
     schema: {
@@ -29,7 +32,13 @@ export class UploadController {
     @Req() request: Request,
     @Res({ passthrough: true }) response: Response,
   ): Promise<UploadedVideo> {
-    return this.uploads.upload(userId, liftId, (path) => receiveUpload(request, response, path));
+    const saveTo = (path: string): Promise<void> => receiveUpload(request, response, path);
+    return this.uploads.upload(
+      userId,
+      liftId,
+      saveTo,
+      Number(request.get('content-length') ?? Infinity),
+    );
   }
 
   @Delete()
