@@ -3,7 +3,7 @@ import type { Point, Size } from '../geometry';
 import type { Platform } from '../reps/platform';
 import { stepsBetween } from '../series';
 import type { Motion, Trail } from '../tracks';
-import type { FrameStore, TimedFrame } from '../video/frame-store';
+import type { FrameStore } from '../video/frame-store';
 import { shrink, type Picture } from '../video/picture';
 import { roomMoveOf } from './camera';
 import { flowAt, hasTexture, PATCH_REACH, pyramidOf, STILL, type Pyramid } from './optical-flow';
@@ -29,8 +29,8 @@ export async function followPatches(frames: FrameStore, platform: Platform): Pro
   let patches: Patch[] = [];
   let before: Pyramid | undefined;
   let drift = STILL;
-  for await (const frame of eachFrame(frames)) {
-    const after = pyramidOf(shrink(frame, factor));
+  for await (const seconds of eachFrameTime(frames)) {
+    const after = pyramidOf(await frames.withFrameAt(seconds, (frame) => shrink(frame, factor)));
     const { followed, lost } = follow(grid, patches, before ?? after, after);
     const onRoom = followed.filter((patch) => grid.roomCells.has(grid.cellAt(patch)));
     const slide = roomMoveOf(
@@ -45,7 +45,7 @@ export async function followPatches(frames: FrameStore, platform: Platform): Pro
       trail.xs.push(Math.round(factor * x - drift.x));
       trail.ys.push(round(factor * y - drift.y, 1));
     }
-    motion.times.push(frame.seconds);
+    motion.times.push(seconds);
     motion.cameraDrift.push(drift);
     motion.trails.push(...lost.map(({ trail }) => trail).filter(hasMoved));
   }
@@ -54,10 +54,10 @@ export async function followPatches(frames: FrameStore, platform: Platform): Pro
 }
 
 /** A second at a time, so that the work keeps pace with the decoder instead of waiting for its end. */
-async function* eachFrame(frames: FrameStore): AsyncGenerator<TimedFrame> {
+async function* eachFrameTime(frames: FrameStore): AsyncGenerator<number> {
   for (const from of stepsBetween(0, frames.durationSeconds, 1)) {
     for (const seconds of await frames.timesBetween(from, from + 1)) {
-      if (seconds < from + 1) yield frames.frameAt(seconds);
+      if (seconds < from + 1) yield seconds;
     }
   }
 }

@@ -11,6 +11,8 @@ import { UnreadableVideoError } from './unreadable';
 
 export type TimedFrame = Frame & { seconds: number };
 
+type FrameWork<Result> = (frame: TimedFrame) => Promise<Result> | Result;
+
 /** Enough to keep the models' threads fed, and few enough to keep memory flat. */
 const FRAMES_IN_FLIGHT = 4;
 
@@ -23,6 +25,7 @@ export class FrameStore {
   onAdvance?: (share: number) => void;
 
   private readonly times: number[] = [];
+  private readonly spareBuffers: Uint8Array[] = [];
 
   private constructor(
     readonly size: Size,
@@ -39,23 +42,28 @@ export class FrameStore {
     return new FrameStore(keptSize(video), video.durationSeconds, reading, decoder, signal);
   }
 
-  /** The frame nearest to a moment. */
-  async frameAt(seconds: number): Promise<TimedFrame> {
-    return this.read(await this.indexAt(seconds));
+  /** The frame nearest to a moment, for the caller to keep. */
+  frameAt(seconds: number): Promise<TimedFrame> {
+    return this.withFrameAt(seconds, (frame) => ({ ...frame, pixels: frame.pixels.slice() }));
   }
 
   /**
-   * Works on the frames nearest to some moments, several at a time, and gives the results in the
+   * Lends the nearest frame until `work` has ended. A pass over many frames borrows them, since
+   * collecting a fresh half megabyte for each would take a sixth of the analysis's time.
+   */
+  async withFrameAt<Result>(seconds: number, work: FrameWork<Result>): Promise<Result> {
+    return this.lend(await this.indexAt(seconds), work);
+  }
+
+  /**
+   * Lends the frames nearest to some moments, several at a time, and gives the results in the
    * moments' order. A frame that is nearest to two of them gives one result.
    */
-  async mapAt<Result>(
-    moments: number[],
-    work: (frame: TimedFrame) => Promise<Result> | Result,
-  ): Promise<Result[]> {
+  async mapAt<Result>(moments: number[], work: FrameWork<Result>): Promise<Result[]> {
     const results = new Map<number, Promise<Result>>();
     const resultAt = limitAsync(async (seconds: number) => {
       const index = await this.indexAt(seconds);
-      const result = results.get(index) ?? this.read(index).then(work);
+      const result = results.get(index) ?? this.lend(index, work);
       results.set(index, result);
       return [index, await result] as const;
     }, FRAMES_IN_FLIGHT);
@@ -80,10 +88,13 @@ export class FrameStore {
     return gaps.indexOf(Math.min(...gaps));
   }
 
-  private async read(index: number): Promise<TimedFrame> {
-    const pixels = new Uint8Array(this.size.width * this.size.height * 1.5);
+  private async lend<Result>(index: number, work: FrameWork<Result>): Promise<Result> {
+    const { width, height } = this.size;
+    const pixels = this.spareBuffers.pop() ?? new Uint8Array(width * height * 1.5);
     await this.file.read(pixels, 0, pixels.length, index * pixels.length);
-    return { ...this.size, seconds: this.times[index] ?? 0, pixels };
+    const result = await work({ width, height, seconds: this.times[index] ?? 0, pixels });
+    this.spareBuffers.push(pixels);
+    return result;
   }
 
   private async decodePast(seconds: number): Promise<void> {
