@@ -6,4 +6,5 @@ export const clipFiles: ClipFiles = {
   download: async (url, _, signal) =>
     URL.createObjectURL(await (await fetch(url, { signal })).blob()),
   saveToLibrary: (uri) => downloadFile(uri, 'mp4').then(() => 'saved'),
+  erase: () => Promise.resolve(),
 };

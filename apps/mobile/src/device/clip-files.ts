@@ -6,14 +6,17 @@ export interface ClipFiles {
   /** Fetches a clip into the cache, in place of the one before it, and gives its URI. */
   download: (url: string, fileName: string, signal: AbortSignal) => Promise<string>;
   saveToLibrary: (uri: string) => Promise<'saved' | 'denied'>;
+  /** Removes the app's own copy of the last clip. */
+  erase: () => Promise<void>;
 }
 
+const FOLDER = 'clips';
 const WRITE_ONLY = true;
 
 export const clipFiles: ClipFiles = {
   async download(url, fileName, signal) {
-    const folder = new Directory(Paths.cache, 'clips');
-    if (folder.exists) folder.delete();
+    await clipFiles.erase();
+    const folder = new Directory(Paths.cache, FOLDER);
     folder.create();
     const file = await File.downloadFileAsync(url, new File(folder, fileName), { signal });
     return file.uri;
@@ -25,4 +28,11 @@ export const clipFiles: ClipFiles = {
     await Asset.create(uri);
     return 'saved';
   },
+
+  erase: () =>
+    new Promise((resolve) => {
+      const folder = new Directory(Paths.cache, FOLDER);
+      if (folder.exists) folder.delete();
+      resolve();
+    }),
 };

@@ -32,6 +32,7 @@ export async function createTestDevice(changes: Partial<Device> = {}) {
     clipFiles: {
       download: jest.fn(async (url, fileName) => `file:///${fileName}`),
       saveToLibrary: jest.fn(async () => 'saved'),
+      erase: jest.fn(async () => {}),
     },
     appleId: null,
     reportError: jest.fn(),

@@ -1,4 +1,4 @@
-import { playbackUrlSchema, type Lift } from '@chalkline/shared';
+import { clipProgressSchema, playbackUrlSchema, type Lift } from '@chalkline/shared';
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 
@@ -13,7 +13,7 @@ export type Clip =
   | { state: 'ready'; uri: string }
   | { state: 'failed'; error: Error; retry: () => void };
 
-const replySchema = z.union([playbackUrlSchema, z.object({ percent: z.number() })]);
+const replySchema = z.union([playbackUrlSchema, clipProgressSchema]);
 
 const POLL_MS = 500;
 /** A URL expires, and the next download replaces the file, so neither outlasts its screen. */

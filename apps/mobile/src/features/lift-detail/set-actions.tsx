@@ -19,6 +19,8 @@ export function SetActions({ lift }: { lift: LoggedLift }): ReactNode {
   const open = (screen: 'compare' | 'clip' | 'share' | 'edit'): void =>
     router.navigate(`/lifts/${lift.id}/${screen}`);
   const hasVideo = lift.status !== 'logged';
+  const canBeSent =
+    lift.videoKey !== null && !isAwaitingResult(lift) && lift.errorReason !== 'video damaged';
 
   async function askToRemoveVideo(): Promise<void> {
     const isSure = await confirm({
@@ -36,9 +38,7 @@ export function SetActions({ lift }: { lift: LoggedLift }): ReactNode {
         {lift.status === 'analysed' && (
           <Row icon="git-compare" title="Compare with…" onPress={() => open('compare')} />
         )}
-        {lift.videoKey !== null && !isAwaitingResult(lift) && (
-          <Row icon="paper-plane" title="Send video" onPress={() => open('clip')} />
-        )}
+        {canBeSent && <Row icon="paper-plane" title="Send video" onPress={() => open('clip')} />}
         <Row icon="image" title="Share Card" onPress={() => open('share')} />
       </RowGroup>
       <RowGroup>

@@ -15,6 +15,8 @@ import { scoreTone } from '@/theme';
 
 const POLL_MS = 2000;
 
+const NOT_RESCORED = { title: 'We could not score it again', detail: 'The earlier result stands.' };
+
 /** Follows every analysis to its end, wherever the lifter is, and brings them the result. */
 export function AnalysisWatcher(): null {
   usePolling();
@@ -53,9 +55,8 @@ function useResultToasts(): void {
     for (const { id, analysisId } of before.lifts.filter(({ rescoring }) => rescoring)) {
       const lift = now.lifts.find((each) => each.id === id);
       if (!profile || !lift?.analysisId || lift.rescoring) continue;
-      if (lift.analysisId !== analysisId) showResult(lift, profile.unit);
-      else
-        showFailure({ title: 'We could not score it again', detail: 'The earlier result stands.' });
+      if (lift.analysisId === analysisId) showFailure(NOT_RESCORED);
+      else if (pathname !== `/lifts/${id}/analysis`) showResult(lift, profile.unit);
     }
   });
   useEffect(() => log.subscribe((now, before) => onChange(now, before)), [log]);

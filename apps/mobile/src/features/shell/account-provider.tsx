@@ -21,7 +21,7 @@ export function AccountProvider({
   token,
   children,
 }: PropsWithChildren<SignedIn>): ReactNode {
-  const { apiUrl, storage, cache, videoFolder, csvFiles, reportError } = useDevice();
+  const { apiUrl, storage, cache, videoFolder, csvFiles, clipFiles, reportError } = useDevice();
   const { isDeleted, refuse, forget } = useSignInState();
   const [account, setAccount] = useState<Account | 'failed'>();
   const [attempt, setAttempt] = useState(1);
@@ -53,10 +53,10 @@ export function AccountProvider({
   useEffect(() => {
     if (!isDeleted || !(account instanceof Account)) return;
     // The account is gone either way, so a failure here must not keep its lifter signed in.
-    void Promise.all([account.erase(), csvFiles.erase()])
+    void Promise.all([account.erase(), csvFiles.erase(), clipFiles.erase()])
       .catch(reportError)
       .then(() => forget('deleted'));
-  }, [isDeleted, account, csvFiles, reportError, forget]);
+  }, [isDeleted, account, csvFiles, clipFiles, reportError, forget]);
 
   if (account === undefined) return null;
   if (account === 'failed') {
