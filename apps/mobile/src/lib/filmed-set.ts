@@ -1,4 +1,10 @@
-import type { Lift, ScoredReport, SetCheck } from '@chalkline/shared';
+import {
+  faultsOf,
+  type Finding,
+  type Lift,
+  type ScoredReport,
+  type SetCheck,
+} from '@chalkline/shared';
 
 /** An analysed set with its report. */
 export interface FilmedSet {
@@ -19,6 +25,11 @@ export function checkOf(report: ScoredReport, id: string): SetCheck | undefined 
 
 export function outcomeOf(report: ScoredReport, id: string): SetCheck['outcome'] {
   return checkOf(report, id)?.outcome ?? 'unseen';
+}
+
+/** One finding for each rep that had the fault. */
+export function faultsOfCheck({ reps }: ScoredReport, id: string): Finding[] {
+  return reps.flatMap(faultsOf).filter(({ check }) => check === id);
 }
 
 /** Each analyser has its own scale, and the first one's also moved with the camera. */

@@ -1,7 +1,7 @@
 import { formatSet, type Unit } from '@chalkline/shared';
 import { upperFirst } from 'es-toolkit';
 
-import { checkOf, outcomeOf } from './filmed-set';
+import { checkOf, faultsOfCheck } from './filmed-set';
 import type { FocusOutcome, FollowUp } from './focus';
 import { formatDay } from './wording';
 
@@ -22,19 +22,20 @@ const SUBJECTS: Partial<Record<string, string>> = {
 /** Says what became of a cue, and names the set that this one is held against. */
 export function followUpWords(followUp: FollowUp, unit: Unit): { title: string; detail: string } {
   const { check, cue, from } = followUp.focus;
-  const name = checkOf(from.report, check)?.name ?? upperFirst(check);
+  const [fault] = faultsOfCheck(from.report, check);
+  const name = fault?.title ?? checkOf(from.report, check)?.name ?? upperFirst(check);
   const subject = SUBJECTS[check] ?? name.toLowerCase();
   const earlier = `your ${formatSet(from.lift, unit)} of ${formatDay(from.lift.performedAt)}`;
   const against = `Against ${earlier}${figuresOf(followUp)}.`;
   const cueStands = `So the cue from ${earlier} stands: ${cue}`;
-  const isFault = outcomeOf(from.report, check) === 'fault';
+  const still = fault ? 'still there' : 'still borderline';
 
   const words: Record<FocusOutcome, [title: string, detail: string]> = {
     'now-seen': [`This time we could see ${subject}`, `We could not in ${earlier}.`],
-    gone: [`${name}: it is gone`, against],
+    gone: [`${name}: ${fault ? 'it is gone' : 'now sound'}`, against],
     borderline: [`${name}: no longer a clear fault`, against],
-    smaller: [`${name}: less, but ${isFault ? 'still there' : 'still borderline'}`, against],
-    same: [`${name}: ${isFault ? 'still there' : 'still borderline'}`, against],
+    smaller: [`${name}: less, but ${still}`, against],
+    same: [`${name}: ${still}`, against],
     worse: [`${name}: more than last time`, against],
     lighter: [`${name}: too light to tell`, `It looked better, but at much less than ${earlier}.`],
     missed: ['A missed attempt settles nothing', cueStands],

@@ -43,7 +43,7 @@ const MUCH_LIGHTER_SHARE = 0.85;
 const SETS_BEFORE_SECOND_CUE = 3;
 
 /** After these a cue is kept, unless the set shows a fault of its own. */
-const UNSETTLED: FocusOutcome[] = ['borderline', 'lighter', 'missed', 'unseen'];
+const UNSETTLED: FocusOutcome[] = ['lighter', 'missed', 'unseen'];
 
 const CUES_BY_CHECK: Partial<Record<string, Cue[]>> = CUES;
 

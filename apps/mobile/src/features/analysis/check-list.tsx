@@ -3,6 +3,7 @@ import { groupBy, orderBy, partition, sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { Row, RowGroup, Section, Text, type IconName } from '@/components/ui';
+import { faultsOfCheck } from '@/lib/filmed-set';
 import { countOf } from '@/lib/wording';
 import type { Tone } from '@/theme';
 
@@ -23,7 +24,7 @@ export function CheckList({ report }: { report: ScoredReport }): ReactNode {
   return (
     <Section title={showsPoints ? 'Where the points went' : 'Checks'} aside={checksSeen(report)}>
       <RowGroup>
-        {linesOf(report.checks).map(({ pointsLost, ...line }) => (
+        {linesOf(report).map(({ pointsLost, ...line }) => (
           <Row
             key={line.title + line.detail}
             {...line}
@@ -42,12 +43,12 @@ export function CheckList({ report }: { report: ScoredReport }): ReactNode {
   );
 }
 
-function linesOf(checks: SetCheck[]): Line[] {
-  const [unseen, seen] = partition(checks, ({ outcome }) => outcome === 'unseen');
+function linesOf(report: ScoredReport): Line[] {
+  const [unseen, seen] = partition(report.checks, ({ outcome }) => outcome === 'unseen');
   const [sound, doubted] = partition(seen, ({ outcome }) => outcome === 'sound');
   const byRemedy = Object.entries(groupBy(unseen, ({ howToFilm }) => howToFilm ?? ''));
   return [
-    ...orderBy(doubted, ['pointsLost'], ['desc']).map(doubtedLine),
+    ...orderBy(doubted, ['pointsLost'], ['desc']).map((check) => doubtedLine(check, report)),
     ...byRemedy.map(([remedy, group]): Line => ({
       icon: 'eye-off',
       tone: 'neutral',
@@ -59,10 +60,15 @@ function linesOf(checks: SetCheck[]): Line[] {
   ];
 }
 
-function doubtedLine({ name: title, outcome, pointsLost }: SetCheck): Line {
-  return outcome === 'fault'
-    ? { icon: 'alert', tone: 'poor', title, detail: 'A fault', pointsLost }
-    : { icon: 'remove', tone: 'neutral', title, detail: 'Borderline', pointsLost };
+function doubtedLine({ check, name, outcome, pointsLost }: SetCheck, report: ScoredReport): Line {
+  if (outcome !== 'fault')
+    return { icon: 'remove', tone: 'neutral', title: name, detail: 'Borderline', pointsLost };
+  const faults = faultsOfCheck(report, check);
+  const detail =
+    report.reps.length > 1
+      ? `A fault on ${faults.length} of ${report.reps.length} reps`
+      : 'A fault';
+  return { icon: 'alert', tone: 'poor', title: faults[0]?.title ?? name, detail, pointsLost };
 }
 
 function soundLine(checks: SetCheck[]): Line {

@@ -19,6 +19,10 @@ export function aFilmedSet(outcome, { value = 10, weightKg = 140, ...changes } =
       view: 'side',
       detectedReps: 5,
       checks: [{ check, name: 'Back rounding', outcome, unit: '%', error: 2, ...reading }],
+      reps:
+        outcome === 'fault'
+          ? [{ faults: [check], findings: [{ check, title: 'Rounded back' }] }]
+          : [],
       coaching: tips[outcome] ?? [],
       focus: outcome === 'fault' ? { check, cue: FIRST_CUE.cue } : null,
       ...changes,
