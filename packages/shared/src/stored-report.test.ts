@@ -98,3 +98,10 @@ test('a report that names its version is left alone', () => {
 
   expect(upgradeReport(report)).toBe(report);
 });
+
+test("a fault on a missed attempt alone is not the set's", () => {
+  const [rep] = VERSION_1.reps;
+  const missed = { ...rep, completed: false, faults: ['hitch'], findings: [aFinding('hitch', 20)] };
+
+  expect(upgradeReport({ ...VERSION_1, reps: [rep, missed] }).checks[2].outcome).toBe('sound');
+});

@@ -28,6 +28,9 @@ export type StoredReport = Report | Version1Scored | Version1Failed;
 export function upgradeReport(stored: StoredReport): Report {
   if ('analyserVersion' in stored) return stored;
   if (stored.errorReason !== null) return { ...stored, analyserVersion: 1 };
+
+  // Version 1 judged a set on its completed reps, or on its missed attempts where it had none.
+  const judged = stored.reps.filter(({ completed }) => completed || stored.detectedReps === 0);
   return {
     ...stored,
     analyserVersion: 1,
@@ -35,7 +38,7 @@ export function upgradeReport(stored: StoredReport): Report {
     stance: null,
     loadedBar: 'doubtful',
     reps: stored.reps.map(upgradeRep),
-    checks: stored.checks.map((check) => upgradeCheck(check, stored.reps)),
+    checks: stored.checks.map((check) => upgradeCheck(check, judged)),
     coaching: stored.tips.map((text) => upgradeTip(text, stored.focus)),
   };
 }

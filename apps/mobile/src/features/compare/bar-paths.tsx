@@ -15,6 +15,9 @@ const HEIGHT = 136;
 const WIDTH = 128;
 const MARGIN = 8;
 
+/** The earlier path lies beneath and is wider, so that it shows where the two coincide. */
+const LINE_WIDTHS = { outline: 5, accent: 2.5 };
+
 const toPath = line<PathPoint>(
   ([forward]) => forward * HEIGHT,
   ([, up]) => (1 - up) * HEIGHT,
@@ -40,13 +43,13 @@ export function BarPaths({ sides }: { sides: [Side, Side] }): ReactNode {
           >
             <Line x1={-WIDTH / 2} x2={WIDTH / 2} y1={HEIGHT} y2={HEIGHT} stroke={palette.divider} />
             <Line y2={HEIGHT} stroke={palette.outline} strokeDasharray="2 4" />
-            {drawn.map(({ tone, path }) => (
+            {drawn.map(({ colour, path }) => (
               <Path
-                key={tone}
+                key={colour}
                 d={toPath(path) ?? ''}
                 fill="none"
-                stroke={palette[tone]}
-                strokeWidth={3}
+                stroke={palette[colour]}
+                strokeWidth={LINE_WIDTHS[colour]}
                 strokeLinecap="round"
               />
             ))}
@@ -54,9 +57,14 @@ export function BarPaths({ sides }: { sides: [Side, Side] }): ReactNode {
           </Svg>
         </View>
         <View style={styles.key}>
-          {drawn.map(({ tone, lift, rep, path }) => (
-            <View key={tone} accessible style={styles.entry}>
-              <View style={[styles.swatch, { backgroundColor: palette[tone] }]} />
+          {drawn.map(({ colour, lift, rep, path }) => (
+            <View key={colour} accessible style={styles.entry}>
+              <View
+                style={[
+                  styles.swatch,
+                  { height: LINE_WIDTHS[colour], backgroundColor: palette[colour] },
+                ]}
+              />
               <Text variant="smallStrong">
                 {formatDay(lift.performedAt)}, rep {rep.repIndex}
                 {path.length === 0 && ': bar not seen'}
@@ -77,5 +85,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
   key: { flex: 1, gap: space.sm },
   entry: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  swatch: { width: space.lg, height: space.xs, borderRadius: corner.pill },
+  swatch: { width: space.lg, borderRadius: corner.pill },
 });

@@ -38,17 +38,17 @@ export function CompareScreen({ lift, other }: { lift: Lift; other: Lift }): Rea
 
 /** Two sets open on their first reps, and one set on its first and last. */
 function TwoSets({ earlier, later }: { earlier: FilmedSet; later: FilmedSet }): ReactNode {
-  const left = useSide(earlier, 0, 'neutral');
+  const left = useSide(earlier, 0, 'outline');
   const right = useSide(later, earlier.lift.id === later.lift.id ? -1 : 0, 'accent');
   return left && right && <TwoReps left={left} right={right} />;
 }
 
-function useSide(set: FilmedSet, firstIndex: number, tone: Side['tone']): Side | undefined {
+function useSide(set: FilmedSet, firstIndex: number, colour: Side['colour']): Side | undefined {
   const [index, setIndex] = useState(firstIndex);
   const { reps } = set.report;
   const rep = reps.at(index % reps.length);
   const track = useTrack(set.lift).data;
-  return rep && { ...set, rep, track, tone, stepRep: (by) => setIndex(index + by) };
+  return rep && { ...set, rep, track, colour, stepRep: (by) => setIndex(index + by) };
 }
 
 function TwoReps({ left, right }: { left: Side; right: Side }): ReactNode {

@@ -8,14 +8,14 @@ import { SetHeading } from '@/features/analysis/set-heading';
 import { Stage } from '@/features/replay/stage';
 import type { Playback } from '@/features/replay/use-playback';
 import type { FilmedSet } from '@/lib/filmed-set';
-import { space, type Tone } from '@/theme';
+import { space } from '@/theme';
 
 /** One of the two reps that are compared. */
 export interface Side extends FilmedSet {
   rep: RepFeedback;
   track: Track | undefined;
-  /** The colour of its bar path. */
-  tone: Tone;
+  /** Of its bar path. */
+  colour: 'outline' | 'accent';
   stepRep: (by: number) => void;
 }
 

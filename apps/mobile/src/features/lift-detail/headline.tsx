@@ -1,14 +1,14 @@
-import { formatValue, shownWeight, VARIANT_NAMES } from '@chalkline/shared';
+import { formatValue, shownWeight } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Card, Stat, StatRow, Text } from '@/components/ui';
+import { Badge, Card, StatRow, Text } from '@/components/ui';
 import type { LoggedLift } from '@/data/log/logged-lift';
 import { useProfile } from '@/data/profile/use-profile';
 import { PlatesPerSide } from '@/features/lifts/form/plates-per-side';
 import { sendingMark } from '@/features/lifts/marks';
 import { SetStats } from '@/features/lifts/set-stats';
-import { formatWeekday } from '@/lib/wording';
+import { formatWeekday, setDetails } from '@/lib/wording';
 import { space } from '@/theme';
 
 /** What was lifted, and when. */
@@ -22,8 +22,9 @@ export function Headline({ lift }: { lift: LoggedLift }): ReactNode {
           <Text variant="label" ink="accent" style={styles.day}>
             {formatWeekday(lift.performedAt)}
           </Text>
-          {lift.variant !== 'conventional' && <Badge label={VARIANT_NAMES[lift.variant]} />}
-          {lift.warmUp && <Badge label="Warm-up" />}
+          {setDetails(lift).map((detail) => (
+            <Badge key={detail} label={detail} />
+          ))}
           {sending && <Badge {...sending} />}
         </View>
         <Text variant="hero">
@@ -37,7 +38,6 @@ export function Headline({ lift }: { lift: LoggedLift }): ReactNode {
       </View>
       <StatRow>
         <SetStats set={lift} unit={unit} />
-        {lift.rpe !== null && <Stat label="RPE" value={formatValue(lift.rpe)} />}
       </StatRow>
       {lift.status === 'logged' && (
         <Card>
