@@ -2,10 +2,30 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    // The rest of the phone app is tested by Jest, which can load React Native.
-    include: ['{apps/api,apps/mobile/src/lib,packages,dev,bench,test}/**/*.test.ts'],
-    // Many tests wait on real PostgreSQL, ffmpeg or the pose models.
+    // Many tests wait on real PostgreSQL, ffmpeg or the pose models, on a machine that they all share.
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          // The rest of the phone app is tested by Jest, which can load React Native.
+          include: ['{apps/api,apps/mobile/src/lib,packages,dev,bench}/**/*.test.ts'],
+          // These keep no state, and loading each library again for every file is most of their time.
+          isolate: false,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'system',
+          include: ['test/**/*.test.ts'],
+          exclude: ['test/bundles'],
+          globalSetup: 'test/support/global-setup.ts',
+        },
+      },
+      { extends: true, test: { name: 'bundles', include: ['test/bundles/*.test.ts'] } },
+    ],
   },
 });

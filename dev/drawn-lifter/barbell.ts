@@ -9,7 +9,7 @@ export const ALONG_BAR_CM = { innerFace: 68, outerFace: 76, end: 110, stickEnd: 
 /** A circle round the bar. */
 export function ringRound(bar: Place, z: number, radius: number): Ring {
   const corners = radius > 5 ? 48 : 12;
-  return range(corners).map((corner) => step({ ...bar, z }, (360 * corner) / corners, radius));
+  return range(corners).map((corner) => step(bar, (360 * corner) / corners, radius, z));
 }
 
 function rod(bar: Place, from: number, to: number, radius: number, colour: string): Solid[] {

@@ -1,3 +1,4 @@
+import { round } from 'es-toolkit';
 import type { Lifter } from './builds';
 import { STANDING, type FaultDegrees } from './faults';
 import { hitched, planPull, type Pull } from './pull';
@@ -92,8 +93,10 @@ export function deadliftSet(
     const startSeconds = secondsOf(moves);
     moves.push(...rise(lifter, pull, attempt));
     const lockoutSeconds = secondsOf(moves);
+    // Ending the hold on a whole frame lets equal reps share their pictures.
+    const holdSeconds = round(lockoutSeconds + SECONDS.atTop, 1) - lockoutSeconds;
     moves.push(
-      carry(lifter, SECONDS.atTop, () => pull.at(highest)),
+      carry(lifter, holdSeconds, () => pull.at(highest)),
       // Down the way it went up, arriving in the posture that the next pull starts from.
       carry(lifter, SECONDS.lower, (share) => {
         const height = highest * (1 - share);

@@ -43,7 +43,7 @@ const FROM_MIDLINE_CM = { hip: 10, shoulder: 18 };
 
 /** The far end of a bone that also runs sideways, to `z`. */
 function boneEnd(from: Place, degrees: number, length: number, z: number): Place {
-  return { ...step(from, degrees, Math.sqrt(length ** 2 - (z - from.z) ** 2)), z };
+  return step(from, degrees, Math.sqrt(length ** 2 - (z - from.z) ** 2), z);
 }
 
 function standOnLeg(posture: Posture, { build, stance }: Lifter): Leg {

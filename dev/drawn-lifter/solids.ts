@@ -12,10 +12,10 @@ export interface Solid {
 
 /** An oval that lies across a bone which points `degrees` forward of straight up. */
 export function ringAcross(centre: Place, degrees: number, deep: number, wide = deep): Ring {
-  return range(0, 360, 30).map((turn) => ({
-    ...step(centre, degrees + 90, deep * Math.cos(radians(turn))),
-    z: centre.z + wide * Math.sin(radians(turn)),
-  }));
+  return range(0, 360, 30).map((turn) => {
+    const z = centre.z + wide * Math.sin(radians(turn));
+    return step(centre, degrees + 90, deep * Math.cos(radians(turn)), z);
+  });
 }
 
 /** One piece between each ring and the next, so that each can be sorted by its own depth. */

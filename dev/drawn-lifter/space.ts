@@ -7,12 +7,12 @@ export interface Place {
 
 export const radians = (degrees: number): number => (degrees * Math.PI) / 180;
 
-/** The place `length` away, at `degrees` forward of straight up. */
-export function step(from: Place, degrees: number, length: number): Place {
+/** The place `length` away, at `degrees` forward of straight up, as seen from the side. */
+export function step(from: Place, degrees: number, length: number, z = from.z): Place {
   return {
     x: from.x + length * Math.sin(radians(degrees)),
     y: from.y + length * Math.cos(radians(degrees)),
-    z: from.z,
+    z,
   };
 }
 

@@ -1,10 +1,10 @@
-import { afterAll, onTestFinished } from 'vitest';
+import { onTestFinished } from 'vitest';
 
 import { createDeployment } from './deployment';
-import { buildForProduction } from './production-build';
+import { onceARun } from './once-a-run';
+import { buildIn, writeBuild } from './production-build';
 
-export const build = await buildForProduction();
-afterAll(() => build.remove());
+export const build = buildIn(await onceARun('build', writeBuild));
 
 /** A deployment that is removed when the running test ends. */
 export async function aDeployment() {

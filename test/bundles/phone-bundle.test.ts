@@ -10,14 +10,7 @@ import { COLD_BUNDLE_MS } from '../support/wait-for';
 const folder = scratchPath('bundles');
 
 beforeAll(async () => {
-  const command = [
-    'export',
-    '--source-maps',
-    '--no-minify',
-    '--no-bytecode',
-    '--output-dir',
-    folder,
-  ];
+  const command = ['export', '--source-maps', '--output-dir', folder];
   await runExpo(command, { app: PHONE_APP, apiUrl: 'https://api.invalid' });
 }, COLD_BUNDLE_MS);
 
