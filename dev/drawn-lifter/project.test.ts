@@ -5,7 +5,7 @@ import { BUILD_NAMES, DRAWN_FAULTS, projectSet } from './index';
 /** The plate's rise over the first pull, with its own 45 cm as the scale. */
 function plateRiseM({ at, pulls: [{ startSeconds, lockoutSeconds }] }) {
   const [floor, top] = [at(startSeconds).plate, at(lockoutSeconds).plate];
-  return (0.45 * (floor.y - top.y)) / (floor.radius + top.radius);
+  return (0.45 * (floor.y - top.y)) / (floor.halfHeight + top.halfHeight);
 }
 
 test.each([0, 30, -50])('from %i°, the plate rises the distance that is stated', (yawDegrees) => {

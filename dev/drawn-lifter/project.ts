@@ -19,7 +19,7 @@ export interface ProjectedMoment {
   /** The silhouette's edge, at every tenth of the way from the hips to the shoulders. */
   back: Pixel[];
   /** The near plate's outer face: half its height, and half its width. Null for a stick. */
-  plate: (Pixel & { radius: number; halfWidth: number }) | null;
+  plate: (Pixel & { halfHeight: number; halfWidth: number }) | null;
 }
 
 export interface ProjectedSet {
@@ -56,7 +56,7 @@ function plateOf(centre: Place, radiusCm: number, toPixel: ToPixel): ProjectedMo
   const halfSpan = (values: number[]): number => (Math.max(...values) - Math.min(...values)) / 2;
   return {
     ...toPixel(centre),
-    radius: halfSpan(rim.map(({ y }) => y)),
+    halfHeight: halfSpan(rim.map(({ y }) => y)),
     halfWidth: halfSpan(rim.map(({ x }) => x)),
   };
 }

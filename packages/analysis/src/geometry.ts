@@ -4,10 +4,6 @@ export interface Point {
   y: number;
 }
 
-export interface Circle extends Point {
-  radius: number;
-}
-
 export interface Size {
   width: number;
   height: number;

@@ -2,7 +2,6 @@ import { failedReport, type FailureReason, type Report, type Track } from '@chal
 import { timePull } from './bar/time-pull';
 import { buildTrack } from './build-track';
 import type { Fingerprint } from './fingerprint';
-import type { Fingerprint } from './fingerprint';
 import type { ObservedPull, ObservedSet } from './observation';
 import { buildReport } from './report/build-report';
 import type { DecidedRise } from './reps/decide-set';
@@ -58,14 +57,20 @@ export function observeSet(
 
 function observePull({ rise, outcome }: DecidedRise, tracked: PullTracks[]): ObservedPull {
   // Saved tracks have no close pass over a rise that only today's rules take for a pull.
-  const { plate = [], frames = [] } = tracked.find((pull) => overlap(pull, rise)) ?? {};
+  const {
+    plate = [],
+    plateCover = 1,
+    frames = [],
+  } = tracked.find((pull) => overlap(pull, rise)) ?? {};
   const { startSeconds, topSeconds, endSeconds } = timePull(rise, plate);
   return {
     completed: outcome === 'rep',
     startSeconds,
     lockoutSeconds: topSeconds,
     endSeconds,
+    loweringSeconds: rise.comesDown ? rise.endSeconds - rise.leaveSeconds : null,
     frames,
     plate,
+    plateCover,
   };
 }

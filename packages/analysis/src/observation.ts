@@ -1,5 +1,5 @@
 import { TRACK_JOINTS } from '@chalkline/shared';
-import type { Circle, Point, Size } from './geometry';
+import type { Point, Size } from './geometry';
 
 /** In the order that MoveNet gives them. */
 export const JOINT_NAMES = [
@@ -36,11 +36,12 @@ export interface FineFrame extends PoseFrame {
   back: Point[] | null;
 }
 
-export interface PlateFrame extends Circle {
+export interface PlateFrame extends Point {
   seconds: number;
-  /** Of its outline, which an angle narrows. `radius` is the larger of the two. */
+  /** Of its outline, which an angle narrows and tilts. */
   halfWidth: number;
   halfHeight: number;
+  tilt: number;
   /** How far the room has slid across the picture. Take it off to get the bar's own path. */
   cameraDrift: Point;
 }
@@ -66,10 +67,14 @@ export interface ObservedPull extends PullTiming {
   /** Fine poses: a handful of unevenly spaced frames from lift-off into the hold at the top. */
   frames: FineFrame[];
   /**
-   * The near plate in every kept frame from just before lift-off to just after lockout. Empty where
+   * One plate in every kept frame from just before lift-off to just after lockout. Empty where
    * no plate was followed. Its size is as seen: it may not be a full-size plate.
    */
   plate: PlateFrame[];
+  /** How much of the room was hidden where a plate could be: 0 for a bare bar in plain view. */
+  plateCover: number;
+  /** How long the way down took. Null where the clip ends at the top. */
+  loweringSeconds: number | null;
 }
 
 /** All that was seen of one set, with nothing judged yet. */

@@ -1,5 +1,5 @@
 import { median } from '@chalkline/shared';
-import { distance, lerp, type Point } from './geometry';
+import { lerp } from './geometry';
 
 export function maxBy<Item>(
   items: readonly Item[],
@@ -58,12 +58,4 @@ export function nearest<Item extends { seconds: number }>(
 ): Item {
   const gap = ({ seconds }: Item): number => Math.abs(seconds - moment);
   return items.reduce((best, item) => (gap(item) < gap(best) ? item : best));
-}
-
-/** The most points that lie within `radius` of any one of them. */
-export function densestCluster(points: readonly Point[], radius: number): Point[] {
-  const clusters = points.map((point) =>
-    points.filter((other) => distance(point, other) <= radius),
-  );
-  return maxBy(clusters, (cluster) => cluster.length) ?? [];
 }

@@ -31,6 +31,7 @@ export interface PullTracks {
   startSeconds: number;
   topSeconds: number;
   plate: PlateFrame[];
+  plateCover: number;
   frames: FineFrame[];
 }
 

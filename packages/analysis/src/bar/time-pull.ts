@@ -1,30 +1,35 @@
 import type { PlateFrame } from '../observation';
-import { findRises, overlap, type Rise } from '../reps/rises';
+import { secondsAt, type Rise } from '../reps/rises';
 import { during } from '../series';
+import { climbAround, plateHeights } from './climb';
 
 /** The bar settles this soon after the body. Any later creep is a shrug, not the pull. */
-const SETTLING_SECONDS = 0.4;
+export const SETTLING_SECONDS = 0.5;
 
-/** Whatever travels much less than the rise as a whole is not the plate. */
-const MIN_TRAVEL_SHARE = 0.7;
+/** A rise begins once it has some pace. On real pulls, the plate left the floor this much earlier. */
+const GATHERING_SECONDS = 0.15;
 
-/** The plate's own rise during the body's, if it made one. */
-export function plateRise(body: Rise, plate: PlateFrame[]): Rise | undefined {
-  const heights = during(plate, 0, body.topSeconds + SETTLING_SECONDS).map(
-    ({ seconds, y, cameraDrift }) => ({ seconds, height: cameraDrift.y - y }),
+/** A rise timed from rest to rest: by the plate where one was followed, and by the hands otherwise. */
+export function timePull(rise: Rise, plate: PlateFrame[]): Rise {
+  const hasPlate = plate.length > 0;
+  const heights = during(
+    hasPlate ? plateHeights(plate) : rise.climb,
+    0,
+    rise.topSeconds + SETTLING_SECONDS,
   );
-  return findRises(heights, MIN_TRAVEL_SHARE * body.travel).find((rise) => overlap(rise, body));
-}
+  const climb = climbAround(heights, secondsAt(rise, 0.5));
+  if (!climb) return rise;
 
-/** The body's rise, with the way up timed more exactly by the plate where there is one. */
-export function timePull(body: Rise, plate: PlateFrame[]): Rise {
-  const { startSeconds, topSeconds, climb } = plateRise(body, plate) ?? body;
+  // In a grind the body is still straightening after the bar has stopped.
+  const topSeconds = Math.max(climb.top.seconds, rise.topSeconds);
   return {
-    ...body,
-    startSeconds,
+    ...rise,
+    startSeconds: hasPlate
+      ? climb.start.seconds
+      : Math.max(0, rise.startSeconds - GATHERING_SECONDS),
     topSeconds,
-    leaveSeconds: Math.max(topSeconds, body.leaveSeconds),
-    endSeconds: Math.max(topSeconds, body.endSeconds),
-    climb,
+    leaveSeconds: Math.max(topSeconds, rise.leaveSeconds),
+    endSeconds: Math.max(topSeconds, rise.endSeconds),
+    climb: climb.points,
   };
 }

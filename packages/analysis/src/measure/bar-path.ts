@@ -50,7 +50,7 @@ export function barScaleOf(
   if (usable.length === 0) return null;
 
   const travel = median(usable.map(({ plate }) => travelPixels(plate)));
-  const radius = median(usable.flatMap(({ plate }) => plate.map((frame) => frame.radius)));
+  const radius = median(usable.flatMap(({ plate }) => plate.map((frame) => frame.halfHeight)));
   const byPlate = PLATE_RADIUS_CM / radius;
   const byBody = median(usable.map(({ shoulderRiseCm }) => shoulderRiseCm)) / travel;
   const isExact =

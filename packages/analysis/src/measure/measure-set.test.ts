@@ -9,7 +9,7 @@ function aPullWithPlate(change) {
   return measureSet(set).pulls[0];
 }
 
-const shrunk = (plate) => plate.map((frame) => ({ ...frame, radius: frame.radius * 0.6 }));
+const shrunk = (plate) => plate.map((frame) => ({ ...frame, halfHeight: frame.halfHeight * 0.6 }));
 
 test.each(['side', 'angled', 'front'])('the gap between the arms shows the %s view', (view) => {
   expect(measureSet(anObservedSet([{}], { view })).view).toBe(view);

@@ -1,5 +1,5 @@
 import type { Point } from '../geometry';
-import { driftAt, lowerHalf } from '../reps/motion';
+import { driftAt } from '../reps/motion';
 import type { Movement } from '../reps/movement';
 import type { Platform } from '../reps/platform';
 import type { Rise } from '../reps/rises';
@@ -14,12 +14,10 @@ export interface Candidate {
   platform: Platform;
   /** The coarse poses from the start of the rise into the hold at the top. */
   skeletons: Skeleton[];
-  /** Points of the picture that went up with the hands, as they lie near the top. */
-  carried: Point[];
 }
 
 export function candidateOf(
-  { rise, platform, patches, bottom, top }: Movement,
+  { rise, platform, bottom, top }: Movement,
   { coarsePoses, motion }: SparseTracks,
 ): Candidate {
   const drift = driftAt(motion, rise.topSeconds);
@@ -29,6 +27,5 @@ export function candidateOf(
     rise,
     platform: { ...platform, feet: inPicture(platform.feet) },
     skeletons: during(coarsePoses, Math.min(...moments), Math.max(...moments)).map(skeletonOf),
-    carried: lowerHalf(patches).map((patch) => inPicture(patch.top)),
   };
 }

@@ -13,6 +13,7 @@ import { turned } from '../video/orientation';
 import { candidateOf } from './candidate';
 import { findLifter } from './find-lifter';
 import { trackFine } from './fine/track-fine';
+import { measurePlateCover } from './plate/plate-cover';
 import { trackPlate } from './plate/track-plate';
 import { isAnyoneThere } from './presence';
 import { findUprightTurn } from './upright';
@@ -82,14 +83,16 @@ async function trackPulls(
   for (const pull of found) {
     onProgress(pulls.length / found.length);
     const candidate = candidateOf(pull, tracks);
-    const knownPlate = pulls.find(({ plate }) => plate.length > 0)?.plate.at(-1);
+    const knownPlate = pulls.find(({ plate }) => plate.length > 0)?.plate;
     const plate = await trackPlate(footage, candidate, knownPlate);
+    const plateCover = plate.length > 0 ? 1 : await measurePlateCover(footage, candidate);
     const rise = timePull(pull.rise, plate);
     const fine = await trackFine(footage, models, { ...candidate, rise }, facing);
     pulls.push({
       startSeconds: rise.startSeconds,
       topSeconds: rise.topSeconds,
       plate,
+      plateCover,
       frames: fine,
     });
   }

@@ -1,63 +1,85 @@
+import { range } from 'es-toolkit';
 import type { Point } from '../../geometry';
-import { maxBy } from '../../series';
-import type { Picture } from '../../video/picture';
+import { cellAt, type EdgeMap } from './edge-map';
 
-/** A plate's outline: a circle from the side, an upright ellipse from any other angle. */
-export interface Rim extends Point {
+/** A plate's outline: a circle from the side, and an ellipse from anywhere else. */
+export interface Shape {
   halfWidth: number;
+  /** Along the upright line through its centre, which a camera shortens as it does the bar's rise. */
   halfHeight: number;
+  /** How much lower than its centre its right side is, as from a camera that is high and aslant. */
+  tilt: number;
 }
 
+export type Rim = Point & Shape;
+
 const SAMPLES = 48;
-const ANGLES = Array.from({ length: SAMPLES }, (_, index) => (2 * Math.PI * index) / SAMPLES);
+const ANGLES = range(SAMPLES).map((sample) => (2 * Math.PI * sample) / SAMPLES);
 const COSINES = Float64Array.from(ANGLES, Math.cos);
 const SINES = Float64Array.from(ANGLES, Math.sin);
 
-/** An edge is measured this many pixels to each side, so a rim is felt from about that far off. */
-const EDGE_REACH = 2;
-
-/** A step in brightness of this much counts as half an edge. A stronger one adds little. */
-const FAINT_EDGE = 6;
-
-/**
- * How well the picture's edges run along a rim: 1 where they do all the way round, about 0 on
- * clutter or a blank wall. A search calls this thousands of times, so it makes no objects.
- */
-export function rimFit({ width, height, pixels }: Picture, rim: Rim): number {
+/** How well edges run along a rim: near 1 where they do all the way round, and 0 on clutter. */
+export function rimFit(map: EdgeMap, { x, y, halfWidth, halfHeight, tilt }: Rim): number {
   let total = 0;
   for (let sample = 0; sample < SAMPLES; sample++) {
     const cos = COSINES[sample] ?? 0;
     const sin = SINES[sample] ?? 0;
-    const x = (rim.x + rim.halfWidth * cos) | 0;
-    const y = (rim.y + rim.halfHeight * sin) | 0;
-    if (x < EDGE_REACH || x >= width - EDGE_REACH) continue;
-    if (y < EDGE_REACH || y >= height - EDGE_REACH) continue;
+    const cell = cellAt(map, x + halfWidth * cos, y + halfHeight * sin + tilt * cos);
+    if (cell < 0) continue;
 
-    const at = y * width + x;
-    const stepX = (pixels[at + EDGE_REACH] ?? 0) - (pixels[at - EDGE_REACH] ?? 0);
-    const stepY = (pixels[at + EDGE_REACH * width] ?? 0) - (pixels[at - EDGE_REACH * width] ?? 0);
-    const outX = rim.halfHeight * cos;
-    const outY = rim.halfWidth * sin;
-    const across = (stepX * outX + stepY * outY) ** 2;
-    const along = (stepX * outY - stepY * outX) ** 2;
-    total += (across - along) / (across + along + FAINT_EDGE ** 2 * (outX ** 2 + outY ** 2));
+    const outX = halfHeight * cos - tilt * sin;
+    const outY = halfWidth * sin;
+    const agreement =
+      (map.cosines[cell] ?? 0) * (outX * outX - outY * outY) +
+      (map.sines[cell] ?? 0) * 2 * outX * outY;
+    total += agreement / (outX * outX + outY * outY);
   }
   return total / SAMPLES;
 }
 
+export type Merit = (rim: Rim) => number;
+
+const NUDGES = ['y', 'x', 'halfHeight', 'halfWidth', 'tilt'] as const;
+
+/** Tries each step in turn on each of a rim's measures, and keeps those that raise its merit. */
+export function nudged(start: Rim, steps: number[], meritOf: Merit): Rim {
+  const rim = moved(start, 0, 0);
+  let highest = meritOf(rim);
+  for (const step of steps) {
+    for (const measure of NUDGES) {
+      const before = rim[measure];
+      let best = before;
+      for (const value of [before - step, before + step]) {
+        rim[measure] = value;
+        const merit = meritOf(rim);
+        if (merit > highest) [best, highest] = [value, merit];
+      }
+      rim[measure] = best;
+    }
+  }
+  return rim;
+}
+
+export function moved(
+  { x, y, halfWidth, halfHeight, tilt }: Rim,
+  right: number,
+  down: number,
+): Rim {
+  return { x: x + right, y: y + down, halfWidth, halfHeight, tilt };
+}
+
 /** Perspective changes a plate's outline by up to this share as it rises. */
-const MAX_RESHAPE = 0.08;
-const NUDGES = ['x', 'y', 'halfWidth', 'halfHeight'] as const;
+const MAX_RESHAPE = 0.14;
 
-/** Nudges a rim for as long as its fit improves, keeping it close to a given shape. */
-export function snapRim(picture: Picture, start: Rim, shape = start): Rim {
-  const keepsShape = (rim: Rim): boolean =>
-    Math.abs(rim.halfWidth - shape.halfWidth) <= MAX_RESHAPE * shape.halfHeight &&
-    Math.abs(rim.halfHeight - shape.halfHeight) <= MAX_RESHAPE * shape.halfHeight;
-
-  const nudged = NUDGES.flatMap((key) =>
-    [-1.5, -0.5, 0.5, 1.5].map((step) => ({ ...start, [key]: start[key] + step })),
+export function keepsShape(now: Shape, { halfWidth, halfHeight, tilt }: Shape): boolean {
+  const change = Math.hypot(
+    now.halfWidth - halfWidth,
+    now.halfHeight - halfHeight,
+    now.tilt - tilt,
   );
-  const best = maxBy([start, ...nudged.filter(keepsShape)], (rim) => rimFit(picture, rim));
-  return best && best !== start ? snapRim(picture, best, shape) : start;
+  return change <= MAX_RESHAPE * halfHeight;
+}
+
+export function enlarged({ x, y, halfWidth, halfHeight, tilt }: Rim, by: number): Rim {
+  return { x, y, halfWidth: halfWidth * by, halfHeight: halfHeight * by, tilt: tilt * by };
 }
