@@ -57,11 +57,12 @@ async function runSearch(
 ): Promise<FoundPlate | null> {
   const inView = widened(search.area, MARGIN.x * bodyLength, MARGIN.y * bodyLength);
   const cell = Math.max(1, Math.round(bodyLength / BODY_CELLS));
-  async function lookAt(share: number): Promise<Look> {
-    const frame = await frames.frameAt(secondsAt(rise, share));
-    const { seconds } = frame;
-    return { seconds, map: edgeMapOf(frame, inView, cell), drift: drift(seconds) };
-  }
+  const lookAt = (share: number): Promise<Look> =>
+    frames.withFrameAt(secondsAt(rise, share), (frame) => ({
+      seconds: frame.seconds,
+      map: edgeMapOf(frame, inView, cell),
+      drift: drift(frame.seconds),
+    }));
   const middle = await lookAt(HALFWAY);
   const above = await Promise.all(ABOVE.map(lookAt));
   const below = await Promise.all(BELOW.map(lookAt));

@@ -43,7 +43,7 @@ async function plateAmong(...changes) {
   const ovals = changes.map((change) => ({ ...PLATE, ...change }));
   const pictures = climb.map((moment) => frameOf(ovals, moment));
   const frames = {
-    frameAt: async (seconds) => nearest(pictures, seconds),
+    withFrameAt: async (seconds, work) => work(nearest(pictures, seconds)),
     timesBetween: async (from, to) => during(pictures, from, to).map(({ seconds }) => seconds),
   };
   const candidate = {

@@ -53,7 +53,7 @@ async function follow(
     const { rim, seconds: then } = last ?? found;
     const move = expectedMove(then, seconds);
     const inView = widened(areaAhead(rim, move), rim.halfWidth + cell, rim.halfHeight + cell);
-    const map = edgeMapOf(await frames.frameAt(seconds), inView, cell);
+    const map = await frames.withFrameAt(seconds, (frame) => edgeMapOf(frame, inView, cell));
     path.push({ seconds, ...(last ? findAgain(map, last, move) : sightingOf(map, rim)) });
   }
   // A dropped bar falls out of reach of the search.
