@@ -32,7 +32,8 @@ const OUTLINES = [
   { width: 1.03, tilt: 0 },
   ...[0.9, 0.75, 0.6, 0.45].flatMap((width) => [-0.15, 0, 0.15].map((tilt) => ({ width, tilt }))),
 ];
-const NARROW = 0.75;
+/** A plate that covers the body is within about 30° of side-on, so it is wider than this. */
+const NARROW = 0.82;
 
 /** The searches to try in turn. Where an earlier rep showed the plate, a much cheaper one is first. */
 export function searchesFor(lifter: Lifter, known?: Rim): Search[] {
