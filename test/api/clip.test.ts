@@ -50,6 +50,12 @@ describe.each([
     expect(Math.floor((await probeVideo(clip)).durationSeconds)).toBe(4);
   });
 
+  test('opens with a picture, not with a gap', async () => {
+    const clip = await clipOf(await aPlayableLift(), overlay);
+
+    expect((await probeVideo(clip)).startSeconds).toBe(0);
+  });
+
   test('of a rotated video is upright', async () => {
     const video = await turnedQuarter(await aVideo({ size: '160x90', seconds: 0.3 }));
 

@@ -6,7 +6,8 @@ export function writePlainClip(target: string, cut: Cut, signal?: AbortSignal): 
   const ffmpegArguments = [
     ...cutInputArguments(cut),
     ...['-map', '0:V:0', '-c:v', 'copy', '-to', cut.toSeconds.toFixed(3)],
-    ...['-avoid_negative_ts', 'make_zero'],
+    // A player shows black until the first frame, so that frame is put at zero exactly.
+    ...['-bsf:v', 'setts=pts=PTS-STARTPTS:dts=DTS-STARTPTS'],
   ];
   return writeMp4(target, ffmpegArguments, { orientation: cut.video.orientation, signal });
 }
