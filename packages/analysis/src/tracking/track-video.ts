@@ -1,8 +1,9 @@
 import { isVideoTooLong } from '@chalkline/shared';
-import { medianBy } from 'es-toolkit';
+import { limitAsync, medianBy } from 'es-toolkit';
 import { timePull } from '../bar/time-pull';
 import { takeFingerprint } from '../fingerprint/fingerprint';
 import { lerp } from '../geometry';
+import type { PlateFrame } from '../observation';
 import type { Models } from '../pose/models';
 import { facingOf, findPulls } from '../reps/find-reps';
 import { driftAt } from '../reps/motion';
@@ -10,7 +11,7 @@ import type { PullTracks, SparseTracks, Tracks } from '../tracks';
 import { probeVideo, UnreadableVideoError } from '../video';
 import { FrameStore } from '../video/frame-store';
 import { turned } from '../video/orientation';
-import { candidateOf } from './candidate';
+import { candidateOf, type Candidate } from './candidate';
 import { findLifter } from './find-lifter';
 import { trackFine } from './fine/track-fine';
 import { measurePlateCover } from './plate/plate-cover';
@@ -26,6 +27,9 @@ export interface TrackOptions {
 
 /** Roughly the share of the work that the sparse pass takes. */
 const SPARSE_SHARE = 0.6;
+
+/** The second keeps the models busy as the first ends. More would only hold more frames in memory. */
+const PULLS_AT_ONCE = 2;
 
 /** All the pixel work: a sparse pass over the whole clip, then a close one over each pull. */
 export async function trackVideo(
@@ -79,22 +83,30 @@ async function trackPulls(
   const found = findPulls(tracks);
   const facing = facingOf(found);
 
-  const pulls: PullTracks[] = [];
-  for (const pull of found) {
-    onProgress(pulls.length / found.length);
-    const candidate = candidateOf(pull, tracks);
-    const knownPlate = pulls.find(({ plate }) => plate.length > 0)?.plate;
+  // Plates are followed one pull at a time, since the first one found guides the search for the rest.
+  let knownPlate: PlateFrame[] | undefined;
+  const plateOf = limitAsync(async (candidate: Candidate) => {
     const plate = await trackPlate(footage, candidate, knownPlate);
-    const plateCover = plate.length > 0 ? 1 : await measurePlateCover(footage, candidate);
-    const rise = timePull(pull.rise, plate);
-    const fine = await trackFine(footage, models, { ...candidate, rise }, facing);
-    pulls.push({
-      startSeconds: rise.startSeconds,
-      topSeconds: rise.topSeconds,
-      plate,
-      plateCover,
-      frames: fine,
-    });
-  }
-  return pulls;
+    if (plate.length > 0) knownPlate ??= plate;
+    return plate;
+  }, 1);
+  const fineFramesOf = limitAsync(
+    (candidate: Candidate) => trackFine(footage, models, candidate, facing),
+    PULLS_AT_ONCE,
+  );
+
+  // This thread follows the next pull's plate while the models look at this pull.
+  let tracked = 0;
+  return Promise.all(
+    found.map(async (pull) => {
+      const candidate = candidateOf(pull, tracks);
+      const plate = await plateOf(candidate);
+      const plateCover = plate.length > 0 ? 1 : await measurePlateCover(footage, candidate);
+      const rise = timePull(pull.rise, plate);
+      const fine = await fineFramesOf({ ...candidate, rise });
+      onProgress(++tracked / found.length);
+      const { startSeconds, topSeconds } = rise;
+      return { startSeconds, topSeconds, plate, plateCover, frames: fine };
+    }),
+  );
 }
