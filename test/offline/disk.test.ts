@@ -3,7 +3,8 @@ import { pathToFileURL } from 'node:url';
 import { expect, test } from 'vitest';
 
 import { aVideo } from '../support/videos';
-import { aLifterWithPhone, CREATE, server } from './setting';
+import { lostCall } from './connection';
+import { aLifterWithPhone, CREATE, LIST, server } from './setting';
 
 const video = await aVideo();
 
@@ -96,6 +97,40 @@ test('a video that was never saved is swept at the next launch', async () => {
   await phone.restart();
 
   expect(phone.videos.count()).toBe(0);
+});
+
+test('a log that has not changed is not written again', async () => {
+  const { phone } = await aLifterWithPhone();
+  await phone.refresh();
+  const written = [];
+  phone.beforeWrite = (key) => written.push(key);
+
+  await phone.refresh();
+  await phone.data.close();
+
+  expect(written).toEqual([]);
+});
+
+test('a refresh that fails leaves the stored log as it was', async () => {
+  const { phone } = await aLifterWithPhone();
+  const id = await phone.save();
+  await phone.sendAll();
+  phone.connection.next(LIST, lostCall);
+
+  await expect(phone.refresh()).rejects.toThrow();
+  await phone.restart();
+
+  expect(phone.log.lifts).toMatchObject([{ id }]);
+});
+
+test('an analysis that the app drops leaves the disk too', async () => {
+  const { phone } = await aLifterWithPhone();
+  phone.data.queries.setQueryData(['analysis', 'a-lift'], { overall: 80 });
+
+  phone.data.queries.removeQueries({ queryKey: ['analysis'] });
+  await phone.data.close();
+
+  expect([...phone.disk.keys()].join()).not.toContain('analysis');
 });
 
 test('a reply that comes after a wipe writes nothing', async () => {

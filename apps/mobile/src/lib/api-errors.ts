@@ -11,8 +11,12 @@ export function statusOf(error: unknown): number | null {
 
 /** The server's own reason for a failed call, where it gave one. */
 export function refusalOf(error: unknown): Refusal | null {
-  if (!isAxiosError(error)) return null;
-  return refusalSchema.safeParse(error.response?.data).data ?? null;
+  if (!isAxiosError<ArrayBuffer>(error) || !error.response) return null;
+  const { data } = error.response;
+  // A call that asks for bytes gets its refusal as bytes too.
+  const isBytes = error.config?.responseType === 'arraybuffer';
+  const body: unknown = isBytes ? JSON.parse(new TextDecoder().decode(data)) : data;
+  return refusalSchema.safeParse(body).data ?? null;
 }
 
 /** One sentence on a failed call, fit to show a lifter. */

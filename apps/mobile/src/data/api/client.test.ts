@@ -56,3 +56,17 @@ describe("a Wi-Fi network's sign-in page", () => {
     expect(onUnauthorised).not.toHaveBeenCalled();
   });
 });
+
+test.each(['json', 'arraybuffer'])(
+  'a call for %s hears that the account is deleted',
+  async (responseType) => {
+    const { network } = await createTestDevice();
+    network.answerNext('GET /me', 401, { message: 'Deleted.', accountDeleted: true });
+    const onUnauthorised = jest.fn();
+
+    const call = createApi({ baseUrl: network.url, onUnauthorised }).get('/me', { responseType });
+
+    await expect(call).rejects.toThrow();
+    expect(onUnauthorised).toHaveBeenCalledWith('deleted');
+  },
+);
