@@ -29,6 +29,12 @@ const LAYERS = {
     ['auth'],
     ['infrastructure'],
   ],
+  'packages/analysis/src': [
+    ['tracking', 'report', 'clip'],
+    ['pose', 'reps', 'bar', 'checks', 'fingerprint', 'tracks.ts'],
+    ['video', 'measure', 'back', 'body', 'body.ts', 'skeleton.ts'],
+    ['observation.ts', 'series.ts', 'geometry.ts'],
+  ],
 };
 
 /** `target` may not import `from`. */

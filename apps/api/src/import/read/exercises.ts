@@ -13,6 +13,8 @@ export type ExerciseOptions = Pick<ImportQuery, 'variants' | 'choices'>;
 /** A file's exercises in the order that they first appear, each with what it comes in as. */
 export class Exercises {
   private readonly byName = new Map<string, FileExercise>();
+  /** The same few cells come again and again, and reading a name from them is slow. */
+  private readonly byCells = new Map<string, FileExercise>();
 
   constructor(private readonly options: ExerciseOptions) {}
 
@@ -21,6 +23,14 @@ export class Exercises {
   }
 
   of(row: Row): FileExercise {
+    const { exercise, qualifier, kind } = row.header.columns;
+    const cells = [...exercise, ...qualifier, ...kind].map((index) => row.cells[index]).join('\n');
+    const found = this.byCells.get(cells) ?? this.namedBy(row);
+    this.byCells.set(cells, found);
+    return found;
+  }
+
+  private namedBy(row: Row): FileExercise {
     const name = readName(row);
     const key = name.toLowerCase();
     const exercise = this.byName.get(key) ?? this.create(name, row.header.isOwnExport);

@@ -2,7 +2,6 @@ import {
   BODYWEIGHT_RANGE,
   profileFieldsSchema,
   shownWeight,
-  typedWeightSchema,
   type ProfileFields,
   type Unit,
 } from '@chalkline/shared';
@@ -12,6 +11,7 @@ import { z } from 'zod';
 
 import { useAttempt } from '@/components/ui';
 import { showFieldErrors } from '@/lib/field-errors';
+import { typedWeightSchema } from '@/lib/typed-weight';
 
 /** The profile as it is typed: bodyweight is text, in the lifter's unit. */
 interface TypedProfile extends Omit<ProfileFields, 'bodyweightKg'> {

@@ -10,8 +10,6 @@ import {
   repsSchema,
   shownWeight,
   toAsciiDigits,
-  typedNumberSchema,
-  typedWeightSchema,
   type Day,
   type LiftEdit,
   type LiftFields,
@@ -19,6 +17,8 @@ import {
 } from '@chalkline/shared';
 import { clamp, pickBy } from 'es-toolkit';
 import { z } from 'zod';
+
+import { typedNumberSchema, typedWeightSchema } from '@/lib/typed-weight';
 
 /** A set as it is typed. Each text keeps the name of the field that it is read into. */
 export type SetValues = Record<'performedAt' | 'weightKg' | 'reps' | 'note', string> &

@@ -1,9 +1,8 @@
+import { BODYWEIGHT_RANGE, LIFT_WEIGHT_RANGE } from '@chalkline/shared';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { LIFT_WEIGHT_RANGE } from './lift';
-import { BODYWEIGHT_RANGE } from './profile';
-import { typedWeightSchema } from './weight-input';
+import { typedWeightSchema } from './typed-weight';
 
 const read = (text, unit = 'kg', range = LIFT_WEIGHT_RANGE) =>
   typedWeightSchema(range, unit).safeParse(text);
