@@ -1,4 +1,4 @@
-import { localDay, toKg } from '@chalkline/shared';
+import { toKg } from '@chalkline/shared';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
@@ -15,8 +15,11 @@ import {
   sampleVideoPath,
   signUpLifter,
 } from '../support';
+import { fixToday } from '../support/fixed-date';
 
-const daysAgo = (days) => shiftDay(localDay(new Date()), -days);
+const today = '2025-06-11';
+fixToday(today);
+const daysAgo = (days) => shiftDay(today, -days);
 
 /** A lifter whose sets are 140 kg × 5, today and not filmed, unless they say otherwise. */
 async function lifterWith(sets, profile = {}) {

@@ -14,6 +14,11 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
+// React takes a stack and the time for every component. Jest makes each stack 100 deep, and React
+// Native's preset records each call of the clock, which together add a fifth to a screen's test.
+Error.stackTraceLimit = 10;
+performance.now = Date.now;
+
 let complaints: string[] = [];
 
 beforeEach(() => {
