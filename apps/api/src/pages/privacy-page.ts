@@ -14,7 +14,8 @@ across apps, and sells nothing about you. It is run by ${escape(operator.name)}:
 <ul>
 <li><strong>Your account:</strong> e-mail address, display name, unit and, if you give it, bodyweight.
 With Apple sign-in, also Apple's identifier and tokens for you.
-<li><strong>Your sets:</strong> what you log or import, notes included. An imported file is not kept.
+<li><strong>Your sets:</strong> what you log or import, notes included. An imported file is not kept, but each
+imported set's exercise, date, weight and reps stay until you delete your account, so that it is never doubled.
 <li><strong>Your videos:</strong> a copy with no sound or location, the body positions found in it, and its
 scores. The original is deleted once it is scored and copied. A fingerprint of the video, too coarse to
 show you, stops it from verifying a second set. That and the set's date stay until you delete your account.
