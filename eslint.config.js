@@ -32,8 +32,8 @@ const LAYERS = {
   'packages/analysis/src': [
     ['tracking', 'report', 'clip'],
     ['pose', 'reps', 'bar', 'checks', 'fingerprint', 'tracks.ts'],
-    ['video', 'measure', 'back', 'body', 'body.ts', 'skeleton.ts'],
-    ['observation.ts', 'series.ts', 'geometry.ts'],
+    ['video', 'body', 'skeleton.ts'],
+    ['joints.ts', 'observation.ts', 'series.ts', 'geometry.ts'],
   ],
 };
 

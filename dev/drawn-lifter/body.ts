@@ -5,9 +5,10 @@ import { ball, limb, mirrored, ringAcross, tube } from './solids';
 import type { Profile, Ring, Solid } from './solids';
 import { bearing, between, onMidline, step, type Place } from './space';
 
-const LIT = { skin: '#dba47e', sleeve: '#2f7fc4', leggings: '#59626f', shoe: '#f2f2ee' };
+/** One colour from neck to ankle. In two, the model takes a level trunk's legs for scenery. */
+const LIT = { skin: '#dba47e', sleeve: '#2f7fc4', leggings: '#276dab', shoe: '#f2f2ee' };
 /** The far limbs are in shadow. */
-const SHADED = { skin: '#b98461', sleeve: '#1f5c92', leggings: '#3f4650', shoe: '#c3c5c4' };
+const SHADED = { skin: '#b98461', sleeve: '#1f5c92', leggings: '#1f5c92', shoe: '#c3c5c4' };
 type Colours = typeof LIT;
 const SHIRT = '#276dab';
 const HAIR = '#33241c';

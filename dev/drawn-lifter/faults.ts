@@ -25,9 +25,10 @@ const CLEAN_PULL: Record<Stance, Record<Stage, Posture>> = {
 
 /** What each fault changes when it is clear. A hitch is a move of its own, in `deadlift.ts`. */
 const FAULTS = {
-  'rounded-back': { floor: { humpCm: 8 }, shin: { humpCm: 8 }, knee: { humpCm: 8 } },
+  'rounded-back': { floor: { humpCm: 10 }, shin: { humpCm: 10 }, knee: { humpCm: 10 } },
   'early-hip-rise': {
-    shin: { shin: -5, thigh: 20, trunk: 90 },
+    floor: { shin: 18, thigh: 66, trunk: 60 },
+    shin: { shin: -5, thigh: 16, trunk: 84 },
     knee: { shin: -4, thigh: 16, trunk: 70 },
   },
   'squatted-start': {
@@ -51,9 +52,9 @@ const FAULTS = {
     top: { elbowBend: 68 },
   },
   'partial-range': {
-    floor: { shin: 2, thigh: 29, trunk: 49 },
-    shin: { shin: 2, thigh: 25, trunk: 43 },
-    knee: { shin: 2, thigh: 19, trunk: 33 },
+    floor: { shin: 5, thigh: 27, trunk: 47 },
+    shin: { shin: 5, thigh: 23, trunk: 41 },
+    knee: { shin: 4, thigh: 17, trunk: 31 },
   },
 } satisfies Record<string, Partial<Record<Stage, Partial<Posture>>>>;
 

@@ -1,57 +1,84 @@
 import {
   TRACK_JOINTS,
   TRACK_SCALE,
-  type ScoredReport,
   type Track,
   type TrackFrame,
   type TrackPoint,
 } from '@chalkline/shared';
-import { isSeen, middleOf } from './body';
+import { mapValues, union } from 'es-toolkit';
+import { middleOf } from './joints';
+import type { MeasuredSet } from './body/measure-set';
 import type { Point } from './geometry';
-import type { FineFrame, ObservedSet, Pose } from './observation';
+import type { FineFrame, Joint, JointName, ObservedSet, Pose } from './observation';
 
-/** The two models differ a little, so a quick pose this near a close one would only add jitter. */
+type DrawnFrame = Pick<FineFrame, 'seconds' | 'pose' | 'back'>;
+
+/** The two models differ a little, so a coarse pose this near a fine one would only add jitter. */
 const CROWDING_SECONDS = 0.15;
+
+/** No fitted body vouches for a coarse joint, so the model must be surer of it. */
+const MIN_COARSE_CONFIDENCE = 0.45;
 
 const LIMB_JOINTS = ['Shoulder', 'Elbow', 'Wrist', 'Hip', 'Knee', 'Ankle'] as const;
 
-/** What the replay draws: the best pose at each moment, the back's outline and the plate. */
-export function buildTrack(set: ObservedSet, view: ScoredReport['view']): Track {
+/** What the replay draws: the joints that were really seen, the back's outline and the plate. */
+export function buildTrack(set: ObservedSet, measured: MeasuredSet): Track {
   const { width, height } = set.picture;
   const toTrackPoint = ({ x, y }: Point): TrackPoint => [
     Math.round((x / width) * TRACK_SCALE),
     Math.round((y / height) * TRACK_SCALE),
   ];
-  const poses = new Map(bestPoses(set).map((frame) => [frame.seconds, frame]));
+  const poses = new Map(drawnFrames(set, measured).map((frame) => [frame.seconds, frame]));
   const plates = new Map(set.pulls.flatMap((pull) => pull.plate).map((at) => [at.seconds, at]));
 
   function frameAt(seconds: number): TrackFrame {
     const { pose, back } = poses.get(seconds) ?? {};
-    const drawn = pose && view === 'side' ? asOneSide(pose) : pose;
+    const drawn = pose && measured.view === 'side' ? asOneSide(pose) : pose;
     const plate = plates.get(seconds);
     return {
       seconds,
       joints: TRACK_JOINTS.map((name) => drawn?.[name]).map((joint) =>
-        joint && isSeen(joint) ? toTrackPoint(joint) : null,
+        joint && joint.confidence > 0 ? toTrackPoint(joint) : null,
       ),
       backLine: back?.map(toTrackPoint).reverse() ?? null,
       bar: plate ? toTrackPoint(plate) : null,
     };
   }
 
-  const moments = [...new Set([...poses.keys(), ...plates.keys()])].sort((a, b) => a - b);
+  const moments = union([...poses.keys()], [...plates.keys()]).sort((a, b) => a - b);
   return { aspectRatio: width / height, frames: moments.map(frameAt) };
 }
 
-function bestPoses({ frames, pulls }: ObservedSet): Pick<FineFrame, 'seconds' | 'pose' | 'back'>[] {
-  const close = pulls.flatMap((pull) => pull.frames);
-  const quick = frames.filter((frame) =>
-    close.every(({ seconds }) => Math.abs(seconds - frame.seconds) > CROWDING_SECONDS),
-  );
-  return [...close, ...quick.map((frame) => ({ ...frame, back: null }))];
+function drawnFrames({ frames, pulls }: ObservedSet, measured: MeasuredSet): DrawnFrame[] {
+  const postures = measured.pulls.flatMap((pull) => pull.postures);
+  const fine = pulls
+    .flatMap((pull) => pull.frames)
+    .map(({ seconds, pose, back }) => {
+      const { seenJoints = [], known = [] } = postures.find((at) => at.seconds === seconds) ?? {};
+      const showsBack = measured.view !== 'front' && known.includes('shoulder');
+      return {
+        seconds,
+        pose: withoutGuesses(pose, (_, name) => seenJoints.includes(name)),
+        back: showsBack ? back : null,
+      };
+    });
+  const coarse = frames
+    .filter((frame) => fine.every((at) => Math.abs(at.seconds - frame.seconds) > CROWDING_SECONDS))
+    .map(({ seconds, pose }) => ({
+      seconds,
+      pose: withoutGuesses(pose, ({ confidence }) => confidence >= MIN_COARSE_CONFIDENCE),
+      back: null,
+    }));
+  return [...fine, ...coarse];
 }
 
-/** Side-on the far limbs are only guessed at, so one figure is drawn: the one that was measured. */
+function withoutGuesses(pose: Pose, isSeen: (joint: Joint, name: JointName) => boolean): Pose {
+  return mapValues(pose, (joint, name) =>
+    isSeen(joint, name) ? joint : { ...joint, confidence: 0 },
+  );
+}
+
+/** Side-on the far limbs are only guessed at, so one side is drawn. */
 function asOneSide(pose: Pose): Partial<Pose> {
   return Object.fromEntries(LIMB_JOINTS.map((name) => [`left${name}`, middleOf(pose, name)]));
 }

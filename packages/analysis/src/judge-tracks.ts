@@ -1,6 +1,9 @@
 import { failedReport, type FailureReason, type Report, type Track } from '@chalkline/shared';
+import { measureBar } from './bar/measure-bar';
 import { timePull } from './bar/time-pull';
+import { measureSet } from './body/measure-set';
 import { buildTrack } from './build-track';
+import { FITTED_LIMITS, type Limits } from './checks/limits';
 import type { Fingerprint } from './fingerprint';
 import type { ObservedPull, ObservedSet } from './observation';
 import { buildReport } from './report/build-report';
@@ -19,7 +22,10 @@ export interface AnalysisResult {
   fingerprint?: Fingerprint;
 }
 
-export type JudgeOptions = Pick<ObservedSet, 'variant'>;
+export interface JudgeOptions extends Pick<ObservedSet, 'variant'> {
+  /** In place of the fitted ones, to judge a lifter by limits that never saw them. */
+  limits?: Limits;
+}
 
 /** A tenth and a quarter of the way from black to white. A dark gym's lamps are well over both. */
 const HIGHLIGHTS = { hopeless: 39, poor: 70 };
@@ -29,10 +35,10 @@ export function judgeTracks(tracks: Tracks, options: JudgeOptions = {}): Analysi
   const set = observeSet(tracks, options);
   if (typeof set === 'string') return { report: failedReport(set), track: null };
 
-  const report = buildReport(set);
+  const measured = measureSet(set);
   return {
-    report,
-    track: buildTrack(set, report.view),
+    report: buildReport(measured, measureBar(set), options.limits ?? FITTED_LIMITS),
+    track: buildTrack(set, measured),
     uprightTurnDegrees: tracks.uprightTurnDegrees,
     fingerprint: tracks.fingerprint,
   };
@@ -62,13 +68,14 @@ function observePull({ rise, outcome }: DecidedRise, tracked: PullTracks[]): Obs
     plateCover = 1,
     frames = [],
   } = tracked.find((pull) => overlap(pull, rise)) ?? {};
-  const { startSeconds, topSeconds, endSeconds } = timePull(rise, plate);
+  const { startSeconds, topSeconds, endSeconds, climb } = timePull(rise, plate);
   return {
     completed: outcome === 'rep',
     startSeconds,
     lockoutSeconds: topSeconds,
     endSeconds,
     loweringSeconds: rise.comesDown ? rise.endSeconds - rise.leaveSeconds : null,
+    climb,
     frames,
     plate,
     plateCover,

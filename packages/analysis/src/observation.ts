@@ -28,6 +28,10 @@ export interface PoseFrame {
 /** The parts of a pull, in order. */
 export type Phase = 'set-up' | 'lift-off' | 'mid-pull' | 'finish' | 'top';
 
+export function isNearlyStanding({ phase }: { phase: Phase }): boolean {
+  return phase === 'finish' || phase === 'top';
+}
+
 export interface FineFrame extends PoseFrame {
   phase: Phase;
   /** How far the room has slid across the picture. */
@@ -64,6 +68,8 @@ export interface PullTiming {
 }
 
 export interface ObservedPull extends PullTiming {
+  /** The bar's height on the way up, in pixels: by the plate, or else by the hands. */
+  climb: { seconds: number; height: number }[];
   /** Fine poses: a handful of unevenly spaced frames from lift-off into the hold at the top. */
   frames: FineFrame[];
   /**

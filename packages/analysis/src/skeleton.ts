@@ -1,5 +1,5 @@
 import { mean, medianBy } from 'es-toolkit';
-import { middleOf } from './body';
+import { middleOf } from './joints';
 import { distance, toDegrees, type Point } from './geometry';
 import type { Joint, PoseFrame } from './observation';
 

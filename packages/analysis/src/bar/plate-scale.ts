@@ -1,5 +1,5 @@
 import { meanBy, median } from 'es-toolkit';
-import { isSeen } from '../body';
+import { isSeen } from '../joints';
 import { distance } from '../geometry';
 import type { ObservedPull } from '../observation';
 import { during, nearest, quantile } from '../series';

@@ -1,44 +1,69 @@
-import type { MeasuredPull } from '../measure/measure-set';
-import { highest, type Reading } from '../measure/reading';
-import { during } from '../series';
+import { clamp } from 'es-toolkit';
+import type { MeasuredPull } from '../body/measure-set';
+import type { Posture } from '../body/posture';
+import { lerp } from '../geometry';
+import type { Phase } from '../observation';
 import type { Check } from './check';
+import { BELOW_KNEES, highest, posturesIn, TRUNK_AND_LEGS, typical } from './reading';
 
-/** A sound pull brings the bar back towards the lifter by about this much. */
-const NORMAL_SWEEP_CM = 4;
+const WAY_UP: Phase[] = [...BELOW_KNEES, 'finish'];
 
-/**
- * The bar is at the legs where the pull starts or where it ends, whichever is further back. So this
- * catches a bar that swings out, and also one that was set up too far away.
- */
-function driftCm({ bar, startSeconds, lockoutSeconds }: MeasuredPull): Reading | null {
-  const path = during(bar, startSeconds, lockoutSeconds);
-  const [first, last] = [path.at(0), bar.at(-1)];
-  if (!first || !last) return null;
-  const lineCm = Math.min(first.forwardCm, last.forwardCm + NORMAL_SWEEP_CM);
-  return highest(path.map(({ seconds, forwardCm }) => ({ seconds, value: forwardCm - lineCm })));
+/** From the line of the leg's joints to the wrists, with the bar touching the leg. */
+const TOUCHING_CM = 9;
+
+/** A gap that grows by this much after lift-off is a swing, and not the set-up. */
+const SWING_CM = 5;
+
+function withHands(pull: MeasuredPull, phases: Phase[]): Posture[] {
+  return posturesIn(pull, phases, [...TRUNK_AND_LEGS, 'elbow']);
+}
+
+/** From the bar to the legs, at the bar's own height. */
+function gapCm({ wrist, ankle, knee, hip }: Posture): number {
+  const [low, high] = wrist.up < knee.up ? [ankle, knee] : [knee, hip];
+  const share = clamp((wrist.up - low.up) / (high.up - low.up), 0, 1);
+  return wrist.forward - lerp(low.forward, high.forward, share) - TOUCHING_CM;
+}
+
+function describe(pull: MeasuredPull, isMarked: boolean): string {
+  const atStart = typical(withHands(pull, ['lift-off']), gapCm);
+  const widest = highest(withHands(pull, WAY_UP), gapCm);
+  const away = isMarked ? 'well away from your legs' : 'away from your legs';
+  if (!atStart || !widest) return `the bar was ${away}`;
+  return `the bar ${widest.value - atStart.value >= SWING_CM ? 'swung' : 'started'} ${away}`;
 }
 
 export const barDrift: Check = {
   id: 'bar-drift',
-  name: 'Bar drift',
+  name: 'Gap to the bar',
   title: 'Bar away from the legs',
   part: 'bar',
-  views: ['side'],
-  measure: driftCm,
-  unit: ' cm',
-  // A phone tilted by 3° makes a straight path look 3 cm off.
-  limit: 8,
-  error: 3,
-  marked: 16,
-  cost: 28,
+  signals: [
+    {
+      id: 'gap',
+      read: (pull) => typical(withHands(pull, WAY_UP), gapCm),
+      unit: ' cm',
+      error: 3,
+      words: 'from the legs',
+    },
+    {
+      id: 'aheadOfAnkles',
+      read: (pull) => typical(withHands(pull, BELOW_KNEES), ({ wrist }) => wrist.forward),
+      unit: ' cm',
+      error: 2,
+    },
+    {
+      id: 'armSwing',
+      read: (pull) => typical(withHands(pull, BELOW_KNEES), ({ armSwing }) => armSwing),
+      unit: '°',
+      error: 3,
+    },
+  ],
+  showsFromFront: false,
+  notFor: ['trap-bar'],
+  cost: 32,
   subScores: ['movementPattern', 'injuryRisk'],
-  words: {
-    measure: 'out in front',
-    expected: 'a straight path',
-    strength: 'The bar travelled in a tight line.',
-    fault: (figure) => `the bar got ${figure} out in front of its line`,
-    cue: 'Start with the bar over mid-foot, and keep it close with your lats.',
-    drill: 'pause at the knee with the bar touching your legs.',
-    safetyNote: 'The bar was away from your legs, which gives the load more leverage on your back.',
-  },
+  describe,
+  strength: 'You kept the bar close to your legs.',
+  safetyNote: 'The bar was away from your legs, which gives the load more leverage on your back.',
 };

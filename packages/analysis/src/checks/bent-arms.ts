@@ -1,29 +1,29 @@
-import { readingsOf, typical } from '../measure/reading';
-import { during } from '../series';
+import type { MeasuredPull } from '../body/measure-set';
+import type { Posture } from '../body/posture';
 import type { Check } from './check';
+import { posturesIn, typical } from './reading';
+
+const underLoad = (pull: MeasuredPull): Posture[] =>
+  posturesIn(pull, ['lift-off', 'mid-pull', 'finish', 'top'], ['shoulder', 'elbow', 'wrist']);
 
 export const bentArms: Check = {
   id: 'bent-arms',
   name: 'Elbow bend',
   title: 'Bent arms',
   part: 'arms',
-  views: ['side', 'angled'],
-  measure: ({ rising, top, startSeconds, endSeconds }) =>
-    typical(readingsOf(during([...rising, ...top], startSeconds, endSeconds), 'elbowBend')),
-  unit: '°',
-  // The elbow is placed at its point, behind the arm's line, so a straight arm reads up to 25°.
-  limit: 35,
-  error: 7,
-  marked: 55,
-  cost: 26,
+  signals: [
+    {
+      id: 'elbowBend',
+      read: (pull) => typical(underLoad(pull), ({ elbowBend }) => elbowBend),
+      unit: '°',
+      error: 7,
+      words: 'of bend',
+    },
+  ],
+  showsFromFront: false,
+  cost: 30,
   subScores: ['form', 'injuryRisk'],
-  words: {
-    measure: 'bend',
-    expected: 'straight arms',
-    strength: 'Your arms stayed long.',
-    fault: (figure) => `your elbows were bent by about ${figure} as you pulled`,
-    cue: 'Keep your arms long, and take the slack out before you pull.',
-    drill: 'reset at the floor and tense your triceps before each rep.',
-    safetyNote: 'Your elbows were bent under load, which puts the weight on your biceps.',
-  },
+  describe: (_, isMarked) => `you pulled with your elbows ${isMarked ? 'clearly bent' : 'bent'}`,
+  strength: 'Your arms stayed long.',
+  safetyNote: 'Your elbows were bent under load, which puts the weight on your biceps.',
 };

@@ -1,47 +1,53 @@
-import type { Finding, ScoreName } from '@chalkline/shared';
-import type { MeasuredPull } from '../measure/measure-set';
-import type { Reading } from '../measure/reading';
-import type { View } from '../measure/view';
+import type { CheckId, Finding, ScoreName, Variant } from '@chalkline/shared';
+import type { MeasuredPull } from '../body/measure-set';
+import type { Reading } from './reading';
 
 export type SubScore = Exclude<ScoreName, 'overall'>;
 
-/** One fault: how it is measured, where it begins, what it costs and what a coach says of it. */
-export interface Check {
+/** One measurement that speaks for a fault. Higher is worse. */
+export interface Signal {
+  /** Its name in the fitted limits. */
   id: string;
-  /** What is measured, such as "Back rounding". */
+  /** Null where this pull does not show it. */
+  read: (pull: MeasuredPull) => Reading | null;
+  unit: '°' | ' cm';
+  /** How far a reading can be off. */
+  error: number;
+  /** Follows the value and its unit, as in "6 cm of curve". Left out where no lifter needs it. */
+  words?: string;
+}
+
+/** One fault: what shows it, what it costs, and what a coach says of it. */
+export interface Check {
+  id: CheckId;
+  /** What the first signal measures, such as "Back rounding". */
   name: string;
   /** The fault, such as "Rounded back". */
   title: string;
   part: Finding['part'];
-  /** The camera angles that can show it. */
-  views: readonly View[];
-  /** Higher is worse. Null where this pull does not show it. */
-  measure: (pull: MeasuredPull) => Reading | null;
-  unit: string;
-  /** A reading past this is a fault. */
-  limit: number;
-  /** How far a reading can be off. Points begin to go this far before the limit. */
-  error: number;
-  /** A reading that no coach would miss. */
-  marked: number;
+  /** Without the first, the check is not seen. The others support it. */
+  signals: [Signal, ...Signal[]];
+  /** Most faults lie ahead of or behind the lifter, where a camera in front cannot see them. */
+  showsFromFront: boolean;
+  /** The share of the severity that a camera in front would put in doubt, if not the usual. */
+  doubtFromFront?: number;
+  /** The lifts in which this is no fault. */
+  notFor?: Variant[];
+  /** The lifts that rightly come closer to it, and by how much severity. */
+  leeway?: Partial<Record<Variant, number>>;
   /** The points that a marked fault takes from an otherwise clean rep. */
   cost: number;
-  subScores: readonly SubScore[];
-  words: CheckWords;
-}
-
-export interface CheckWords {
-  /** Follows a figure, as in "12% curve". */
-  measure: string;
-  /** Follows "expected", as in "expected a flat back". */
-  expected: string;
-  /** Left out where merely avoiding the fault is nothing to praise. */
-  strength?: string;
-  /** What was seen, given its figure. It starts in lower case and has no full stop. */
-  fault: (figure: string) => string;
-  cue: string;
-  /** Follows "Drill:". */
-  drill: string;
+  subScores: SubScore[];
+  /** What was seen. It starts in lower case and has no full stop. */
+  describe: (pull: MeasuredPull, isMarked: boolean) => string;
+  /** Opposite faults share theirs, which is then earned only by avoiding both. */
+  strength: string;
   /** Says what was seen. It never predicts an injury. */
   safetyNote?: string;
 }
+
+/** The lifts that are not meant to start on the floor. */
+export const OFF_THE_FLOOR: Variant[] = ['romanian', 'block'];
+
+export const GOOD_START = 'You started with your hips at a good height.';
+export const GOOD_FINISH = 'You finished tall, with hips and knees locked.';

@@ -1,53 +1,58 @@
-import type { MeasuredPull } from '../measure/measure-set';
-import type { Posture } from '../measure/posture';
-import { typical, worstOf, type Reading } from '../measure/reading';
+import { maxBy } from 'es-toolkit';
+import type { MeasuredPull } from '../body/measure-set';
+import type { Posture } from '../body/posture';
 import type { Check } from './check';
+import { BELOW_KNEES, posturesIn, TRUNK, TRUNK_AND_LEGS, typical, type Reading } from './reading';
 
-/** How far the hips have gained on the shoulders. Shoulders still coming down are not a gain. */
-function gainBetween(start: Posture, now: Posture): Reading | null {
-  if (start.hipsOverShouldersCm === null || start.shoulderHeightCm === null) return null;
-  if (now.hipsOverShouldersCm === null || now.shoulderHeightCm === null) return null;
-  const gain = now.hipsOverShouldersCm - start.hipsOverShouldersCm;
-  const shoulderDrop = Math.max(0, start.shoulderHeightCm - now.shoulderHeightCm);
-  return { value: gain - shoulderDrop, seconds: now.seconds };
+/** Shoulders that are still coming down are part of setting up, and no gain for the hips. */
+function gainBetween(start: Posture, now: Posture): number {
+  return now.hip.up - start.hip.up - Math.abs(now.shoulder.up - start.shoulder.up);
 }
 
-/** The hips often go before the bar does, so any moment of the set-up may be the true start. */
-function greatestGain(postures: Posture[], liftOffSeconds: number): Reading | null {
-  const liftOff = postures.findIndex(({ seconds }) => seconds >= liftOffSeconds);
-  const gains = postures
-    .slice(0, liftOff + 1)
-    .flatMap((start, index) => postures.slice(index + 1).map((now) => gainBetween(start, now)));
-  return worstOf(...gains);
+/** The hips often go before the bar does, so any earlier frame may be the true start. */
+function hipLeadCm(pull: MeasuredPull): Reading | null {
+  const postures = posturesIn(pull, ['set-up', ...BELOW_KNEES], TRUNK);
+  const gains = posturesIn(pull, BELOW_KNEES, TRUNK).flatMap((now) =>
+    postures
+      .filter(({ seconds }) => seconds < now.seconds)
+      .map((start) => ({ value: Math.max(0, gainBetween(start, now)), seconds: now.seconds })),
+  );
+  return maxBy(gains, ({ value }) => value) ?? null;
 }
 
-/** The two looks use different models, which seldom misplace the hip in the same frame. */
-function hipLeadCm({ rising, timeline, startSeconds }: MeasuredPull): Reading | null {
-  return typical([rising, timeline].flatMap((look) => greatestGain(look, startSeconds) ?? []));
-}
+const midPull = (pull: MeasuredPull): Posture[] => posturesIn(pull, ['mid-pull'], TRUNK_AND_LEGS);
 
 export const earlyHipRise: Check = {
   id: 'early-hip-rise',
   name: 'Hip rise',
   title: 'Hips rising early',
   part: 'trunk',
-  views: ['side', 'angled'],
-  measure: hipLeadCm,
-  unit: ' cm',
-  // In a sound pull the hips lead by a few centimetres as the load comes on. By 8 the trunk has
-  // tipped about 10°.
-  limit: 8,
-  error: 3,
-  marked: 19,
-  cost: 30,
+  // Many good lifters sink and rise before they pull. It is a fault if it leaves the legs spent.
+  signals: [
+    { id: 'hipLead', read: hipLeadCm, unit: ' cm', error: 3, words: 'gained by the hips' },
+    {
+      id: 'kneeAngle',
+      read: (pull) => typical(midPull(pull), ({ kneeBend }) => 180 - kneeBend),
+      unit: '°',
+      error: 6,
+      words: 'at the knees by mid-pull',
+    },
+    {
+      id: 'shouldersAheadOfBar',
+      read: (pull) =>
+        typical(
+          posturesIn(pull, BELOW_KNEES, TRUNK),
+          (at) => at.shoulder.forward - at.wrist.forward,
+        ),
+      unit: ' cm',
+      error: 3,
+    },
+  ],
+  showsFromFront: true,
+  notFor: ['romanian'],
+  cost: 34,
   subScores: ['movementPattern', 'injuryRisk'],
-  words: {
-    measure: 'ahead of the shoulders',
-    expected: 'both to rise together',
-    strength: 'Your chest came up without your hips shooting ahead.',
-    fault: (figure) => `your hips rose ${figure} before your shoulders followed`,
-    cue: 'Push the floor away, and lift your chest with your hips.',
-    drill: 'pause for two seconds just off the floor.',
-    safetyNote: 'Your legs straightened early, which left more of the lift to your back.',
-  },
+  describe: (_, isMarked) => `your hips ${isMarked ? 'shot up' : 'rose'} before your chest did`,
+  strength: 'Your hips and chest rose together.',
+  safetyNote: 'Your legs straightened early, which left more of the lift to your back.',
 };

@@ -1,3 +1,4 @@
+import type { Variant } from '@chalkline/shared';
 import { barDrift } from './bar-drift';
 import { bentArms } from './bent-arms';
 import type { Check } from './check';
@@ -8,19 +9,22 @@ import { partialRange } from './partial-range';
 import { roundedBack } from './rounded-back';
 import { softLockout } from './soft-lockout';
 import { squattedStart } from './squatted-start';
+import { stiffLeggedStart } from './stiff-legged-start';
 
-/** In the order that a coach looks at them, which also settles ties. */
-export const CHECKS: readonly Check[] = [
+/** In the order that a coach would look at them. */
+export const CHECKS: Check[] = [
   roundedBack,
   earlyHipRise,
   barDrift,
   softLockout,
   leanBack,
+  stiffLeggedStart,
+  squattedStart,
   hitch,
   bentArms,
-  squattedStart,
   partialRange,
 ];
 
-/** The back and the hips. A set in which either went unjudged is only partly seen. */
-export const ESSENTIAL_CHECKS: readonly Check[] = [roundedBack, earlyHipRise];
+export function checksFor(variant: Variant): Check[] {
+  return CHECKS.filter(({ notFor }) => !notFor?.includes(variant));
+}

@@ -1,27 +1,43 @@
-import { highest, readingsOf } from '../measure/reading';
-import type { Check } from './check';
+import type { MeasuredPull } from '../body/measure-set';
+import type { Posture } from '../body/posture';
+import { GOOD_FINISH, type Check } from './check';
+import { highest, posturesIn, TRUNK_AND_LEGS } from './reading';
+
+/** With the head out of the picture, the model misplaces the shoulders. */
+const atTop = (pull: MeasuredPull): Posture[] =>
+  pull.completed ? posturesIn(pull, ['top'], [...TRUNK_AND_LEGS, 'ear']) : [];
 
 export const leanBack: Check = {
   id: 'lean-back',
   name: 'Lean at the top',
   title: 'Leaning back',
   part: 'trunk',
-  views: ['side', 'angled'],
-  measure: ({ completed, top }) => (completed ? highest(readingsOf(top, 'leanBack')) : null),
-  unit: '°',
-  // Balancing a bar in front takes up to about 10°. Leans made on purpose read 20 to 35°.
-  limit: 15,
-  error: 6,
-  marked: 26,
-  cost: 28,
+  signals: [
+    {
+      id: 'trunkBack',
+      read: (pull) => highest(atTop(pull), ({ trunkSlope }) => -trunkSlope),
+      unit: '°',
+      error: 4,
+      words: 'past upright',
+    },
+    // Hips behind a plate are guessed to be straight, which hides a lean. The head still shows it.
+    {
+      id: 'headBehind',
+      read: (pull) => highest(atTop(pull), ({ ear }) => -ear.forward),
+      unit: ' cm',
+      error: 4,
+    },
+    {
+      id: 'faceUp',
+      read: (pull) => highest(atTop(pull), ({ faceSlope }) => -faceSlope),
+      unit: '°',
+      error: 10,
+    },
+  ],
+  showsFromFront: false,
+  cost: 32,
   subScores: ['form', 'injuryRisk'],
-  words: {
-    measure: 'past straight',
-    expected: 'an upright finish',
-    fault: (figure) => `you leaned back ${figure} past straight at the top`,
-    cue: 'Finish by squeezing your glutes, with your ribs down.',
-    drill: 'hold each lockout for three seconds, shoulders over hips.',
-    safetyNote:
-      'You arched backwards while holding the load. The lift is over once you are upright.',
-  },
+  describe: (_, isMarked) => `you leaned ${isMarked ? 'well back' : 'back'} at the top`,
+  strength: GOOD_FINISH,
+  safetyNote: 'You arched backwards while holding the load. The lift is over once you are upright.',
 };

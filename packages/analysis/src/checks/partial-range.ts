@@ -1,34 +1,41 @@
-import type { MeasuredPull } from '../measure/measure-set';
-import type { Reading } from '../measure/reading';
-import { BODY_CM, FULL_PULL_CM } from '../measure/scale';
-import type { Check } from './check';
+import { minBy } from 'es-toolkit';
+import type { MeasuredPull } from '../body/measure-set';
+import { MIN_FRAMES } from '../body/posture';
+import { OFF_THE_FLOOR, type Check } from './check';
+import { posturesIn, TRUNK_AND_LEGS, type Reading } from './reading';
 
-function shortfallCm({ startSeconds, shoulderRiseCm, standing }: MeasuredPull): Reading | null {
-  if (shoulderRiseCm === null || !standing) return null;
-  const riseCm = (shoulderRiseCm / standing.ankleToShoulderCm) * BODY_CM.ankleToShoulder;
-  return { value: FULL_PULL_CM - riseCm, seconds: startSeconds };
+/** How far above the ankles the wrists are, holding a bar whose full-size plates are on the floor. */
+const WRISTS_AT_FLOOR_CM = 22;
+
+function startHeightCm(pull: MeasuredPull): Reading | null {
+  const postures = posturesIn(pull, ['set-up', 'lift-off'], TRUNK_AND_LEGS);
+  const bottom = minBy(postures, ({ wrist }) => wrist.up);
+  if (!bottom || postures.length < MIN_FRAMES) return null;
+  return { value: bottom.wrist.up - WRISTS_AT_FLOOR_CM, seconds: bottom.seconds };
 }
 
 export const partialRange: Check = {
   id: 'partial-range',
-  name: 'Missing range',
+  name: 'Start above the floor',
   title: 'Short range',
   part: 'bar',
-  views: ['side', 'angled'],
-  measure: shortfallCm,
-  unit: ' cm',
-  // A wide sumo stance and long arms rightly take up to about 12 cm off the pull.
-  limit: 17,
-  error: 5,
-  marked: 24,
-  cost: 28,
+  signals: [
+    {
+      id: 'startHeight',
+      read: startHeightCm,
+      unit: ' cm',
+      error: 8,
+      words: 'above the floor',
+    },
+  ],
+  showsFromFront: true,
+  // A height shows as well from any side.
+  doubtFromFront: 0,
+  notFor: OFF_THE_FLOOR,
+  // Its high handles are about 10 cm above a bar's.
+  leeway: { 'trap-bar': 0.4 },
+  cost: 32,
   subScores: ['rangeOfMotion'],
-  words: {
-    measure: 'short',
-    expected: 'a start from the floor',
-    strength: 'You pulled from a good depth.',
-    fault: (figure) => `the pull was about ${figure} shorter than one from the floor`,
-    cue: 'Take the plates to the floor, unless you mean to pull Romanian or from blocks.',
-    drill: 'dead-stop reps, letting the bar settle each time.',
-  },
+  describe: (_, isMarked) => `the pull began ${isMarked ? 'far' : 'well'} above the floor`,
+  strength: 'You pulled through the full range.',
 };

@@ -1,27 +1,63 @@
-import { highest, readingsOf } from '../measure/reading';
+import type { MeasuredPull } from '../body/measure-set';
+import type { Phase } from '../observation';
 import type { Check } from './check';
+import { BELOW_KNEES, posturesIn, TRUNK, typical, type Reading } from './reading';
+
+/** A back that gains this much curve after lift-off gave way under the load. */
+const GAVE_WAY_CM = 2;
+
+/** Many lifters crane their neck over a rounded back, so a head higher than this says no more. */
+const HEAD_UP_DEGREES = -20;
+
+function bulgeIn(pull: MeasuredPull, phases: Phase[]): Reading | null {
+  return typical(posturesIn(pull, phases, TRUNK), ({ back }) => back?.bulgeCm);
+}
+
+function describe(pull: MeasuredPull, isMarked: boolean): string {
+  const [atStart, later] = BELOW_KNEES.map((phase) => bulgeIn(pull, [phase]));
+  const rounded = isMarked ? 'clearly rounded' : 'rounded';
+  if (!atStart || !later) return `your back was ${rounded} as you pulled`;
+  return later.value - atStart.value >= GAVE_WAY_CM
+    ? `your back gave way as the bar left the floor, and was ${rounded} by the knees`
+    : `your back was ${rounded} from the start of the pull`;
+}
 
 export const roundedBack: Check = {
   id: 'rounded-back',
   name: 'Back rounding',
   title: 'Rounded back',
   part: 'back',
-  views: ['side'],
-  measure: ({ rising }) => highest(readingsOf(rising, 'backBulge')),
-  unit: '%',
-  // Muscle and a shirt give a flat back up to 4%. Backs rounded on purpose read 8 to 12%.
-  limit: 7,
-  error: 3,
-  marked: 10,
-  cost: 34,
+  // A hood or an angle can hide the curve, so it is never the only witness.
+  signals: [
+    {
+      id: 'bulge',
+      read: (pull) => bulgeIn(pull, BELOW_KNEES),
+      unit: ' cm',
+      error: 1,
+      words: 'of curve',
+    },
+    {
+      id: 'hump',
+      read: (pull) => typical(posturesIn(pull, BELOW_KNEES, TRUNK), ({ back }) => back?.humpCm),
+      unit: ' cm',
+      error: 2,
+    },
+    {
+      id: 'headDrop',
+      read: (pull) =>
+        typical(posturesIn(pull, BELOW_KNEES, [...TRUNK, 'ear']), ({ headDrop }) =>
+          Math.max(headDrop, HEAD_UP_DEGREES),
+        ),
+      unit: '°',
+      error: 12,
+    },
+  ],
+  showsFromFront: false,
+  // An angle already hides part of the curve.
+  doubtFromFront: 0,
+  cost: 36,
   subScores: ['form', 'injuryRisk'],
-  words: {
-    measure: 'curve',
-    expected: 'a flat back',
-    strength: 'Your back stayed flat through the pull.',
-    fault: (figure) => `your back rounded, curving out by ${figure} of its length`,
-    cue: 'Brace and set your back before the bar moves.',
-    drill: 'lighter pulls, three seconds up and three down.',
-    safetyNote: 'Your back was rounded under load. If you cannot hold it flat, go lighter.',
-  },
+  describe,
+  strength: 'Your back stayed flat through the pull.',
+  safetyNote: 'Your back was rounded under load. If you cannot hold it flat, go lighter.',
 };

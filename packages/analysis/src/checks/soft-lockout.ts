@@ -1,38 +1,43 @@
-import type { MeasuredPull } from '../measure/measure-set';
-import { lowest, readingsOf, worstOf, type Reading } from '../measure/reading';
-import type { Check } from './check';
+import type { MeasuredPull } from '../body/measure-set';
+import type { Posture } from '../body/posture';
+import { GOOD_FINISH, type Check } from './check';
+import { lowest, posturesIn, TRUNK_AND_LEGS } from './reading';
 
-/** A video that ends sooner than this after the bar is up may have cut off the finish. */
-const FINISH_SECONDS = 0.4;
-
-/** The bend left in the hips or the knees, each at its straightest. */
-function bendLeft({ top, lockoutSeconds, endSeconds }: MeasuredPull): Reading | null {
-  if (endSeconds - lockoutSeconds < FINISH_SECONDS) return null;
-  const hips = lowest(readingsOf(top, 'hipBend'));
-  const knees = lowest(readingsOf(top, 'kneeBend'));
-  return hips && knees && worstOf(hips, knees);
-}
+const atTop = (pull: MeasuredPull): Posture[] =>
+  pull.completed ? posturesIn(pull, ['top'], TRUNK_AND_LEGS) : [];
 
 export const softLockout: Check = {
   id: 'soft-lockout',
   name: 'Bend at lockout',
   title: 'Soft lockout',
   part: 'legs',
-  views: ['side', 'angled'],
-  measure: bendLeft,
-  unit: '°',
-  // Joints are placed on the surface of the body, so a full lockout reads up to about 20°.
-  limit: 26,
-  error: 6,
-  marked: 45,
-  cost: 30,
+  // Each is taken at its straightest.
+  signals: [
+    {
+      id: 'hipBend',
+      read: (pull) => lowest(atTop(pull), ({ hipBend }) => hipBend),
+      unit: '°',
+      error: 6,
+      words: 'of bend in the hips',
+    },
+    {
+      id: 'kneeBend',
+      read: (pull) => lowest(atTop(pull), ({ kneeBend }) => kneeBend),
+      unit: '°',
+      error: 6,
+      words: 'in the knees',
+    },
+    // A plate often hides the hips here, but never the head.
+    {
+      id: 'headAhead',
+      read: (pull) => lowest(atTop(pull), ({ ear }) => ear.forward),
+      unit: ' cm',
+      error: 4,
+    },
+  ],
+  showsFromFront: false,
+  cost: 34,
   subScores: ['rangeOfMotion'],
-  words: {
-    measure: 'short of straight',
-    expected: 'hips and knees locked',
-    strength: 'You locked out your hips and knees.',
-    fault: (figure) => `your hips or knees stopped ${figure} short of straight`,
-    cue: 'Drive your hips through, lock your knees and stand tall.',
-    drill: 'block pulls from just below the knee.',
-  },
+  describe: (_, isMarked) => `you stopped ${isMarked ? 'well short' : 'short'} of standing tall`,
+  strength: GOOD_FINISH,
 };

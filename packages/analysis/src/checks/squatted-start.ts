@@ -1,46 +1,43 @@
-import { mean } from '@chalkline/shared';
-import type { MeasuredPull } from '../measure/measure-set';
-import { readingsOf, typical, type Reading } from '../measure/reading';
-import { BODY_CM, FULL_PULL_CM } from '../measure/scale';
-import { nearestTo } from '../series';
-import type { Check } from './check';
+import type { MeasuredPull } from '../body/measure-set';
+import type { Posture } from '../body/posture';
+import { GOOD_START, OFF_THE_FLOOR, type Check } from './check';
+import { posturesIn, TRUNK_AND_LEGS, typical } from './reading';
 
-/**
- * The plate hides the knees at the floor, so depth is read in two other ways and averaged: from the
- * hips' own height, and from the trunk, which must stand up as the hips sink with the arms straight.
- */
-function hipDropCm({ startSeconds, rising, standing }: MeasuredPull): Reading | null {
-  const liftOff = nearestTo(rising, startSeconds, 2);
-  const hips = typical(readingsOf(liftOff, 'hipHeightCm'));
-  const slope = typical(readingsOf(liftOff, 'hipsOverShouldersCm'));
-  if (!hips || !slope || !standing) return null;
-
-  const shareOfHeight = (hips.value - standing.ankleHeightCm) / standing.ankleToShoulderCm;
-  const byHips = shareOfHeight * BODY_CM.ankleToShoulder;
-  const byTrunk = BODY_CM.ankleToShoulder - FULL_PULL_CM + slope.value;
-  return { value: BODY_CM.leg - mean([byHips, byTrunk]), seconds: startSeconds };
-}
+const liftOff = (pull: MeasuredPull): Posture[] => posturesIn(pull, ['lift-off'], TRUNK_AND_LEGS);
 
 export const squattedStart: Check = {
   id: 'squatted-start',
-  name: 'Start depth',
+  name: 'Knee bend at the start',
   title: 'Squatted start',
   part: 'legs',
-  views: ['side', 'angled'],
-  measure: hipDropCm,
-  unit: ' cm',
-  // Sumo and trap-bar pulls rightly start up to about 33 cm down. At 43 the thighs are level.
-  limit: 40,
-  error: 5,
-  marked: 46,
-  cost: 26,
-  subScores: ['movementPattern'],
-  words: {
-    measure: 'below standing',
-    expected: 'hips above the knees',
-    strength: 'You started from a hinge, not a squat.',
-    fault: (figure) => `you started in a squat, with your hips ${figure} below standing height`,
-    cue: 'Start with your hips higher and your shins more upright.',
-    drill: 'Romanian deadlifts, to learn the hinge.',
-  },
+  signals: [
+    {
+      id: 'kneeBend',
+      read: (pull) => typical(liftOff(pull), ({ kneeBend }) => kneeBend),
+      unit: '°',
+      error: 6,
+      words: 'of knee bend',
+    },
+    {
+      id: 'shinSlope',
+      read: (pull) => typical(liftOff(pull), ({ shinSlope }) => shinSlope),
+      unit: '°',
+      error: 4,
+      words: 'of forward lean in the shins',
+    },
+    {
+      id: 'trunkRise',
+      read: (pull) => typical(liftOff(pull), ({ trunkSlope }) => 90 - trunkSlope),
+      unit: '°',
+      error: 5,
+    },
+  ],
+  showsFromFront: false,
+  notFor: [...OFF_THE_FLOOR, 'trap-bar'],
+  leeway: { sumo: 0.7, deficit: 0.4 },
+  cost: 30,
+  subScores: ['form', 'movementPattern'],
+  describe: (_, isMarked) =>
+    `you started ${isMarked ? 'in a squat' : 'too low'}, with your hips down and your knees forward`,
+  strength: GOOD_START,
 };

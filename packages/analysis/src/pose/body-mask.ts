@@ -1,4 +1,4 @@
-import { middleOf } from '../body';
+import { middleOf } from '../joints';
 import { distance } from '../geometry';
 import type { BodyMask, Pose } from '../observation';
 import { brightnessAt, isInside } from '../video/picture';

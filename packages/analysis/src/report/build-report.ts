@@ -1,70 +1,80 @@
 import {
   ANALYSER_VERSION,
+  MAX_TIPS,
+  scoreNameSchema,
   tipText,
   type ScoredReport,
-  type ScoreName,
   type SetCheck,
 } from '@chalkline/shared';
-import { CHECKS } from '../checks';
-import type { Check } from '../checks/check';
-import { measureSet } from '../measure/measure-set';
-import type { ObservedSet } from '../observation';
-import { errorOf, judgeRep, type SetJudgement } from './judge';
+import { zipWith } from 'es-toolkit';
+import type { MeasuredBar } from '../bar/measure-bar';
+import type { MeasuredSet } from '../body/measure-set';
+import { checksFor } from '../checks';
+import type { Limits } from '../checks/limits';
+import { adviceFor } from './advice';
+import { shown } from './evidence-words';
+import { judgeReps } from './judge';
 import { howToFilm } from './phrases';
 import { repFeedback } from './rep-feedback';
-import { partlySeenScores, scoreOf } from './scores';
-import { summarise, type SetSummary } from './summary';
-import { tipsOf } from './tips';
-import { verdictOf } from './verdict';
+import { BLANK_SHEET, isScorable, pointsLostBy, scoreOf, sheetFor } from './scores';
+import type { Scoresheet } from './scores';
+import { summarise, type SetJudgement, type SetSummary } from './summary';
+
+/** Judges and words one set. */
+export function buildReport(set: MeasuredSet, bar: MeasuredBar, limits: Limits): ScoredReport {
+  const { view } = set;
+  const reps = judgeReps(set, limits);
+  const summary = summarise(reps);
+  const sheet = summary.completedReps > 0 && isScorable(summary) ? summary : BLANK_SHEET;
+  const overall = scoreOf(sheet);
+  const advice = adviceFor({ ...summary, ...bar, overall, view });
+  const [{ verdict, tip: firstTip }] = advice;
+  const coaching = advice.slice(0, MAX_TIPS).map(({ tip }) => tip);
+
+  return {
+    analyserVersion: ANALYSER_VERSION,
+    errorReason: null,
+    overall,
+    form: scoreOf(sheetFor('form', sheet)),
+    rangeOfMotion: scoreOf(sheetFor('rangeOfMotion', sheet)),
+    movementPattern: scoreOf(sheetFor('movementPattern', sheet)),
+    injuryRisk: scoreOf(sheetFor('injuryRisk', sheet)),
+    partlySeen: scoreNameSchema.options.filter((name) => sheetFor(name, sheet).unseen.length > 0),
+    view,
+    cameraDegrees: isScorable(summary) ? Math.round(set.cameraDegrees) : null,
+    stance: set.stance,
+    loadedBar: bar.loadedBar,
+    verdict,
+    detectedReps: summary.completedReps,
+    reps: zipWith(reps, bar.reps, (rep, timing) => ({ ...repFeedback(rep, limits), ...timing })),
+    checks: setChecksOf(set, summary, sheet),
+    speedLossPercent: bar.speedLossPercent,
+    coaching,
+    tips: coaching.map(tipText),
+    focus: firstTip.check ? { check: firstTip.check, cue: firstTip.cue } : null,
+  };
+}
+
+function setChecksOf(set: MeasuredSet, { seen }: SetSummary, sheet: Scoresheet): SetCheck[] {
+  const points = pointsLostBy(sheet);
+  return checksFor(set.variant).map((check) => {
+    const judgement = seen.find((each) => each.check === check);
+    const [{ unit, error }] = check.signals;
+    const pointsLost = points.get(check) ?? 0;
+    return {
+      check: check.id,
+      name: check.name,
+      outcome: judgement ? outcomeOf(judgement) : 'unseen',
+      pointsLost,
+      value: judgement ? shown(judgement.value) : null,
+      unit,
+      error,
+      howToFilm: judgement ? null : howToFilm(set.view),
+    };
+  });
+}
 
 function outcomeOf({ faults, penalty }: SetJudgement): SetCheck['outcome'] {
   if (faults.length > 0) return 'fault';
   return penalty > 0 ? 'unclear' : 'sound';
-}
-
-function setCheckOf(check: Check, { seen, view }: SetSummary): SetCheck {
-  const judgement = seen.find((candidate) => candidate.check === check);
-  return {
-    check: check.id,
-    name: check.name,
-    outcome: judgement ? outcomeOf(judgement) : 'unseen',
-    pointsLost: Math.round(judgement?.penalty ?? 0),
-    value: judgement ? Math.round(judgement.meanValue) : null,
-    unit: check.unit,
-    error: errorOf(check, view),
-    howToFilm: judgement ? null : howToFilm(check, view),
-  };
-}
-
-/** Measures, judges and words one set. The same observation always gives the same report. */
-export function buildReport(set: ObservedSet): ScoredReport {
-  const { view, pulls } = measureSet(set);
-  const reps = pulls.map((pull, index) => judgeRep(pull, index + 1));
-  const summary = summarise(reps, view);
-  const partlySeen = partlySeenScores(summary.seen.map(({ check }) => check));
-  const score = (name: ScoreName): number => scoreOf(name, summary.seen, partlySeen);
-  const focus = summary.faulted[0]?.check ?? summary.nearLimit;
-  const coaching = tipsOf(summary);
-  return {
-    analyserVersion: ANALYSER_VERSION,
-    errorReason: null,
-    overall: score('overall'),
-    form: score('form'),
-    rangeOfMotion: score('rangeOfMotion'),
-    movementPattern: score('movementPattern'),
-    injuryRisk: score('injuryRisk'),
-    partlySeen,
-    view,
-    cameraDegrees: null,
-    stance: null,
-    loadedBar: 'doubtful',
-    verdict: verdictOf(summary, score('overall')),
-    detectedReps: reps.length - summary.missedAttempts,
-    reps: reps.map((rep) => repFeedback(rep, partlySeen)),
-    checks: CHECKS.map((check) => setCheckOf(check, summary)),
-    speedLossPercent: summary.speedLossPercent,
-    coaching,
-    tips: coaching.map(tipText),
-    focus: focus ? { check: focus.id, cue: focus.words.cue } : null,
-  };
 }

@@ -1,86 +1,89 @@
-import { clamp, mean } from '@chalkline/shared';
-import { CHECKS } from '../checks';
+import { clamp, compact, median } from 'es-toolkit';
+import type { MeasuredPull, MeasuredSet } from '../body/measure-set';
+import { checksFor } from '../checks';
 import type { Check } from '../checks/check';
-import type { MeasuredPull } from '../measure/measure-set';
-import type { Reading } from '../measure/reading';
-import type { View } from '../measure/view';
+import { severityOf, termsOf, type CheckLimits, type Limits } from '../checks/limits';
+import { readSignals, type Evidence } from '../checks/read-signals';
+import { lerp } from '../geometry';
 
-/** One check's mark against a rep, or against a set's average rep. */
+/** One check's mark against a rep or a set. */
 export interface Loss {
   check: Check;
   /** The points that it would take from a score of 100. */
   penalty: number;
 }
 
-/** One check on one rep. `borderline` is short of the limit by less than the measuring error. */
-export interface Judgement extends Loss, Reading {
-  limit: number;
-  outcome: 'clean' | 'borderline' | 'fault';
+/** One check on one rep. */
+export interface Judgement extends Loss, Evidence {
+  severity: number;
+  isFault: boolean;
+  isMarked: boolean;
+  /** No signal speaks for the fault, so its absence can be praised. */
+  isClearlySound: boolean;
 }
 
 export interface JudgedRep {
   repIndex: number;
   pull: MeasuredPull;
   /** The checks that were seen, the costliest first. */
-  judgements: Judgement[];
+  seen: Judgement[];
+  unseen: Check[];
 }
 
-/** One check over the reps that showed it. */
-export interface SetJudgement extends Loss {
-  meanValue: number;
-  faults: { repIndex: number; value: number }[];
-}
+const SEVERITY = { clearlySound: 0.2, unclear: 0.5, fault: 1, marked: 1.4, worst: 1.7 };
 
-/** A smaller penalty than this is shown among the findings, but gets no cue. */
-export const WORTH_A_WORD = 4;
+/** Doubt costs a few points. Any fault takes a rep under 80. */
+const PENALTY = { nearlyFault: 9, slightFault: 22 };
 
-/** A fault can be worse than marked, but no single reading may wipe out a score. */
-const MAX_SEVERITY = 1.25;
+/** How far the severity wanders between reps that are really alike. */
+const NOISE = 0.3;
 
-/** Seen at an angle, a reading can be twice as far off. */
-export function errorOf(check: Check, view: View): number {
-  return view === 'side' ? check.error : 2 * check.error;
-}
+export const costliestFirst = (a: Loss, b: Loss): number => b.penalty - a.penalty;
 
-function judge(check: Check, reading: Reading, view: View): Judgement {
-  // Zero is the best reading: an arched back is no flatter than a flat one.
-  const value = Math.max(0, reading.value);
-  // The further doubt of an angled view goes in the lifter's favour.
-  const allowance = errorOf(check, view) - check.error;
-  const limit = check.limit + allowance;
-
-  const cleanUpTo = check.limit - check.error;
-  const severity = (value - allowance - cleanUpTo) / (check.marked - cleanUpTo);
-  const penalty = Math.round(check.cost * clamp(severity, 0, MAX_SEVERITY));
-  const shortOfFault = penalty > 0 ? 'borderline' : 'clean';
-  // The lifter is shown whole figures, and the outcome must agree with what they read.
-  const outcome = Math.round(value) >= limit ? 'fault' : shortOfFault;
-  return { check, value, seconds: reading.seconds, limit, penalty, outcome };
-}
-
-const costliestFirst = (a: Loss, b: Loss): number => b.penalty - a.penalty;
-
-export function judgeRep(pull: MeasuredPull, repIndex: number): JudgedRep {
-  const judgements = CHECKS.flatMap((check) => {
-    const reading = check.views.includes(pull.view) ? check.measure(pull) : null;
-    return reading ? [judge(check, reading, pull.view)] : [];
-  });
-  return { repIndex, pull, judgements: judgements.toSorted(costliestFirst) };
-}
-
-/** The checks that were seen on any of these reps, the costliest first. */
-export function judgeSet(reps: readonly JudgedRep[]): SetJudgement[] {
-  const all = reps.flatMap(({ repIndex, judgements }) =>
-    judgements.map((judgement) => ({ ...judgement, repIndex })),
-  );
-  return CHECKS.flatMap((check) => {
-    const seen = all.filter((judgement) => judgement.check === check);
-    if (seen.length === 0) return [];
+export function judgeReps(set: MeasuredSet, limits: Limits): JudgedRep[] {
+  const checks = checksFor(set.variant);
+  const byCheck = checks.map((check) => judgeCheck(check, set, limits[check.id]));
+  return set.pulls.map((pull, index) => {
+    const judgements = byCheck.map((byPull) => byPull[index]);
     return {
-      check,
-      penalty: mean(seen.map(({ penalty }) => penalty)),
-      meanValue: mean(seen.map(({ value }) => value)),
-      faults: seen.filter(({ outcome }) => outcome === 'fault'),
+      repIndex: index + 1,
+      pull,
+      seen: compact(judgements).sort(costliestFirst),
+      unseen: checks.filter((_, place) => !judgements[place]),
     };
-  }).toSorted(costliestFirst);
+  });
+}
+
+/** One check on each pull of a set. Null where a pull does not show it. */
+function judgeCheck(check: Check, set: MeasuredSet, limits: CheckLimits): (Judgement | null)[] {
+  const leeway = check.leeway?.[set.variant] ?? 0;
+  const severityIn = ({ values }: Evidence): number =>
+    severityOf(check, values, set.frontness, limits) - leeway;
+  const byPull = set.pulls.map((pull) => readSignals(check, pull, set));
+  const usual = median(compact(byPull).map(severityIn));
+
+  return byPull.map((evidence) => {
+    if (!evidence) return null;
+    // A rep differs from its set only by what noise cannot explain.
+    const alone = severityIn(evidence);
+    const severity = clamp(usual, alone - NOISE, alone + NOISE);
+    const signs = [severity, ...termsOf(evidence.values, limits.signals)];
+    return {
+      ...evidence,
+      check,
+      severity,
+      penalty: penaltyOf(check, severity),
+      isFault: severity >= SEVERITY.fault,
+      isMarked: severity >= SEVERITY.marked,
+      isClearlySound: Math.max(...signs) <= SEVERITY.clearlySound,
+    };
+  });
+}
+
+function penaltyOf({ cost }: Check, severity: number): number {
+  const shareOfWay = (from: number, to: number): number =>
+    clamp((severity - from) / (to - from), 0, 1);
+  return severity < SEVERITY.fault
+    ? PENALTY.nearlyFault * shareOfWay(SEVERITY.unclear, SEVERITY.fault)
+    : lerp(PENALTY.slightFault, cost, shareOfWay(SEVERITY.fault, SEVERITY.worst));
 }

@@ -1,22 +1,26 @@
-import type { Check } from '../checks/check';
-import type { View } from '../measure/view';
+import type { ScoredReport } from '@chalkline/shared';
+import { range, zip } from 'es-toolkit';
 
 const LIST = new Intl.ListFormat('en-GB');
 
-export const listOf = (items: readonly string[]): string => LIST.format(items);
+export const listOf = (items: string[]): string => LIST.format(items);
 
-export const figureOf = (check: Check, value: number): string =>
-  `${Math.round(value)}${check.unit}`;
+/** A run of fewer reps than this reads better as a list. */
+const MIN_RUN = 3;
 
-export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
-
-/** "rep 3", or "reps 2, 4 and 5". */
-export function namedReps(repIndexes: readonly number[]): string {
-  return `${repIndexes.length === 1 ? 'rep' : 'reps'} ${listOf(repIndexes.map(String))}`;
+/** "rep 3", "reps 2 and 4", or "reps 1 and 3–9". */
+export function namedReps(repIndexes: number[]): string {
+  const firsts = repIndexes.filter((index) => !repIndexes.includes(index - 1));
+  const lasts = repIndexes.filter((index) => !repIndexes.includes(index + 1));
+  const names = zip(firsts, lasts).flatMap(([first, last]) => {
+    const run = range(first, last + 1);
+    return run.length >= MIN_RUN ? `${first}–${last}` : run.map(String);
+  });
+  return `${repIndexes.length === 1 ? 'rep' : 'reps'} ${listOf(names)}`;
 }
 
-export function howToFilm(check: Check, view: View): string {
-  return check.views.includes(view)
-    ? 'Stand the phone still at hip height, about 3 m away, with all of you and the near plate in shot.'
-    : 'Film side-on, in line with the bar, from hip height and about 3 m away.';
+export function howToFilm(view: ScoredReport['view']): string {
+  return view === 'front'
+    ? 'Move the phone round to your side, or no more than halfway to the front.'
+    : 'Stand the phone at hip height, 3 m to your side and a step in front, with your head and feet in the picture.';
 }

@@ -1,56 +1,55 @@
-import { ESSENTIAL_CHECKS } from '../checks';
+import { meanBy, median } from 'es-toolkit';
+import { CHECKS } from '../checks';
 import type { Check } from '../checks/check';
-import type { View } from '../measure/view';
-import { judgeSet, WORTH_A_WORD, type JudgedRep, type SetJudgement } from './judge';
+import { costliestFirst, type JudgedRep, type Judgement, type Loss } from './judge';
+
+export interface RepJudgement extends Judgement {
+  rep: JudgedRep;
+}
+
+/** One check over the reps that showed it. */
+export interface SetJudgement extends Loss {
+  /** The first signal's median. */
+  value: number;
+  /** In the order of their reps. */
+  judgements: RepJudgement[];
+  faults: RepJudgement[];
+}
 
 /** What the scores, the verdict and the tips are drawn from. */
 export interface SetSummary {
-  view: View;
-  /** The completed reps or, where there are none, the missed attempts. */
-  scoredReps: JudgedRep[];
+  completedReps: number;
   missedAttempts: number;
-  /** Every check that was seen, the costliest first. */
+  /** The costliest first. */
   seen: SetJudgement[];
-  /** Those of them that were a fault on some rep. */
-  faulted: SetJudgement[];
-  /** In a set with no fault, the check that came close enough to one to mention. */
-  nearLimit: Check | undefined;
-  /** The back or the hips, where one went unjudged. */
-  blindSpot: Check | undefined;
-  speedLossPercent: number | null;
+  unseen: Check[];
 }
 
-function speedLossPercent(reps: readonly JudgedRep[]): number | null {
-  const speeds = reps.map(({ pull }) => pull.meanSpeedMps);
-  const known = speeds.filter((speed) => speed !== null);
-  const last = speeds.at(-1);
-  if (!last || known.length < 2) return null;
-  return Math.round(100 * (1 - last / Math.max(...known)));
-}
-
-export function summarise(reps: JudgedRep[], view: View): SetSummary {
+/** A missed attempt speaks for the set only where no rep was completed. */
+export function summarise(reps: JudgedRep[]): SetSummary {
   const completed = reps.filter(({ pull }) => pull.completed);
-  const scoredReps = completed.length > 0 ? completed : reps;
-  const seen = judgeSet(scoredReps);
+  const judged = completed.length > 0 ? completed : reps;
   return {
-    view,
-    scoredReps,
+    completedReps: completed.length,
     missedAttempts: reps.length - completed.length,
-    seen,
-    faulted: seen.filter(({ faults }) => faults.length > 0),
-    nearLimit: seen.find(({ penalty }) => penalty >= WORTH_A_WORD)?.check,
-    blindSpot: ESSENTIAL_CHECKS.find((needed) => !seen.some(({ check }) => check === needed)),
-    speedLossPercent: speedLossPercent(completed),
+    seen: CHECKS.flatMap((check) => judgeSet(check, judged) ?? []).sort(costliestFirst),
+    unseen: CHECKS.filter((check) => judged.every(({ unseen }) => unseen.includes(check))),
   };
 }
 
-/** The rep from which a fault stayed to the end, where the set was seen to start without it. */
-export function fadesFromRep(fault: SetJudgement, reps: readonly JudgedRep[]): number | null {
-  const first = fault.faults[0]?.repIndex ?? 0;
-  const soundBefore = reps.filter(
-    ({ repIndex, judgements }) =>
-      repIndex < first && judgements.some(({ check }) => check === fault.check),
+function judgeSet(check: Check, reps: JudgedRep[]): SetJudgement | null {
+  const judgements = reps.flatMap((rep) =>
+    rep.seen.filter((each) => each.check === check).map((each) => ({ ...each, rep })),
   );
-  const stayed = reps.filter(({ repIndex }) => repIndex >= first).length === fault.faults.length;
-  return soundBefore.length >= 2 && stayed ? first : null;
+  if (judgements.length === 0) return null;
+
+  // By its worse half, so that a fault on most reps costs the set as much as it costs a rep.
+  const worseHalf = judgements.toSorted(costliestFirst).slice(0, Math.ceil(judgements.length / 2));
+  return {
+    check,
+    penalty: meanBy(worseHalf, ({ penalty }) => penalty),
+    value: median(judgements.map(({ lead }) => lead.value)),
+    judgements,
+    faults: judgements.filter(({ isFault }) => isFault),
+  };
 }

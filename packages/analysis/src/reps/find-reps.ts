@@ -31,6 +31,6 @@ export function findPulls(tracks: SparseTracks): DecidedRise[] {
 
 /** Bent over, the shoulders are ahead of the hips. */
 export function facingOf(pulls: DecidedRise[]): Facing {
-  const bent = pulls.flatMap(({ bottom, climb }) => [...bottom, ...climb]);
+  const bent = pulls.flatMap(({ bottom }) => bottom);
   return medianBy(bent, ({ shoulder, hip }) => shoulder.x - hip.x) < 0 ? -1 : 1;
 }

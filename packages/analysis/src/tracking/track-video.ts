@@ -81,7 +81,7 @@ async function trackPulls(
 ): Promise<PullTracks[]> {
   const footage = { frames, drift: (seconds: number) => driftAt(tracks.motion, seconds) };
   const found = findPulls(tracks);
-  const facing = facingOf(found);
+  const set = { facing: facingOf(found), pullCount: found.length };
 
   // Plates are followed one pull at a time, since the first one found guides the search for the rest.
   let knownPlate: PlateFrame[] | undefined;
@@ -91,7 +91,7 @@ async function trackPulls(
     return plate;
   }, 1);
   const fineFramesOf = limitAsync(
-    (candidate: Candidate) => trackFine(footage, models, candidate, facing),
+    (candidate: Candidate) => trackFine(footage, models, candidate, set),
     PULLS_AT_ONCE,
   );
 

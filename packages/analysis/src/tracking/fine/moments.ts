@@ -1,6 +1,8 @@
+import { clamp, range } from 'es-toolkit';
 import { lerp } from '../../geometry';
 import type { Phase } from '../../observation';
 import { secondsAt, type Rise } from '../../reps/rises';
+import { evenlySpaced } from '../../series';
 
 export interface Moment {
   phase: Phase;
@@ -10,23 +12,47 @@ export interface Moment {
 /** The hips can shoot up before the shoulders or the bar have moved. */
 const BEFORE_LIFT_OFF_SECONDS = [0.6, 0.3];
 
-/** Leaning back comes just after arriving. Later in a long hold there is nothing new to see. */
-const HOLD_SECONDS = 1.4;
+/** Shares of the way up. They go by height, so that a slow start costs no more. */
+const LIFT_OFF = { from: 0, to: 0.15 };
+const MID_PULL = { from: 0.28, to: 0.52 };
+const FINISH_FROM = 0.6;
 
-/** The moments that the checks need. The way up goes by height, so a grinder costs no more. */
-export function momentsOf(rise: Rise): Moment[] {
-  const holdEnd = Math.min(rise.leaveSeconds, rise.topSeconds + HOLD_SECONDS);
-  const before = (seconds: number): number => rise.startSeconds - seconds;
-  const wayUp = (share: number): number => secondsAt(rise, share);
-  const hold = (share: number): number => lerp(rise.topSeconds, holdEnd, share);
-  const inPhase = (phase: Phase, times: number[]): Moment[] =>
-    times.map((seconds) => ({ phase, seconds }));
+/** A hitch takes time, so a slow finish gets more frames. */
+const FINISH = { secondsApart: 0.4, maxFrames: 6 };
+
+/** A clip may end as the bar arrives. Late in a long hold there is nothing new to see. */
+const HOLD_SECONDS = { least: 0.2, most: 1.4 };
+
+/** In a longer set the reps bear one another out. A short one needs more frames to be as sure. */
+const SHORT_SET = { maxPulls: 2, framesAPhase: 4 };
+const FRAMES_A_PHASE = 2;
+
+/** The moments of one pull that the checks need. */
+export function momentsOf(rise: Rise, pullsInSet: number): Moment[] {
+  const { startSeconds, topSeconds, leaveSeconds } = rise;
+  const count = pullsInSet <= SHORT_SET.maxPulls ? SHORT_SET.framesAPhase : FRAMES_A_PHASE;
+  const atShare = (share: number): number => secondsAt(rise, share);
+
+  const setUp = BEFORE_LIFT_OFF_SECONDS.map((seconds) => startSeconds - seconds);
+  const holdEnd = Math.min(leaveSeconds, topSeconds + HOLD_SECONDS.most);
+  const holdStart = Math.min(topSeconds, holdEnd - HOLD_SECONDS.least);
+  const finishStart = atShare(FINISH_FROM);
+  const finishCount = Math.floor((holdStart - finishStart) / FINISH.secondsApart);
 
   return [
-    ...inPhase('set-up', BEFORE_LIFT_OFF_SECONDS.map(before)),
-    ...inPhase('lift-off', [0, 0.12].map(wayUp)),
-    ...inPhase('mid-pull', [0.3, 0.5].map(wayUp)),
-    ...inPhase('finish', [0.7, 0.85].map(wayUp)),
-    ...inPhase('top', [0.2, 0.45, 0.7].map(hold)),
+    ...inPhase('set-up', setUp),
+    ...inPhase('lift-off', evenlySpaced(LIFT_OFF.from, LIFT_OFF.to, count).map(atShare)),
+    ...inPhase('mid-pull', evenlySpaced(MID_PULL.from, MID_PULL.to, count).map(atShare)),
+    ...inPhase('finish', within(finishStart, holdStart, clamp(finishCount, 1, FINISH.maxFrames))),
+    ...inPhase('top', within(holdStart, holdEnd, count + 1)),
   ];
+}
+
+function inPhase(phase: Phase, times: number[]): Moment[] {
+  return times.map((seconds) => ({ phase, seconds }));
+}
+
+/** The middles of `count` equal parts of a span. */
+function within(from: number, to: number, count: number): number[] {
+  return range(count).map((index) => lerp(from, to, (index + 0.5) / count));
 }

@@ -1,4 +1,4 @@
-import { middleOf } from '../../body';
+import { middleOf } from '../../joints';
 import { pointBetween, type Point } from '../../geometry';
 import type { BodyMask, Facing, Pose } from '../../observation';
 

@@ -3,11 +3,9 @@ import type { Models } from '../../pose/models';
 import { nearest } from '../../series';
 import type { Candidate } from '../candidate';
 import type { Footage } from '../footage';
-import { cropAround } from '../platform-crop';
+import { fineCrop } from './fine-crop';
 import { momentsOf } from './moments';
 import { traceBack } from './trace-back';
-
-const INPUT = { width: 192, height: 256 };
 
 /** The back is most loaded until the bar passes the knees. */
 const TRACED_PHASES: Phase[] = ['lift-off', 'mid-pull'];
@@ -17,14 +15,13 @@ export async function trackFine(
   { frames, drift }: Footage,
   models: Models,
   { rise, platform }: Candidate,
-  facing: Facing,
+  { facing, pullCount }: { facing: Facing; pullCount: number },
 ): Promise<FineFrame[]> {
   // The models are not symmetric. Always shown a lifter who faces right, they judge both sides alike.
   const mirrored = facing === -1;
-  const crop = { ...cropAround(platform, INPUT), mirrored };
 
   const kept = (await frames.timesBetween(0, rise.endSeconds)).map((seconds) => ({ seconds }));
-  const moments = momentsOf(rise).map(({ phase, seconds }) => ({
+  const moments = momentsOf(rise, pullCount).map(({ phase, seconds }) => ({
     phase,
     ...nearest(kept, seconds),
   }));
@@ -35,7 +32,7 @@ export async function trackFine(
       const { seconds } = frame;
       // A frame that two moments share goes to the later, so a clip may open on its lift-off.
       const { phase } = nearest(moments.toReversed(), seconds);
-      const pose = await models.closePose(frame, crop);
+      const pose = await models.closePose(frame, { ...fineCrop(platform, phase), mirrored });
       const back = TRACED_PHASES.includes(phase)
         ? traceBack(await models.bodyMask(frame, pose, mirrored), pose, facing)
         : null;

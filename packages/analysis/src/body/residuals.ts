@@ -1,0 +1,78 @@
+import type { Point } from '../geometry';
+import { projectionOf, type Camera, type Projection } from './camera';
+import { bodyPointsOf, PARTS, type Bend, type BodyPoints, type Build } from './jointed-body';
+import { deviation, type Values } from './least-squares';
+import type { SightedFrame, Sighting } from './sightings';
+
+/** What is left of a hand-held camera's drift, in units of the frame's `shakeCm`. */
+export const USUAL_SHAKE = { shakeX: { mean: 0, spread: 1 }, shakeY: { mean: 0, spread: 1 } };
+export type Shake = Values<keyof typeof USUAL_SHAKE>;
+
+/** How far the model misplaces a joint in plain view. */
+const JOINT_NOISE_CM = 2;
+
+// One camera says little about depth, least of all once the body is straight. These settle what it
+// leaves open, and are too weak to overrule what it shows.
+const BALANCE_AHEAD_OF_ANKLES_CM = { mean: 5, spread: 4 };
+const HANDS_AHEAD_OF_ANKLES_CM = { mean: 11, spread: 10 };
+const KNEE_BEND_AT_TOP = { mean: 8, spread: 12 };
+const TRUNK_SLOPE_AT_TOP = { mean: 0, spread: 12 };
+
+/** How far a body and camera are from explaining one frame, in standard deviations. */
+export function residualsOf(
+  sighted: SightedFrame,
+  set: Camera & Build,
+  own: Bend & Shake,
+): number[] {
+  const points = bodyPointsOf(set, own);
+  const project = shakenProjection(sighted, set, own);
+  const residuals = [
+    deviation(balancePointOf(points), BALANCE_AHEAD_OF_ANKLES_CM),
+    deviation(points.wrist.forward, HANDS_AHEAD_OF_ANKLES_CM),
+  ];
+  if (sighted.frame.phase === 'top') {
+    residuals.push(
+      deviation(own.shinSlope - own.thighSlope, KNEE_BEND_AT_TOP),
+      deviation(own.trunkSlope, TRUNK_SLOPE_AT_TOP),
+    );
+  }
+
+  function compare(fitted: Point, { x, y, weight }: Sighting): void {
+    const across = (fitted.x - x) / JOINT_NOISE_CM;
+    const up = (fitted.y - y) / JOINT_NOISE_CM;
+    // The pseudo-Huber loss: a joint that is far off pulls no harder than one that is a little off.
+    const softened = weight * Math.sqrt(2 / (1 + Math.sqrt(1 + across * across + up * up)));
+    residuals.push(across * softened, up * softened);
+  }
+
+  for (const part of PARTS) {
+    const { left, right } = sighted.pairs[part];
+    const fittedLeft = project(points[part], -1);
+    const fittedRight = project(points[part], 1);
+    // The model often mistakes left for right.
+    const isSwapped =
+      gap(fittedLeft, right) + gap(fittedRight, left) <
+      gap(fittedLeft, left) + gap(fittedRight, right);
+    compare(isSwapped ? fittedRight : fittedLeft, left);
+    compare(isSwapped ? fittedLeft : fittedRight, right);
+  }
+  compare(project(points.nose, 1), sighted.nose);
+  return residuals;
+}
+
+export function shakenProjection(
+  { shakeCm }: SightedFrame,
+  camera: Camera,
+  own: Shake,
+): Projection {
+  return projectionOf(camera, { x: own.shakeX * shakeCm, y: own.shakeY * shakeCm });
+}
+
+function gap(fitted: Point, { x, y, weight }: Sighting): number {
+  return weight * ((fitted.x - x) * (fitted.x - x) + (fitted.y - y) * (fitted.y - y));
+}
+
+/** The shares are roughly where the mass of a lifter and a moderate load lies. */
+function balancePointOf({ knee, hip, shoulder, wrist }: BodyPoints): number {
+  return 0.15 * knee.forward + 0.3 * hip.forward + 0.3 * shoulder.forward + 0.25 * wrist.forward;
+}

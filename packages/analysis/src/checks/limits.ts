@@ -1,0 +1,53 @@
+import type { CheckId } from '@chalkline/shared';
+import { sumBy } from 'es-toolkit';
+import type { Check } from './check';
+import fitted from './fitted-limits.json' with { type: 'json' };
+
+/** A check's severity is a weighted sum of its signals: 0 for a typical sound lift, 1 for a fault. */
+export interface CheckLimits {
+  signals: Record<string, { typical: number; severityPerUnit: number }>;
+  /** What the sum comes to for a sound lift seen side-on. */
+  soundSideOn: number;
+  /** From some angles sound lifts look worse, and that is allowed for. */
+  soundPerFrontness: number;
+}
+
+export type Limits = Record<CheckId, CheckLimits>;
+
+/** Written by `npm run eval -- FOLDER --fit`. */
+export const FITTED_LIMITS: Limits = fitted;
+
+/** What one pull showed of a check's signals, by their ids. */
+export type SignalValues = Partial<Record<string, number>>;
+
+/** So that looking down, or a loose top, is no fault by itself. */
+const MAX_SUPPORT = 0.5;
+
+/** The further round the camera, the less sure a reading is. That doubt favours the lifter. */
+const DOUBT_FROM_FRONT = 0.3;
+
+/** What each signal adds to the severity. One that was not seen adds nothing. */
+export function termsOf(values: SignalValues, signals: CheckLimits['signals']): number[] {
+  return Object.entries(signals).map(
+    ([id, { typical, severityPerUnit }]) => ((values[id] ?? typical) - typical) * severityPerUnit,
+  );
+}
+
+export function surenessOf(
+  { doubtFromFront = DOUBT_FROM_FRONT }: Check,
+  frontness: number,
+): number {
+  return 1 - doubtFromFront * frontness ** 2;
+}
+
+export function severityOf(
+  check: Check,
+  values: SignalValues,
+  frontness: number,
+  limits: CheckLimits,
+): number {
+  const [lead = 0, ...support] = termsOf(values, limits.signals);
+  const total = lead + sumBy(support, (term) => Math.min(term, MAX_SUPPORT));
+  const sound = limits.soundSideOn + Math.max(0, limits.soundPerFrontness * frontness);
+  return (total - sound) * surenessOf(check, frontness);
+}
