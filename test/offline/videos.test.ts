@@ -122,7 +122,7 @@ test('a video that finds the storage full is kept, and can be sent again', async
   const { phone } = await aLifterWithPhone();
   phone.connection.next(UPLOAD, answer(422, { message: 'Full.', fields: { storage: 'Full.' } }));
   const id = await phone.save({}, video);
-  expect(await waitFor('the refusal', () => failureOf(phone.lift(id)))).toBe('upload failed');
+  expect(await waitFor('the refusal', () => failureOf(phone.lift(id)))).toBe('storage full');
 
   await phone.logbook.sendVideo(id, videoOf(phone, id).fileName);
 

@@ -1,5 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
+import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
 
 import { Database, type Orm, type Transaction } from '../infrastructure/database/database';
@@ -11,13 +12,12 @@ import { staleLifters } from './leaderboard.tables';
 import { writeEntries } from './write-entries';
 
 const REFRESH_QUEUE = 'leaderboard-refresh';
-/** A refresh holds up its lifter's writes, so a phone's run of queued sets shares one. */
 const REFRESH_TIMING: JobTiming = {
   startAfterSeconds: 0.5,
   retryDelaySeconds: 30,
   expireInSeconds: 60,
 };
-const refreshJobSchema = z.object({ userId: z.string() });
+const refreshJobSchema = z.object({ userId: z.string(), changedAt: z.coerce.date().optional() });
 
 /** A log of this many sets is ranked in about the time that a delete takes anyway. */
 const SHORT_LOG_SETS = 1000;
@@ -40,7 +40,7 @@ export class EntryRefresher implements OnModuleInit {
       queue: REFRESH_QUEUE,
       concurrency: 1,
       pollMs: 500,
-      run: ({ data }) => this.refresh(refreshJobSchema.parse(data).userId),
+      run: ({ data }) => this.refreshOnceQuiet(refreshJobSchema.parse(data)),
     });
     this.jobs.schedule('leaderboard-cycle', EVERY_FIVE_MINUTES, ({ signal }) =>
       this.runCycle(signal),
@@ -68,6 +68,22 @@ export class EntryRefresher implements OnModuleInit {
     });
   }
 
+  /** A refresh holds up its lifter's writes, so it waits for a run of them to end. */
+  private async refreshOnceQuiet({
+    userId,
+    changedAt,
+  }: z.infer<typeof refreshJobSchema>): Promise<void> {
+    const [mark] = await this.database.orm
+      .select()
+      .from(staleLifters)
+      .where(eq(staleLifters.userId, userId));
+    if (!mark) return;
+    if (isEqual(mark.changedAt, changedAt)) return this.refresh(userId);
+    await this.database.transaction((tx) =>
+      this.jobs.enqueue(tx, REFRESH_QUEUE, mark, REFRESH_TIMING),
+    );
+  }
+
   private async markStale(tx: Transaction, change: LifterChange): Promise<void> {
     const { userId } = change;
     const changedAt = this.clock.now();
@@ -78,7 +94,8 @@ export class EntryRefresher implements OnModuleInit {
       .onConflictDoUpdate({ target: staleLifters.userId, set: { changedAt } });
 
     if (await showsAtOnce(tx, change)) await refreshIfStale(tx, userId);
-    else if (!hasJob) await this.jobs.enqueue(tx, REFRESH_QUEUE, { userId }, REFRESH_TIMING);
+    else if (!hasJob)
+      await this.jobs.enqueue(tx, REFRESH_QUEUE, { userId, changedAt }, REFRESH_TIMING);
   }
 }
 

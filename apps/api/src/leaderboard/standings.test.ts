@@ -28,12 +28,12 @@ function aLift({ weightKg = 140, reps = 5, savedAt = FIRST, ...fields } = {}): B
 }
 
 function allTime(category, lifts, { verifiedOnly = false } = {}) {
-  return standingsOf(lifts, null)
+  return [...standingsOf(lifts, null)]
     .filter((standing) => standing.periodKey === 'all' && standing.verifiedOnly === verifiedOnly)
     .find((standing) => standing.category === category);
 }
 
-const categoriesOf = (lift) => [...new Set(standingsOf([lift], null).map((s) => s.category))];
+const categoriesOf = (lift) => [...new Set([...standingsOf([lift], null)].map((s) => s.category))];
 
 describe('values', () => {
   const lifts = [
@@ -53,7 +53,7 @@ describe('values', () => {
   });
 
   test('a lift counts in its ISO week, its month and all time', () => {
-    const standings = standingsOf([aLift({ performedAt: '2024-12-30' })], null);
+    const standings = [...standingsOf([aLift({ performedAt: '2024-12-30' })], null)];
 
     expect(new Set(standings.map((standing) => standing.periodKey))).toEqual(
       new Set(['2025-W01', '2024-12', 'all']),
@@ -109,7 +109,7 @@ describe('the Verified mark', () => {
     const aSet = fc.record({ weightKg: fc.integer({ min: 20, max: 600 }), verified: fc.boolean() });
     fc.assert(
       fc.property(fc.array(aSet.map(aLift)), (lifts) => {
-        const unmarked = standingsOf(lifts, null).filter((standing) => !standing.verified);
+        const unmarked = [...standingsOf(lifts, null)].filter((standing) => !standing.verified);
 
         expect(unmarked.filter((standing) => standing.verifiedOnly)).toEqual([]);
       }),

@@ -8,28 +8,29 @@ import { RESULT_IN, sortKeyOf, type BoardLift } from './results';
 export type Standing = Omit<EntryRow, 'userId'>;
 
 /** A lifter's result in every category, for all time and each week and month that they trained in. */
-export function standingsOf(log: BoardLift[], bodyweightKg: number | null): Standing[] {
+export function* standingsOf(log: BoardLift[], bodyweightKg: number | null): Generator<Standing> {
   const counted = log.filter((lift) => !lift.warmUp && whyCapped(lift, bodyweightKg) === null);
   const verified = counted.filter((lift) => lift.verified);
-  return [
-    ...inEveryPeriod(counted, { verifiedOnly: false }),
-    ...inEveryPeriod(verified, { verifiedOnly: true }),
-  ];
+  yield* inEveryPeriod(counted, { verifiedOnly: false });
+  yield* inEveryPeriod(verified, { verifiedOnly: true });
 }
 
-function inEveryPeriod(lifts: BoardLift[], board: Pick<Standing, 'verifiedOnly'>): Standing[] {
+function* inEveryPeriod(
+  lifts: BoardLift[],
+  board: Pick<Standing, 'verifiedOnly'>,
+): Generator<Standing> {
   // By day first, since working out a week is slow enough to matter in a long log.
   const days = Object.entries(groupBy(lifts, (lift) => lift.performedAt));
   const periods = boardPeriodSchema.options.flatMap((period) =>
     Object.entries(groupBy(days, ([day]) => periodKeyOf(period, day))),
   );
 
-  return periods.flatMap(([periodKey, itsDays]) => {
+  for (const [periodKey, itsDays] of periods) {
     const itsLifts = itsDays.flatMap(([, sets]) => sets);
-    return boardCategorySchema.options.flatMap((category) => {
+    for (const category of boardCategorySchema.options) {
       const result = RESULT_IN[category](itsLifts);
-      if (!result) return [];
-      return { ...board, category, periodKey, ...result, sortKey: sortKeyOf(result.value) };
-    });
-  });
+      if (result)
+        yield { ...board, category, periodKey, ...result, sortKey: sortKeyOf(result.value) };
+    }
+  }
 }

@@ -1,3 +1,5 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+
 import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { difference, isEqual, pick } from 'es-toolkit';
 
@@ -35,7 +37,13 @@ async function readStandings(tx: Transaction, userId: string): Promise<Standing[
 
   const removedLiftIds = new Set(imposed.map(({ liftId }) => liftId));
   const log = (await readBoardLifts(tx, userId)).filter(({ id }) => !removedLiftIds.has(id));
-  return standingsOf(log, profile.bodyweightKg);
+  const standings: Standing[] = [];
+  for (const standing of standingsOf(log, profile.bodyweightKg)) {
+    standings.push(standing);
+    // The longest log takes half a second, which other lifters' requests must not wait for.
+    await letOthersRun();
+  }
+  return standings;
 }
 
 function readBoardLifts(tx: Transaction, userId: string): Promise<BoardLift[]> {

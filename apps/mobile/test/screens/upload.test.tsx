@@ -133,6 +133,28 @@ test('a file that is no video is not offered again', async () => {
   expect(screen.queryByText('Retry')).toBeNull();
 });
 
+test('a video past the day’s limit says why it waits, and until when', async () => {
+  const { device } = await openLog();
+  device.network.answerNext(UPLOAD, 429, { message: 'That is 10 GB.' }, { 'Retry-After': '7200' });
+
+  await saveFilmedSet();
+
+  expect(await screen.findByText('That is 10 GB.')).toBeVisible();
+  expect(screen.getByText(/^It will be sent at \d\d:\d\d$/)).toBeVisible();
+});
+
+test('a video that finds the account full says so, and Retry sends it once there is room', async () => {
+  const { device } = await openLog();
+  device.network.answerNext(UPLOAD, 422, { message: 'No.', fields: { storage: 'Make room.' } });
+  await saveFilmedSet();
+  await screen.findByText('No score: storage full');
+  await screen.findByText('Make room.');
+
+  await press('Retry');
+
+  expect(await findAnalysis()).toBeVisible();
+});
+
 test('a connection that hangs is explained, and Try now gets past it', async () => {
   const { device } = await openLog();
   device.network.hangNext('POST /lifts');

@@ -10,13 +10,14 @@ export interface LoggedLift extends Lift {
   video?: QueuedVideo;
 }
 
-export type Failure = FailureReason | 'upload failed' | 'video refused';
+export type Failure = FailureReason | 'upload failed' | 'video refused' | 'storage full';
 
 /** After 'video refused' only another video can work. After the others, the same one may. */
 export function failureOf({ status, errorReason, video }: LoggedLift): Failure | null {
   if (status !== 'failed') return null;
-  const isAboutFile = video?.refusal && video.refusal.fields?.storage === undefined;
-  return errorReason ?? (isAboutFile ? 'video refused' : 'upload failed');
+  if (errorReason) return errorReason;
+  if (!video?.refusal) return 'upload failed';
+  return video.refusal.fields?.storage ? 'storage full' : 'video refused';
 }
 
 /** A set that the server has refused is shown, but counts in no record, total or chart. */

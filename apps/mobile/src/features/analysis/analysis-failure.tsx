@@ -32,6 +32,7 @@ const WHAT_TO_CHANGE: Record<Failure, { icon: IconName; advice: string }> = {
     icon: 'cloud-offline-outline',
     advice: 'The video did not reach us. Try again on Wi-Fi, or where the signal is stronger.',
   },
+  'storage full': { icon: 'albums-outline', advice: 'Remove some older videos to make room.' },
   'video refused': { icon: 'videocam-off-outline', advice: 'We cannot use this file.' },
 };
 
