@@ -19,8 +19,8 @@ export interface Climb {
 /** Of the travel, each second. Bar trackers time a rep from 0.03 m/s to 0.03 m/s, and this is that. */
 const AT_REST = 0.06;
 
-/** Shares of the travel. Between these a stop is a stall, and no end of the pull. */
-const UNDER_WAY = { from: 0.1, to: 0.95 };
+/** Shares of the travel. Between these a stop is a stall. What follows a later stop is a shrug. */
+const UNDER_WAY = { from: 0.1, to: 0.88 };
 
 export function plateHeights(plate: readonly PlateFrame[]): Height[] {
   return plate.map(({ seconds, y, cameraDrift }) => ({ seconds, height: cameraDrift.y - y }));
@@ -67,7 +67,10 @@ function untilRest(points: ClimbPoint[], restSpeed: number): ClimbPoint[] {
   if (!still) return points;
   if (!moving) return [still];
 
-  const share = (moving.speed - restSpeed) / (moving.speed - still.speed);
+  // A fast bar stops well before the next frame, as it goes on slowing at the same rate.
+  const before = points[stop - 2] ?? moving;
+  const slowing = Math.max(before.speed - moving.speed, moving.speed - still.speed);
+  const share = (moving.speed - restSpeed) / slowing;
   const seconds = lerp(moving.seconds, still.seconds, share);
   const height = lerp(moving.height, still.height, share);
   return [...points.slice(0, stop), { seconds, height, speed: restSpeed }];

@@ -16,8 +16,10 @@ const PLATE_RADIUS_M = 0.225;
 /** No one under about two metres tall pulls further, so the plate must be smaller than it is taken for. */
 const MAX_DISTANCE_M = 0.7;
 
-/** Against the lifter, full-size plates measure 0.17 to 0.3 m in radius, and small ones under 0.15. */
-const MIN_RADIUS_BY_BODY_M = 0.16;
+/** Against the lifter, full-size plates measure 0.15 to 0.3 m in radius, and small ones up to 0.13. */
+const MIN_RADIUS_BY_BODY_M = 0.145;
+/** A shoulder that has left the picture is still placed, with a confidence under this. */
+const SURE = 0.45;
 const TYPICAL_BODY_M = { trunk: 0.5, ankleToShoulder: 1.36 };
 
 /** In radii: how much one plate differs from rep to rep. The bar's other end differs by more. */
@@ -63,7 +65,7 @@ export function scaledClimbs(pulls: readonly ObservedPull[]): (ScaledClimb | nul
 function radiusByBodyM({ frames, plate }: ObservedPull, radius: number): number[] {
   const seen = frames
     .map((frame) => ({ ...frame, ...skeletonOf(frame) }))
-    .filter(({ shoulder, hip }) => isSeen(shoulder) && isSeen(hip));
+    .filter(({ shoulder, hip }) => shoulder.confidence >= SURE && isSeen(hip));
   const low = seen.find(({ phase }) => phase === 'lift-off');
   const high = seen.find(({ phase }) => phase === 'top');
   if (!low || !high) return [];
