@@ -29,8 +29,8 @@ export const HIGHEST = {
   trunkDegrees: 32,
 } satisfies Limits;
 
-/** A plate that is near enough to hide the lifter gives 20 or more. A squat's gives up to about 5. */
-const HIDING_PLATE_PATCHES = 12;
+/** A plate that is near enough to hide the lifter gives 25 or more, and a squat's seldom 10. */
+const HIDING_PLATE_PATCHES = 16;
 
 /** With less room than this the shoulders may have left the picture, and are then guessed lower. */
 const SURE_HEADROOM = 0.35;

@@ -1,0 +1,165 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { CHEERING, EMPTY_HANDED, FLOOR, HITCHED, KNEE, LOCKOUT, RACKED, repeated, ROWED, SQUATTING, THIGH, tracksThrough } from '../../../../test/support/sparse-tracks';
+import { decideRises, facingOf, findPulls } from './find-reps';
+
+const REP = [FLOOR, LOCKOUT, LOCKOUT, FLOOR];
+
+const pullsOf = (positions, options) => findPulls(tracksThrough(positions, options));
+const outcomesOf = (positions, options) => pullsOf(positions, options).map((pull) => pull.outcome);
+const reasonsOf = (positions) => decideRises(tracksThrough(positions)).map((rise) => rise.reason);
+
+describe('reps', () => {
+  test('fast touch-and-go reps all count', () => {
+    const set = [FLOOR, ...repeated(6, LOCKOUT, FLOOR)];
+
+    expect(outcomesOf(set, { secondsEach: 0.5 })).toEqual(repeated(6, 'rep'));
+  });
+
+  test('a clip cut from lift-off to lockout is one rep', () => {
+    expect(outcomesOf([FLOOR, LOCKOUT])).toEqual(['rep']);
+  });
+
+  test('a deep hitch is one rep', () => {
+    expect(outcomesOf([FLOOR, THIGH, HITCHED, LOCKOUT, LOCKOUT, FLOOR])).toEqual(['rep']);
+  });
+
+  test('practice with no load counts', () => {
+    expect(outcomesOf(repeated(2, ...REP), { withPlate: false })).toEqual(['rep', 'rep']);
+  });
+
+  test('a lifter who is hidden behind the plate is counted by the plate', () => {
+    const set = [EMPTY_HANDED, EMPTY_HANDED, ...repeated(2, ...REP)];
+
+    expect(outcomesOf(set, { isHidden: (seconds) => seconds > 1.5 })).toEqual(['rep', 'rep']);
+  });
+
+  test("a rep whose poses are a passer-by's counts, since the bar moved as in the others", () => {
+    const tracks = tracksThrough(repeated(3, ...REP));
+    const [{ pose: passerBy }] = tracksThrough([EMPTY_HANDED, EMPTY_HANDED]).coarsePoses;
+    const coarsePoses = tracks.coarsePoses.map((frame) =>
+      frame.seconds > 3.5 && frame.seconds < 6 ? { ...frame, pose: passerBy } : frame,
+    );
+
+    expect(decideRises({ ...tracks, coarsePoses })[1]).toMatchObject({
+      outcome: 'rep',
+      reason: 'the bar moved as in the other rises',
+    });
+  });
+
+  test('two reps stay two where the way down between them is not seen', () => {
+    const tracks = tracksThrough(repeated(2, ...REP));
+    const trails = tracks.motion.trails.flatMap(({ xs, ys }) => [
+      { firstFrame: 0, xs: xs.slice(0, 30), ys: ys.slice(0, 30) },
+      { firstFrame: 45, xs: xs.slice(45), ys: ys.slice(45) },
+    ]);
+    const coarsePoses = tracks.coarsePoses.filter(({ seconds }) => seconds < 2 || seconds > 3);
+
+    expect(findPulls({ coarsePoses, motion: { ...tracks.motion, trails } })).toHaveLength(2);
+  });
+
+  test('raising the arms before and after a single is no other exercise', () => {
+    const cheer = [EMPTY_HANDED, CHEERING, EMPTY_HANDED];
+
+    expect(outcomesOf([...cheer, ...REP, ...cheer])).toEqual(['rep']);
+  });
+
+  test("no count depends on the picture's size, the side, the tempo or a tilting camera", () => {
+    const filming = fc.record({
+      zoom: fc.double({ min: 0.8, max: 4, noNaN: true }),
+      facing: fc.constantFrom(1, -1),
+      secondsEach: fc.constantFrom(0.5, 1, 2, 8),
+      tiltPixelsPerSecond: fc.integer({ min: -40, max: 40 }),
+    });
+    fc.assert(
+      fc.property(fc.integer({ min: 1, max: 4 }), filming, (reps, options) => {
+        const set = [EMPTY_HANDED, ...repeated(reps, ...REP), EMPTY_HANDED];
+
+        expect(outcomesOf(set, options)).toEqual(repeated(reps, 'rep'));
+      }),
+      { seed: 1, numRuns: 20 },
+    );
+  });
+
+  test('reps, misses and breathers are told apart in any order', () => {
+    const moves = { rep: REP, missed: [FLOOR, KNEE, FLOOR], breather: [FLOOR, EMPTY_HANDED, FLOOR] };
+    fc.assert(
+      fc.property(fc.array(fc.constantFrom(...Object.keys(moves)), { maxLength: 5 }), (later) => {
+        const order = ['rep', ...later];
+
+        expect(outcomesOf(order.flatMap((name) => moves[name]))).toEqual(
+          order.filter((name) => name !== 'breather'),
+        );
+      }),
+      { seed: 1, numRuns: 25 },
+    );
+  });
+});
+
+describe('what is no rep', () => {
+  test('standing up after the set', () => {
+    expect(reasonsOf([...REP, EMPTY_HANDED])).toEqual(['pulled to standing', 'the bar stayed down']);
+  });
+
+  test('standing up from a bar that never moves', () => {
+    expect(reasonsOf([FLOOR, EMPTY_HANDED, EMPTY_HANDED])).toEqual(['nothing was seen to be lifted']);
+  });
+
+  test('a pull that stalls at the knee is missed', () => {
+    expect(outcomesOf([FLOOR, KNEE, FLOOR])).toEqual(['missed']);
+  });
+
+  test('a stall on the thighs is missed, since it ends below the other reps', () => {
+    expect(outcomesOf([...REP, THIGH, THIGH, FLOOR])).toEqual(['rep', 'missed']);
+  });
+
+  test('a pull that the clip cuts off at the knee is neither a rep nor a miss', () => {
+    expect(outcomesOf([...REP, KNEE])).toEqual(['rep']);
+  });
+});
+
+describe('other exercises have no pull', () => {
+  test.each([
+    ['squats', [RACKED, ...repeated(2, SQUATTING, RACKED)]],
+    ['rows from the floor', [FLOOR, ...repeated(3, ROWED, FLOOR)]],
+    ['rows after a deadlift that picks the bar up', [...REP, ...repeated(3, ROWED, FLOOR)]],
+    ['a power clean', [FLOOR, RACKED, RACKED]],
+    ['a clean caught in a squat', [FLOOR, LOCKOUT, SQUATTING, RACKED, RACKED]],
+  ])('%s', (_, positions) => {
+    expect(pullsOf(positions)).toEqual([]);
+  });
+
+  test('squats by a lifter who is hidden behind the plate', () => {
+    const set = [RACKED, RACKED, ...repeated(2, SQUATTING, RACKED)];
+
+    expect(pullsOf(set, { isHidden: (seconds) => seconds > 1 })).toEqual([]);
+  });
+});
+
+describe('times and facing', () => {
+  test('a rep runs from lift-off to lockout to the floor again', () => {
+    const [{ rise }] = pullsOf([FLOOR, ...REP, FLOOR]);
+
+    expect([rise.startSeconds, rise.topSeconds, rise.endSeconds].map(Math.round)).toEqual([1, 2, 4]);
+  });
+
+  test("a grinder's lockout is when the trunk straightens, not when the bar stalls", () => {
+    const stalled = { ...LOCKOUT, hip: [-14, 84], shoulder: [6, 132] };
+
+    const [{ rise }] = pullsOf([FLOOR, stalled, stalled, stalled, LOCKOUT, LOCKOUT, FLOOR]);
+
+    expect(rise.topSeconds).toBeCloseTo(3.7, 0);
+  });
+
+  test('a shrug late in the hold does not move the lockout', () => {
+    const shrugged = { ...LOCKOUT, bar: [8, 75] };
+
+    const [{ rise }] = pullsOf([FLOOR, LOCKOUT, LOCKOUT, LOCKOUT, shrugged, FLOOR]);
+
+    expect(rise.topSeconds).toBeCloseTo(1, 0);
+  });
+
+  test.each([1, -1])('a lifter who faces %i is seen to', (facing) => {
+    expect(facingOf(pullsOf(REP, { facing }))).toBe(facing);
+  });
+});
