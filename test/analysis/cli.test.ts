@@ -25,6 +25,12 @@ test('--json prints a line for each file, and a bad file does not stop the next'
   expect(exitCode).toBe(1);
 });
 
+test('--rises prints the decision on each rise, and its features', async () => {
+  const { stdout } = await analyse('--rises', single.path);
+
+  expect(stdout).toMatch(/Rises.*rep: pulled to standing.*loadPatchCount +\d+/s);
+});
+
 test('--draw writes a video as long as the original', async () => {
   const drawn = scratchPath();
 

@@ -12,11 +12,32 @@ const HINGED = { knee: [8, 41], hip: [-25, 68], shoulder: [18, 82] };
 const CROUCHED = { knee: [22, 36], hip: [-18, 38], shoulder: [2, 84] };
 
 export const FLOOR = { ...HINGED, elbow: [13, 52], wrist: [8, 24], bar: ON_FLOOR };
-export const KNEE = { knee: [4, 42], hip: [-24, 75], shoulder: [14, 107], elbow: [11, 77], wrist: [8, 49], bar: [8, 41] };
-export const THIGH = { knee: [10, 40], hip: [-10, 77], shoulder: [6, 123], elbow: [8, 93], wrist: [10, 65], bar: [10, 56] };
+export const KNEE = {
+  knee: [4, 42],
+  hip: [-24, 75],
+  shoulder: [14, 107],
+  elbow: [11, 77],
+  wrist: [8, 49],
+  bar: [8, 41],
+};
+export const THIGH = {
+  knee: [10, 40],
+  hip: [-10, 77],
+  shoulder: [6, 123],
+  elbow: [8, 93],
+  wrist: [10, 65],
+  bar: [10, 56],
+};
 export const LOCKOUT = { ...UPRIGHT, elbow: [3, 105], wrist: [8, 78], bar: [8, 69] };
 /** The bar lies on the thighs, and the body has sunk under it. */
-export const HITCHED = { knee: [22, 36], hip: [-16, 52], shoulder: [-8, 100], elbow: [2, 80], wrist: [10, 62], bar: [10, 54] };
+export const HITCHED = {
+  knee: [22, 36],
+  hip: [-16, 52],
+  shoulder: [-8, 100],
+  elbow: [2, 80],
+  wrist: [10, 62],
+  bar: [10, 54],
+};
 export const EMPTY_HANDED = { ...LOCKOUT, bar: ON_FLOOR };
 export const CHEERING = { ...EMPTY_HANDED, elbow: [5, 160], wrist: [5, 188] };
 export const ROWED = { ...HINGED, elbow: [-8, 88], wrist: [4, 66], bar: [4, 58] };
@@ -41,7 +62,14 @@ function patchesOn({ bar, hip, shoulder, elbow, wrist }) {
  */
 export function tracksThrough(
   positions,
-  { secondsEach = 1, zoom = 2, facing = 1, tiltPixelsPerSecond = 0, withPlate = true, isHidden = () => false } = {},
+  {
+    secondsEach = 1,
+    zoom = 2,
+    facing = 1,
+    tiltPixelsPerSecond = 0,
+    withPlate = true,
+    isHidden = () => false,
+  } = {},
 ) {
   const points = positions.map((position) =>
     mapValues({ ankle: [0, 0], ...position }, ([x, y]) => ({ x, y })),

@@ -1,6 +1,19 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { CHEERING, EMPTY_HANDED, FLOOR, HITCHED, KNEE, LOCKOUT, RACKED, repeated, ROWED, SQUATTING, THIGH, tracksThrough } from '../../../../test/support/sparse-tracks';
+import {
+  CHEERING,
+  EMPTY_HANDED,
+  FLOOR,
+  HITCHED,
+  KNEE,
+  LOCKOUT,
+  RACKED,
+  repeated,
+  ROWED,
+  SQUATTING,
+  THIGH,
+  tracksThrough,
+} from '../../../../test/support/sparse-tracks';
 import { decideRises, facingOf, findPulls } from './find-reps';
 
 const REP = [FLOOR, LOCKOUT, LOCKOUT, FLOOR];
@@ -82,7 +95,11 @@ describe('reps', () => {
   });
 
   test('reps, misses and breathers are told apart in any order', () => {
-    const moves = { rep: REP, missed: [FLOOR, KNEE, FLOOR], breather: [FLOOR, EMPTY_HANDED, FLOOR] };
+    const moves = {
+      rep: REP,
+      missed: [FLOOR, KNEE, FLOOR],
+      breather: [FLOOR, EMPTY_HANDED, FLOOR],
+    };
     fc.assert(
       fc.property(fc.array(fc.constantFrom(...Object.keys(moves)), { maxLength: 5 }), (later) => {
         const order = ['rep', ...later];
@@ -98,11 +115,16 @@ describe('reps', () => {
 
 describe('what is no rep', () => {
   test('standing up after the set', () => {
-    expect(reasonsOf([...REP, EMPTY_HANDED])).toEqual(['pulled to standing', 'the bar stayed down']);
+    expect(reasonsOf([...REP, EMPTY_HANDED])).toEqual([
+      'pulled to standing',
+      'the bar stayed down',
+    ]);
   });
 
   test('standing up from a bar that never moves', () => {
-    expect(reasonsOf([FLOOR, EMPTY_HANDED, EMPTY_HANDED])).toEqual(['nothing was seen to be lifted']);
+    expect(reasonsOf([FLOOR, EMPTY_HANDED, EMPTY_HANDED])).toEqual([
+      'nothing was seen to be lifted',
+    ]);
   });
 
   test('a pull that stalls at the knee is missed', () => {
@@ -140,7 +162,9 @@ describe('times and facing', () => {
   test('a rep runs from lift-off to lockout to the floor again', () => {
     const [{ rise }] = pullsOf([FLOOR, ...REP, FLOOR]);
 
-    expect([rise.startSeconds, rise.topSeconds, rise.endSeconds].map(Math.round)).toEqual([1, 2, 4]);
+    expect([rise.startSeconds, rise.topSeconds, rise.endSeconds].map(Math.round)).toEqual([
+      1, 2, 4,
+    ]);
   });
 
   test("a grinder's lockout is when the trunk straightens, not when the bar stalls", () => {

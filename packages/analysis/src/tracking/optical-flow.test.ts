@@ -6,7 +6,9 @@ const SIDE = 96;
 const MIDDLE = { x: 48, y: 48 };
 
 function aPicture(brightnessAt) {
-  const pixels = new Uint8Array(SIDE * SIDE).map((_, at) => brightnessAt(at % SIDE, Math.floor(at / SIDE)));
+  const pixels = new Uint8Array(SIDE * SIDE).map((_, at) =>
+    brightnessAt(at % SIDE, Math.floor(at / SIDE)),
+  );
   return { width: SIDE, height: SIDE, pixels };
 }
 
@@ -24,7 +26,10 @@ test('a move of up to eight pixels is found to within half a pixel', () => {
   const pixels = fc.integer({ min: -80, max: 80 }).map((tenths) => tenths / 10);
   fc.assert(
     fc.property(pixels, pixels, (x, y) => {
-      expect(flowTo(aSpot({ x, y }))).toMatchObject({ x: expect.closeTo(x, 0), y: expect.closeTo(y, 0) });
+      expect(flowTo(aSpot({ x, y }))).toMatchObject({
+        x: expect.closeTo(x, 0),
+        y: expect.closeTo(y, 0),
+      });
     }),
     { seed: 1, numRuns: 30 },
   );
@@ -39,9 +44,19 @@ test('a patch that is covered up is lost', () => {
 });
 
 test('a level edge can be seen to rise', () => {
-  expect(hasTexture(aPicture((_, y) => (y > MIDDLE.y ? 200 : 50)), MIDDLE)).toBe(true);
+  expect(
+    hasTexture(
+      aPicture((_, y) => (y > MIDDLE.y ? 200 : 50)),
+      MIDDLE,
+    ),
+  ).toBe(true);
 });
 
 test('an upright edge cannot be seen to rise', () => {
-  expect(hasTexture(aPicture((x) => (x > MIDDLE.x ? 200 : 50)), MIDDLE)).toBe(false);
+  expect(
+    hasTexture(
+      aPicture((x) => (x > MIDDLE.x ? 200 : 50)),
+      MIDDLE,
+    ),
+  ).toBe(false);
 });
