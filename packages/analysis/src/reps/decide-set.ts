@@ -89,19 +89,19 @@ function partOfOtherLifting(own: DecidedRise, all: DecidedRise[]): Decision | nu
   return isPull(own) && isOutnumbered ? otherLift('it was part of another exercise') : null;
 }
 
-/** A stall high on the thighs looks upright, but the bar, hands and shoulders all end too low. */
+/** A stall high on the thighs looks upright, but the bar goes less far, and it and the hands end lower. */
 function shortOfTheOthers(own: DecidedRise, all: DecidedRise[]): Decision | null {
   if (!isPull(own)) return null;
   if (!own.rise.comesDown)
     return own.outcome === 'rep' ? null : noLift('the clip ends on the way up');
 
   const reps = all.filter((other) => other !== own && other.outcome === 'rep');
+  // All are in body lengths at the time, or a camera that comes nearer would fail the first rep.
   const heights = [
     ({ features }: DecidedRise) => features.travel,
-    // Against the body's size at the time, or a camera that comes nearer would fail the first rep.
-    ({ top, platform }: Movement) =>
+    ({ features }: DecidedRise) => features.endHeight,
+    ({ top, platform }: DecidedRise) =>
       medianBy(top, ({ wrist }) => platform.feet.y - wrist.y) / platform.bodyLength,
-    ({ top }: Movement) => medianBy(top, ({ shoulder }) => -shoulder.y) / own.platform.bodyLength,
   ];
   const isShort = heights.every(
     (heightOf) => heightOf(own) < medianBy(reps, heightOf) - SAME_HEIGHT,

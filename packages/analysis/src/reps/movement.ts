@@ -1,7 +1,7 @@
 import { mapValues, sumBy, union } from 'es-toolkit';
 import { during, nearest, nearestTo } from '../series';
 import { isClear, skeletonOf, type Skeleton } from '../skeleton';
-import type { Motion, SparseTracks } from '../tracks';
+import type { SparseTracks } from '../tracks';
 import {
   driftAt,
   lowerHalf,
