@@ -17,13 +17,12 @@ export async function trackFine(
   { rise, platform }: Candidate,
   { facing, pullCount }: { facing: Facing; pullCount: number },
 ): Promise<FineFrame[]> {
-  // The models are not symmetric. Always shown a lifter who faces right, they judge both sides alike.
-  const mirrored = facing === -1;
-
   const kept = (await frames.timesBetween(0, rise.endSeconds)).map((seconds) => ({ seconds }));
-  const moments = momentsOf(rise, pullCount).map(({ phase, seconds }) => ({
+  const moments = momentsOf(rise, pullCount).map(({ phase, seconds }, index) => ({
     phase,
     ...nearest(kept, seconds),
+    // The models err differently on a mirror image, so they see the lifter face each way in turn.
+    mirrored: facing === (index % 2 === 0 ? -1 : 1),
   }));
 
   return frames.mapAt(
@@ -31,7 +30,7 @@ export async function trackFine(
     async (frame) => {
       const { seconds } = frame;
       // A frame that two moments share goes to the later, so a clip may open on its lift-off.
-      const { phase } = nearest(moments.toReversed(), seconds);
+      const { phase, mirrored } = nearest(moments.toReversed(), seconds);
       const pose = await models.closePose(frame, { ...fineCrop(platform, phase), mirrored });
       const back = TRACED_PHASES.includes(phase)
         ? traceBack(await models.bodyMask(frame, pose, mirrored), pose, facing)
