@@ -42,8 +42,8 @@ const FAULTS = {
     knee: { shin: -3, thigh: 20, trunk: 60 },
   },
   'bar-drift': { shin: { reachCm: 14 }, knee: { reachCm: 24 }, top: { reachCm: 12 } },
-  'soft-lockout': { top: { shin: 13, thigh: 23, trunk: 25 } },
-  'lean-back': { top: { shin: 8, thigh: -10, trunk: -28, reachCm: 11 } },
+  'soft-lockout': { top: { shin: 15, thigh: 25, trunk: 27 } },
+  'lean-back': { top: { shin: 8, thigh: -10, trunk: -33, reachCm: 11 } },
   hitch: {},
   'bent-arms': {
     floor: { elbowBend: 25 },
@@ -52,9 +52,9 @@ const FAULTS = {
     top: { elbowBend: 68 },
   },
   'partial-range': {
-    floor: { shin: 5, thigh: 27, trunk: 47 },
-    shin: { shin: 5, thigh: 23, trunk: 41 },
-    knee: { shin: 4, thigh: 17, trunk: 31 },
+    floor: { shin: 5, thigh: 26, trunk: 45, reachCm: 3 },
+    shin: { shin: 5, thigh: 22, trunk: 39, reachCm: 3 },
+    knee: { shin: 4, thigh: 16, trunk: 28, reachCm: 3 },
   },
 } satisfies Record<string, Partial<Record<Stage, Partial<Posture>>>>;
 

@@ -49,7 +49,8 @@ export function posturesOf(frames: FittedFrame[], facing: Facing, cmPerPixel: nu
  */
 function knownParts(frame: FittedFrame, areFeetSeen: boolean): Part[] {
   const seen = PARTS.filter((part) => shows(frame, part));
-  const isHipPlaced = seen.includes('knee') && seen.includes('shoulder');
+  const areLegsPlaced = seen.includes('knee') || (areFeetSeen && frame.frame.phase === 'top');
+  const isHipPlaced = areLegsPlaced && seen.includes('shoulder');
   return union<Part>(seen, [
     ...(areFeetSeen ? (['ankle', 'knee'] as const) : []),
     ...(isHipPlaced ? (['hip'] as const) : []),

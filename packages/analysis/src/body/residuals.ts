@@ -12,7 +12,7 @@ export type Shake = Values<keyof typeof USUAL_SHAKE>;
 const JOINT_NOISE_CM = 2;
 
 // One camera says little about depth, least of all once the body is straight. These settle what it
-// leaves open, and are too weak to overrule what it shows.
+// leaves open. Joints in plain view outweigh them.
 const BALANCE_AHEAD_OF_ANKLES_CM = { mean: 5, spread: 4 };
 const HANDS_AHEAD_OF_ANKLES_CM = { mean: 11, spread: 10 };
 const KNEE_BEND_AT_TOP = { mean: 8, spread: 12 };

@@ -1,27 +1,30 @@
 import type { MeasuredPull } from '../body/measure-set';
+import type { Posture } from '../body/posture';
 import { during } from '../series';
 import type { Check } from './check';
 import { highest, posturesIn, TRUNK, type Reading } from './reading';
 
-/** The furthest that something falls back from the highest it has been. */
-function deepestDip<Frame extends { seconds: number }>(
+const pastShins = (pull: MeasuredPull): Posture[] =>
+  pull.completed ? posturesIn(pull, ['mid-pull', 'finish'], TRUNK) : [];
+
+/** The furthest that a measure falls back from the highest it has been. */
+function deepestFall<Frame extends { seconds: number }>(
   frames: Frame[],
-  heightOf: (frame: Frame) => number,
+  measure: (frame: Frame) => number,
 ): Reading | null {
-  const heights = frames.map(heightOf);
+  const values = frames.map(measure);
   return highest(
     frames,
-    (frame, index) => Math.max(...heights.slice(0, index + 1)) - heightOf(frame),
+    (frame, index) => Math.max(...values.slice(0, index + 1)) - measure(frame),
   );
 }
 
-/** Either the bar sinks, or the knees bend again and the hips sink under it. */
+/** Either the bar sinks, or the hips sink under it. */
 function dipCm(pull: MeasuredPull): Reading | null {
-  const { completed, barHeights, startSeconds, lockoutSeconds } = pull;
-  const hips = deepestDip(posturesIn(pull, ['mid-pull', 'finish'], TRUNK), ({ hip }) => hip.up);
-  if (!completed || !hips) return null;
-  const bar = deepestDip(during(barHeights, startSeconds, lockoutSeconds), ({ cm }) => cm);
-  return bar && bar.value > hips.value ? bar : hips;
+  const { barHeights, startSeconds, lockoutSeconds } = pull;
+  const hips = deepestFall(pastShins(pull), ({ hip }) => hip.up);
+  const bar = deepestFall(during(barHeights, startSeconds, lockoutSeconds), ({ cm }) => cm);
+  return hips && bar && bar.value > hips.value ? bar : hips;
 }
 
 export const hitch: Check = {
@@ -29,7 +32,16 @@ export const hitch: Check = {
   name: 'Dip on the way up',
   title: 'Hitching',
   part: 'legs',
-  signals: [{ id: 'dip', read: dipCm, unit: ' cm', error: 2, words: 'of dip' }],
+  signals: [
+    { id: 'dip', read: dipCm, unit: ' cm', error: 2, words: 'of dip' },
+    {
+      id: 'kneeRebend',
+      read: (pull) => deepestFall(pastShins(pull), ({ kneeBend }) => -kneeBend),
+      unit: '°',
+      error: 7,
+      words: 'of fresh bend in the knees',
+    },
+  ],
   showsFromFront: true,
   cost: 32,
   subScores: ['movementPattern'],
