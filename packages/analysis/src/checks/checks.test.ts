@@ -119,3 +119,16 @@ test("a finding's moment is when the fault shows", () => {
   expect(rep.findings[0].atSeconds).toBeGreaterThan(rep.startSeconds);
   expect(rep.findings[0].atSeconds).toBeLessThan((rep.startSeconds + rep.lockoutSeconds) / 2);
 });
+
+test('looking down is no fault by itself', () => {
+  const [set, hanging] = [anObservedSet(), anObservedSet([{ faults: { 'rounded-back': 1.6 } }])];
+  set.pulls[0].frames.forEach(({ pose }, index) => {
+    const other = hanging.pulls[0].frames[index].pose;
+    for (const name of ['nose', 'leftEar', 'rightEar']) {
+      pose[name].x = pose.leftShoulder.x + other[name].x - other.leftShoulder.x;
+      pose[name].y = pose.leftShoulder.y + other[name].y - other.leftShoulder.y;
+    }
+  });
+
+  expect(faultsIn(reportOf(set))).toEqual([]);
+});

@@ -17,13 +17,16 @@ export interface Advice {
   tip: Tip;
 }
 
-export interface Situation extends SetSummary, Pick<MeasuredBar, 'isTiring' | 'speedLossPercent'> {
+export interface Situation extends SetSummary, MeasuredBar {
   overall: number | null;
   view: ScoredReport['view'];
 }
 
 /** A set that lost more than this to doubt has no fault, but is not called clean. */
 const CLEAN_FROM = 97;
+
+/** Maximal lifts average 0.14 to 0.33 m/s. */
+const NEAR_LIMIT_MPS = 0.24;
 
 /** Form has faded only if this many reps were sound first. */
 const SOUND_REPS_BEFORE_FADING = 2;
@@ -117,28 +120,37 @@ function onSlowing({ isTiring, speedLossPercent }: Situation): Advice | null {
   };
 }
 
-/** More weight is advised only after a clean set in full view. */
-function onSoundSet({ overall, unseen, completedReps }: Situation): Advice {
+/** More weight is advised only after a clean set in full view, with something left in it. */
+function onSoundSet({ overall, unseen, completedReps, reps }: Situation): Advice {
   const effort = completedReps === 1 ? 'pull' : 'set';
-  const drill = 'pause your warm-up reps at the knee, to keep these positions as the load rises.';
-  if (unseen.length > 0 || overall === null || overall < CLEAN_FROM) {
-    return {
-      verdict: `A sound ${effort}, with no clear fault.`,
-      tip: aTip(
+  const isClean = unseen.length === 0 && overall !== null && overall >= CLEAN_FROM;
+  const advice = (seen: string, cue: string): Advice => ({
+    verdict: isClean
+      ? `A clean ${effort}. Keep lifting like this.`
+      : `A sound ${effort}, with no clear fault.`,
+    tip: aTip(
+      seen,
+      cue,
+      'pause your warm-up reps at the knee, to keep these positions under load.',
+    ),
+  });
+
+  const lastSpeedMps = reps.at(-1)?.meanSpeedMps ?? Infinity;
+  if (lastSpeedMps < NEAR_LIMIT_MPS) {
+    return advice(
+      `Your form held, and your ${completedReps === 1 ? 'pull' : 'last rep'} was as slow as a near-limit lift.`,
+      'Unless you slowed it on purpose, add no weight until it moves faster.',
+    );
+  }
+  return isClean
+    ? advice(
+        'Every check was in view, and none found a fault.',
+        'If you had two or more reps left in you, add the smallest plates next time.',
+      )
+    : advice(
         'Nothing stood out as a fault.',
         'Set up the same way for every rep, warm-ups included.',
-        drill,
-      ),
-    };
-  }
-  return {
-    verdict: `A clean ${effort}. Keep lifting like this.`,
-    tip: aTip(
-      'Every check was in view, and none found a fault.',
-      'If you had two or more reps left in you, add the smallest plates next time.',
-      drill,
-    ),
-  };
+      );
 }
 
 function aTip(seen: string, cue: string, drill: string | null = null): Tip {

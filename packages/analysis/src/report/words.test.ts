@@ -140,3 +140,9 @@ test('slowing over the set is mentioned but not scored', () => {
 
   expect(report).toMatchObject({ overall: 100, tips: [expect.stringContaining('40% slower')] });
 });
+
+test('a clean pull as slow as a limit lift is not told to add weight', () => {
+  const report = reportOf(anObservedSet(), { bar: { reps: [{ meanSpeedMps: 0.18 }] } });
+
+  expect(report.coaching[0].cue).toContain('add no weight');
+});
