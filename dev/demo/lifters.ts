@@ -29,7 +29,7 @@ export const DEMO_LIFTER: DemoLifter = {
       faults: { 'rounded-back': 0.8 },
       speedLossPercent: 20,
     },
-    { sessionsAgo: 12, facing: 'left', speedMps: 0.27, faults: { 'lean-back': 0.8 } },
+    { sessionsAgo: 12, facing: 'left', speedMps: 0.27 },
     {
       sessionsAgo: 16,
       yawDegrees: 20,

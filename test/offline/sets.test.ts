@@ -1,3 +1,4 @@
+import { standingRecords } from '@chalkline/shared';
 import { expect, test } from 'vitest';
 
 import { waitFor } from '../support/wait-for';
@@ -224,5 +225,5 @@ test('a refused set holds no record', async () => {
   const refused = await phone.save({ weightKg: 900 });
   await waitFor('the refusal', () => phone.lift(refused).unsent.refusal);
 
-  expect(phone.log.records.weight.id).toBe(accepted);
+  expect(standingRecords(phone.log.lifts).weight.id).toBe(accepted);
 });

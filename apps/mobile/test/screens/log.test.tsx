@@ -6,6 +6,7 @@ import {
   expectOnServer,
   findRow,
   fixedAnalysis,
+  forgetLog,
   openApp,
   openLog,
   press,
@@ -40,7 +41,7 @@ test('a log that did not load says so, and loads when tried again', async () => 
   const lifter = await signUpLifter();
   await openApp({ lifter, device });
   await screen.findByText('No lifts yet');
-  await device.cache.removeItem(`log:${lifter.userId}`);
+  await forgetLog(device);
   device.network.loseServer();
   await restartApp(device);
   await screen.findByText('Your log did not load');

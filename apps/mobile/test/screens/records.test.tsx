@@ -73,7 +73,7 @@ test("Records lists a variant's best for each rep count, and opens its set", asy
 
 test('nothing passes for a record before the log has loaded', async () => {
   const { lifter, device } = await openLog([{ weightKg: 200 }]);
-  await device.cache.removeItem(`log:${lifter.userId}`);
+  await forgetLog(device);
   device.network.goOffline();
   await restartApp(device);
 

@@ -52,3 +52,11 @@ export function findRow(name: string | RegExp) {
 export function expectOnServer(lifter, lifts: object[]) {
   return waitFor(async () => expect(await lifter.readLog()).toMatchObject(lifts));
 }
+
+/** Leaves the phone with its profile, and as if it had never fetched the log. */
+export async function forgetLog(device) {
+  const keyOfLog = async () =>
+    (await device.cache.getAllKeys()).find((key) => key.endsWith('["lifts"]'));
+  await waitFor(async () => expect(await keyOfLog()).toBeDefined());
+  await device.cache.removeItem(await keyOfLog());
+}

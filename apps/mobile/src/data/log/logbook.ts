@@ -1,9 +1,4 @@
-import {
-  standingRecords,
-  type LiftEdit,
-  type LiftFields,
-  type StandingRecords,
-} from '@chalkline/shared';
+import type { LiftEdit, LiftFields } from '@chalkline/shared';
 import type { QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 import { createStore } from 'zustand/vanilla';
@@ -42,7 +37,6 @@ export interface LogbookDependencies {
 export interface Log {
   /** Newest first. */
   lifts: LoggedLift[];
-  records: StandingRecords<LoggedLift>;
   /** False until this phone has fetched the log once: `lifts` holds only unsent sets till then. */
   isComplete: boolean;
   /** The lifts with a change or a video that the server does not have, failed ones included. */
@@ -53,7 +47,6 @@ export interface Log {
 export class Logbook {
   readonly log = createStore<Log>(() => ({
     lifts: [],
-    records: standingRecords([]),
     isComplete: false,
     unsentCount: 0,
   }));
@@ -195,7 +188,6 @@ export class Logbook {
     const unsent = [...queue.changes, ...queue.videos.filter(({ state }) => state !== 'sent')];
     this.log.setState({
       lifts,
-      records: standingRecords(lifts),
       isComplete: this.copy.lifts !== undefined,
       unsentCount: new Set(unsent.map(({ liftId }) => liftId)).size,
     });

@@ -56,6 +56,7 @@ export function sendingMark({ unsent, status }: LoggedLift): LiftMark | null {
 }
 
 export function videoMark(lift: LoggedLift): LiftMark | null {
+  if (lift.rescoring) return { label: 'Scoring again', icon: 'scan-outline' };
   switch (lift.status) {
     case 'logged':
       return null;
@@ -69,7 +70,7 @@ export function videoMark(lift: LoggedLift): LiftMark | null {
       const score = scoreMark(lift);
       if (!score) return lift.missed ? MISSED : NO_SCORE;
       if (!lift.verified) return score;
-      return { ...score, icon: VERIFIED.icon, spoken: `Verified, ${score.spoken}` };
+      return { ...score, icon: score.icon ?? VERIFIED.icon, spoken: `Verified, ${score.spoken}` };
     }
     case 'failed': {
       const label = lift.errorReason ? 'Analysis failed' : upperFirst(failureOf(lift) ?? '');

@@ -7,8 +7,9 @@ import { Badge, Icon, Text, Touchable } from '@/components/ui';
 import { reasonOf, type LoggedLift } from '@/data/log/logged-lift';
 import { topSetOf } from '@/lib/sessions';
 import { countOf, setDetails } from '@/lib/wording';
-import { space } from '@/theme';
+import { corner, space } from '@/theme';
 
+import { LiftThumbnail } from '../lift-thumbnail';
 import { marksOf } from '../marks';
 
 interface SetRowProps {
@@ -60,7 +61,11 @@ export function SetRow({ place, lift, holdsRecord, unit }: SetRowProps): ReactNo
           </Text>
         )}
       </View>
-      <Icon name="chevron-forward" ink="muted" size={16} />
+      {lift.status === 'analysed' ? (
+        <LiftThumbnail key={lift.id} lift={lift} style={styles.thumbnail} />
+      ) : (
+        <Icon name="chevron-forward" ink="muted" size={16} />
+      )}
     </Touchable>
   );
 }
@@ -96,6 +101,7 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
   },
   place: { flexShrink: 0, minWidth: space.lg },
+  thumbnail: { width: 44, height: 52, marginVertical: -space.xs, borderRadius: corner.small },
   body: { flex: 1 },
   line: {
     flexDirection: 'row',
