@@ -5,6 +5,8 @@ export default defineConfig({
     // Many tests wait on real PostgreSQL, ffmpeg or the pose models, on a machine that they all share.
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    isolate: false,
+    setupFiles: 'test/support/each-file.ts',
     projects: [
       {
         extends: true,
@@ -12,8 +14,6 @@ export default defineConfig({
           name: 'unit',
           // The rest of the phone app is tested by Jest, which can load React Native.
           include: ['{apps/api,apps/mobile/src/lib,packages,dev,bench}/**/*.test.ts'],
-          // These keep no state, and loading each library again for every file is most of their time.
-          isolate: false,
         },
       },
       {
