@@ -33,7 +33,7 @@ export type Stance = keyof typeof STANCES;
 /** Where the bar rests, and the plates on it. A stick is held where a loaded bar would be. */
 export const LOADS = {
   plates: { barHeightCm: 22.5, plateRadiusCm: 22.5 },
-  'small plates': { barHeightCm: 14, plateRadiusCm: 14 },
+  'small plates': { barHeightCm: 12, plateRadiusCm: 12 },
   stick: { barHeightCm: 22.5, plateRadiusCm: null },
 };
 export type Load = keyof typeof LOADS;

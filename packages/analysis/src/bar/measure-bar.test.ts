@@ -108,6 +108,13 @@ describe('there is no speed', () => {
     expect(speedsOf([{ ...pull, plate }])).toEqual([null]);
   });
 
+  test('where a splice skips a part of the pull', () => {
+    const [pull] = drawnPulls({});
+    const rest = pull.plate.slice(18).map((at) => ({ ...at, seconds: at.seconds - 6 / 15 }));
+
+    expect(speedsOf([{ ...pull, plate: [...pull.plate.slice(0, 12), ...rest] }])).toEqual([null]);
+  });
+
   test.each([4, 8])('in a clip that is slowed %i times', (by) => {
     expect(speedsOf(drawnPulls({ speedMps: 0.7 }).map((pull) => slowed(pull, by)))).toEqual([null]);
   });

@@ -18,12 +18,17 @@ const PEAK_FRAMES = 2;
 /** A bar with this share of its peak speed in the first or last frame was cut off in mid-pull. */
 const CUT_OFF = 0.6;
 
+/** No lifter adds this much speed from one frame to the next. It is a splice in the video. */
+const MAX_GAIN_MPS = 1.5;
+
 /** Null where the video holds only a part of the pull. */
 export function speedOf({ start, top, points, metresPerPixel }: ScaledClimb): BarSpeed | null {
   const peak = Math.max(
     ...windowed(points, PEAK_FRAMES).map((run) => meanBy(run, (at) => at.speed)),
   );
   if (Math.max(start.speed, top.speed) > CUT_OFF * peak) return null;
+  const gains = points.map(({ speed }, index) => speed - (points[index - 1]?.speed ?? speed));
+  if (Math.max(...gains) * metresPerPixel > MAX_GAIN_MPS) return null;
 
   const travel = top.height - start.height;
   const shareOf = ({ height }: ClimbPoint): number => (height - start.height) / travel;
