@@ -18,7 +18,17 @@ test('a joint that the model put on a bystander is not drawn', () => {
 
   set.pulls[0].frames[0].pose.leftElbow.y -= 150;
 
-  expect(drawnIn(trackOf(set).frames[0])).not.toContain('leftElbow');
+  expect(drawnIn(trackOf(set).frames[0])).toHaveLength(TRACK_JOINTS.length - 1);
+});
+
+test('a joint keeps its side when its twin is hidden', () => {
+  const set = anObservedSet([{}], { view: 'angled' });
+  const [whole] = trackOf(set).frames;
+
+  set.pulls[0].frames[0].pose.leftAnkle.confidence = 0;
+
+  const { joints } = trackOf(set).frames[0];
+  expect(joints.map((joint, index) => joint ?? whole.joints[index])).toEqual(whole.joints);
 });
 
 test('a lifter who is mostly hidden has no limb drawn', () => {

@@ -5,7 +5,7 @@ import {
   type TrackFrame,
   type TrackPoint,
 } from '@chalkline/shared';
-import { mapValues, union } from 'es-toolkit';
+import { mapValues, sortBy, union, zip } from 'es-toolkit';
 import { middleOf } from './joints';
 import type { MeasuredSet } from './body/measure-set';
 import type { Point } from './geometry';
@@ -33,7 +33,7 @@ export function buildTrack(set: ObservedSet, measured: MeasuredSet): Track {
 
   function frameAt(seconds: number): TrackFrame {
     const { pose, back } = poses.get(seconds) ?? {};
-    const drawn = pose && measured.view === 'side' ? asOneSide(pose) : pose;
+    const drawn = pose && (measured.view === 'side' ? asOneSide(pose) : asTwoSides(pose));
     const plate = plates.get(seconds);
     return {
       seconds,
@@ -81,4 +81,15 @@ function withoutGuesses(pose: Pose, isSeen: (joint: Joint, name: JointName) => b
 /** Side-on the far limbs are only guessed at, so one side is drawn. */
 function asOneSide(pose: Pose): Partial<Pose> {
   return Object.fromEntries(LIMB_JOINTS.map((name) => [`left${name}`, middleOf(pose, name)]));
+}
+
+/** Left is the picture's left, so that a joint whose twin is not drawn stays on its own limb. */
+function asTwoSides(pose: Pose): Partial<Pose> {
+  const sides = LIMB_JOINTS.flatMap((name) =>
+    zip(
+      [`left${name}`, `right${name}`],
+      sortBy([pose[`left${name}`], pose[`right${name}`]], ['x']),
+    ),
+  );
+  return Object.fromEntries(sides);
 }

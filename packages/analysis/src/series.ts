@@ -1,4 +1,4 @@
-import { median } from '@chalkline/shared';
+import { median } from 'es-toolkit';
 import { lerp } from './geometry';
 
 export function maxBy<Item>(
@@ -58,4 +58,9 @@ export function nearest<Item extends { seconds: number }>(
 ): Item {
   const gap = ({ seconds }: Item): number => Math.abs(seconds - moment);
   return items.reduce((best, item) => (gap(item) < gap(best) ? item : best));
+}
+
+/** The Hodges–Lehmann estimate: nearly as steady as a mean, and not moved by one wild value. */
+export function robustMean(values: readonly number[]): number {
+  return median(values.flatMap((a, index) => values.slice(index).map((b) => (a + b) / 2)));
 }

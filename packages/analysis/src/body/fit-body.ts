@@ -48,7 +48,22 @@ const MIN_SEEN_JOINTS = 5;
  * Finds the one camera and body, and the bend in each frame, that best explain a set's poses.
  * A deadlift is symmetric and keeps the feet still, so one camera is enough.
  */
-export function fitBody(sightedFrames: SightedFrame[]): FittedSet {
+export function fitBody(sighted: SightedFrame[]): FittedSet {
+  const fit = fitToAll(sighted);
+  const bent = fit.frames.filter(({ frame }) => !isNearlyStanding(frame));
+  const usuallySeen = medianBy(bent, ({ seenJoints }) => seenJoints.length);
+  // Where the plate hides most of the lifter, the few joints that seem to show are not believed.
+  if (usuallySeen < MIN_SEEN_JOINTS) return { ...fit, frames: [] };
+
+  // A frame in which a passer-by took the lifter's place bends the whole fit.
+  const spoiled = bent
+    .filter(({ seenJoints }) => seenJoints.length <= usuallySeen / 2)
+    .map(({ frame }) => frame);
+  const clear = sighted.filter(({ frame }) => !spoiled.includes(frame));
+  return spoiled.length > 0 ? fitToAll(clear) : fit;
+}
+
+function fitToAll(sightedFrames: SightedFrame[]): FittedSet {
   const { shared, frames } = leastSquares({
     priors: PRIORS,
     shared: { ...meansOf(PRIORS.shared), yaw: yawByShoulders(sightedFrames) },
@@ -64,14 +79,7 @@ export function fitBody(sightedFrames: SightedFrame[]): FittedSet {
     points: bodyPointsOf(shared, own),
     seenJoints: seenJointsOf(sighted, shared, own),
   }));
-  return { camera: shared, build: shared, frames: withoutStrayJoints(fitted) };
-}
-
-/** Where the plate hides most of the lifter, the few joints that seem to show are not believed. */
-function withoutStrayJoints(frames: FittedFrame[]): FittedFrame[] {
-  const bent = frames.filter(({ frame }) => !isNearlyStanding(frame));
-  const isInView = medianBy(bent, ({ seenJoints }) => seenJoints.length) >= MIN_SEEN_JOINTS;
-  return isInView ? frames : frames.map((frame) => ({ ...frame, seenJoints: [] }));
+  return { camera: shared, build: shared, frames: fitted };
 }
 
 export function shows({ seenJoints }: FittedFrame, part: Part): boolean {

@@ -61,7 +61,7 @@ export const barDrift: Check = {
   ],
   showsFromFront: false,
   notFor: ['trap-bar'],
-  cost: 32,
+  cost: 22,
   subScores: ['movementPattern', 'injuryRisk'],
   describe,
   strength: 'You kept the bar close to your legs.',

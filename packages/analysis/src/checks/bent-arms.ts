@@ -21,7 +21,7 @@ export const bentArms: Check = {
     },
   ],
   showsFromFront: false,
-  cost: 30,
+  cost: 22,
   subScores: ['form', 'injuryRisk'],
   describe: (_, isMarked) => `you pulled with your elbows ${isMarked ? 'clearly bent' : 'bent'}`,
   strength: 'Your arms stayed long.',

@@ -35,7 +35,7 @@ export interface Check {
   notFor?: Variant[];
   /** The lifts that rightly come closer to it, and by how much severity. */
   leeway?: Partial<Record<Variant, number>>;
-  /** The points that a marked fault takes from an otherwise clean rep. */
+  /** The points that the slightest fault takes from an otherwise clean rep: over 20. */
   cost: number;
   subScores: SubScore[];
   /** What was seen. It starts in lower case and has no full stop. */

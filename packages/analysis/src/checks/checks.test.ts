@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { BUILD_NAMES } from '../../../../dev/drawn-lifter';
 import {
@@ -131,4 +132,18 @@ test('looking down is no fault by itself', () => {
   });
 
   expect(faultsIn(reportOf(set))).toEqual([]);
+});
+
+test('a passer-by at lift-off names no fault', () => {
+  const set = anObservedSet([{}, {}]);
+  const { frames } = set.pulls[0];
+  for (const frame of frames.filter(({ phase }) => phase === 'set-up' || phase === 'lift-off')) {
+    frame.pose = mapValues(frames.at(-1).pose, (at) => ({
+      ...at,
+      x: at.x + 80,
+      y: 1.5 * at.y - 200,
+    }));
+  }
+
+  expect(reportOf(set).reps[0]).toMatchObject({ faults: [], score: expect.any(Number) });
 });

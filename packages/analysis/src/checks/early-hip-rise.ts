@@ -50,7 +50,7 @@ export const earlyHipRise: Check = {
   ],
   showsFromFront: true,
   notFor: ['romanian'],
-  cost: 34,
+  cost: 24,
   subScores: ['movementPattern', 'injuryRisk'],
   describe: (_, isMarked) => `your hips ${isMarked ? 'shot up' : 'rose'} before your chest did`,
   strength: 'Your hips and chest rose together.',

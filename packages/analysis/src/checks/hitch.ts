@@ -43,7 +43,7 @@ export const hitch: Check = {
     },
   ],
   showsFromFront: true,
-  cost: 32,
+  cost: 22,
   subScores: ['movementPattern'],
   describe: (_, isMarked) =>
     `you ${isMarked ? 'sank' : 'dipped'} under the bar before finishing the pull`,

@@ -1,7 +1,7 @@
 import type { MeasuredPull } from '../body/measure-set';
 import type { Posture } from '../body/posture';
 import { GOOD_FINISH, type Check } from './check';
-import { highest, posturesIn, TRUNK_AND_LEGS } from './reading';
+import { peak, posturesIn, TRUNK_AND_LEGS } from './reading';
 
 /** With the head out of the picture, the model misplaces the shoulders. */
 const atTop = (pull: MeasuredPull): Posture[] =>
@@ -15,7 +15,7 @@ export const leanBack: Check = {
   signals: [
     {
       id: 'trunkBack',
-      read: (pull) => highest(atTop(pull), ({ trunkSlope }) => -trunkSlope),
+      read: (pull) => peak(atTop(pull), ({ trunkSlope }) => -trunkSlope),
       unit: '°',
       error: 4,
       words: 'past upright',
@@ -23,19 +23,19 @@ export const leanBack: Check = {
     // Hips behind a plate are guessed to be straight, which hides a lean. The head still shows it.
     {
       id: 'headBehind',
-      read: (pull) => highest(atTop(pull), ({ ear }) => -ear.forward),
+      read: (pull) => peak(atTop(pull), ({ ear }) => -ear.forward),
       unit: ' cm',
       error: 4,
     },
     {
       id: 'faceUp',
-      read: (pull) => highest(atTop(pull), ({ faceSlope }) => -faceSlope),
+      read: (pull) => peak(atTop(pull), ({ faceSlope }) => -faceSlope),
       unit: '°',
       error: 10,
     },
   ],
   showsFromFront: false,
-  cost: 32,
+  cost: 22,
   subScores: ['form', 'injuryRisk'],
   describe: (_, isMarked) => `you leaned ${isMarked ? 'well back' : 'back'} at the top`,
   strength: GOOD_FINISH,

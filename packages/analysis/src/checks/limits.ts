@@ -1,5 +1,5 @@
 import type { CheckId } from '@chalkline/shared';
-import { sumBy } from 'es-toolkit';
+import { sum } from 'es-toolkit';
 import type { Check } from './check';
 import fitted from './fitted-limits.json' with { type: 'json' };
 
@@ -19,9 +19,6 @@ export const FITTED_LIMITS: Limits = fitted;
 
 /** What one pull showed of a check's signals, by their ids. */
 export type SignalValues = Partial<Record<string, number>>;
-
-/** So that looking down, or a loose top, is no fault by itself. */
-const MAX_SUPPORT = 0.5;
 
 /** The further round the camera, the less sure a reading is. That doubt favours the lifter. */
 const DOUBT_FROM_FRONT = 0.3;
@@ -46,8 +43,7 @@ export function severityOf(
   frontness: number,
   limits: CheckLimits,
 ): number {
-  const [lead = 0, ...support] = termsOf(values, limits.signals);
-  const total = lead + sumBy(support, (term) => Math.min(term, MAX_SUPPORT));
+  const total = sum(termsOf(values, limits.signals));
   const sound = limits.soundSideOn + Math.max(0, limits.soundPerFrontness * frontness);
   return (total - sound) * surenessOf(check, frontness);
 }

@@ -8,9 +8,10 @@ import { posturesIn, TRUNK_AND_LEGS, type Reading } from './reading';
 const WRISTS_AT_FLOOR_CM = 22;
 
 function startHeightCm(pull: MeasuredPull): Reading | null {
-  const postures = posturesIn(pull, ['set-up', 'lift-off'], TRUNK_AND_LEGS);
-  const bottom = minBy(postures, ({ wrist }) => wrist.up);
-  if (!bottom || postures.length < MIN_FRAMES) return null;
+  const setUp = posturesIn(pull, ['set-up'], TRUNK_AND_LEGS);
+  const liftOff = posturesIn(pull, ['lift-off'], TRUNK_AND_LEGS);
+  const bottom = minBy([...setUp, ...liftOff], ({ wrist }) => wrist.up);
+  if (!bottom || liftOff.length < MIN_FRAMES) return null;
   return { value: bottom.wrist.up - WRISTS_AT_FLOOR_CM, seconds: bottom.seconds };
 }
 
@@ -34,7 +35,7 @@ export const partialRange: Check = {
   notFor: OFF_THE_FLOOR,
   // Its high handles are about 10 cm above a bar's.
   leeway: { 'trap-bar': 0.4 },
-  cost: 32,
+  cost: 22,
   subScores: ['rangeOfMotion'],
   describe: (_, isMarked) => `the pull began ${isMarked ? 'far' : 'well'} above the floor`,
   strength: 'You pulled through the full range.',

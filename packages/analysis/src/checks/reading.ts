@@ -1,8 +1,8 @@
-import { median } from 'es-toolkit';
 import type { Part } from '../body/jointed-body';
 import type { MeasuredPull } from '../body/measure-set';
 import { MIN_FRAMES, type Posture } from '../body/posture';
 import type { Phase } from '../observation';
+import { robustMean } from '../series';
 
 /** A measurement, and the moment that shows it best. */
 export interface Reading {
@@ -37,7 +37,7 @@ function highestFirst<Frame extends { seconds: number }>(
   return readings.sort((a, b) => b.value - a.value);
 }
 
-/** The median. Like the others here, it is null where too few frames show it. */
+/** Like the others here, it is null where too few frames show it. */
 export function typical<Frame extends { seconds: number }>(
   frames: Frame[],
   measure: Measure<Frame>,
@@ -45,7 +45,7 @@ export function typical<Frame extends { seconds: number }>(
   const readings = highestFirst(frames, measure);
   const middle = readings[Math.floor((readings.length - 1) / 2)];
   if (!middle || readings.length < MIN_FRAMES) return null;
-  return { ...middle, value: median(readings.map(({ value }) => value)) };
+  return { ...middle, value: robustMean(readings.map(({ value }) => value)) };
 }
 
 /** The highest value that a second frame bears out. */
@@ -61,4 +61,12 @@ export function lowest<Frame extends { seconds: number }>(
   measure: Measure<Frame>,
 ): Reading | null {
   return highestFirst(frames, measure).at(-MIN_FRAMES) ?? null;
+}
+
+/** The mean of the two highest values, for what may last only a moment. */
+export function peak<Frame extends { seconds: number }>(
+  frames: Frame[],
+  measure: Measure<Frame>,
+): Reading | null {
+  return typical(highestFirst(frames, measure).slice(0, MIN_FRAMES), ({ value }) => value);
 }

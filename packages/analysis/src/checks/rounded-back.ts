@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type { MeasuredPull } from '../body/measure-set';
 import type { Phase } from '../observation';
 import type { Check } from './check';
@@ -6,8 +7,8 @@ import { BELOW_KNEES, posturesIn, TRUNK, typical, type Reading } from './reading
 /** A back that gains this much curve after lift-off gave way under the load. */
 const GAVE_WAY_CM = 2;
 
-/** Many lifters crane their neck over a rounded back, so a head higher than this says no more. */
-const HEAD_UP_DEGREES = -20;
+/** Craning the neck does not excuse a rounded back, and looking down is no fault by itself. */
+const HEAD_DROP_DEGREES = { least: -20, most: 15 };
 
 function bulgeIn(pull: MeasuredPull, phases: Phase[]): Reading | null {
   return typical(posturesIn(pull, phases, TRUNK), ({ back }) => back?.bulgeCm);
@@ -46,7 +47,7 @@ export const roundedBack: Check = {
       id: 'headDrop',
       read: (pull) =>
         typical(posturesIn(pull, BELOW_KNEES, [...TRUNK, 'ear']), ({ headDrop }) =>
-          Math.max(headDrop, HEAD_UP_DEGREES),
+          clamp(headDrop, HEAD_DROP_DEGREES.least, HEAD_DROP_DEGREES.most),
         ),
       unit: '°',
       error: 12,
@@ -55,7 +56,7 @@ export const roundedBack: Check = {
   showsFromFront: false,
   // An angle already hides part of the curve.
   doubtFromFront: 0,
-  cost: 36,
+  cost: 26,
   subScores: ['form', 'injuryRisk'],
   describe,
   strength: 'Your back stayed flat through the pull.',

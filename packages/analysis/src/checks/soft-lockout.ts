@@ -36,7 +36,7 @@ export const softLockout: Check = {
     },
   ],
   showsFromFront: false,
-  cost: 34,
+  cost: 24,
   subScores: ['rangeOfMotion'],
   describe: (_, isMarked) => `you stopped ${isMarked ? 'well short' : 'short'} of standing tall`,
   strength: GOOD_FINISH,

@@ -35,7 +35,7 @@ export const squattedStart: Check = {
   showsFromFront: false,
   notFor: [...OFF_THE_FLOOR, 'trap-bar'],
   leeway: { sumo: 0.7, deficit: 0.4 },
-  cost: 30,
+  cost: 22,
   subScores: ['form', 'movementPattern'],
   describe: (_, isMarked) =>
     `you started ${isMarked ? 'in a squat' : 'too low'}, with your hips down and your knees forward`,

@@ -36,7 +36,7 @@ export const stiffLeggedStart: Check = {
   showsFromFront: true,
   notFor: OFF_THE_FLOOR,
   leeway: { deficit: 0.4 },
-  cost: 32,
+  cost: 22,
   subScores: ['form', 'movementPattern'],
   describe: (_, isMarked) =>
     isMarked

@@ -1,10 +1,10 @@
-import { clamp, compact, median } from 'es-toolkit';
+import { clamp, compact } from 'es-toolkit';
 import type { MeasuredPull, MeasuredSet } from '../body/measure-set';
 import { checksFor } from '../checks';
 import type { Check } from '../checks/check';
 import { severityOf, termsOf, type CheckLimits, type Limits } from '../checks/limits';
 import { readSignals, type Evidence } from '../checks/read-signals';
-import { lerp } from '../geometry';
+import { robustMean } from '../series';
 
 /** One check's mark against a rep or a set. */
 export interface Loss {
@@ -32,8 +32,8 @@ export interface JudgedRep {
 
 const SEVERITY = { clearlySound: 0.2, unclear: 0.5, fault: 1, marked: 1.4, worst: 1.7 };
 
-/** Doubt costs a few points. Any fault takes a rep under 80. */
-const PENALTY = { nearlyFault: 9, slightFault: 22 };
+/** Doubt costs a few points. The worst fault costs some more than the slightest. */
+const PENALTY = { nearlyFault: 9, moreAtWorst: 10 };
 
 /** How far the severity wanders between reps that are really alike. */
 const NOISE = 0.3;
@@ -60,7 +60,7 @@ function judgeCheck(check: Check, set: MeasuredSet, limits: CheckLimits): (Judge
   const severityIn = ({ values }: Evidence): number =>
     severityOf(check, values, set.frontness, limits) - leeway;
   const byPull = set.pulls.map((pull) => readSignals(check, pull, set));
-  const usual = median(compact(byPull).map(severityIn));
+  const usual = robustMean(compact(byPull).map(severityIn));
 
   return byPull.map((evidence) => {
     if (!evidence) return null;
@@ -85,5 +85,5 @@ function penaltyOf({ cost }: Check, severity: number): number {
     clamp((severity - from) / (to - from), 0, 1);
   return severity < SEVERITY.fault
     ? PENALTY.nearlyFault * shareOfWay(SEVERITY.unclear, SEVERITY.fault)
-    : lerp(PENALTY.slightFault, cost, shareOfWay(SEVERITY.fault, SEVERITY.worst));
+    : cost + PENALTY.moreAtWorst * shareOfWay(SEVERITY.fault, SEVERITY.worst);
 }

@@ -43,13 +43,15 @@ function judgeSet(check: Check, reps: JudgedRep[]): SetJudgement | null {
   );
   if (judgements.length === 0) return null;
 
-  // By its worse half, so that a fault on most reps costs the set as much as it costs a rep.
-  const worseHalf = judgements.toSorted(costliestFirst).slice(0, Math.ceil(judgements.length / 2));
+  const faults = judgements.filter(({ isFault }) => isFault);
+  // A fault on half the reps is the set's own, and costs it what it would cost one rep.
+  const leastPenalty = faults.length >= judgements.length / 2 ? check.cost : 0;
+  const meanPenalty = meanBy(judgements, ({ penalty }) => penalty);
   return {
     check,
-    penalty: meanBy(worseHalf, ({ penalty }) => penalty),
+    penalty: Math.max(leastPenalty, meanPenalty),
     value: median(judgements.map(({ lead }) => lead.value)),
     judgements,
-    faults: judgements.filter(({ isFault }) => isFault),
+    faults,
   };
 }

@@ -44,7 +44,8 @@ export function momentsOf(rise: Rise, pullsInSet: number): Moment[] {
     ...inPhase('lift-off', evenlySpaced(LIFT_OFF.from, LIFT_OFF.to, count).map(atShare)),
     ...inPhase('mid-pull', evenlySpaced(MID_PULL.from, MID_PULL.to, count).map(atShare)),
     ...inPhase('finish', within(finishStart, holdStart, clamp(finishCount, 1, FINISH.maxFrames))),
-    ...inPhase('top', within(holdStart, holdEnd, count + 1)),
+    // A lean back can be brief, and the last of these may be on the way down already.
+    ...inPhase('top', within(holdStart, holdEnd, count + 2)),
   ];
 }
 
