@@ -1,10 +1,9 @@
-import { clamp, compact } from 'es-toolkit';
+import { clamp, compact, median } from 'es-toolkit';
 import type { MeasuredPull, MeasuredSet } from '../body/measure-set';
 import { checksFor } from '../checks';
 import type { Check } from '../checks/check';
 import { severityOf, termsOf, type CheckLimits, type Limits } from '../checks/limits';
 import { readSignals, type Evidence } from '../checks/read-signals';
-import { robustMean } from '../series';
 
 /** One check's mark against a rep or a set. */
 export interface Loss {
@@ -60,7 +59,7 @@ function judgeCheck(check: Check, set: MeasuredSet, limits: CheckLimits): (Judge
   const severityIn = ({ values }: Evidence): number =>
     severityOf(check, values, set.frontness, limits) - leeway;
   const byPull = set.pulls.map((pull) => readSignals(check, pull, set));
-  const usual = robustMean(compact(byPull).map(severityIn));
+  const usual = median(compact(byPull).map(severityIn));
 
   return byPull.map((evidence) => {
     if (!evidence) return null;
