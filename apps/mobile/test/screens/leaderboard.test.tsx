@@ -100,7 +100,7 @@ describe('the board', () => {
     await openBoardOf([aRow(1), aRow(2), aRow(3), me], me);
 
     await screen.findByLabelText(/^Rank 1/);
-    await waitFor(() => expect(screen.getAllByLabelText(/\(you\)/)).toHaveLength(1));
+    await waitFor(() => expect(screen.getAllByLabelText(/\(you\)/).length).toBe(1));
   });
 
   test('pins a lifter below the top 100 with their true rank', async () => {
@@ -178,7 +178,7 @@ describe('opting out', () => {
     await openTab('Leaderboard');
 
     await screen.findByText('You are not on the leaderboard');
-    await waitFor(() => expect(screen.queryAllByLabelText(/\(you\)/)).toHaveLength(0));
+    await waitFor(() => expect(screen.queryAllByLabelText(/\(you\)/).length).toBe(0));
   });
 
   test('a lifter who opted out can join from the board', async () => {

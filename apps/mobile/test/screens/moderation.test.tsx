@@ -48,7 +48,7 @@ describe("another lifter's row", () => {
     await press(/^Hide this lifter/);
 
     await screen.findByText('Kim is hidden');
-    await waitFor(() => expect(screen.queryByLabelText(/Kim, 499 kg/)).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText(/Kim, 499 kg/)).not.toBeOnTheScreen());
   });
 
   test('comes back when its lifter is shown again from Profile', async () => {
@@ -85,6 +85,6 @@ describe('a lifter is told', () => {
 
     await press('OK');
 
-    await waitFor(() => expect(screen.queryByText('Your name was reset')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Your name was reset')).not.toBeOnTheScreen());
   });
 });
