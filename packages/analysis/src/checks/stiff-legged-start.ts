@@ -25,6 +25,13 @@ export const stiffLeggedStart: Check = {
       error: 6,
       words: 'at the knees',
     },
+    // Long thighs also level the trunk, but then the shins still lean forward to the bar.
+    {
+      id: 'shinsBack',
+      read: (pull) => typical(liftOff(pull), ({ shinSlope }) => -shinSlope),
+      unit: '°',
+      error: 4,
+    },
     // The higher the bar starts, the straighter the legs rightly are.
     {
       id: 'handsBelowKnees',
