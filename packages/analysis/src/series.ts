@@ -1,14 +1,6 @@
 import { median } from 'es-toolkit';
 import { lerp } from './geometry';
 
-export function maxBy<Item>(
-  items: readonly Item[],
-  value: (item: Item) => number,
-): Item | undefined {
-  const values = items.map(value);
-  return items[values.indexOf(Math.max(...values))];
-}
-
 /** The value that `share` of the values lie at or below. NaN where there are none. */
 export function quantile(values: readonly number[], share: number): number {
   return values.toSorted((a, b) => a - b)[Math.round(share * (values.length - 1))] ?? NaN;

@@ -13,7 +13,6 @@ export * from './records';
 export * from './refusal';
 export * from './report';
 export * from './sign-in';
-export * from './statistics';
 export * from './stored-report';
 export * from './strength';
 export * from './text';

@@ -1,6 +1,6 @@
-import { median, sum } from '@chalkline/shared';
+import { maxBy, median, sum } from 'es-toolkit';
 import { distance, type Point } from '../geometry';
-import { maxBy, quantile } from '../series';
+import { quantile } from '../series';
 import { isPerson, isUpright, reachesDown, STANDING_DEGREES, type Skeleton } from '../skeleton';
 
 /** Where the lifter stands to lift, and how large they look there. */
