@@ -1,3 +1,5 @@
+import { truncate } from 'node:fs/promises';
+
 import { expect, test } from 'vitest';
 
 import { createStallingFfmpeg } from '../stand-ins/stalling-ffmpeg';
@@ -65,6 +67,16 @@ test('a video that hangs the analyser every time is "service busy", and others g
   await ffmpeg.release();
   const patientApi = await deployment.start('api');
   expect(await aFilmedLift(await patientApi.signUp())).toMatchObject(FINISHED);
+});
+
+test('a video that the analyser cannot decode is "video damaged"', async () => {
+  const { deployment, ffmpeg, sam, lift } = await aStalledAnalysis();
+  await ffmpeg.nextCaller();
+
+  await truncate((await deployment.mediaFiles())[0], 100);
+  await ffmpeg.release();
+
+  expect((await sam.waitForResult(lift.id)).errorReason).toBe('video damaged');
 });
 
 test('on SIGTERM a worker puts its job back, at no cost in attempts', async () => {

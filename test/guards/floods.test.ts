@@ -1,11 +1,16 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { countBy, range } from 'es-toolkit';
 import pg from 'pg';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 
 import { ImportService } from '../../apps/api/src/import/import.service';
+import { VideoStates } from '../../apps/api/src/videos/lifecycle/video-states';
 import { boardRightNow } from '../support/boards';
 import { importCsv, strongCsv } from '../support/csv';
+import { anUploadedLift } from '../support/filmed-lift';
 import { insertHistory } from '../support/long-log';
+import { aServer } from '../support/one-test-server';
 import { startTestServer } from '../support/test-server';
 import { waitFor } from '../support/wait-for';
 
@@ -78,3 +83,12 @@ test.each([
     expect(await statusesOf(imports)).toEqual({ 200: imports.length - refused, 429: refused });
   },
 );
+
+test('an upload that has arrived is not cut off as silent while it waits its turn', async () => {
+  const impatient = await aServer({ worker: false });
+  const sam = await impatient.signUp();
+  impatient.app.getHttpServer().timeout = 2000;
+  vi.spyOn(impatient.app.get(VideoStates), 'attach').mockImplementation(() => sleep(2500, 'key'));
+
+  expect((await anUploadedLift(sam)).videoKey).toBe('key');
+});

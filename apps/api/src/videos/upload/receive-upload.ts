@@ -34,6 +34,8 @@ export async function receiveUpload(
     throw explain(error);
   });
   if (!request.file) throw notReceived();
+  // Any silence from here on is ours: the video may wait behind a hundred others to be checked.
+  request.setTimeout(0);
 }
 
 function explain(error: unknown): HttpException {
