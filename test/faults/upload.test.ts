@@ -73,7 +73,7 @@ test('the sweep spares an upload that is still arriving', async () => {
   expect(await upload.status).toBe(201);
 });
 
-test('on SIGTERM the upload in hand is finished', async () => {
+test('on SIGTERM an upload that is under way is finished', async () => {
   const { api, upload } = await aHalfUpload();
 
   const exitCode = api.stop('SIGTERM');

@@ -93,7 +93,7 @@ export async function createTestSite() {
       );
     },
 
-    /** Skips the wait until the jobs in hand are presumed lost. */
+    /** Skips the wait until the running jobs are presumed lost. */
     expireJobs: () =>
       query("update pgboss.job set started_on = started_on - expire_in where state = 'active'"),
 

@@ -78,7 +78,7 @@ export class ClipJobs implements OnModuleInit {
     if (!clip.overlay) return writePlainClip(target, cut, signal);
 
     const track = await this.analysis.getTrack(lift.userId, lift.id);
-    // A figure that is lost is made good by the next one.
+    // A percentage that fails to save is replaced by the next one.
     const onProgress = (share: number): void => void this.setPercent(clip, share).catch(noop);
     return writeDrawnClip(target, cut, { track, reps, title: clip.title }, { signal, onProgress });
   }
