@@ -1,6 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { expectOnServer, findRow, openLog, openTab, press, restartApp, saveSet } from '../support';
+import {
+  expectOnServer,
+  findRow,
+  forgetLog,
+  openLog,
+  openTab,
+  press,
+  restartApp,
+  saveSet,
+} from '../support';
 
 const BANNER = 'New personal record';
 
@@ -72,7 +81,7 @@ test("Records lists a variant's best for each rep count, and opens its set", asy
 });
 
 test('nothing passes for a record before the log has loaded', async () => {
-  const { lifter, device } = await openLog([{ weightKg: 200 }]);
+  const { device } = await openLog([{ weightKg: 200 }]);
   await forgetLog(device);
   device.network.goOffline();
   await restartApp(device);
