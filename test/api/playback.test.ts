@@ -2,7 +2,7 @@ import { probeVideo } from '@chalkline/analysis/video';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 
 import { fixedAnalysis } from '../stand-ins/fixed-analysis';
-import { anUploadedLift, playbackCopyOf } from '../support/filmed-lift';
+import { anUploadedLift, download, playbackCopyOf } from '../support/filmed-lift';
 import { holdNextAnalysis } from '../support/hold-analysis';
 import { startTestServer } from '../support/test-server';
 import { aVideo } from '../support/videos';
@@ -67,5 +67,19 @@ describe('the playback copy', () => {
     const copy = await playbackCopyOf(sam, await aVideo({ size: '160x90' }));
 
     expect(await probeVideo(copy)).toMatchObject({ width: 90, height: 160 });
+  });
+
+  test('that was kept on its side is turned when it is scored again', async () => {
+    const { id } = await anUploadedLift(sam, {}, await aVideo({ size: '160x90' }));
+    const playback = await sam.waitForPlayback(id);
+    vi.spyOn(server.analyser, 'analyse').mockResolvedValueOnce({
+      ...fixedAnalysis(5),
+      uprightTurnDegrees: 90,
+    });
+
+    await sam.post(`/lifts/${id}/analysis`);
+    await server.waitForJobs();
+
+    expect(await probeVideo(await download(playback))).toMatchObject({ width: 90, height: 160 });
   });
 });

@@ -11,6 +11,9 @@ for (const path of Tinypool.workerData.paths) {
   sessions.set(path, await InferenceSession.create(path, OPTIONS));
 }
 
+/** Can be called only once the models above have loaded. */
+export const isReady = () => true;
+
 /** Gives the numbers of each output by its name. */
 export default async function run({ path, planes, width, height }) {
   const session = sessions.get(path);

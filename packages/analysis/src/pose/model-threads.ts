@@ -39,6 +39,7 @@ export async function startModelThreads(
     maxThreads: threads,
     concurrentTasksPerWorker: CROPS_PER_THREAD,
   });
+  await pool.run(null, { name: 'isReady' });
 
   return (model, frame, crop) => {
     const planes = paintCrop(frame, crop, model.white);

@@ -9,4 +9,4 @@ export {
   scaleTo720p,
   uprightFrameFilters,
 } from './upright-frames';
-export { writeMp4 } from './write-mp4';
+export { markOrientation, writeMp4 } from './write-mp4';

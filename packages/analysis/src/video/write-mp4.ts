@@ -47,7 +47,7 @@ export async function writeMp4(
 }
 
 /** Written into the file directly, since ffmpeg 5 and 7 share no option for it. */
-async function markOrientation(path: string, orientation: Orientation): Promise<void> {
+export async function markOrientation(path: string, orientation: Orientation): Promise<void> {
   const [a = 1, b = 0, c = 0, d = 1] = displayMatrixOf(orientation);
   const matrix = Buffer.alloc(32);
   [a, b, 0, c, d].forEach((cell, index) => matrix.writeInt32BE(cell * ONE, 4 * index));

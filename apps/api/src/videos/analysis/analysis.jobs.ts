@@ -14,6 +14,7 @@ import type { Settings } from '../../infrastructure/settings';
 import type { FilmedLift } from '../../lifts/lifts.repository';
 import { ANALYSIS_QUEUE, findLiftOfJob } from '../lifecycle/video-queues';
 import { SERVICE_BUSY, VideoStates } from '../lifecycle/video-states';
+import { turnPlaybackCopy } from '../playback/playback-copy';
 
 const MAX_ATTEMPTS = 3;
 /** Short, because a lifter is watching "Analysing…". */
@@ -64,7 +65,11 @@ export class AnalysisJobs implements OnModuleInit {
     const path =
       playback === 'ready' ? this.media.playbackPath(videoKey) : this.media.workPath(videoKey);
     try {
-      return await this.analyser.analyse(path, { variant, signal });
+      const result = await this.analyser.analyse(path, { variant, signal });
+      // A copy can have been kept on its side, and the new track is for the upright picture.
+      const turnDegrees = result.uprightTurnDegrees;
+      if (playback === 'ready' && turnDegrees) await turnPlaybackCopy(path, turnDegrees);
+      return result;
     } catch (error) {
       if (unreadableVideoSchema.safeParse(error).success) return VIDEO_DAMAGED;
       throw error;

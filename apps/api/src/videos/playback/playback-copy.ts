@@ -1,4 +1,5 @@
 import {
+  markOrientation,
   probedInputArguments,
   probeVideo,
   scaledEvenly,
@@ -38,6 +39,11 @@ export async function writePlaybackCopy(
   } else {
     await writeMp4(target, [...input, ...encodingArguments(video)], { signal });
   }
+}
+
+/** Marks a finished copy to be played turned further clockwise. */
+export async function turnPlaybackCopy(path: string, degrees: number): Promise<void> {
+  await markOrientation(path, turned(await probeVideo(path), degrees).orientation);
 }
 
 function encodingArguments(video: VideoInfo): string[] {
