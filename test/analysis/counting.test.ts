@@ -38,6 +38,14 @@ test.each([
   expect(result).toMatchObject({ uprightTurnDegrees, report: { detectedReps: 1 } });
 });
 
+test('a video that shows no pull when turned is taken as it was filmed', async () => {
+  const squat = await aDrawnSet({ reps: 2, scene: 'squat' });
+
+  const { picture } = await analyser.trackVideo(await filtered(squat.path, 'trim=end=2,transpose'));
+
+  expect(picture.width).toBeGreaterThan(picture.height);
+});
+
 test('a rep in eightfold slow motion is one rep', async () => {
   const slowed = await ffmpeg(`-itsscale 8 -i ${single.path} -c copy`);
 
@@ -88,9 +96,9 @@ test('a small lifter at the edge of a wide picture is found', async () => {
 });
 
 test('someone squatting in the middle of the picture does not hide the deadlift beside them', async () => {
-  const squat = await aDrawnSet({ reps: 5, scene: 'squat' });
+  const squat = await aDrawnSet({ reps: 2, scene: 'squat' });
   const both = await ffmpeg(
-    `-i ${triple.path} -i ${squat.path} -lavfi hstack=shortest=1,pad=iw*1.3:ih:0:0:gray -preset ultrafast`,
+    `-i ${triple.path} -stream_loop 3 -i ${squat.path} -lavfi hstack=shortest=1,pad=iw*1.3:ih:0:0:gray -preset ultrafast`,
   );
 
   expect((await reportOf(both)).detectedReps).toBe(3);

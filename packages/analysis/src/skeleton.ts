@@ -61,14 +61,13 @@ export function tilt(upper: Point, lower: Point): number {
   return toDegrees(Math.atan2(Math.abs(upper.x - lower.x), lower.y - upper.y));
 }
 
-/** Short of this a pull is a missed attempt. Within it, a soft finish is a fault but still a rep. */
-export const STANDING_DEGREES = 30;
+const STANDING_DEGREES = 30;
 
 /**
- * Trunk and thighs within `degrees` of upright. From the front they always look so, but there the
+ * Trunk and thighs near to upright. From the front they always look so, but there the
  * hands tell: they are well up the thighs only when standing.
  */
-export function isUpright({ shoulder, wrist, hip, knee }: Skeleton, degrees: number): boolean {
+export function isUpright({ shoulder, wrist, hip, knee }: Skeleton): boolean {
   const handsAreUp = wrist.y < (hip.y + knee.y) / 2;
-  return handsAreUp && tilt(shoulder, hip) <= degrees && tilt(hip, knee) <= degrees;
+  return handsAreUp && Math.max(tilt(shoulder, hip), tilt(hip, knee)) <= STANDING_DEGREES;
 }

@@ -8,51 +8,59 @@ export interface Decision {
 
 type Limits = Partial<Record<keyof RiseFeatures, number>>;
 
-// What a rep keeps to. Each limit lies about midway between real reps and what it rules out, and
+// What a rep keeps to. Each limit lies between real reps and what it rules out, and
 // `npm run eval` prints how near the reps come.
 export const LOWEST = {
-  risingPatchCount: 8,
-  topConfidence: 0.12,
+  travel: 0.17,
+  topConfidence: 0.1,
   handRise: 0.08,
   handDrop: 0.22,
   forearmDrop: 0.18,
   topHandHeight: 0.1,
   // It is 1 on straight arms, but a near plate seems to go further than the body.
-  shoulderShare: 0.48,
+  shoulderShare: 0.43,
 } satisfies Limits;
 
 export const HIGHEST = {
   feetRise: 0.25,
-  sidewaysShare: 0.5,
   endHeight: 1,
   topHandHeight: 0.6,
-  trunkDegrees: 32,
+  trunkDegrees: 36,
 } satisfies Limits;
 
 /** A plate that is near enough to hide the lifter gives 25 or more, and a squat's seldom 10. */
 const HIDING_PLATE_PATCHES = 16;
 
+/** Rows go up to about this far, and a deadlift's plate seems to go further when it is this near. */
+const LONGEST_ROW = 0.52;
+
 /** With less room than this the shoulders may have left the picture, and are then guessed lower. */
 const SURE_HEADROOM = 0.35;
+
+/** Under this, even the shoulders' place is a guess. */
+const HALF_SEEN_CONFIDENCE = 0.36;
 
 /** What one rise is, seen alone. The first rule that applies decides. */
 export function decideRise(rise: RiseFeatures): Decision {
   const isLow = (name: keyof typeof LOWEST): boolean => (rise[name] ?? Infinity) < LOWEST[name];
   const isHigh = (name: keyof typeof HIGHEST): boolean => (rise[name] ?? -Infinity) > HIGHEST[name];
 
-  const isInView = rise.climbConfidence >= CLEAR_CONFIDENCE;
+  const isBehindPlate =
+    rise.climbConfidence < CLEAR_CONFIDENCE && rise.floorPatchCount >= HIDING_PLATE_PATCHES;
   const stands = !isHigh('trunkDegrees') && !isLow('topHandHeight');
-  const standsBehindPlate = stands && !isInView && rise.floorPatchCount >= HIDING_PLATE_PATCHES;
-  const areShouldersSure = !stands || (isInView && rise.headroom >= SURE_HEADROOM);
+  const mayStandOutOfPicture = stands && rise.headroom < SURE_HEADROOM;
+  const shouldersLag = isLow('shoulderShare') && !mayStandOutOfPicture;
+  const standsBehindPlate = isBehindPlate && stands && (!shouldersLag || rise.travel > LONGEST_ROW);
+  const armsLift = shouldersLag && (!stands || rise.topConfidence >= HALF_SEEN_CONFIDENCE);
   const endsHigh = isLow('forearmDrop') || isHigh('topHandHeight') || isHigh('endHeight');
 
-  if (isLow('risingPatchCount') || isLow('topConfidence')) return noLift('no one is seen to move');
+  if (isLow('travel')) return noLift('it hardly rose');
+  if (isLow('topConfidence')) return noLift('no one is seen');
   if (isHigh('feetRise')) return noLift('the feet left their place');
   if (isLow('handRise')) return noLift('the hands did not go with it');
   if (isLow('handDrop') && !standsBehindPlate) return otherLift('the hands did not hang');
   if (endsHigh) return otherLift('it ended at the shoulders');
-  if (isLow('shoulderShare') && areShouldersSure) return otherLift('the arms did the lifting');
-  if (isHigh('sidewaysShare')) return noLift('it went sideways');
+  if (armsLift) return otherLift('the arms did the lifting');
   if (!stands) return { outcome: 'missed', reason: 'the lifter never stood' };
   return { outcome: 'rep', reason: 'pulled to standing' };
 }

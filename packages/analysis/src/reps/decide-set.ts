@@ -15,10 +15,11 @@ const SET_RULES: SetRule[] = [
   movesLikeTheOthers,
   emptyHanded,
   partOfOtherLifting,
+  partOfAPull,
   shortOfTheOthers,
 ];
 
-/** A loaded barbell gives 10 to 60 patches. Shadows and clothes give up to about 4. */
+/** A loaded barbell gives 10 to 90 patches. Shadows and clothes give up to about 5. */
 const PLAIN_LOAD_PATCHES = 7;
 
 /** Reps of one set carry the same bar. A rise with under this share of the most was made without. */
@@ -27,7 +28,7 @@ const SAME_LOAD_SHARE = 0.3;
 /** A squat or a row moves about as many patches as a deadlift. A cheer moves under this share. */
 const SAME_BULK_SHARE = 0.5;
 
-/** In body lengths: about 7 cm. Reps of one set end within half of this, soft lockouts included. */
+/** In body lengths: about 7 cm. Reps of one set seldom differ by as much. */
 const SAME_HEIGHT = 0.05;
 
 export function isPull({ outcome }: Decision): boolean {
@@ -37,8 +38,9 @@ export function isPull({ outcome }: Decision): boolean {
 /** Looks at each rise again, beside the clip's other rises. */
 export function decideSet(alone: DecidedRise[]): DecidedRise[] {
   let rises = alone;
-  for (const rule of SET_RULES)
+  for (const rule of SET_RULES) {
     rises = rises.map((rise, _, all) => ({ ...rise, ...rule(rise, all) }));
+  }
   return rises;
 }
 
@@ -48,7 +50,7 @@ function caught(own: DecidedRise, all: DecidedRise[]): Decision | null {
   if (!isPull(own) || next?.outcome !== 'other lift') return null;
   const { startSeconds, topSeconds } = own.rise;
   const isAtOnce = next.rise.startSeconds - topSeconds < 2 * (topSeconds - startSeconds);
-  const isCaught = isAtOnce && next.patches.length >= own.patches.length;
+  const isCaught = isAtOnce && next.features.risingPatchCount >= own.features.risingPatchCount;
   return isCaught ? otherLift('it was caught on the shoulders') : null;
 }
 
@@ -82,19 +84,26 @@ function emptyHanded(own: DecidedRise, all: DecidedRise[]): Decision | null {
 /** The pull that only picked the bar up for a set of rows or swings. */
 function partOfOtherLifting(own: DecidedRise, all: DecidedRise[]): Decision | null {
   const reps = all.filter(({ outcome }) => outcome === 'rep');
+  const leastBulk = SAME_BULK_SHARE * own.features.risingPatchCount;
   const others = all
     .filter(({ outcome, rise }) => outcome === 'other lift' && rise.comesDown)
-    .filter(({ patches }) => patches.length >= SAME_BULK_SHARE * own.patches.length);
+    .filter(({ features }) => features.risingPatchCount >= leastBulk);
   const isOutnumbered = others.length >= Math.max(2, reps.length);
   return isPull(own) && isOutnumbered ? otherLift('it was part of another exercise') : null;
 }
 
-/** A stall high on the thighs looks upright, but the bar goes less far, and it and the hands end lower. */
-function shortOfTheOthers(own: DecidedRise, all: DecidedRise[]): Decision | null {
-  if (!isPull(own)) return null;
-  if (!own.rise.comesDown)
-    return own.outcome === 'rep' ? null : noLift('the clip ends on the way up');
+/** A pull that the clip's start or end cuts short, or a jolt of the camera. */
+function partOfAPull(own: DecidedRise, all: DecidedRise[]): Decision | null {
+  if (own.outcome === 'missed' && !own.rise.comesDown)
+    return noLift('it was cut off on the way up');
+  const reps = all.filter((other) => other !== own && other.outcome === 'rep');
+  const isShort = own.features.travel < medianBy(reps, ({ features }) => features.travel) / 2;
+  return own.outcome === 'rep' && isShort ? noLift('it was under half a rep') : null;
+}
 
+/** A stall high on the thighs looks upright, but the bar and the hands end lower. */
+function shortOfTheOthers(own: DecidedRise, all: DecidedRise[]): Decision | null {
+  if (own.outcome !== 'rep' || !own.rise.comesDown) return null;
   const reps = all.filter((other) => other !== own && other.outcome === 'rep');
   // All are in body lengths at the time, or a camera that comes nearer would fail the first rep.
   const heights = [

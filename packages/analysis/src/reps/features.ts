@@ -12,8 +12,6 @@ import type { Movement } from './movement';
 interface PatchFeatures {
   /** How far the bar, or else the hands, went up. */
   travel: number;
-  /** How far it went sideways, as a share of that. */
-  sidewaysShare: number;
   /** How far above the ankles it ended. */
   endHeight: number;
   risingPatchCount: number;
@@ -66,7 +64,6 @@ function patchFeatures({ rise, patches, platform, top }: Movement): PatchFeature
 
   return {
     travel: rise.travel / bodyLength,
-    sidewaysShare: medianBy(bar, (patch) => Math.abs(patch.top.x - patch.bottom.x)) / rise.travel,
     endHeight: medianBy(bar, (patch) => heightOf(patch.top)),
     risingPatchCount: patches.length,
     loadPatchCount: begunBelow(KNEE_HEIGHT).filter(isOffArms).length,

@@ -1,7 +1,7 @@
 import { maxBy, median, sum } from 'es-toolkit';
 import { distance, type Point } from '../geometry';
 import { quantile } from '../series';
-import { isPerson, isUpright, reachesDown, STANDING_DEGREES, type Skeleton } from '../skeleton';
+import { isPerson, isUpright, reachesDown, type Skeleton } from '../skeleton';
 
 /** Where the lifter stands to lift, and how large they look there. */
 export interface Platform {
@@ -38,7 +38,7 @@ const HIGH_END = 0.85;
 
 export function platformUnder(skeletons: Skeleton[]): Platform {
   // A lifter who resets between reps may stand for only a small part of the clip.
-  const standing = skeletons.filter((skeleton) => isUpright(skeleton, STANDING_DEGREES));
+  const standing = skeletons.filter(isUpright);
   const groups = standing.length > 0 ? [skeletons, standing] : [skeletons];
   const highEnd = (measure: (skeleton: Skeleton) => number): number =>
     Math.max(...groups.map((group) => quantile(group.map(measure), HIGH_END)));

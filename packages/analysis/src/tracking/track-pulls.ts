@@ -1,0 +1,54 @@
+import { limitAsync } from 'es-toolkit';
+import { timePull } from '../bar/time-pull';
+import type { PlateFrame } from '../observation';
+import type { Models } from '../pose/models';
+import { facingOf, findPulls } from '../reps/find-reps';
+import { driftAt } from '../reps/motion';
+import type { PullTracks, SparseTracks } from '../tracks';
+import type { FrameStore } from '../video/frame-store';
+import { candidateOf, type Candidate } from './candidate';
+import { trackFine } from './fine/track-fine';
+import { measurePlateCover } from './plate/plate-cover';
+import { trackPlate } from './plate/track-plate';
+
+/** The second keeps the models busy as the first ends. More would only hold more frames in memory. */
+const PULLS_AT_ONCE = 2;
+
+/** The close pass: the plate and the fine poses of each rep and missed attempt. */
+export async function trackPulls(
+  frames: FrameStore,
+  models: Models,
+  tracks: SparseTracks,
+  onProgress: (share: number) => void,
+): Promise<PullTracks[]> {
+  const footage = { frames, drift: (seconds: number) => driftAt(tracks.motion, seconds) };
+  const found = findPulls(tracks);
+  const set = { facing: facingOf(found), pullCount: found.length };
+
+  // Plates are followed one pull at a time, since the first one found guides the search for the rest.
+  let knownPlate: PlateFrame[] | undefined;
+  const plateOf = limitAsync(async (candidate: Candidate) => {
+    const plate = await trackPlate(footage, candidate, knownPlate);
+    if (plate.length > 0) knownPlate ??= plate;
+    return plate;
+  }, 1);
+  const fineFramesOf = limitAsync(
+    (candidate: Candidate) => trackFine(footage, models, candidate, set),
+    PULLS_AT_ONCE,
+  );
+
+  // This thread follows the next pull's plate while the models look at this pull.
+  let tracked = 0;
+  return Promise.all(
+    found.map(async (pull) => {
+      const candidate = candidateOf(pull, tracks);
+      const plate = await plateOf(candidate);
+      const plateCover = plate.length > 0 ? 1 : await measurePlateCover(footage, candidate);
+      const rise = timePull(pull.rise, plate);
+      const fine = await fineFramesOf({ ...candidate, rise });
+      onProgress(++tracked / found.length);
+      const { startSeconds, topSeconds } = rise;
+      return { startSeconds, topSeconds, plate, plateCover, frames: fine };
+    }),
+  );
+}
