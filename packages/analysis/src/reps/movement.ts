@@ -70,13 +70,13 @@ function withUnseenFalls(heights: Height[], skeletons: Skeleton[], minTravel: nu
     const before = clear[index - 1] ?? after;
     const ofBody = Math.min(after.shoulder.y - before.shoulder.y, after.wrist.y - before.wrist.y);
     const seen = nearest(heights, before.seconds).height - nearest(heights, after.seconds).height;
-    const pixels = ofBody - Math.abs(seen);
-    return pixels > minTravel ? [{ seconds: (before.seconds + after.seconds) / 2, pixels }] : [];
+    const pixels = ofBody - Math.max(0, seen);
+    return pixels > minTravel ? [{ fromSeconds: before.seconds, pixels }] : [];
   });
-  return heights.map(({ seconds, height }) => ({
-    seconds,
-    height: height - sumBy(during(falls, 0, seconds), ({ pixels }) => pixels),
-  }));
+  return heights.map(({ seconds, height }) => {
+    const earlier = falls.filter(({ fromSeconds }) => fromSeconds < seconds);
+    return { seconds, height: height - sumBy(earlier, ({ pixels }) => pixels) };
+  });
 }
 
 /** A dropped bar outruns its patches, so the way down is taken from all that moves. */

@@ -3,7 +3,7 @@ import { medianBy } from 'es-toolkit';
 import { takeFingerprint } from '../fingerprint/fingerprint';
 import { lerp } from '../geometry';
 import type { Models } from '../pose/models';
-import type { Tracks, TurnDegrees } from '../tracks';
+import type { Tracks } from '../tracks';
 import { probeVideo, UnreadableVideoError } from '../video';
 import { FrameStore } from '../video/frame-store';
 import { turned } from '../video/orientation';
@@ -37,28 +37,27 @@ export async function trackVideo(
     onProgress?.(shown);
   };
 
-  async function withFrames<Result>(
-    degrees: number,
-    work: (frames: FrameStore) => Promise<Result>,
-  ): Promise<Result> {
-    const frames = await FrameStore.open(path, turned(video, degrees), signal);
-    return work(frames).finally(() => frames.close());
-  }
-  const track = (frames: FrameStore): Promise<Tracks> => trackFrames(frames, models, showProgress);
-
-  /** The guesses at a hidden lifter can look sideways, so a turn is kept only if it shows a pull. */
-  async function trackTurned(uprightTurnDegrees: TurnDegrees): Promise<Tracks> {
-    const upright = await withFrames(uprightTurnDegrees, track);
-    return upright.pulls.length > 0 ? { ...upright, uprightTurnDegrees } : withFrames(0, track);
+  let frames = await FrameStore.open(path, video, signal);
+  async function decodeAgain(turnDegrees: number): Promise<void> {
+    await frames.close();
+    frames = await FrameStore.open(path, turned(video, turnDegrees), signal);
   }
 
-  const turnOrTracks = await withFrames(
-    0,
-    async (frames) => (await findUprightTurn(frames, models)) ?? track(frames),
-  );
-  const tracks = typeof turnOrTracks === 'number' ? await trackTurned(turnOrTracks) : turnOrTracks;
-  showProgress(1);
-  return tracks;
+  try {
+    const uprightTurnDegrees = await findUprightTurn(frames, models);
+    if (uprightTurnDegrees) {
+      await decodeAgain(uprightTurnDegrees);
+      const upright = await trackFrames(frames, models, showProgress);
+      // The guesses at a hidden lifter can look sideways, so a turn is kept only if it shows a pull.
+      if (upright.pulls.length > 0) return { ...upright, uprightTurnDegrees };
+      await decodeAgain(0);
+    }
+    const asFilmed = await trackFrames(frames, models, showProgress);
+    showProgress(1);
+    return asFilmed;
+  } finally {
+    await frames.close();
+  }
 }
 
 async function trackFrames(
