@@ -30,7 +30,7 @@ const frame = await aFrameOfALifter();
 const centre = { x: frame.width / 2, y: frame.height / 2 };
 const crop = { width: 192, height: 256, centre, scale: frame.height / 256, turn: 0 };
 
-test.each(['quickPose', 'closePose'])(
+test.each(['coarsePose', 'finePose'])(
   'in bytes, %s moves a joint by under 1%% of the picture',
   async (look) => {
     const [before, after] = [await exact[look](frame, crop), await quantised[look](frame, crop)];

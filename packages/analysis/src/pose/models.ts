@@ -9,9 +9,9 @@ import { decodePose } from './movenet';
 
 /** Calls that are made together run side by side, so make them through `FrameStore.mapAt`. */
 export interface Models {
-  quickPose(frame: Frame, crop: Crop): Promise<Pose>;
+  coarsePose(frame: Frame, crop: Crop): Promise<Pose>;
   /** More exact, at about three times the cost. */
-  closePose(frame: Frame, crop: Crop): Promise<Pose>;
+  finePose(frame: Frame, crop: Crop): Promise<Pose>;
   bodyMask(frame: Frame, pose: Pose, mirrored: boolean): Promise<BodyMask>;
 }
 
@@ -23,8 +23,8 @@ export async function loadModels(modelsDir: string): Promise<Models> {
   const run = await startModelThreads(POSE_MODELS, modelsDir, threads);
 
   return {
-    quickPose: async (frame, crop) => decodePose(await run(LIGHTNING, frame, crop), crop),
-    closePose: async (frame, crop) => decodePose(await run(THUNDER, frame, crop), crop),
+    coarsePose: async (frame, crop) => decodePose(await run(LIGHTNING, frame, crop), crop),
+    finePose: async (frame, crop) => decodePose(await run(THUNDER, frame, crop), crop),
     async bodyMask(frame, pose, mirrored) {
       const crop = maskCrop(pose, mirrored);
       return decodeMask((await run(BLAZEPOSE, frame, crop)).mask, crop);

@@ -32,7 +32,7 @@ export const HIGHEST = {
 const HIDING_PLATE_PATCHES = 16;
 
 /** Rows go up to about this far, and a deadlift's plate seems to go further when it is this near. */
-const LONGEST_ROW = 0.52;
+const HIGHEST_ROW = 0.52;
 
 /** With less room than this the shoulders may have left the picture, and are then guessed lower. */
 const SURE_HEADROOM = 0.35;
@@ -47,18 +47,22 @@ export function decideRise(rise: RiseFeatures): Decision {
 
   const isBehindPlate =
     rise.climbConfidence < CLEAR_CONFIDENCE && rise.floorPatchCount >= HIDING_PLATE_PATCHES;
+  const isHalfSeen = rise.topConfidence >= HALF_SEEN_CONFIDENCE;
   const stands = !isHigh('trunkDegrees') && !isLow('topHandHeight');
   const mayStandOutOfPicture = stands && rise.headroom < SURE_HEADROOM;
   const shouldersLag = isLow('shoulderShare') && !mayStandOutOfPicture;
-  const standsBehindPlate = isBehindPlate && stands && (!shouldersLag || rise.travel > LONGEST_ROW);
-  const armsLift = shouldersLag && (!stands || rise.topConfidence >= HALF_SEEN_CONFIDENCE);
+  const plateReachesHips = isBehindPlate && Math.min(rise.travel, rise.endHeight) > HIGHEST_ROW;
+  const handsMayHang = !isLow('handDrop') || (isBehindPlate && stands && !shouldersLag);
+  const armsLift = shouldersLag && (!stands || isHalfSeen);
   const endsHigh = isLow('forearmDrop') || isHigh('topHandHeight') || isHigh('endHeight');
 
   if (isLow('travel')) return noLift('it hardly rose');
   if (isLow('topConfidence')) return noLift('no one is seen');
   if (isHigh('feetRise')) return noLift('the feet left their place');
   if (isLow('handRise')) return noLift('the hands did not go with it');
-  if (isLow('handDrop') && !standsBehindPlate) return otherLift('the hands did not hang');
+  if (plateReachesHips && !endsHigh && !isHalfSeen)
+    return { outcome: 'rep', reason: 'a plate rose to the hips' };
+  if (!handsMayHang) return otherLift('the hands did not hang');
   if (endsHigh) return otherLift('it ended at the shoulders');
   if (armsLift) return otherLift('the arms did the lifting');
   if (!stands) return { outcome: 'missed', reason: 'the lifter never stood' };

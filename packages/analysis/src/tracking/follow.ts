@@ -26,7 +26,7 @@ export async function followPlatform(
   const posesAt = (moments: number[]): Promise<PoseFrame[]> =>
     frames.mapAt(moments, async (frame) => ({
       seconds: frame.seconds,
-      pose: await models.quickPose(frame, crop),
+      pose: await models.coarsePose(frame, crop),
     }));
 
   const moments = stepsBetween(0, frames.durationSeconds + SECONDS_APART, SECONDS_APART);

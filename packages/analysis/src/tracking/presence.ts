@@ -20,7 +20,7 @@ export async function isAnyoneThere(
   let confirmed = 0;
   for (const sighting of likeliest) {
     const frame = await frames.frameAt(sighting.seconds);
-    const pose = await models.closePose(frame, cropAround(platformUnder([sighting]), INPUT));
+    const pose = await models.finePose(frame, cropAround(platformUnder([sighting]), INPUT));
     if (skeletonOf({ seconds: frame.seconds, pose }).confidence >= CONFIRMED.confidence)
       confirmed += 1;
     if (confirmed === CONFIRMED.sightings) return true;

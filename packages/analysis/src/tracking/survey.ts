@@ -27,7 +27,7 @@ export function surveyMoments(durationSeconds: number): number[] {
 export function survey(frames: FrameStore, models: Models, moments: number[]): Promise<Sample[]> {
   const crop = wholePicture(frames.size);
   return frames.mapAt(moments, async (frame) => ({
-    ...skeletonOf({ seconds: frame.seconds, pose: await models.quickPose(frame, crop) }),
+    ...skeletonOf({ seconds: frame.seconds, pose: await models.coarsePose(frame, crop) }),
     highlights: highlightsOf(frame),
   }));
 }

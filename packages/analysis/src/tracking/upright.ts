@@ -61,7 +61,7 @@ async function footingScore(frame: TimedFrame, models: Models, degrees: number):
   const whole = wholePicture(frame);
   const size = degrees % 180 === 0 ? {} : { width: whole.height, height: whole.width };
   const crop = { ...whole, ...size, turn: -toRadians(degrees) };
-  const pose = await models.quickPose(frame, crop);
+  const pose = await models.coarsePose(frame, crop);
   const { shoulder, hip, ankle, confidence } = skeletonOf({ seconds: frame.seconds, pose });
   const isOnFeet = [shoulder, hip].every(
     (joint) => tilt(toCrop(crop, joint), toCrop(crop, ankle)) < MAX_TILT_DEGREES,

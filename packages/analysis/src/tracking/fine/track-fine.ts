@@ -31,7 +31,7 @@ export async function trackFine(
       const { seconds } = frame;
       // A frame that two moments share goes to the later, so a clip may open on its lift-off.
       const { phase, mirrored } = nearest(moments.toReversed(), seconds);
-      const pose = await models.closePose(frame, { ...fineCrop(platform, phase), mirrored });
+      const pose = await models.finePose(frame, { ...fineCrop(platform, phase), mirrored });
       const back = TRACED_PHASES.includes(phase)
         ? traceBack(await models.bodyMask(frame, pose, mirrored), pose, facing)
         : null;
