@@ -7,9 +7,9 @@ import { waitFor } from '../support/wait-for';
 
 const analyser = await createAnalyser();
 
-/** Quick to make, but its 14,000 frames of 4K take far longer to decode than any test here waits. */
+/** Quick to make, but its 3,500 frames of 10-bit 4K take far longer to decode than any test here waits. */
 const tenth = await ffmpeg(
-  '-f lavfi -i color=gray:size=3840x2160:rate=240:duration=0.1 -preset ultrafast',
+  '-f lavfi -i color=gray:size=3840x2160:rate=60:duration=0.1 -pix_fmt yuv444p10le -preset ultrafast',
 );
 const heavy = await ffmpeg(`-stream_loop 590 -i ${tenth} -c copy`);
 
