@@ -3,8 +3,8 @@
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { Tinypool } from 'tinypool';
 
-// A planned layout for each size of crop would cost memory and save no time.
-const OPTIONS = { intraOpNumThreads: 1, enableMemPattern: false };
+// Each model would otherwise keep working memory of its own, for each size of crop.
+const OPTIONS = { intraOpNumThreads: 1, enableMemPattern: false, enableCpuMemArena: false };
 
 const sessions = new Map();
 for (const path of Tinypool.workerData.paths) {

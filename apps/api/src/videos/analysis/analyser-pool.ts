@@ -6,6 +6,9 @@ import { Tinypool } from 'tinypool';
 
 import type { AnalyseOptions, Analyser } from '../../infrastructure/dependencies';
 
+/** By default glibc and V8 give each of a process's model threads a large heap of its own. */
+const SMALL_HEAPS = { MALLOC_ARENA_MAX: '1', NODE_OPTIONS: '--max-semi-space-size=2' };
+
 export interface AnalyserPoolOptions {
   /** What each process runs: analyser-process.ts, or its build. */
   entry: URL;
@@ -51,7 +54,7 @@ function startProcesses({ entry, size, logger, nodeArguments }: AnalyserPoolOpti
     maxThreads: size,
     execArgv: nodeArguments,
     // They open files from strangers, so they are given none of the server's secrets.
-    env: { PATH: process.env.PATH ?? '', TMPDIR: tmpdir() },
+    env: { PATH: process.env.PATH ?? '', TMPDIR: tmpdir(), ...SMALL_HEAPS },
   });
   pool.on('error', (err: unknown) => logger.warn({ err }, 'An idle analyser process ended'));
   return pool;
