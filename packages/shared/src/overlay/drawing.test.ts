@@ -46,6 +46,10 @@ test('no line is drawn to a joint that was not seen', () => {
   expect(draw([frame], [], 1).skeleton).toBe('');
 });
 
+test('a joint that is on no line gets no dot', () => {
+  expect(draw([aFrame(1, { leftAnkle: [480, 900] })], [], 1).joints).toBe('');
+});
+
 test('legs stay apart where one frame has left and right the other way round', () => {
   const [near, far] = [300, 700].map((x) => ({ knee: [x, 700], ankle: [x, 900] }));
   const legs = (left, right) => ({

@@ -66,6 +66,15 @@ function partsAtFault(rep: RepFeedback): Part[] {
   return faultsOf(rep).flatMap(({ part }) => (part === 'back' ? [part, 'trunk'] : [part]));
 }
 
+/** A joint with no neighbour in sight is most likely a guess. */
+function jointsOnBones(joints: StagePoint[][]): StagePoint[] {
+  'worklet';
+  const seen = BONES.filter(({ from, to }) => joints[from]?.length && joints[to]?.length);
+  return joints
+    .filter((_, index) => seen.some(({ from, to }) => from === index || to === index))
+    .flat();
+}
+
 export function drawingAt(scene: Scene, reps: RepFeedback[], seconds: number): Drawing {
   'worklet';
   const rep = repAt(reps, seconds);
@@ -93,7 +102,7 @@ export function drawingAt(scene: Scene, reps: RepFeedback[], seconds: number): D
     steadyBar: pathAtPace(barPath, 'steady'),
     fastBar: pathAtPace(barPath, 'fast'),
     faults: pathOf(bones.concat(traces), { atFault: true }),
-    joints: circles(joints.flat(), JOINT_RADIUS),
+    joints: circles(jointsOnBones(joints), JOINT_RADIUS),
     plumbLine: rep ? plumbLine(scene.bar, rep) : '',
   };
 }

@@ -53,7 +53,7 @@ function linesOf(report: ScoredReport): Line[] {
       icon: 'eye-off',
       tone: 'neutral',
       title: 'Not seen',
-      detail: `${namesOf(group)}\n${remedy}`,
+      detail: `${namesOf(group)}\n\n${remedy}`,
       pointsLost: pointsOf(group),
     })),
     ...(sound.length > 0 ? [soundLine(sound)] : []),
