@@ -57,6 +57,17 @@ describe('what reaches the board', () => {
     expect((await readBoard(sam)).me).toMatchObject({ rank: 1, verified: true });
   });
 
+  test('scoring again with the same result does not cost a lifter their place in a tie', async () => {
+    const sam = await server.signUp();
+    const { id } = await aFilmedLift(sam);
+    await aFilmedLift(await server.signUp());
+
+    await sam.post(`/lifts/${id}/analysis`);
+    await server.waitForJobs();
+
+    expect((await readBoard(sam, { category: 'form' })).me?.rank).toBe(1);
+  });
+
   test('a new bodyweight applies the plausibility cap again', async () => {
     const sam = await lifterWith('Sam', { weightKg: 300, reps: 1 });
 

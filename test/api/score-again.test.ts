@@ -2,7 +2,7 @@ import { failedReport } from '@chalkline/shared';
 import { afterAll, expect, test, vi } from 'vitest';
 
 import { fixedAnalysis } from '../stand-ins/fixed-analysis';
-import { aFilmedLift } from '../support/filmed-lift';
+import { aFilmedLift, smallVideo } from '../support/filmed-lift';
 import { holdNextAnalysis } from '../support/hold-analysis';
 import { startTestServer } from '../support/test-server';
 import { waitFor } from '../support/wait-for';
@@ -109,6 +109,19 @@ test('a variant that changes during the analysis is judged as what it became', a
   await whenRescored(lift);
 
   expect(analyse.mock.lastCall[1].variant).toBe('romanian');
+});
+
+test('a new video ends the rescore of the failed one that it replaces', async () => {
+  analyse.mockResolvedValueOnce(FAILURE);
+  const { id } = await aFilmedLift(sam);
+  const analysis = holdNextAnalysis(server);
+  await sam.post(`/lifts/${id}/analysis`);
+  await analysis.started();
+
+  await sam.upload(id, smallVideo);
+  await analysis.release();
+
+  expect(await sam.waitForResult(id)).toMatchObject({ status: 'analysed', rescoring: false });
 });
 
 test('a set with no video has nothing to score', async () => {

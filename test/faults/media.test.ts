@@ -63,6 +63,12 @@ describe('a video whose damage shows only as it is decoded', () => {
 
     expect(await server.mediaFiles()).toEqual([]);
   });
+
+  test('cannot be scored again', async () => {
+    const { id } = await aFilmedLift(sam);
+
+    expect((await sam.post(`/lifts/${id}/analysis`)).status).toBe(404);
+  });
 });
 
 describe('a playback copy that cannot be stored', () => {
@@ -99,5 +105,48 @@ describe('a playback copy that cannot be stored', () => {
 
     expect((await sam.get(`/lifts/${id}/video-url`)).status).toBe(404);
     expect(await server.mediaFiles()).not.toContain(join(server.mediaDir, 'work', videoKey));
+  });
+
+  describe('while its original is scored again', () => {
+    let mend;
+    let lift;
+    let analysis;
+    beforeEach(async () => {
+      mend = await block('playback');
+      lift = await aFilmedLift(sam);
+      await server.jobEnded({ queue: 'playback-copy', outcome: 'failed' });
+      analysis = holdNextAnalysis(server);
+      await sam.post(`/lifts/${lift.id}/analysis`);
+      await analysis.started();
+    });
+    afterEach(() => analysis.release());
+
+    async function makeCopy() {
+      await mend();
+      await retryNow(0);
+      await server.jobEnded({ queue: 'playback-copy', outcome: 'done' });
+    }
+
+    test('spares the original when it is made', async () => {
+      await makeCopy();
+
+      expect(await server.mediaFiles()).toContain(join(server.mediaDir, 'work', lift.videoKey));
+    });
+
+    test('is all that is kept once the new score is in', async () => {
+      await makeCopy();
+
+      await analysis.release();
+      await server.waitForJobs();
+
+      expect(await server.mediaFiles()).toEqual([expect.stringContaining('playback')]);
+    });
+
+    test('ends the rescore when it is given up on', async () => {
+      await retryNow(14);
+      await server.jobEnded({ queue: 'playback-copy', outcome: 'done' });
+
+      expect((await sam.readLift(lift.id)).rescoring).toBe(false);
+    });
   });
 });

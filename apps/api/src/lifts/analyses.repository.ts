@@ -32,6 +32,21 @@ export async function addAnalysis(
   if (fingerprint) await recogniseFootage(tx, liftId, fingerprint);
 }
 
+/** An analysis's time breaks ties on form, so a score that comes out the same keeps its time. */
+export async function replaceAnalysis(
+  tx: Transaction,
+  liftId: string,
+  result: AnalysisResult,
+  now: Date,
+): Promise<void> {
+  const [old] = await tx
+    .delete(analyses)
+    .where(eq(analyses.liftId, liftId))
+    .returning({ overall: analyses.overall, createdAt: analyses.createdAt });
+  const createdAt = old?.overall === result.report.overall ? old.createdAt : now;
+  await addAnalysis(tx, liftId, result, createdAt);
+}
+
 export async function deleteAnalysis(tx: Transaction, liftId: string): Promise<void> {
   await tx.delete(analyses).where(eq(analyses.liftId, liftId));
 }

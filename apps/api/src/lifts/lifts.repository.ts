@@ -69,6 +69,17 @@ export async function findLiftByVideo(orm: Orm, videoKey: string): Promise<Filme
   return lift && { ...lift, videoKey };
 }
 
+/** A video that was damaged, or could not be copied, is not kept, though its lift still names it. */
+export async function findLiftWithKeptVideo(
+  orm: Orm,
+  userId: string,
+  id: string,
+): Promise<FilmedLift | undefined> {
+  const [lift] = await orm.select().from(lifts).where(isOwnLift(userId, id));
+  if (!lift?.videoKey || lift.playback === 'failed') return undefined;
+  return { ...lift, videoKey: lift.videoKey };
+}
+
 /** Whichever lifter it belongs to. */
 export async function findLift(orm: Orm, id: string): Promise<LiftRow | undefined> {
   const [lift] = await orm.select().from(lifts).where(eq(lifts.id, id));

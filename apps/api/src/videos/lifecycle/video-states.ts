@@ -13,10 +13,11 @@ import { MediaStore } from '../../infrastructure/media/media-store';
 import { VideoRemover } from '../../infrastructure/media/video-remover';
 import { Metrics } from '../../infrastructure/metrics';
 import type { Settings } from '../../infrastructure/settings';
-import { addAnalysis, deleteAnalysis } from '../../lifts/analyses.repository';
+import { addAnalysis, deleteAnalysis, replaceAnalysis } from '../../lifts/analyses.repository';
 import { LifterChanges, lockLifter } from '../../lifts/lifter-changes';
 import {
   findLiftByVideo,
+  findLiftWithKeptVideo,
   readLift,
   setPlayback,
   updateLift,
@@ -25,6 +26,7 @@ import {
 import { LiftsService } from '../../lifts/lifts.service';
 import { timeLimitSeconds } from './time-limit';
 import { ANALYSIS_QUEUE, COPY_QUEUE, jobDataOf } from './video-queues';
+import { WorkSweeper } from './work-sweeper';
 
 /** A minute of 4K HDR takes several minutes on a small, busy machine. */
 const COPY_TIMING = { retryDelaySeconds: 5, retryBackoff: true, expireInSeconds: 15 * 60 };
@@ -55,8 +57,8 @@ interface LiftVideo {
  *
  *   attach       status: logged or failed → analysing     queues the analysis
  *   storeResult  status: analysing → analysed or failed   queues the playback copy
- *   storeCopy    playback: pending → ready                deletes the original
- *   giveUpCopy   playback: pending → failed               deletes the original
+ *   storeCopy    playback: pending → ready                deletes the original, after any rescore
+ *   giveUpCopy   playback: pending → failed               deletes the original, ending any rescore
  *   rescore      rescoring: false → true                  queues the analysis
  *   storeResult  rescoring: true → false                  replaces the result, unless it failed
  *   remove       status: any → logged                     deletes the video and its result
@@ -70,6 +72,7 @@ export class VideoStates {
     private readonly jobs: JobQueue,
     private readonly media: MediaStore,
     private readonly remover: VideoRemover,
+    private readonly sweeper: WorkSweeper,
     private readonly metrics: Metrics,
     private readonly clock: Clock,
     lifts: LiftsService,
@@ -85,7 +88,7 @@ export class VideoStates {
       if (before.videoKey && before.status !== 'failed') return before.videoKey;
 
       await deleteAnalysis(tx, id);
-      const state = { status: 'analysing', playback: 'pending', weightRaised: false } as const;
+      const state = { ...NO_VIDEO, status: 'analysing', playback: 'pending' } as const;
       await updateLift(
         tx,
         id,
@@ -99,21 +102,22 @@ export class VideoStates {
   }
 
   /** `judged` is the lift as it was when its analysis began. */
-  storeResult(judged: FilmedLift, result: AnalysisResult): Promise<void> {
-    return this.changes.apply({ userId: judged.userId, kind: 'lifts' }, async (tx) => {
+  async storeResult(judged: FilmedLift, result: AnalysisResult): Promise<void> {
+    await this.changes.apply({ userId: judged.userId, kind: 'lifts' }, async (tx) => {
       const lift = await findLiftByVideo(tx, judged.videoKey);
       if (!lift) return;
       if (lift.status === 'analysing') await this.finishAnalysis(tx, lift, result);
       else if (lift.rescoring) await this.finishRescore(tx, lift, result);
-      if (lift.variant !== judged.variant) await this.queueRescore(tx, lift);
+      if (lift.variant !== judged.variant) await this.rescoreIfIdle(tx, lift);
     });
+    await this.sweeper.removeUnlessNeeded(judged.videoKey);
   }
 
   /** A video whose analysis is under way needs no other, so a repeat changes nothing. */
   rescore(userId: string, id: string): Promise<void> {
     return this.changes.apply({ userId, kind: 'lifts' }, async (tx) => {
-      const lift = await readLift(tx, userId, id);
-      if (!lift.videoKey) throw new NotFoundException('That lift has no video to score.');
+      const lift = await findLiftWithKeptVideo(tx, userId, id);
+      if (!lift) throw new NotFoundException('That lift has no video to score.');
       await this.rescoreIfIdle(tx, lift);
     });
   }
@@ -135,7 +139,7 @@ export class VideoStates {
       await setPlayback(tx, id, 'ready');
       await this.media.keepForPlayback(copyName, videoKey);
     });
-    await this.media.removeWork(videoKey);
+    await this.sweeper.removeUnlessNeeded(videoKey);
   }
 
   giveUpCopy(lift: LiftVideo): Promise<void> {
@@ -153,12 +157,13 @@ export class VideoStates {
     await this.queueAnalysis(tx, lift, timeLimitSeconds(video, ANALYSIS_TIMEOUT_SECONDS));
   }
 
-  private async rescoreIfIdle(tx: Transaction, { videoKey, ...lift }: Lift): Promise<void> {
-    const isIdle = lift.status !== 'analysing' && !lift.rescoring;
-    if (videoKey && isIdle) await this.queueRescore(tx, { ...lift, videoKey });
-  }
+  private async rescoreIfIdle(
+    tx: Transaction,
+    { id, userId }: Pick<Lift, 'id' | 'userId'>,
+  ): Promise<void> {
+    const lift = await findLiftWithKeptVideo(tx, userId, id);
+    if (!lift || lift.status === 'analysing' || lift.rescoring) return;
 
-  private async queueRescore(tx: Transaction, lift: LiftVideo): Promise<void> {
     await updateLift(tx, lift.id, { rescoring: true }, this.clock.now());
     await this.queueAnalysis(tx, lift, this.settings.ANALYSIS_TIMEOUT_SECONDS);
   }
@@ -175,8 +180,7 @@ export class VideoStates {
   ): Promise<void> {
     const now = this.clock.now();
     if (result.report.errorReason !== null) return updateLift(tx, id, { rescoring: false }, now);
-    await deleteAnalysis(tx, id);
-    await addAnalysis(tx, id, result, now);
+    await replaceAnalysis(tx, id, result, now);
     await updateLift(tx, id, { rescoring: false, status: 'analysed' }, now);
   }
 
@@ -199,7 +203,7 @@ export class VideoStates {
 
   /** An original says where it was filmed, so it is not kept once no copy will come of it. */
   private async discardOriginal(tx: Transaction, { id, videoKey }: LiftVideo): Promise<void> {
-    await setPlayback(tx, id, 'failed');
+    await updateLift(tx, id, { playback: 'failed', rescoring: false }, this.clock.now());
     await this.remover.remove(tx, [videoKey]);
   }
 }

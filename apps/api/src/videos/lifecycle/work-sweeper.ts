@@ -32,11 +32,12 @@ export class WorkSweeper implements OnModuleInit {
       await this.removeUnlessNeeded(name);
   }
 
-  /** A lift needs its upload until the playback copy is made or given up on. Never rejects. */
+  /** A lift needs its upload while its playback copy or a new score may read it. Never rejects. */
   async removeUnlessNeeded(name: string): Promise<void> {
     try {
       const lift = await findLiftByVideo(this.database.orm, name);
-      if (lift?.playback !== 'pending') await this.media.removeWork(name);
+      const isNeeded = lift && (lift.playback === 'pending' || lift.rescoring);
+      if (!isNeeded) await this.media.removeWork(name);
     } catch (err) {
       this.logger.warn({ err }, 'A file was left for the next sweep');
     }

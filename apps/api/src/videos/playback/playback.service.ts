@@ -3,7 +3,7 @@ import { ConflictException, Injectable, NotFoundException } from '@nestjs/common
 
 import { Database } from '../../infrastructure/database/database';
 import { MediaStore } from '../../infrastructure/media/media-store';
-import { findLift } from '../../lifts/lifts.repository';
+import { findLiftWithKeptVideo } from '../../lifts/lifts.repository';
 import { SignedUrls } from './signed-urls';
 
 @Injectable()
@@ -16,9 +16,8 @@ export class PlaybackService {
 
   /** The key of a lifter's own video, once its playback copy exists. */
   async playableKey(userId: string, liftId: string): Promise<string> {
-    const lift = await findLift(this.database.orm, liftId);
-    if (lift?.userId !== userId || !lift.videoKey || lift.playback === 'failed')
-      throw new NotFoundException('That lift has no video to play.');
+    const lift = await findLiftWithKeptVideo(this.database.orm, userId, liftId);
+    if (!lift) throw new NotFoundException('That lift has no video to play.');
     if (lift.playback !== 'ready')
       throw new ConflictException('The video is still being prepared.');
     return lift.videoKey;
