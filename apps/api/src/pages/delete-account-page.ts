@@ -21,7 +21,8 @@ address, then delete the account.</p>
 your reports. Copies in our backups go when those backups are replaced. Cards, clips and exports that you
 have shared stay where you put them.</p>
 <p>We keep only your dead sign-in tokens, with nothing to say whose they were, so that your other phones
-learn of the deletion and clear themselves.</p>
+learn of the deletion and clear themselves. The keyed hashes that limit abuse go within about a day, and
+Apple's token once we have revoked it.</p>
 
 <h2>If you signed in with Apple</h2>
 <p>Should Chalkline still be listed in your iPhone's Settings, under your name and then

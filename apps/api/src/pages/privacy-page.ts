@@ -15,7 +15,8 @@ across apps, and sells nothing about you. It is run by ${escape(operator.name)}:
 <li><strong>Your account:</strong> e-mail address, display name, unit and, if you give it, bodyweight.
 With Apple sign-in, also Apple's identifier and tokens for you.
 <li><strong>Your sets:</strong> what you log or import, notes included. An imported file is not kept, but each
-imported set's exercise, date, weight and reps stay until you delete your account, so that it is never doubled.
+imported set's exercise, date, weight and reps stay until you undo the import or delete your account, so
+that it is never doubled.
 <li><strong>Your videos:</strong> a copy with no sound or location, the body positions found in it, and its
 scores. The original is deleted once it is scored and copied. A fingerprint of the video, too coarse to
 show you, stops it from verifying a second set. That and the set's date stay until you delete your account.
@@ -43,6 +44,7 @@ model and system, and a random id. No report holds your account, sets, notes or 
 correct your details, export your log, and <a href="delete-account">delete your account</a>. For anything
 else, write to ${mailLink(operator)}.</p>
 <p>Of a deleted account we keep only its dead sign-in tokens, linked to nobody, so that your other phones
-learn to erase their copy.</p>`,
+learn to erase their copy. The keyed hashes that limit abuse go within about a day, and Apple's token once
+we have revoked it.</p>`,
   );
 }
