@@ -6,8 +6,11 @@ import { Tinypool } from 'tinypool';
 
 import type { AnalyseOptions, Analyser } from '../../infrastructure/dependencies';
 
-/** By default glibc and V8 give each of a process's model threads a large heap of its own. */
-const SMALL_HEAPS = { MALLOC_ARENA_MAX: '1', NODE_OPTIONS: '--max-semi-space-size=2' };
+/** By default glibc gives each model thread a heap of its own, and V8 lets garbage pile up. */
+const SMALL_HEAPS = {
+  MALLOC_ARENA_MAX: '1',
+  NODE_OPTIONS: '--max-semi-space-size=2 --max-old-space-size=512',
+};
 
 export interface AnalyserPoolOptions {
   /** What each process runs: analyser-process.ts, or its build. */
