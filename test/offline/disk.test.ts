@@ -162,13 +162,16 @@ test("another account neither sees nor sends a lifter's queue", async () => {
   expect(await alex.readLog()).toMatchObject([{ id: own }]);
 });
 
+async function recordTake(phone, liftId) {
+  const take = { liftId, fileName: await phone.logbook.videos.keep(pathToFileURL(video).href) };
+  await phone.logbook.keepTake(take);
+  return take;
+}
+
 async function aPhoneWithTake() {
   const { phone } = await aLifterWithPhone();
   phone.set({ isOnline: false });
-  const fileName = await phone.logbook.videos.keep(pathToFileURL(video).href);
-  const take = { liftId: await phone.save(), fileName };
-  await phone.logbook.setTake(take);
-  return { phone, take };
+  return { phone, take: await recordTake(phone, await phone.save()) };
 }
 
 test('a take for a saved set outlasts the app being closed', async () => {
@@ -176,7 +179,7 @@ test('a take for a saved set outlasts the app being closed', async () => {
 
   await phone.restart();
 
-  expect([phone.logbook.take, phone.videos.count()]).toEqual([take, 1]);
+  expect([phone.logbook.takes, phone.videos.count()]).toEqual([[take], 1]);
 });
 
 test("a take that is used becomes its set's video", async () => {
@@ -184,7 +187,7 @@ test("a take that is used becomes its set's video", async () => {
 
   await phone.logbook.sendVideo(take.liftId, take.fileName);
 
-  expect([phone.logbook.take, phone.videos.count()]).toEqual([undefined, 1]);
+  expect([phone.logbook.takes, phone.videos.count()]).toEqual([[], 1]);
 });
 
 test('a take goes with its set', async () => {
@@ -192,5 +195,34 @@ test('a take goes with its set', async () => {
 
   await phone.logbook.delete(take.liftId);
 
-  expect([phone.logbook.take, phone.videos.count()]).toEqual([undefined, 0]);
+  expect([phone.logbook.takes, phone.videos.count()]).toEqual([[], 0]);
+});
+
+test('an unused take stays when another is recorded', async () => {
+  const { phone, take } = await aPhoneWithTake();
+
+  const later = await recordTake(phone, await phone.save());
+
+  expect([phone.logbook.takes, phone.videos.count()]).toEqual([[take, later], 2]);
+});
+
+test('discarding a take spares the others of its set', async () => {
+  const { phone, take } = await aPhoneWithTake();
+  const later = await recordTake(phone, take.liftId);
+
+  await phone.logbook.discardTake(later.fileName);
+
+  expect([phone.logbook.takes, phone.videos.count()]).toEqual([[take], 1]);
+});
+
+test('a take goes with a set that another phone deleted', async () => {
+  const { sam, phone } = await aLifterWithPhone();
+  const { id } = await sam.saveLift();
+  await phone.refresh();
+  await recordTake(phone, id);
+
+  await sam.delete(`/lifts/${id}`);
+  await phone.refresh();
+
+  await expect.poll(() => phone.logbook.takes).toEqual([]);
 });

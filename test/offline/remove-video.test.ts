@@ -8,13 +8,22 @@ import { aLifterWithPhone, UPLOAD } from './setting';
 
 const video = await aVideo();
 
-async function removeVideoOffline() {
+async function aFilmedLiftOffline() {
   const { sam, phone } = await aLifterWithPhone();
   const lift = await aFilmedLift(sam);
   await phone.refresh();
   phone.set({ isOnline: false });
+  return { sam, phone, lift };
+}
+
+async function removeVideoOffline() {
+  const { sam, phone, lift } = await aFilmedLiftOffline();
   await phone.logbook.removeVideo(lift.id);
   return { sam, phone, lift };
+}
+
+async function replaceVideo({ logbook }, liftId) {
+  await logbook.replaceVideo(liftId, await logbook.videos.keep(pathToFileURL(video).href));
 }
 
 test('a video that is removed offline leaves the log at once, and its set stays', async () => {
@@ -34,11 +43,8 @@ test('the removal outlasts a restart, and reaches the server', async () => {
 });
 
 test('a video can be replaced offline', async () => {
-  const { sam, phone, lift } = await removeVideoOffline();
-  await phone.logbook.sendVideo(
-    lift.id,
-    await phone.logbook.videos.keep(pathToFileURL(video).href),
-  );
+  const { sam, phone, lift } = await aFilmedLiftOffline();
+  await replaceVideo(phone, lift.id);
 
   phone.set({ isOnline: true });
   await phone.sendAll();
@@ -67,4 +73,18 @@ test('a video that has arrived unanswered is removed all the same', async () => 
   await phone.sendAll();
 
   expect((await sam.readLift(id)).videoKey).toBeNull();
+});
+
+test('a video that has arrived unanswered is replaced all the same', async () => {
+  const { sam, phone } = await aLifterWithPhone();
+  const reply = phone.connection.holdNextReply(UPLOAD);
+  const id = await phone.save({}, video);
+  await reply.answered();
+  const first = await sam.waitForResult(id);
+
+  await replaceVideo(phone, id);
+  reply.release();
+  await phone.sendAll();
+
+  expect((await sam.waitForResult(id)).videoKey).not.toBe(first.videoKey);
 });

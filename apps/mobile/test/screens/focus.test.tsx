@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { fixedAnalysis, openAnalysis, openApp, saveAnalysedLift, signUpLifter } from '../support';
+import {
+  fixedAnalysis,
+  openAnalysis,
+  openApp,
+  press,
+  saveAnalysedLift,
+  signUpLifter,
+} from '../support';
 
 function saveSet(lifter, performedAt, { driftCm = 11, cue = 'Lats tight.' }) {
   const result = fixedAnalysis(3, { focus: { check: 'bar-drift', cue } });
@@ -16,6 +23,18 @@ test('New Set carries the cue of the latest analysed set', async () => {
   await openApp({ lifter, url: '/new-set' });
 
   expect(await screen.findByText('Focus: Push the floor away.')).toBeVisible();
+});
+
+test("New Set does not carry another variant's cue", async () => {
+  const lifter = await signUpLifter();
+  await saveSet(lifter, '2025-04-08', {});
+  await openApp({ lifter, url: '/new-set' });
+  await screen.findByText('Focus: Lats tight.');
+
+  await press(/^Variant/);
+  await press('Romanian', 'radio');
+
+  expect(screen.queryByText(/^Focus:/)).not.toBeOnTheScreen();
 });
 
 test('an older analysis is held against the set before it, not the latest', async () => {

@@ -163,6 +163,12 @@ describe('import', () => {
     expect(await screen.findByText('Nothing new')).toBeOnTheScreen();
   });
 
+  test('a file whose deadlifts are all left out is not said to have none', async () => {
+    await preview(strongCsv([{ reps: 25 }]));
+
+    expect(await screen.findByText('Nothing to import')).toBeOnTheScreen();
+  });
+
   test('a file that is not UTF-8 reaches the server as it is, and the cause is shown', async () => {
     const { device } = await openProfile();
 

@@ -6,10 +6,12 @@ import {
   aLift,
   expectOnServer,
   fillIn,
+  leaveUploadProgress,
   openApp,
   openLog,
   press,
   sampleVideoPath,
+  saveFilmedSet,
   saveSet,
   signUpLifter,
 } from '../support';
@@ -145,4 +147,17 @@ test('a replacement that is not confirmed keeps the old video', async () => {
 
   await waitFor(() => expect(device.confirm).toHaveBeenCalled());
   expect(screen.getByText('Verified')).toBeVisible();
+});
+
+test('a video that is only on this phone is not replaced without a question', async () => {
+  const { device } = await openLog([{}]);
+  device.network.goOffline();
+  await saveFilmedSet();
+  await leaveUploadProgress();
+  await press(/Waiting to upload$/);
+  await press('Replace video');
+
+  await press('Upload');
+
+  await waitFor(() => expect(device.confirm.mock.lastCall?.[0].title).toBe('Replace the video?'));
 });

@@ -144,3 +144,16 @@ test('with the analysis out of reach, the card still has the overall score', asy
 
   expect((await exportCard(device)).getByText('Form 86')).toBeVisible();
 });
+
+test('with the analysis out of reach, a set with no score is not said to have one', async () => {
+  const lifter = await signUpLifter();
+  const { id } = await saveAnalysedLift(lifter, {}, fixedAnalysis(3, { overall: null }));
+  const device = await createTestDevice();
+  device.network.answerNext(/analysis$/, 503);
+  device.network.answerNext(/analysis$/, 503);
+  await openApp({ lifter, device, url: `/lifts/${id}/share` });
+
+  await screen.findByRole('button', { name: 'Export' });
+
+  expect(screen.queryByText(/overall score/)).not.toBeOnTheScreen();
+});

@@ -43,7 +43,7 @@ function unsentWarning(count: number): Question {
   return {
     title: `Sign out with ${countOf(count, 'unsent set')}?`,
     message:
-      'Unsent sets and videos are only on this phone. They will be sent when you next sign in here, which needs a connection, and lost if the app is removed first.',
+      'Unsent sets and videos are only on this phone. They wait until you next sign in here, which needs a connection, and are lost if the app is removed first.',
     confirmLabel: 'Sign out',
   };
 }

@@ -1,4 +1,4 @@
-import { oldestFirst, recordGroupOf, type Lift } from '@chalkline/shared';
+import { oldestFirst, recordGroupOf, type Lift, type Variant } from '@chalkline/shared';
 import { useQueries } from '@tanstack/react-query';
 import { takeWhile } from 'es-toolkit';
 
@@ -11,9 +11,9 @@ import { analysisQuery } from './use-analysis';
 /** Enough to see three sets with no gain, with a few between them that could not be judged. */
 const SETS_FOLLOWED = 8;
 
-/** The cue to take into the next set. */
-export function useFocusCue(): string | undefined {
-  const latest = useLog().lifts.find(({ status }) => status === 'analysed');
+/** The cue to take into the next set of a variant. */
+export function useFocusCue(variant: Variant): string | undefined {
+  const latest = useLog().lifts.find((lift) => isAnalysedSetOf(variant, lift));
   return useFocus(latest).focus?.cue;
 }
 
@@ -21,7 +21,7 @@ export function useFocusCue(): string | undefined {
 export function useFocus(lift: Lift | undefined): FocusState {
   const api = useApi();
   const newestFirst = useLog()
-    .lifts.filter((other) => other.status === 'analysed' && lift && leadsUpTo(other, lift))
+    .lifts.filter((other) => lift && leadsUpTo(other, lift))
     .slice(0, SETS_FOLLOWED);
   const results = useQueries({ queries: newestFirst.map((each) => analysisQuery(api, each)) });
 
@@ -35,7 +35,9 @@ export function useFocus(lift: Lift | undefined): FocusState {
 }
 
 function leadsUpTo(other: Lift, lift: Lift): boolean {
-  return (
-    recordGroupOf(other.variant) === recordGroupOf(lift.variant) && oldestFirst(other, lift) <= 0
-  );
+  return isAnalysedSetOf(lift.variant, other) && oldestFirst(other, lift) <= 0;
+}
+
+function isAnalysedSetOf(variant: Variant, lift: Lift): boolean {
+  return lift.status === 'analysed' && recordGroupOf(lift.variant) === recordGroupOf(variant);
 }

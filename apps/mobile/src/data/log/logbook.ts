@@ -16,6 +16,7 @@ import {
   withDelete,
   withDraft,
   withEdit,
+  withoutTake,
   withoutVideos,
   withTake,
   withVideo,
@@ -99,17 +100,21 @@ export class Logbook {
     return this.queue.update((queue) => withDraft(queue, draft));
   }
 
-  /** A recording for a saved set that was neither used nor discarded. */
-  get take(): Take | undefined {
-    return this.queue.current.take;
+  /** The recordings for saved sets that were neither used nor discarded, oldest first. */
+  get takes(): Take[] {
+    return this.queue.current.takes;
   }
 
-  /** Calls `listener` at each change to the queue, `take` included. Returns how to stop. */
+  /** Calls `listener` at each change to the queue, `takes` included. Returns how to stop. */
   readonly watchQueue = (listener: () => void): (() => void) => this.queue.subscribe(listener);
 
-  /** Undefined discards the take's file. `sendVideo` with that file uses the take. */
-  setTake(take: Take | undefined): Promise<void> {
+  /** The take stays until its file is sent or discarded, or its set is deleted. */
+  keepTake(take: Take): Promise<void> {
     return this.queue.update((queue) => withTake(queue, take));
+  }
+
+  discardTake(fileName: string): Promise<void> {
+    return this.queue.update((queue) => withoutTake(queue, fileName));
   }
 
   /** The set and its video replace the draft in one write. The same id again makes no second set. */
@@ -134,10 +139,18 @@ export class Logbook {
     return this.enqueue((queue) => withVideo(queue, liftId, fileName));
   }
 
-  /** The set stays. `sendVideo` after this replaces the video. */
+  /** The set stays. */
   removeVideo(liftId: string): Promise<void> {
     const videoKey = this.copy.find(liftId)?.videoKey ?? null;
     return this.enqueue((queue) => withVideoRemoved(queue, liftId, videoKey));
+  }
+
+  /** In one write, so that no kill can remove the old video and lose the new. */
+  replaceVideo(liftId: string, fileName: string): Promise<void> {
+    const videoKey = this.copy.find(liftId)?.videoKey ?? null;
+    return this.enqueue((queue) =>
+      withVideo(withVideoRemoved(queue, liftId, videoKey), liftId, fileName),
+    );
   }
 
   /** Starts again whatever a lift is waiting for: its set, its upload or its result. */
@@ -164,15 +177,21 @@ export class Logbook {
     this.uploader.wake();
   }
 
-  /** Lets go of the videos whose lifts have been analysed, or deleted on another phone. */
+  /** Lets go of a video once it is analysed, and of all that belongs to a set deleted elsewhere. */
   private onCopyChange(isFetched: boolean): void {
     this.publish();
-    const { lifts } = this.log.getState();
-    const spent = this.queue.current.videos.filter((video) => {
-      const lift = lifts.find(({ id }) => id === video.liftId);
-      // An old copy may lack a lift that is still there, so only a new list proves it gone.
-      return lift ? lift.status === 'analysed' : isFetched;
-    });
+    const { videos, takes } = this.queue.current;
+    const find = (liftId: string): LoggedLift | undefined =>
+      this.log.getState().lifts.find(({ id }) => id === liftId);
+    // An old copy may lack a lift that is still there, so only a new list proves it gone.
+    const isGone = (liftId: string): boolean => isFetched && !find(liftId);
+
+    const orphans = takes.filter(({ liftId }) => isGone(liftId));
+    void Promise.allSettled(orphans.map(({ fileName }) => this.discardTake(fileName)));
+
+    const spent = videos.filter(
+      ({ liftId }) => isGone(liftId) || find(liftId)?.status === 'analysed',
+    );
     if (spent.length === 0) return;
     void Promise.allSettled([this.queue.update((queue) => withoutVideos(queue, spent))]);
   }
@@ -194,6 +213,6 @@ export class Logbook {
   }
 }
 
-function fileNamesIn({ videos, draft, take }: Queue): string[] {
-  return [...videos, draft, take].flatMap((holder) => holder?.fileName ?? []);
+function fileNamesIn({ videos, draft, takes }: Queue): string[] {
+  return [...videos, draft, ...takes].flatMap((holder) => holder?.fileName ?? []);
 }

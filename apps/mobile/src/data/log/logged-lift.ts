@@ -25,6 +25,11 @@ export function isRefused({ unsent }: LoggedLift): boolean {
   return Boolean(unsent?.refusal);
 }
 
+/** Whether something of the lift will go by itself. A refused set or a failed video will not. */
+export function isWaitingToSend(lift: LoggedLift): boolean {
+  return !isRefused(lift) && (lift.unsent !== undefined || lift.video?.state === 'waiting');
+}
+
 export function withoutRefused(lifts: readonly LoggedLift[]): LoggedLift[] {
   return lifts.filter((lift) => !isRefused(lift));
 }

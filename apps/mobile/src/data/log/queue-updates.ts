@@ -36,7 +36,7 @@ export function withoutLift(queue: Queue, liftId: string): Queue {
     ...queue,
     changes: queue.changes.filter((change) => change.liftId !== liftId),
     videos: queue.videos.filter((video) => video.liftId !== liftId),
-    take: queue.take?.liftId === liftId ? undefined : queue.take,
+    takes: queue.takes.filter((take) => take.liftId !== liftId),
   };
 }
 
@@ -44,7 +44,7 @@ export function withoutLift(queue: Queue, liftId: string): Queue {
 export function withVideo(queue: Queue, liftId: string, fileName: string): Queue {
   const videos = queue.videos.filter((video) => video.liftId !== liftId);
   videos.push({ liftId, fileName, state: 'waiting', attempts: 0, nextTryAt: 0, refusal: null });
-  return { ...queue, videos, take: queue.take?.fileName === fileName ? undefined : queue.take };
+  return { ...withoutTake(queue, fileName), videos };
 }
 
 /** `knownKey` names the video that the lifter saw, so that a later one from another phone stays. */
@@ -56,8 +56,12 @@ export function withVideoRemoved(queue: Queue, liftId: string, knownKey: string 
   return { ...withoutVideos(queue, own), changes: [...queue.changes, removal] };
 }
 
-export function withTake(queue: Queue, take: Take | undefined): Queue {
-  return take === queue.take ? queue : { ...queue, take };
+export function withTake(queue: Queue, take: Take): Queue {
+  return { ...queue, takes: [...queue.takes, take] };
+}
+
+export function withoutTake(queue: Queue, fileName: string): Queue {
+  return { ...queue, takes: queue.takes.filter((take) => take.fileName !== fileName) };
 }
 
 export function withDraft(queue: Queue, draft: Draft | undefined): Queue {

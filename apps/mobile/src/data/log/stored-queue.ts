@@ -85,11 +85,11 @@ const queueSchema = z.object({
   videos: z.array(queuedVideoSchema),
   /** It lies here so that one write turns it into a set, and no kill can leave both or neither. */
   draft: draftSchema.optional(),
-  take: takeSchema.optional(),
+  takes: z.array(takeSchema).default([]),
 });
 export type Queue = z.infer<typeof queueSchema>;
 
-export const EMPTY_QUEUE: Queue = { version: VERSION, changes: [], videos: [] };
+export const EMPTY_QUEUE: Queue = { version: VERSION, changes: [], videos: [], takes: [] };
 
 /** Null where the text is damaged, or comes from a later release. */
 export function parseQueue(text: string): Queue | null {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card, Section, Text } from '@/components/ui';
+import { withoutRefused } from '@/data/log/logged-lift';
 import { useLog } from '@/data/log/use-log';
 import { useProfile } from '@/data/profile/use-profile';
 import { drillWeightKg } from '@/lib/drill-weight';
@@ -45,7 +46,8 @@ function TipWords({ lift, tip }: TipProps): ReactNode {
   const { unit } = useProfile();
   const { lifts } = useLog();
   const share = drillShareOf(tip);
-  const weight = share && formatWeight(drillWeightKg(share, lift, lifts, unit), unit);
+  const weight =
+    share && formatWeight(drillWeightKg(share, lift, withoutRefused(lifts), unit), unit);
   return (
     <>
       {tip.seen !== '' && (

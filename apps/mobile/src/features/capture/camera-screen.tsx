@@ -1,3 +1,4 @@
+import type { Variant } from '@chalkline/shared';
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,6 +21,7 @@ const START_DELAYS: Choice<number>[] = [
 ];
 
 interface CameraScreenProps {
+  variant: Variant;
   recorder: Ref<Recorder>;
   recording: Recording;
   onFail: () => void;
@@ -27,6 +29,7 @@ interface CameraScreenProps {
 }
 
 export function CameraScreen({
+  variant,
   recorder,
   recording,
   onFail,
@@ -62,7 +65,7 @@ export function CameraScreen({
             />
           )}
         </View>
-        <FocusLine />
+        <FocusLine variant={variant} />
       </View>
 
       <View style={styles.middle}>

@@ -1,3 +1,4 @@
+import type { Variant } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,9 +7,9 @@ import { useFocusCue } from '@/data/analyses/use-focus';
 import { corner, space, usePalette } from '@/theme';
 
 /** The one thing to think about on the next set, where the last analysis gave one. */
-export function FocusLine(): ReactNode {
+export function FocusLine({ variant }: { variant: Variant }): ReactNode {
   const palette = usePalette();
-  const cue = useFocusCue();
+  const cue = useFocusCue(variant);
   if (cue === undefined) return null;
 
   return (

@@ -1,3 +1,4 @@
+import type { Variant } from '@chalkline/shared';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
@@ -16,8 +17,10 @@ import { useCameraAccess } from './use-camera-access';
 import { useRecording } from './use-recording';
 
 interface RecordModalProps {
+  variant: Variant;
   onChosen: (fileName: string) => void;
-  onTake?: (fileName: string | null) => void;
+  onTake: (fileName: string) => void;
+  onRetake: (fileName: string) => void;
   onClose: () => void;
 }
 
@@ -27,7 +30,8 @@ interface Take {
 }
 
 /** Record, then Preview. */
-export function RecordModal({ onChosen, onTake, onClose }: RecordModalProps): ReactNode {
+export function RecordModal(props: RecordModalProps): ReactNode {
+  const { variant, onChosen, onTake, onRetake, onClose } = props;
   const { beep, confirm } = useDevice();
   const { videos } = useLogbook();
   const insets = useSafeAreaInsets();
@@ -39,7 +43,7 @@ export function RecordModal({ onChosen, onTake, onClose }: RecordModalProps): Re
 
   async function keep(recordedUri: string): Promise<void> {
     const fileName = await videos.keep(recordedUri);
-    onTake?.(fileName);
+    onTake(fileName);
     setTake({ fileName, uri: await videos.uriOf(fileName) });
   }
 
@@ -48,7 +52,7 @@ export function RecordModal({ onChosen, onTake, onClose }: RecordModalProps): Re
     const question = { title: 'Discard this video?', message: 'You can then record another.' };
     if (!(await confirm({ ...question, confirmLabel: 'Discard' }))) return;
     setTake(null);
-    onTake?.(null);
+    onRetake(fileName);
     await videos.remove(fileName);
   }
 
@@ -75,6 +79,7 @@ export function RecordModal({ onChosen, onTake, onClose }: RecordModalProps): Re
     }
     return (
       <CameraScreen
+        variant={variant}
         recorder={recorder}
         recording={recording}
         onFail={() => setBroken(true)}

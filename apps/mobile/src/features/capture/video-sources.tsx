@@ -1,3 +1,4 @@
+import type { Variant } from '@chalkline/shared';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -8,16 +9,24 @@ import { RecordModal } from './record-modal';
 import { useLibrary } from './use-library';
 
 interface VideoSourcesProps {
+  /** Of the set to be filmed, whose cue the camera shows. */
+  variant: Variant;
   /** Given a video that is now kept on this phone. */
   onChosen: (fileName: string) => void;
-  /** Given a recording as soon as it is made, before the lifter chooses it. Null takes it back. */
-  onTake?: (fileName: string | null) => void;
+  /** Given a recording as soon as it is made, before the lifter chooses it. */
+  onTake: (fileName: string) => void;
+  /** Given a recording that the lifter has discarded. */
+  onRetake: (fileName: string) => void;
   /** Whether Record is the screen's main action. */
   isMain?: boolean;
 }
 
 /** Record and Upload. The camera opens over the screen, so whatever was typed there stays. */
-export function VideoSources({ onChosen, onTake, isMain = false }: VideoSourcesProps): ReactNode {
+export function VideoSources({
+  onChosen,
+  isMain = false,
+  ...recording
+}: VideoSourcesProps): ReactNode {
   const [isCameraOpen, setCameraOpen] = useState(false);
   const library = useLibrary(onChosen);
 
@@ -44,7 +53,7 @@ export function VideoSources({ onChosen, onTake, isMain = false }: VideoSourcesP
       <LibraryProblem state={library.state} />
       {isCameraOpen && (
         <RecordModal
-          onTake={onTake}
+          {...recording}
           onClose={() => setCameraOpen(false)}
           onChosen={(fileName) => {
             setCameraOpen(false);

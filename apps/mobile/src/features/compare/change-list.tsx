@@ -36,8 +36,8 @@ export function ChangeList({
       </RowGroup>
       {!haveSameScale(earlier.report, later.report) && (
         <Text variant="small" ink="muted">
-          Form is not compared, since these sets were not measured the same way. Use Score again in
-          the older one's analysis.
+          Form is not compared, since these sets were not measured the same way. Use Score again
+          where an analysis offers it.
         </Text>
       )}
     </Section>

@@ -16,13 +16,18 @@ const NO_DEADLIFTS: NoticeProps = {
   detail: 'If yours goes by another name, pick it below.',
 };
 
+const ALL_LEFT_OUT: NoticeProps = {
+  icon: 'remove-circle-outline',
+  title: 'Nothing to import',
+  detail: 'Every set is left out, for the reasons below.',
+};
+
 /** What a lifter should know before they confirm. */
 export function PreviewNotices({ result }: { result: ImportResult }): ReactNode {
   const { sets, skipped, filledIn, shortenedNotes, unreadColumns } = result;
-  const wasImported = skipped.alreadyLogged + skipped.deleted > 0;
   return (
     <>
-      {sets.length + filledIn === 0 && <Notice {...(wasImported ? UP_TO_DATE : NO_DEADLIFTS)} />}
+      {sets.length + filledIn === 0 && <Notice {...whyNothing(skipped)} />}
       {filledIn > 0 && (
         <Notice
           icon="create-outline"
@@ -46,4 +51,10 @@ export function PreviewNotices({ result }: { result: ImportResult }): ReactNode 
       )}
     </>
   );
+}
+
+function whyNothing(skipped: ImportResult['skipped']): NoticeProps {
+  if (skipped.alreadyLogged + skipped.deleted > 0) return UP_TO_DATE;
+  const hasDeadlifts = skipped.outsideLimits + skipped.notDone + skipped.warmUps > 0;
+  return hasDeadlifts ? ALL_LEFT_OUT : NO_DEADLIFTS;
 }

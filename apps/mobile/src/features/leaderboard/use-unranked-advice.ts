@@ -11,6 +11,7 @@ import {
 import { maxBy } from 'es-toolkit';
 
 import type { BoardChoice } from '@/data/boards/use-board';
+import { withoutRefused } from '@/data/log/logged-lift';
 import { useLog } from '@/data/log/use-log';
 import { useProfile } from '@/data/profile/use-profile';
 import { useToday } from '@/hooks/use-today';
@@ -31,7 +32,7 @@ interface UnrankedAdvice {
 export function useUnrankedAdvice({ category, period, verifiedOnly }: BoardChoice): UnrankedAdvice {
   const { bodyweightKg } = useProfile();
   const firstDay = firstDayOf(period, useToday());
-  const lifts = useLog().lifts.filter((lift) => lift.performedAt >= firstDay);
+  const lifts = withoutRefused(useLog().lifts).filter((lift) => lift.performedAt >= firstDay);
   const workingSets = lifts.filter((lift) => isDeadlift(lift.variant) && !lift.warmUp);
   const capped = bestCapped(workingSets, bodyweightKg);
 

@@ -7,7 +7,7 @@ import { RefusedSet } from '@/features/lifts/refused-set';
 
 import { FormSection } from './form-section';
 import { Headline } from './headline';
-import { KeptTake } from './kept-take';
+import { KeptTakes } from './kept-takes';
 import { RecordSection } from './record-section';
 import { SameDay } from './same-day';
 import { SetActions } from './set-actions';
@@ -18,7 +18,7 @@ export function LiftDetailScreen({ lift }: { lift: LoggedLift }): ReactNode {
 
   return (
     <Screen>
-      <KeptTake lift={lift} />
+      <KeptTakes lift={lift} />
       {lift.status === 'analysed' && <VerdictCard lift={lift} />}
       <Headline lift={lift} />
       {refusal && <RefusedSet liftId={lift.id} refusal={refusal} />}

@@ -1,4 +1,4 @@
-import type { Lift } from '@chalkline/shared';
+import { isDeadlift, VARIANT_NAMES, type Lift } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 
 import { Badge, Row, RowGroup, Section } from '@/components/ui';
@@ -9,7 +9,9 @@ export function RecordSection({ lift }: { lift: Lift }): ReactNode {
   const { holdsWeight, holdsEstimate } = useHeldRecords(lift);
   if (lift.missed || (!lift.isPrWeight && !lift.isPrE1rm)) return null;
   return (
-    <Section title="Records">
+    <Section
+      title={isDeadlift(lift.variant) ? 'Records' : `${VARIANT_NAMES[lift.variant]} records`}
+    >
       <RowGroup>
         {lift.isPrWeight && <RecordRow title="Heaviest lift" isStanding={holdsWeight} />}
         {lift.isPrE1rm && <RecordRow title="Best estimated 1RM" isStanding={holdsEstimate} />}

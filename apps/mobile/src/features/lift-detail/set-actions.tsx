@@ -26,7 +26,7 @@ export function SetActions({ lift }: { lift: LoggedLift }): ReactNode {
     const isSure = await confirm({
       title: 'Remove the video?',
       message:
-        'The set stays in your log. The video and its score are deleted, and this cannot be undone.',
+        'The set stays in your log. The video and any score are deleted, and this cannot be undone.',
       confirmLabel: 'Remove',
     });
     if (isSure) await writeToQueue(logbook.removeVideo(lift.id), 'The video was not removed');

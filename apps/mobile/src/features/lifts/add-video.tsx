@@ -17,12 +17,16 @@ export function AddVideo({ lift, isMain, onQueued }: AddVideoProps): ReactNode {
   const logbook = useLogbook();
   const send = useSendVideo(lift, onQueued);
 
-  function keepTake(fileName: string | null): void {
-    // Preview still has the take if this fails, and using it reports a full disk.
-    void Promise.allSettled([
-      logbook.setTake(fileName === null ? undefined : { liftId: lift.id, fileName }),
-    ]);
-  }
-
-  return <VideoSources onChosen={send} onTake={keepTake} isMain={isMain} />;
+  // Preview still has the take if a write fails, and using it reports a full disk.
+  return (
+    <VideoSources
+      variant={lift.variant}
+      isMain={isMain}
+      onTake={(fileName) =>
+        void Promise.allSettled([logbook.keepTake({ liftId: lift.id, fileName })])
+      }
+      onRetake={(fileName) => void Promise.allSettled([logbook.discardTake(fileName)])}
+      onChosen={send}
+    />
+  );
 }

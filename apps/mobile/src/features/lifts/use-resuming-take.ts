@@ -7,6 +7,7 @@ import { useLogbook } from '@/data/log/logbook-provider';
 export function useResumingTake(): void {
   const logbook = useLogbook();
   useEffect(() => {
-    if (logbook.take) router.navigate(`/lifts/${logbook.take.liftId}`);
+    const latest = logbook.takes.at(-1);
+    if (latest) router.navigate(`/lifts/${latest.liftId}`);
   }, [logbook]);
 }

@@ -36,7 +36,7 @@ export function ShareScreen({ lift }: { lift: Lift }): ReactNode {
         <Text variant="small" ink="muted" centred>
           Only this picture is shared, never your video or note.
         </Text>
-        {isError && (
+        {isError && lift.formScore !== null && (
           <Notice
             icon="cloud-offline-outline"
             title="This card has only your overall score"

@@ -2,6 +2,7 @@ import { faultsOf, type RepFeedback, type ScoredReport } from '@chalkline/shared
 import { round } from 'es-toolkit';
 
 import { haveSameScale, outcomeOf, valueChange } from '../filmed-set';
+import { SPEED_ERROR_MPS } from '../progress';
 
 export interface ComparedRep {
   report: ScoredReport;
@@ -20,7 +21,13 @@ export interface Change {
 /** `error` is how far two readings of one pull can differ. */
 const BAR_FIGURES = [
   { field: 'pullSeconds', unit: 's', error: 0.2, up: 'A longer pull', down: 'A quicker pull' },
-  { field: 'meanSpeedMps', unit: 'm/s', error: 0.04, up: 'A faster bar', down: 'A slower bar' },
+  {
+    field: 'meanSpeedMps',
+    unit: 'm/s',
+    error: SPEED_ERROR_MPS,
+    up: 'A faster bar',
+    down: 'A slower bar',
+  },
   {
     field: 'peakSpeedMps',
     unit: 'm/s',

@@ -16,9 +16,12 @@ test('the same weight moving faster is a gain', () => {
   expect(changeFrom({ fastestRepMps: 0.42 })).toEqual({ since: '2026-05-04', gainMps: 0.08 });
 });
 
-test('a change within the measuring error is no gain', () => {
-  expect(changeFrom({ fastestRepMps: 0.48 }).gainMps).toBe(0);
-});
+test.each([0.48, 0.46])(
+  'a change within the measuring error is no gain: from %d',
+  (fastestRepMps) => {
+    expect(changeFrom({ fastestRepMps }).gainMps).toBe(0);
+  },
+);
 
 test.each([{ weightKg: 120 }, { variant: 'sumo' }])('a set of %j is not compared', (other) => {
   expect(changeFrom({ fastestRepMps: 0.3, ...other })).toBeNull();

@@ -1,8 +1,8 @@
 import { isSameWeight, type Day, type Lift } from '@chalkline/shared';
 import { round } from 'es-toolkit';
 
-/** A smaller change than this, in metres a second, may be the measurement's own. */
-const SPEED_ERROR_MPS = 0.04;
+/** How far two readings of one pull's mean speed can differ. */
+export const SPEED_ERROR_MPS = 0.04;
 
 export type TimedLift = Pick<
   Lift,
@@ -42,5 +42,5 @@ export function speedChange(points: readonly SpeedPoint[], point: SpeedPoint): S
     .at(-1);
   if (!before) return null;
   const gainMps = round(point.speedMps - before.speedMps, 2);
-  return { since: before.day, gainMps: Math.abs(gainMps) < SPEED_ERROR_MPS ? 0 : gainMps };
+  return { since: before.day, gainMps: Math.abs(gainMps) <= SPEED_ERROR_MPS ? 0 : gainMps };
 }

@@ -60,7 +60,7 @@ function describeRecords(lift: Lift, unit: Unit): Record<'first' | 'weight' | 'e
   const set = formatSet(lift, unit);
   return {
     first: `${set} is your first mark to beat.`,
-    weight: `${set} is your heaviest lift yet.`,
+    weight: `${set} is your heaviest yet.`,
     estimate: `${set} takes your estimated 1RM to ${formatEstimate(lift, unit)}.`,
   };
 }

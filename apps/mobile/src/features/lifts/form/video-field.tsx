@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, IconButton, Section, Text } from '@/components/ui';
@@ -8,6 +9,8 @@ import { VideoSources } from '@/features/capture/video-sources';
 import { VideoThumbnail } from '@/features/capture/video-thumbnail';
 import { corner, space } from '@/theme';
 
+import type { SetValues } from './set-values';
+
 interface VideoFieldProps {
   fileName: string | null;
   onChange: (fileName: string | null) => void;
@@ -16,6 +19,7 @@ interface VideoFieldProps {
 
 export function VideoField({ fileName, onChange, onTake }: VideoFieldProps): ReactNode {
   const { confirm } = useDevice();
+  const variant = useWatch<SetValues, 'variant'>({ name: 'variant' });
 
   async function askToRemove(): Promise<void> {
     const isSure = await confirm({
@@ -29,7 +33,12 @@ export function VideoField({ fileName, onChange, onTake }: VideoFieldProps): Rea
   return (
     <Section title="Video" aside={fileName === null ? 'None. Add one for a form score' : undefined}>
       {fileName === null ? (
-        <VideoSources onChosen={onChange} onTake={onTake} />
+        <VideoSources
+          variant={variant}
+          onTake={onTake}
+          onRetake={() => onTake(null)}
+          onChosen={onChange}
+        />
       ) : (
         <Card style={styles.chosen}>
           <VideoThumbnail fileName={fileName} style={styles.thumbnail} />
@@ -47,7 +56,7 @@ export function VideoField({ fileName, onChange, onTake }: VideoFieldProps): Rea
           />
         </Card>
       )}
-      <FocusLine />
+      <FocusLine variant={variant} />
     </Section>
   );
 }

@@ -33,8 +33,10 @@ export function EmptyLog(): ReactNode {
         detail="Film a set from the side for a form score and coaching on every rep."
       >
         <VideoSources
+          variant={values.variant}
           isMain
           onTake={(fileName) => void draftWith(fileName)}
+          onRetake={() => void draftWith(null)}
           onChosen={(fileName) => void openNewSetWith(fileName)}
         />
         <Button

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui';
 import { useOnline } from '@/data/api/connectivity';
 import type { Log } from '@/data/log/logbook';
-import { withoutRefused } from '@/data/log/logged-lift';
+import { isWaitingToSend, withoutRefused } from '@/data/log/logged-lift';
 import { countOf } from '@/lib/wording';
 import { space } from '@/theme';
 
@@ -18,7 +18,7 @@ interface LogSummaryProps {
 }
 
 export function LogSummary({ log, unit, today }: LogSummaryProps): ReactNode {
-  const { lifts, isComplete, unsentCount } = log;
+  const { lifts, isComplete } = log;
   const isOnline = useOnline();
   return (
     <View style={styles.summary}>
@@ -31,18 +31,22 @@ export function LogSummary({ log, unit, today }: LogSummaryProps): ReactNode {
           detail="These are the ones saved on this phone. Pull down to try again."
         />
       )}
-      {!isOnline && (
-        <Notice
-          icon="cloud-offline-outline"
-          title="You are offline"
-          detail={
-            unsentCount > 0
-              ? `${countOf(unsentCount, 'set')} will send when you are back online.`
-              : 'Keep logging. New sets are kept on this phone.'
-          }
-        />
-      )}
+      {!isOnline && <OfflineNotice waitingCount={lifts.filter(isWaitingToSend).length} />}
     </View>
+  );
+}
+
+function OfflineNotice({ waitingCount }: { waitingCount: number }): ReactNode {
+  return (
+    <Notice
+      icon="cloud-offline-outline"
+      title="You are offline"
+      detail={
+        waitingCount > 0
+          ? `${countOf(waitingCount, 'set')} will send when you are back online.`
+          : 'Keep logging. New sets are kept on this phone.'
+      }
+    />
   );
 }
 
