@@ -1,4 +1,4 @@
-import { markRecords, standingRecords, toKg } from '@chalkline/shared';
+import { markRecords, toKg } from '@chalkline/shared';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 
@@ -37,7 +37,7 @@ test('acceptance check 4: deleting 145 kg gives the standing record back to 140 
 
   await sam.delete(`/lifts/${heavier.id}`);
 
-  expect(standingRecords(await sam.readLog()).weight).toEqual(first);
+  expect((await sam.readLog()).find((lift) => lift.isPrWeight)).toEqual(first);
 });
 
 test('deleting a record flags the later lift that it overshadowed', async () => {

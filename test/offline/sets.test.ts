@@ -1,4 +1,3 @@
-import { standingRecords } from '@chalkline/shared';
 import { expect, test } from 'vitest';
 
 import { waitFor } from '../support/wait-for';
@@ -225,5 +224,5 @@ test('a refused set holds no record', async () => {
   const refused = await phone.save({ weightKg: 900 });
   await waitFor('the refusal', () => phone.lift(refused).unsent.refusal);
 
-  expect(standingRecords(phone.log.lifts).weight.id).toBe(accepted);
+  expect(phone.log.lifts.find((lift) => lift.isPrWeight).id).toBe(accepted);
 });

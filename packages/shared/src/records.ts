@@ -46,20 +46,6 @@ export function createRecordJudge(): (lift: RankedLift) => RecordFlags {
   };
 }
 
-/** Each record beat the one before it, so a group's latest flagged lift is the one that stands. */
-export function standingRecords<T extends RankedLift & RecordFlags>(
-  lifts: readonly T[],
-  group: RecordGroup = 'deadlift',
-): StandingRecords<T> {
-  const records = lifts
-    .filter((lift) => (lift.isPrWeight || lift.isPrE1rm) && recordGroupOf(lift.variant) === group)
-    .sort(newestFirst);
-  return {
-    weight: records.find((lift) => lift.isPrWeight) ?? null,
-    estimate: records.find((lift) => lift.isPrE1rm) ?? null,
-  };
-}
-
 function compareText(a: string, b: string): number {
   if (a === b) return 0;
   return a < b ? -1 : 1;

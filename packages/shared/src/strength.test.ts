@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { estimatedMaxKg, formatEstimate, shownEstimate, volumeKg } from './strength';
+import { estimatedMaxKg, shownEstimate, volumeKg } from './strength';
 import { toKg } from './units';
 
 const poundSet = (pounds, reps) => ({ weightKg: toKg(pounds, 'lb'), reps });
@@ -35,13 +35,13 @@ test('140 kg × 5 is 700 kg of volume', () => {
 });
 
 test.each([
-  [405, 1, '405 lb'],
-  [402.5, 1, '402.5 lb'],
-  [225, 10, '300 lb'],
-  [300, 5, '350 lb'],
-  [315, 5, '368 lb'],
-])('the estimate of %d lb × %i is %s', (pounds, reps, estimate) => {
-  expect(formatEstimate(poundSet(pounds, reps), 'lb')).toBe(estimate);
+  [405, 1, 405],
+  [402.5, 1, 402.5],
+  [225, 10, 300],
+  [300, 5, 350],
+  [315, 5, 368],
+])('the estimate of %d lb × %i is %d lb', (pounds, reps, estimate) => {
+  expect(shownEstimate(poundSet(pounds, reps), 'lb')).toBe(estimate);
 });
 
 test('an estimate in pounds is what the formula gives in pounds', () => {

@@ -1,5 +1,5 @@
 import type { Lift, LiftFields } from './lift';
-import { formatValue, fromKg, isHeavier, shownWeight, type Unit } from './units';
+import { fromKg, isHeavier, shownWeight, type Unit } from './units';
 
 export type WeightAndReps = Pick<LiftFields, 'weightKg' | 'reps'>;
 
@@ -30,10 +30,6 @@ export function shownEstimate(set: WeightAndReps, unit: Unit): number {
   if (set.reps === 1) return shownWeight(set.weightKg, unit);
   if (unit === 'kg') return estimatedMaxKg(set.weightKg, set.reps);
   return Math.round(fromKg(epleyKg(set), unit) + CONVERSION_ERROR);
-}
-
-export function formatEstimate(set: WeightAndReps, unit: Unit): string {
-  return `${formatValue(shownEstimate(set, unit))} ${unit}`;
 }
 
 export function volumeKg(weightKg: number, reps: number): number {

@@ -29,16 +29,6 @@ export function shownWeight(kg: number, unit: Unit): number {
   return Math.round(fromKg(kg, unit) * 100) / 100;
 }
 
-/** A computed weight, such as a set's volume. Fractions of a pound would be conversion noise. */
-export function shownTotal(kg: number, unit: Unit): number {
-  return unit === 'lb' ? Math.round(fromKg(kg, unit)) : shownWeight(kg, unit);
-}
-
-/** The volume of many sets, in whole units. */
-export function shownVolume(kg: number, unit: Unit): number {
-  return Math.round(fromKg(kg, unit));
-}
-
 const valueFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 2 });
 
 export function formatValue(value: number): string {
@@ -47,14 +37,6 @@ export function formatValue(value: number): string {
 
 export function formatWeight(kg: number, unit: Unit): string {
   return `${formatValue(shownWeight(kg, unit))} ${unit}`;
-}
-
-export function formatTotal(kg: number, unit: Unit): string {
-  return `${formatValue(shownTotal(kg, unit))} ${unit}`;
-}
-
-export function formatVolume(kg: number, unit: Unit): string {
-  return `${formatValue(shownVolume(kg, unit))} ${unit}`;
 }
 
 export function formatSet(lift: { weightKg: number; reps: number }, unit: Unit): string {

@@ -26,7 +26,3 @@ export function recordGroupOf(variant: Variant): RecordGroup {
 export function isDeadlift(variant: Variant): boolean {
   return recordGroupOf(variant) === 'deadlift';
 }
-
-export function recordGroupName(group: RecordGroup): string {
-  return group === 'deadlift' ? 'Deadlift' : VARIANT_NAMES[group];
-}

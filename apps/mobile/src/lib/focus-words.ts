@@ -26,7 +26,7 @@ export function followUpWords(followUp: FollowUp, unit: Unit): { title: string; 
   const name = fault?.title ?? checkOf(from.report, check)?.name ?? upperFirst(check);
   const subject = SUBJECTS[check] ?? name.toLowerCase();
   const earlier = `your ${formatSet(from.lift, unit)} of ${formatDay(from.lift.performedAt)}`;
-  const against = `Against ${earlier}${figuresOf(followUp)}.`;
+  const against = `Against ${earlier}${thenAndNow(followUp)}.`;
   const cueStands = `So the cue from ${earlier} stands: ${cue}`;
   const still = fault ? 'still there' : 'still borderline';
 
@@ -46,7 +46,7 @@ export function followUpWords(followUp: FollowUp, unit: Unit): { title: string; 
 }
 
 /** A set's value is its typical rep's, so it can move against an outcome that one rep decided. */
-function figuresOf({ change, outcome }: FollowUp): string {
+function thenAndNow({ change, outcome }: FollowUp): string {
   if (!change) return '';
   const { before, after, unit } = change;
   const agrees = outcome === 'worse' ? after > before : after < before;

@@ -1,7 +1,13 @@
 import { describe, expect, test } from 'vitest';
 
 import { aLog } from './progress/test/logs';
-import { recordGroupsIn, recordHolderIds, recordToCelebrate, repRecords } from './records';
+import {
+  recordGroupsIn,
+  recordHolderIds,
+  recordToCelebrate,
+  repRecords,
+  standingRecords,
+} from './records';
 
 const logOf = (sets) => aLog(sets).reverse();
 
@@ -19,6 +25,18 @@ test('each group has record holders of its own', () => {
   const log = logOf([{ weightKg: 140 }, { weightKg: 150 }, { weightKg: 90, variant: 'romanian' }]);
 
   expect(recordHolderIds(log)).toEqual(new Set(['lift-1', 'lift-2']));
+});
+
+test('the weight and estimate records can stand on different lifts', () => {
+  const log = logOf([
+    { weightKg: 140, reps: 5 },
+    { weightKg: 145, reps: 1 },
+  ]);
+
+  expect(standingRecords(log)).toMatchObject({
+    weight: { weightKg: 145 },
+    estimate: { weightKg: 140 },
+  });
 });
 
 describe('rep records', () => {

@@ -1,11 +1,13 @@
 import {
   isHeavier,
+  newestFirst,
   recordGroupOf,
-  standingRecords,
+  VARIANT_NAMES,
   variantSchema,
   type RankedLift,
   type RecordFlags,
   type RecordGroup,
+  type StandingRecords,
 } from '@chalkline/shared';
 import { range, uniq } from 'es-toolkit';
 
@@ -30,6 +32,20 @@ export function recordGroupsIn(lifts: readonly RankedLift[]): RecordGroup[] {
 
 export function liftsOfGroup<T extends RankedLift>(lifts: readonly T[], group: RecordGroup): T[] {
   return lifts.filter((lift) => recordGroupOf(lift.variant) === group);
+}
+
+/** Each record beat the one before it, so a group's latest flagged lift is the one that stands. */
+export function standingRecords<T extends MarkedLift>(
+  lifts: readonly T[],
+  group: RecordGroup = 'deadlift',
+): StandingRecords<T> {
+  const records = lifts
+    .filter((lift) => (lift.isPrWeight || lift.isPrE1rm) && recordGroupOf(lift.variant) === group)
+    .sort(newestFirst);
+  return {
+    weight: records.find((lift) => lift.isPrWeight) ?? null,
+    estimate: records.find((lift) => lift.isPrE1rm) ?? null,
+  };
 }
 
 /** The ids of the lifts that hold a record today, in any group. */
@@ -80,4 +96,8 @@ export function recordToCelebrate(
     (each) => each.performedAt === lift.performedAt && lift.weightKg > each.weightKg * RAMP_STEP,
   );
   return isFirstRamp ? null : 'weight';
+}
+
+export function recordGroupName(group: RecordGroup): string {
+  return group === 'deadlift' ? 'Deadlift' : VARIANT_NAMES[group];
 }

@@ -17,14 +17,14 @@ const COLUMNS = [
 type Column = (typeof COLUMNS)[number];
 
 /** At the usual text size. Larger text widens the table, which then scrolls sideways. */
-const WIDTHS = { rep: 28, figure: 52 };
+const WIDTHS = { rep: 28, value: 52 };
 
 /** Each rep's time and, where a plate was followed, its speed and distance. */
 export function BarTable({ report: { reps } }: { report: ScoredReport }): ReactNode {
   const { fontScale } = useWindowDimensions();
   const columns = COLUMNS.filter(({ field }) => reps.some((rep) => rep[field] !== null));
   const repCell = { width: WIDTHS.rep * fontScale };
-  const figureCell = [styles.figure, { width: WIDTHS.figure * fontScale }];
+  const valueCell = [styles.value, { width: WIDTHS.value * fontScale }];
 
   return (
     <Section title="The bar">
@@ -36,7 +36,7 @@ export function BarTable({ report: { reps } }: { report: ScoredReport }): ReactN
                 Rep
               </Text>
               {columns.map(({ title, unit }) => (
-                <View key={title} style={figureCell}>
+                <View key={title} style={valueCell}>
                   <Text variant="smallStrong" ink="neutral">
                     {title}
                   </Text>
@@ -58,7 +58,7 @@ export function BarTable({ report: { reps } }: { report: ScoredReport }): ReactN
                   {rep.repIndex}
                 </Text>
                 {columns.map(({ field, decimals }) => (
-                  <View key={field} style={figureCell}>
+                  <View key={field} style={valueCell}>
                     <Text variant="strong">{rep[field]?.toFixed(decimals) ?? DASH}</Text>
                   </View>
                 ))}
@@ -77,16 +77,16 @@ export function BarTable({ report: { reps } }: { report: ScoredReport }): ReactN
 }
 
 function spoken(rep: RepFeedback, columns: Column[]): string {
-  const figures = columns.map(({ field, title, unit, decimals }) => {
+  const readings = columns.map(({ field, title, unit, decimals }) => {
     const value = rep[field];
     return value === null ? `${title} not measured` : `${title} ${value.toFixed(decimals)} ${unit}`;
   });
-  return `Rep ${rep.repIndex}: ${figures.join(', ')}`;
+  return `Rep ${rep.repIndex}: ${readings.join(', ')}`;
 }
 
 const styles = StyleSheet.create({
   wide: { flexGrow: 1 },
   table: { flexGrow: 1, gap: space.sm },
   row: { flexDirection: 'row' },
-  figure: { flexGrow: 1, alignItems: 'flex-end' },
+  value: { flexGrow: 1, alignItems: 'flex-end' },
 });

@@ -15,14 +15,14 @@ interface RepBarsProps {
 
 const FULL_HEIGHT = 56;
 
-/** How many figures such as "0.45" fit across a 360-point screen, at the usual text size. */
-const ROOM_FOR_FIGURES = 8;
+/** How many labels such as "0.45" fit across a 360-point screen, at the usual text size. */
+const ROOM_FOR_LABELS = 8;
 
 export function RepBars({ title, aside, bars, fullValue, decimals }: RepBarsProps): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const figures = bars.map(({ value }) => value?.toFixed(decimals));
-  const hasRoom = bars.length * fontScale <= ROOM_FOR_FIGURES;
-  const spoken = figures.map((figure) => figure ?? 'not measured').join(', ');
+  const labels = bars.map(({ value }) => value?.toFixed(decimals));
+  const hasRoom = bars.length * fontScale <= ROOM_FOR_LABELS;
+  const spoken = labels.map((label) => label ?? 'not measured').join(', ');
 
   return (
     <View style={styles.chart}>
@@ -35,7 +35,7 @@ export function RepBars({ title, aside, bars, fullValue, decimals }: RepBarsProp
           const height = ((value ?? 0) / fullValue) * FULL_HEIGHT;
           return (
             <View key={index} style={styles.column}>
-              {hasRoom && <Text variant="small">{figures[index] ?? '–'}</Text>}
+              {hasRoom && <Text variant="small">{labels[index] ?? '–'}</Text>}
               <View style={[styles.bar, { height, backgroundColor: colour }]} />
               {hasRoom && <Caption>{index + 1}</Caption>}
             </View>
@@ -44,8 +44,8 @@ export function RepBars({ title, aside, bars, fullValue, decimals }: RepBarsProp
       </View>
       {!hasRoom && (
         <View aria-hidden style={styles.ends}>
-          <Caption>First {figures[0]}</Caption>
-          <Caption>Last {figures.at(-1)}</Caption>
+          <Caption>First {labels[0]}</Caption>
+          <Caption>Last {labels.at(-1)}</Caption>
         </View>
       )}
     </View>

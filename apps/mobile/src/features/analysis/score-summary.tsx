@@ -22,7 +22,7 @@ export function ScoreSummary({
   onExplain,
 }: FilmedSet & { onExplain: () => void }): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const { figure, percent, tone, caption, spoken } = overallScore(report);
+  const { value, percent, tone, caption, spoken } = overallScore(report);
 
   return (
     <View style={styles.summary}>
@@ -37,8 +37,8 @@ export function ScoreSummary({
       <View style={styles.scores}>
         <View style={styles.overall}>
           <ScoreRing label={spoken} score={percent} tone={tone} size={RING_SIZE}>
-            <Text variant="hero" allowFontScaling={false} style={styles.figure}>
-              {figure}
+            <Text variant="hero" allowFontScaling={false} style={styles.value}>
+              {value}
             </Text>
             <Text variant="caption" ink="muted" allowFontScaling={false}>
               {caption}
@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     gap: space.lg,
   },
   overall: { alignItems: 'center', gap: space.sm },
-  figure: { fontSize: 40, lineHeight: 44 },
+  value: { fontSize: 40, lineHeight: 44 },
   bars: { flexGrow: 1, flexShrink: 1, gap: space.xs },
 });

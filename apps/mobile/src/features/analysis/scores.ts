@@ -10,7 +10,7 @@ export const DASH = '–';
 export interface ShownScore {
   label: string;
   /** The number, or a dash. */
-  figure: string;
+  value: string;
   /** How much of its ring or bar is filled. */
   percent: number;
   tone: Tone;
@@ -69,7 +69,7 @@ function shownScore(report: ScoredReport, name: ScoreName): ShownScore {
   if (score === null) {
     return {
       label,
-      figure: DASH,
+      value: DASH,
       percent: 0,
       tone: 'neutral',
       caveats: [],
@@ -82,7 +82,7 @@ function shownScore(report: ScoredReport, name: ScoreName): ShownScore {
   ];
   return {
     label,
-    figure: String(score),
+    value: String(score),
     percent: score,
     // The first analyser scored missed attempts too.
     tone: report.detectedReps === 0 ? 'neutral' : scoreTone(score, isCapped(report, name)),

@@ -8,7 +8,7 @@ import { space } from '@/theme';
 import { subScores } from './scores';
 
 export function SubScoreBars({ report }: { report: ScoredReport }): ReactNode {
-  return subScores(report).map(({ label, figure, percent, tone, caveats, spoken }) => (
+  return subScores(report).map(({ label, value, percent, tone, caveats, spoken }) => (
     <View key={label} style={styles.bar}>
       <View aria-hidden style={styles.words}>
         <Text variant="small" ink="neutral">
@@ -18,7 +18,7 @@ export function SubScoreBars({ report }: { report: ScoredReport }): ReactNode {
           </Text>
         </Text>
         <Text variant="smallStrong" ink={tone} style={styles.score}>
-          {figure}
+          {value}
         </Text>
       </View>
       <Meter label={spoken} percent={percent} tone={tone} />

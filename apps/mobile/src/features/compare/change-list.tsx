@@ -22,8 +22,8 @@ export function ChangeList({
   return (
     <Section title="What changed" aside="From left to right">
       <RowGroup>
-        {changes.map(({ title, figures, verdict }) => (
-          <Row key={title} {...LOOKS[verdict]} title={title} detail={figures} />
+        {changes.map(({ title, detail, verdict }) => (
+          <Row key={title} {...LOOKS[verdict]} title={title} detail={detail} />
         ))}
         {changes.length === 0 && (
           <Row

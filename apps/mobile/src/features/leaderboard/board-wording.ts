@@ -2,11 +2,9 @@ import {
   dayToDate,
   formatSet,
   formatValue,
-  formatVolume,
   MAX_UNVERIFIED_BODYWEIGHTS,
   MAX_UNVERIFIED_KG,
   shownEstimate,
-  shownVolume,
   shownWeight,
   type BoardCategory,
   type BoardPeriod,
@@ -18,7 +16,8 @@ import {
 import { format } from 'date-fns';
 
 import { DAYS_IN_WEEK, shiftDay, weekStart } from '@/lib/progress';
-import { countOf, nounFor } from '@/lib/wording';
+import { formatVolume, shownVolume } from '@/lib/shown-totals';
+import { countOf, formatMonth, nounFor } from '@/lib/wording';
 
 export const CATEGORY_NAMES: Record<BoardCategory, { short: string; full: string }> = {
   heaviest: { short: 'Heaviest', full: 'Heaviest lift' },
@@ -81,7 +80,7 @@ export function describeGap(me: BoardRow, rows: BoardRow[], measure: Measure): s
 /** By its dates, since a board kept on the phone may be from a week that has ended. */
 export function describePeriod(period: BoardPeriod, day: Day): string {
   if (period === 'all') return PERIOD_NAMES.all;
-  if (period === 'month') return format(dayToDate(day), 'MMMM yyyy');
+  if (period === 'month') return formatMonth(day);
   const monday = weekStart(day);
   const sunday = shiftDay(monday, DAYS_IN_WEEK - 1);
   return [monday, sunday].map((end) => format(dayToDate(end), 'd MMM')).join(' – ');

@@ -1,9 +1,10 @@
-import { formatEstimate, formatSet } from '@chalkline/shared';
+import { formatSet } from '@chalkline/shared';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button, Notice } from '@/components/ui';
 import { useProfile } from '@/data/profile/use-profile';
+import { formatEstimate } from '@/lib/shown-totals';
 
 import { describeCap } from './board-wording';
 import type { CappedLift } from './use-unranked-advice';

@@ -1,7 +1,6 @@
 import {
   formatValue,
   shownEstimate,
-  shownTotal,
   volumeKg,
   type LiftFields,
   type Unit,
@@ -9,6 +8,7 @@ import {
 import type { ReactNode } from 'react';
 
 import { Stat } from '@/components/ui';
+import { shownTotal } from '@/lib/shown-totals';
 
 interface SetStatsProps {
   /** Null while a form does not yet hold a set. */

@@ -1,6 +1,7 @@
-import { recordGroupOf, standingRecords, type Lift } from '@chalkline/shared';
+import { recordGroupOf, type Lift } from '@chalkline/shared';
 
 import { useLog } from '@/data/log/use-log';
+import { standingRecords } from '@/lib/records';
 
 export interface HeldRecords {
   holdsWeight: boolean;

@@ -1,4 +1,4 @@
-import { formatValue, shownVolume } from '@chalkline/shared';
+import { formatValue } from '@chalkline/shared';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { useLog } from '@/data/log/use-log';
 import { useProfile } from '@/data/profile/use-profile';
 import { useHeldWhileHidden } from '@/hooks/use-held-while-hidden';
 import { trainingDays, trainingTotals } from '@/lib/progress';
+import { shownVolume } from '@/lib/shown-totals';
 import { formatDay } from '@/lib/wording';
 import { space } from '@/theme';
 

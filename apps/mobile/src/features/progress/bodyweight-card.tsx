@@ -1,10 +1,11 @@
-import { formatEstimate, formatTotal, formatWeight, type Unit } from '@chalkline/shared';
+import { formatWeight, type Unit } from '@chalkline/shared';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Gauge } from '@/components/charts/gauge';
 import { Button, Card, Stat, Text } from '@/components/ui';
 import { bodyweightStanding, type BodyweightStanding, type EstimatedSet } from '@/lib/progress';
+import { formatEstimate, formatTotal } from '@/lib/shown-totals';
 
 import { PromptCard } from './chart-card';
 

@@ -2,10 +2,8 @@ import {
   formatSet,
   formatValue,
   formatWeight,
-  recordGroupName,
   shownEstimate,
   shownWeight,
-  standingRecords,
   type Lift,
   type Unit,
 } from '@chalkline/shared';
@@ -18,7 +16,7 @@ import { withoutRefused } from '@/data/log/logged-lift';
 import { useLog } from '@/data/log/use-log';
 import { useProfile } from '@/data/profile/use-profile';
 import { LogNotLoaded } from '@/features/lifts/log-not-loaded';
-import { repRecords, type RepRecord } from '@/lib/records';
+import { recordGroupName, repRecords, standingRecords, type RepRecord } from '@/lib/records';
 import { countOf, formatDay } from '@/lib/wording';
 import { space } from '@/theme';
 

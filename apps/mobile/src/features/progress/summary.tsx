@@ -1,9 +1,10 @@
-import { formatEstimate, formatValue, shownEstimate, shownVolume } from '@chalkline/shared';
+import { formatValue, shownEstimate } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Stat, StatRow } from '@/components/ui';
 import { shownGain, trainingTotals, withinSpan } from '@/lib/progress';
+import { formatEstimate, shownVolume } from '@/lib/shown-totals';
 import { formatDay } from '@/lib/wording';
 import { space } from '@/theme';
 

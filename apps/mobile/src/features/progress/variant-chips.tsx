@@ -1,7 +1,8 @@
-import { recordGroupName, type RecordGroup } from '@chalkline/shared';
+import type { RecordGroup } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 
 import { Choices } from '@/components/ui';
+import { recordGroupName } from '@/lib/records';
 
 interface VariantChipsProps {
   groups: RecordGroup[];

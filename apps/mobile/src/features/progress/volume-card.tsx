@@ -1,4 +1,4 @@
-import { formatValue, formatVolume, fromKg, shownVolume, type Unit } from '@chalkline/shared';
+import { formatValue, fromKg, type Unit } from '@chalkline/shared';
 import { useMemo, type ReactNode } from 'react';
 
 import { BarChart, MAX_BARS } from '@/components/charts/bar-chart';
@@ -10,6 +10,7 @@ import {
   type TrainingDay,
   type VolumePeriod,
 } from '@/lib/progress';
+import { formatVolume, shownVolume } from '@/lib/shown-totals';
 import { formatDay } from '@/lib/wording';
 
 import { ChartCard } from './chart-card';

@@ -1,4 +1,4 @@
-import { withOnly } from '@chalkline/shared';
+import type { Finding, RepFeedback } from '@chalkline/shared';
 import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -44,6 +44,11 @@ export function ReplayStage({
       </View>
     </Stage>
   );
+}
+
+/** The same reps with every other finding left out, so that one can be looked at alone. */
+function withOnly(finding: Finding, reps: RepFeedback[]): RepFeedback[] {
+  return reps.map((rep) => ({ ...rep, findings: rep.findings.filter((own) => own === finding) }));
 }
 
 const styles = StyleSheet.create({

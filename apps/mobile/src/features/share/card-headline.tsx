@@ -1,6 +1,8 @@
-import { formatEstimate, formatValue, shownWeight, type Lift, type Unit } from '@chalkline/shared';
+import { formatValue, shownWeight, type Lift, type Unit } from '@chalkline/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { formatEstimate } from '@/lib/shown-totals';
 
 import { CardPill, type CardPillProps } from './card-pill';
 import { CardText } from './card-text';

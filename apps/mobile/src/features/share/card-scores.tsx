@@ -10,12 +10,12 @@ import { px } from './card-size';
 import { CardText } from './card-text';
 
 export function CardScores({ report }: { report: ScoredReport }): ReactNode {
-  const { figure, percent, tone, caption, spoken } = overallScore(report);
+  const { value, percent, tone, caption, spoken } = overallScore(report);
   return (
     <View style={styles.panel}>
       <ScoreRing label={spoken} score={percent} tone={tone} size={px(320)}>
         <CardText variant="hero" size={120}>
-          {figure}
+          {value}
         </CardText>
         <CardText variant="label" ink="muted" size={24}>
           {caption}
@@ -30,7 +30,7 @@ export function CardScores({ report }: { report: ScoredReport }): ReactNode {
   );
 }
 
-function ScoreBar({ label, figure, percent, tone, caveats: [caveat] }: ShownScore): ReactNode {
+function ScoreBar({ label, value, percent, tone, caveats: [caveat] }: ShownScore): ReactNode {
   return (
     <View style={styles.bar}>
       <View style={styles.words}>
@@ -39,7 +39,7 @@ function ScoreBar({ label, figure, percent, tone, caveats: [caveat] }: ShownScor
           {caveat !== undefined && <CardText ink="muted" size={24}>{`  ${caveat}`}</CardText>}
         </CardText>
         <CardText variant="hero" ink={tone} size={40}>
-          {figure}
+          {value}
         </CardText>
       </View>
       <View style={styles.track}>

@@ -30,7 +30,7 @@ test('a difference within the measuring error is no change', () => {
 
 test('a slower bar is given in figures, and is neither better nor worse', () => {
   expect(changesBetween(aSide(), aSide({ meanSpeedMps: 0.4 }))).toEqual([
-    { title: 'A slower bar', figures: 'From 0.50 to 0.40 m/s', verdict: 'neither' },
+    { title: 'A slower bar', detail: 'From 0.50 to 0.40 m/s', verdict: 'neither' },
   ]);
 });
 

@@ -13,13 +13,13 @@ export interface ComparedRep {
 export interface Change {
   title: string;
   /** Such as "From 0.50 to 0.40 m/s". */
-  figures?: string;
+  detail?: string;
   /** Speed is never scored, so a change in it is neither better nor worse. */
   verdict: 'better' | 'worse' | 'neither';
 }
 
 /** `error` is how far two readings of one pull can differ. */
-const BAR_FIGURES = [
+const BAR_MEASURES = [
   { field: 'pullSeconds', unit: 's', error: 0.2, up: 'A longer pull', down: 'A quicker pull' },
   {
     field: 'meanSpeedMps',
@@ -62,10 +62,10 @@ export function changesBetween(earlier: ComparedRep, later: ComparedRep): Change
 
 function scoreChange({ score: before }: RepFeedback, { score: after }: RepFeedback): Change[] {
   if (before === null || after === null || Math.abs(after - before) <= SCORE_ERROR) return [];
-  const figures = `From ${before} to ${after}`;
+  const detail = `From ${before} to ${after}`;
   return after > before
-    ? [{ title: 'A higher score', figures, verdict: 'better' }]
-    : [{ title: 'A lower score', figures, verdict: 'worse' }];
+    ? [{ title: 'A higher score', detail, verdict: 'better' }]
+    : [{ title: 'A lower score', detail, verdict: 'worse' }];
 }
 
 /** A fault that the other video could not have shown has neither come nor gone. */
@@ -93,7 +93,7 @@ function checkChanges(earlier: ScoredReport, later: ScoredReport): Change[] {
     return [
       {
         title: `${name}: ${after < before ? 'less' : 'more'}`,
-        figures: `From ${before} to ${after}${unit}, over the set`,
+        detail: `From ${before} to ${after}${unit}, over the set`,
         verdict: after < before ? 'better' : 'worse',
       },
     ];
@@ -102,10 +102,10 @@ function checkChanges(earlier: ScoredReport, later: ScoredReport): Change[] {
 
 function barChanges(earlier: RepFeedback, later: RepFeedback): Change[] {
   if (!earlier.completed || !later.completed) return [];
-  return BAR_FIGURES.flatMap(({ field, unit, error, up, down }): Change[] => {
+  return BAR_MEASURES.flatMap(({ field, unit, error, up, down }): Change[] => {
     const [before, after] = [earlier[field], later[field]];
     if (before === null || after === null || round(Math.abs(after - before), 2) <= error) return [];
-    const figures = `From ${before.toFixed(2)} to ${after.toFixed(2)} ${unit}`;
-    return [{ title: after > before ? up : down, figures, verdict: 'neither' }];
+    const detail = `From ${before.toFixed(2)} to ${after.toFixed(2)} ${unit}`;
+    return [{ title: after > before ? up : down, detail, verdict: 'neither' }];
   });
 }

@@ -1,5 +1,4 @@
 import {
-  formatEstimate,
   formatSet,
   isDeadlift,
   VARIANT_NAMES,
@@ -15,6 +14,7 @@ import { useProfile } from '@/data/profile/use-profile';
 import { useDevice } from '@/device/device';
 import { useToday } from '@/hooks/use-today';
 import { recordHolderIds, recordToCelebrate } from '@/lib/records';
+import { formatEstimate } from '@/lib/shown-totals';
 import { formatWeekday } from '@/lib/wording';
 
 /** Confirms a save, since its row may be out of sight: with the record banner, if it earned one. */

@@ -1,11 +1,8 @@
 import {
   formatSet,
   formatValue,
-  recordGroupName,
   shownEstimate,
-  shownVolume,
   shownWeight,
-  standingRecords,
   type Day,
   type Lift,
   type Unit,
@@ -26,7 +23,8 @@ import {
   weekStart,
   withinSpan,
 } from '@/lib/progress';
-import { liftsOfGroup, recordGroupsIn } from '@/lib/records';
+import { liftsOfGroup, recordGroupName, recordGroupsIn, standingRecords } from '@/lib/records';
+import { shownVolume } from '@/lib/shown-totals';
 import { formatDay } from '@/lib/wording';
 import { scoreTone, space } from '@/theme';
 

@@ -1,11 +1,4 @@
-import {
-  formatEstimate,
-  formatSet,
-  isDeadlift,
-  VARIANT_NAMES,
-  type Day,
-  type Unit,
-} from '@chalkline/shared';
+import { formatSet, isDeadlift, VARIANT_NAMES, type Day, type Unit } from '@chalkline/shared';
 import { maxBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, RowGroup, Text } from '@/components/ui';
 import { isRefused, withoutRefused, type LoggedLift } from '@/data/log/logged-lift';
 import { summariseSession, type Session } from '@/lib/sessions';
+import { formatEstimate } from '@/lib/shown-totals';
 import { formatRecentDay } from '@/lib/wording';
 import { space } from '@/theme';
 

@@ -1,4 +1,4 @@
-import { formatVolume, type Unit } from '@chalkline/shared';
+import type { Unit } from '@chalkline/shared';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { useNavigation, useScrollToTop } from 'expo-router';
@@ -13,6 +13,7 @@ import { useToday } from '@/hooks/use-today';
 import { explainError } from '@/lib/api-errors';
 import { trainingDays, trainingTotals } from '@/lib/progress';
 import { recordHolderIds } from '@/lib/records';
+import { formatVolume } from '@/lib/shown-totals';
 import { countOf, formatMonth } from '@/lib/wording';
 import { space, usePalette } from '@/theme';
 
