@@ -1,5 +1,5 @@
 import { VIDEO_TOO_BIG_MESSAGE, VIDEO_TOO_LONG_MESSAGE } from '@chalkline/shared';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import {
@@ -126,4 +126,15 @@ test('the delay and the camera are remembered after the app is closed', async ()
 
   expect(await screen.findByRole('radio', { name: '10 seconds' })).toBeChecked();
   expect(screen.getByRole('button', { name: 'Use the back camera' })).toBeVisible();
+});
+
+test('two choices made before the camera redraws are both kept', async () => {
+  await openNewSet();
+  await press('Record');
+
+  fireEvent.press(await screen.findByRole('radio', { name: '10 seconds' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Use the front camera' }));
+
+  await screen.findByRole('button', { name: 'Use the back camera' });
+  expect(screen.getByRole('radio', { name: '10 seconds' })).toBeChecked();
 });

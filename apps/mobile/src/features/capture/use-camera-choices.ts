@@ -29,8 +29,11 @@ export function useCameraChoices(): RememberedChoices {
   });
 
   function choose(changes: Partial<CameraChoices>): void {
-    const chosen = { ...choices, ...changes };
-    queries.setQueryData([KEY], chosen);
+    // `choices` lacks a choice made since the last render.
+    const chosen = queries.setQueryData<CameraChoices>([KEY], (latest = DEFAULTS) => ({
+      ...latest,
+      ...changes,
+    }));
     // A failed write costs only choosing again next time.
     void Promise.allSettled([storage.setItem(KEY, JSON.stringify(chosen))]);
   }
