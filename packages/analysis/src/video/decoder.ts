@@ -82,8 +82,7 @@ function decodingArguments(path: string, video: VideoInfo): string[] {
   const milliseconds = '[f=mkvtimestamp_v2:flush_packets=1:onfail=abort]pipe:1';
   return [
     ...['-v', 'error', '-threads', DECODING_THREADS, '-filter_threads', '1'],
-    ...(video.framesPerSecond >= FRAMES_TO_SPARE ? ['-skip_frame', 'noref'] : []),
-    ...(video.width * video.height >= PIXELS_TO_SPARE ? ['-skip_loop_filter', 'noref'] : []),
+    ...shortCutFor(video),
     ...probedInputArguments(path, video),
     ...['-map', '0:V:0', '-vf', filtersFor(video).join(',')],
     ...[
@@ -98,6 +97,18 @@ function decodingArguments(path: string, video: VideoInfo): string[] {
     ],
     ...['-f', 'tee', `${frames}|${milliseconds}`],
   ];
+}
+
+/** Saves work on the frames that no other is built from, so that no error can spread. */
+function shortCutFor({ width, height, framesPerSecond, encoding }: VideoInfo): string[] {
+  const isLarge = width * height >= PIXELS_TO_SPARE;
+  const keepsEverySecond =
+    encoding.codec === 'h264' &&
+    encoding.longestUnreferencedRun === 1 &&
+    Math.ceil(framesPerSecond) >= 2 * KEPT_FRAMES_PER_SECOND;
+  if (framesPerSecond >= FRAMES_TO_SPARE || (isLarge && keepsEverySecond))
+    return ['-skip_frame', 'noref'];
+  return isLarge ? ['-skip_loop_filter', 'noref'] : [];
 }
 
 function filtersFor(video: VideoInfo): string[] {

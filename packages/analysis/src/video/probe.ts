@@ -4,6 +4,7 @@ import { colourRepairOf, type ColourRepair } from './colour-tags';
 import { MAX_FRAME_SIDE, MAX_PIXELS_PER_SECOND } from './ffmpeg';
 import { listVideo, MAX_PACKETS, type Packet, type Stream } from './listing';
 import { orientationOf, type Orientation } from './orientation';
+import { longestUnreferencedRun } from './reference-frames';
 import { hasZeroedFrames, UnreadableVideoError } from './unreadable';
 
 /** The size is that of the picture as a player shows it: upright, with square pixels. */
@@ -30,6 +31,7 @@ export interface Encoding {
   hasHiddenFrames: boolean;
   bitsPerSecond: number;
   longestKeyframeGapSeconds: number;
+  longestUnreferencedRun: number;
 }
 
 const HDR_TRANSFERS: Record<string, VideoInfo['hdr']> = { 'arib-std-b67': 'hlg', smpte2084: 'pq' };
@@ -102,5 +104,6 @@ function encodingOf(stream: Stream, packets: Packet[], timing: Timing): Encoding
     hasHiddenFrames: packets.some(isHidden),
     bitsPerSecond: (8 * sumBy(packets, (packet) => packet.size)) / durationSeconds,
     longestKeyframeGapSeconds: Math.max(...gaps.map(([from = 0, to = 0]) => to - from)),
+    longestUnreferencedRun: longestUnreferencedRun(packets.map(timeOf)),
   };
 }
