@@ -39,7 +39,8 @@ export function toCrop(crop: Crop, point: Point): Point {
 /** A red, a green and a blue plane, from 0 to `white`. What lies outside the picture is black. */
 export function paintCrop(frame: Frame, crop: Crop, white: number): Float32Array<ArrayBuffer> {
   const { width, height, pixels } = frame;
-  const area = crop.width * crop.height;
+  const { width: columns, height: rows } = crop;
+  const area = columns * rows;
   const planes = new Float32Array(3 * area);
   const first = fromCrop(crop, { x: 0.5, y: 0.5 });
   const cos = Math.cos(crop.turn) * crop.scale;
@@ -49,8 +50,8 @@ export function paintCrop(frame: Frame, crop: Crop, white: number): Float32Array
   const redStart = blueStart + (blueStart >> 2);
   const gain = white / 255;
 
-  for (let row = 0, index = 0; row < crop.height; row++) {
-    for (let column = 0; column < crop.width; column++, index++) {
+  for (let row = 0, index = 0; row < rows; row++) {
+    for (let column = 0; column < columns; column++, index++) {
       const x = first.x - 0.5 + direction * column * cos - row * sin;
       const y = first.y - 0.5 + direction * column * sin + row * cos;
       if (!isInside(frame, x, y)) continue;

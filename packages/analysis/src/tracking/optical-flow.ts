@@ -11,8 +11,11 @@ export const STILL: Point = { x: 0, y: 0 };
 /** A patch is the square of pixels within this distance of a point. */
 export const PATCH_REACH = 3;
 
+const SIDE = 2 * PATCH_REACH + 1;
+const AREA = SIDE * SIDE;
+
 /** A border of one pixel gives the gradient at the patch's edge. */
-const SIDE = 2 * PATCH_REACH + 3;
+const BORDERED_SIDE = SIDE + 2;
 
 /** A step in brightness of this much can come from noise and compression alone. */
 const NOISE = 1.5;
@@ -30,8 +33,11 @@ const MAX_STEPS = 5;
 const CONVERGED_PIXELS = 0.3;
 const STILL_PIXELS = 0.1;
 
-const template = new Float32Array(SIDE * SIDE);
-const moved = new Float32Array(SIDE * SIDE);
+const bordered = new Float64Array(BORDERED_SIDE * BORDERED_SIDE);
+const template = new Float64Array(AREA);
+const slopesX = new Float64Array(AREA);
+const slopesY = new Float64Array(AREA);
+const moved = new Float64Array(AREA);
 
 interface Match extends Point {
   mismatch: number;
@@ -83,32 +89,49 @@ function difference(a: Picture, b: Picture, { x, y }: Point, offset: number): nu
 
 /** Gauss-Newton steps from a guess. */
 function align(before: Picture, after: Picture, at: Point, guess: Point): Match {
-  sample(before, at.x, at.y, template);
+  sample(before, at.x, at.y, PATCH_REACH + 1, bordered);
+  // Sums of the products of the changes along x and along y. Starting at 1 keeps a blank patch
+  // from dividing by zero.
+  let xx = 1;
+  let yy = 1;
+  let xy = 0;
+  let total = 0;
+  let squares = 0;
+  for (let row = 1, index = 0; row <= SIDE; row++) {
+    for (let column = 1; column <= SIDE; column++, index++) {
+      const pixel = row * BORDERED_SIDE + column;
+      const value = bordered[pixel] ?? 0;
+      const dx = ((bordered[pixel + 1] ?? 0) - (bordered[pixel - 1] ?? 0)) / 2;
+      const dy =
+        ((bordered[pixel + BORDERED_SIDE] ?? 0) - (bordered[pixel - BORDERED_SIDE] ?? 0)) / 2;
+      template[index] = value;
+      slopesX[index] = dx;
+      slopesY[index] = dy;
+      xx += dx * dx;
+      yy += dy * dy;
+      xy += dx * dy;
+      total += value;
+      squares += value * value;
+    }
+  }
+  const contrast = squares - (total * total) / AREA + AREA * NOISE * NOISE;
+  const pull = REGULARISATION * (xx + yy);
+  const determinant = (xx + pull) * (yy + pull) - xy * xy;
+
   let { x, y } = guess;
   let mismatch = Infinity;
   for (let step = 0; step < MAX_STEPS; step++) {
-    sample(after, at.x + x, at.y + y, moved);
-    // Sums of the products of the changes along x, along y and in time. Starting at 1 keeps a
-    // blank patch from dividing by zero.
-    let [xx, yy] = [1, 1];
-    let [xy, xt, yt, tt, contrast] = [0, 0, 0, 0, 0];
-    for (let row = 1; row < SIDE - 1; row++) {
-      for (let pixel = row * SIDE + 1; pixel < (row + 1) * SIDE - 1; pixel++) {
-        const value = template[pixel] ?? 0;
-        const dx = ((template[pixel + 1] ?? 0) - (template[pixel - 1] ?? 0)) / 2;
-        const dy = ((template[pixel + SIDE] ?? 0) - (template[pixel - SIDE] ?? 0)) / 2;
-        const dt = value - (moved[pixel] ?? 0);
-        xx += dx * dx;
-        yy += dy * dy;
-        xy += dx * dy;
-        xt += dx * dt;
-        yt += dy * dt;
-        tt += dt * dt;
-        contrast += value * value + NOISE ** 2;
-      }
+    // A change of exposure is no mismatch.
+    const exposure = (total - sample(after, at.x + x, at.y + y, PATCH_REACH, moved)) / AREA;
+    let xt = 0;
+    let yt = 0;
+    let tt = 0;
+    for (let index = 0; index < AREA; index++) {
+      const dt = (template[index] ?? 0) - (moved[index] ?? 0) - exposure;
+      xt += (slopesX[index] ?? 0) * dt;
+      yt += (slopesY[index] ?? 0) * dt;
+      tt += dt * dt;
     }
-    const pull = REGULARISATION * (xx + yy);
-    const determinant = (xx + pull) * (yy + pull) - xy * xy;
     const stepX = ((yy + pull) * (xt - pull * x) - xy * (yt - pull * y)) / determinant;
     const stepY = ((xx + pull) * (yt - pull * y) - xy * (xt - pull * x)) / determinant;
     x += stepX;
@@ -120,21 +143,22 @@ function align(before: Picture, after: Picture, at: Point, guess: Point): Match 
 }
 
 /**
- * Fills a buffer with the pixels around a point. Their mean is taken off, so that a change of
- * exposure is no mismatch. Past the picture's edge, the edge repeats.
+ * Fills a buffer with the pixels within reach of a point, and gives their sum. Past the picture's
+ * edge, the edge repeats.
  */
-function sample(picture: Picture, x: number, y: number, into: Float32Array): void {
+function sample(picture: Picture, x: number, y: number, reach: number, into: Float64Array): number {
   const { width, height, pixels } = picture;
-  const left = (Math.floor(x) - PATCH_REACH - 1) | 0;
-  const top = (Math.floor(y) - PATCH_REACH - 1) | 0;
+  const side = 2 * reach + 1;
+  const left = (Math.floor(x) - reach) | 0;
+  const top = (Math.floor(y) - reach) | 0;
   const right = x - Math.floor(x);
   const down = y - Math.floor(y);
   let total = 0;
-  for (let row = 0, index = 0; row < SIDE; row++) {
-    const above = within(top + row, height) * width;
-    const below = within(top + row + 1, height) * width;
+  for (let row = 0, index = 0; row < side; row++) {
+    const above = (within(top + row, height) * width) | 0;
+    const below = (within(top + row + 1, height) * width) | 0;
     let previous = 0;
-    for (let column = 0; column <= SIDE; column++) {
+    for (let column = 0; column <= side; column++) {
       const at = within(left + column, width);
       const next = lerp(pixels[above + at] ?? 0, pixels[below + at] ?? 0, down);
       if (column > 0) {
@@ -145,12 +169,11 @@ function sample(picture: Picture, x: number, y: number, into: Float32Array): voi
       previous = next;
     }
   }
-  const mean = total / into.length;
-  for (let index = 0; index < into.length; index++) into[index] = (into[index] ?? 0) - mean;
+  return total;
 }
 
 function within(index: number, length: number): number {
-  return Math.min(Math.max(index, 0), length - 1);
+  return Math.min(Math.max(index, 0), length - 1) | 0;
 }
 
 function scaled({ x, y }: Point, by: number): Point {

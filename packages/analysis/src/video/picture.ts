@@ -29,12 +29,12 @@ export function shrink(picture: Picture, factor: number): Picture {
   const width = Math.floor(picture.width / factor);
   const height = Math.floor(picture.height / factor);
   const pixels = new Uint8Array(width * height);
-  const source = picture.pixels;
+  const { pixels: source, width: sourceWidth } = picture;
   const right = factor >> 1;
-  const down = right * picture.width;
+  const down = right * sourceWidth;
   for (let row = 0, index = 0; row < height; row++) {
     for (let column = 0; column < width; column++, index++) {
-      const corner = factor * (row * picture.width + column);
+      const corner = (factor * (row * sourceWidth + column)) | 0;
       const above = (source[corner] ?? 0) + (source[corner + right] ?? 0);
       const below = (source[corner + down] ?? 0) + (source[corner + down + right] ?? 0);
       pixels[index] = (above + below) >> 2;
