@@ -42,7 +42,7 @@ const FAULTS = {
     knee: { shin: -3, thigh: 20, trunk: 60 },
   },
   'bar-drift': { shin: { reachCm: 14 }, knee: { reachCm: 24 }, top: { reachCm: 12 } },
-  'soft-lockout': { top: { shin: 15, thigh: 25, trunk: 27 } },
+  'soft-lockout': { top: { shin: 21, thigh: 25, trunk: 26 } },
   'lean-back': { top: { shin: 8, thigh: -10, trunk: -33, reachCm: 11 } },
   hitch: {},
   'bent-arms': {

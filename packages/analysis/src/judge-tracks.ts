@@ -37,7 +37,7 @@ export function judgeTracks(tracks: Tracks, options: JudgeOptions = {}): Analysi
 
   const measured = measureSet(set);
   return {
-    report: buildReport(measured, measureBar(set), options.limits ?? FITTED_LIMITS),
+    report: buildReport(measured, measureBar(measured), options.limits ?? FITTED_LIMITS),
     track: buildTrack(set, measured),
     uprightTurnDegrees: tracks.uprightTurnDegrees,
     fingerprint: tracks.fingerprint,

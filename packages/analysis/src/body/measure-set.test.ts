@@ -84,3 +84,11 @@ test('a knee behind the plate is placed from the feet and the hips', () => {
 
   expect(Math.abs(setUpOf(measureSet(set)).kneeBend - inView.kneeBend)).toBeLessThan(8);
 });
+
+test('a pull that was taken for a rep, but stays bent over, is a missed attempt', () => {
+  const set = anObservedSet([{ completed: false }]);
+
+  set.pulls[0].completed = true;
+
+  expect(measureSet(set).pulls[0].completed).toBe(false);
+});

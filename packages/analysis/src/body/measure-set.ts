@@ -1,13 +1,12 @@
 import type { ScoredReport, Variant } from '@chalkline/shared';
-import { pick } from 'es-toolkit';
-import type { ObservedPull, ObservedSet, PullTiming } from '../observation';
+import type { ObservedPull, ObservedSet } from '../observation';
 import { degreesFromSide, frontnessOf, viewFrom } from './camera';
 import { fitBody, shows, type FittedSet } from './fit-body';
-import { posturesOf, type Posture } from './posture';
+import { MIN_FRAMES, posturesOf, type Posture } from './posture';
 import { roughCmPerPixel, sightPull } from './sightings';
 
 /** What a check has to go on. */
-export interface MeasuredPull extends PullTiming {
+export interface MeasuredPull extends ObservedPull {
   postures: Posture[];
   /** On the way up, from no true zero. */
   barHeights: { seconds: number; cm: number }[];
@@ -25,6 +24,9 @@ export interface MeasuredSet {
   pulls: MeasuredPull[];
 }
 
+/** A soft lockout reads under 25°, and a pull that stalls at the knees over 40°. */
+const BENT_OVER_DEGREES = 35;
+
 /** Takes the camera out of what was observed. */
 export function measureSet(set: ObservedSet): MeasuredSet {
   const roughScale = roughCmPerPixel(set.pulls.flatMap(({ frames }) => frames));
@@ -34,9 +36,11 @@ export function measureSet(set: ObservedSet): MeasuredSet {
 
   function measurePull(pull: ObservedPull): MeasuredPull {
     const fitted = fit.frames.filter(({ frame }) => pull.frames.includes(frame));
+    const postures = posturesOf(fitted, set.facing, cmPerPixel);
     return {
-      ...pick(pull, ['completed', 'startSeconds', 'lockoutSeconds', 'endSeconds']),
-      postures: posturesOf(fitted, set.facing, cmPerPixel),
+      ...pull,
+      completed: pull.completed && !staysBentOver(postures),
+      postures,
       barHeights: pull.climb.map(({ seconds, height }) => ({ seconds, cm: height * cmPerPixel })),
     };
   }
@@ -53,6 +57,14 @@ export function measureSet(set: ObservedSet): MeasuredSet {
     variant: logged === 'conventional' ? (stance ?? logged) : logged,
     pulls: set.pulls.map(measurePull),
   };
+}
+
+/** With the knees behind the plate, the coarse poses can take a stall for standing. */
+function staysBentOver(postures: Posture[]): boolean {
+  const atTop = postures.filter(
+    ({ phase, known }) => phase === 'top' && known.includes('shoulder'),
+  );
+  return atTop.length >= MIN_FRAMES && atTop.every((at) => at.trunkSlope > BENT_OVER_DEGREES);
 }
 
 /** In sumo the feet are outside the hands. */
