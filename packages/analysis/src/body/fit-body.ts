@@ -41,8 +41,8 @@ const MIN_WEIGHT = 0.3;
 /** A joint further than this from the fitted body's is on a plate or a bystander. */
 const MAX_MISFIT_CM = 10;
 
-/** Of 14. A trunk and one upper arm are enough. */
-const MIN_SEEN_JOINTS = 5;
+/** Of 14. A lifter who shows from the hips up gives 8 or more. */
+const MIN_SEEN_JOINTS = 7;
 
 /**
  * Finds the one camera and body, and the bend in each frame, that best explain a set's poses.

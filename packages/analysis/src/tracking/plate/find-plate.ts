@@ -1,4 +1,5 @@
 import { maxBy, meanBy } from 'es-toolkit';
+import { distance } from '../../geometry';
 import { secondsAt, type Rise } from '../../reps/rises';
 import { nearest } from '../../series';
 import type { Candidate } from '../candidate';
@@ -24,6 +25,9 @@ const MARGIN = { x: 0.25, y: 0.35 };
 /** In body lengths. A longer rise is of a plate so near that it hides the lifter's true size. */
 const MAX_TRAVEL = 0.6;
 
+/** In body lengths. The hips are round and rise too, but a plate in front of them is larger. */
+const HIPS_RADIUS = 0.16;
+
 /** Clutter that happens to look round in one frame averages under this. */
 export const MIN_FIT = 0.36;
 /** Of the rise's own pace. The far plate moves less than the near one. */
@@ -40,11 +44,13 @@ export async function findPlate(
   { rise, skeletons, platform }: Candidate,
   known?: Rim,
 ): Promise<FoundPlate | null> {
-  const { shoulder } = nearest(skeletons, secondsAt(rise, HALFWAY));
+  const { shoulder, hip } = nearest(skeletons, secondsAt(rise, HALFWAY));
   const lifter = { shoulder, bodyLength: Math.max(platform.bodyLength, rise.travel / MAX_TRAVEL) };
+  const isHips = (rim: Rim): boolean =>
+    rim.halfHeight < HIPS_RADIUS * lifter.bodyLength && distance(rim, hip) < rim.halfHeight;
   for (const search of searchesFor(lifter, known)) {
     const found = await runSearch(footage, rise, lifter.bodyLength, search);
-    if (found) return found;
+    if (found && !isHips(found.rim)) return found;
   }
   return null;
 }
