@@ -6,6 +6,8 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 120_000,
     isolate: false,
+    // The default leaves a core free, though many tests only wait for a retry or a time limit.
+    maxWorkers: '100%',
     setupFiles: 'test/support/each-file.ts',
     projects: [
       {

@@ -2,11 +2,11 @@ import { createHash, randomUUID } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { copyFile, mkdir, rename } from 'node:fs/promises';
 import { join } from 'node:path';
-import { once, range } from 'es-toolkit';
+import { memoize, once, range } from 'es-toolkit';
 import type { DrawnPull } from './deadlift';
 import { encodeVideo } from './encode';
 import { drawPicture } from './picture';
-import { sceneAt, secondsOf } from './script';
+import { sceneAt, secondsOf, type Scene } from './script';
 import { planSet, type DrawingOptions, type PlannedSet } from './set';
 
 export interface Drawing {
@@ -29,8 +29,12 @@ function cachePathOf(options: DrawingOptions): string {
 }
 
 async function film({ camera, load, moves }: PlannedSet, fps: number, path: string): Promise<void> {
+  // Pauses and later reps repeat earlier scenes.
+  const draw = memoize((scene: Scene) => drawPicture(scene, load, camera), {
+    getCacheKey: (scene) => JSON.stringify(scene),
+  });
   const pictures = range(Math.ceil(secondsOf(moves) * fps)).map((frame) =>
-    drawPicture(sceneAt(moves, frame / fps), load, camera),
+    draw(sceneAt(moves, frame / fps)),
   );
   // Test files run side by side, and none may find half a video.
   const unfinished = `${path}.${randomUUID()}`;

@@ -31,6 +31,11 @@ function waitForNoFiles(deployment) {
   );
 }
 
+/** The sweep is due before the worker is up, so it need not wait for a second poll. */
+function sweep(deployment) {
+  return Promise.all([deployment.runSchedule('sweep-media'), deployment.start('worker')]);
+}
+
 test('a cut upload leaves the set and no file, and can be sent again', async () => {
   const { deployment, sam, lift, upload } = await aHalfUpload();
 
@@ -57,8 +62,7 @@ test("a killed server's partial file is swept", async () => {
   const anHourAgo = subHours(new Date(), 1);
   await utimes(partialFile, anHourAgo, anHourAgo);
 
-  await deployment.start('worker');
-  await deployment.runSchedule('sweep-media');
+  await sweep(deployment);
 
   expect(await deployment.mediaFiles()).toEqual([]);
 });
@@ -66,8 +70,7 @@ test("a killed server's partial file is swept", async () => {
 test('the sweep spares an upload that is still arriving', async () => {
   const { deployment, upload } = await aHalfUpload();
 
-  await deployment.start('worker');
-  await deployment.runSchedule('sweep-media');
+  await sweep(deployment);
   upload.finish();
 
   expect(await upload.status).toBe(201);
