@@ -10,6 +10,7 @@ import {
   holdAnalyses,
   openAnalysis,
   openApp,
+  openSharedAnalysis,
   press,
   restartApp,
   sampleVideoPath,
@@ -37,7 +38,7 @@ describe('the report', () => {
   });
 
   test('a rep expands to its strengths, improvements and safety notes', async () => {
-    await openAnalysis();
+    await openSharedAnalysis();
     await press(/^Rep 3, score 76/);
 
     expect(await screen.findByText(/Your back held its shape/)).toBeOnTheScreen();
@@ -58,7 +59,7 @@ describe('the report', () => {
   });
 
   test('the coaching says that it is not medical advice', async () => {
-    await openAnalysis();
+    await openSharedAnalysis();
 
     expect(await screen.findByText(/Not medical advice/)).toBeVisible();
   });
@@ -72,7 +73,7 @@ describe('the report', () => {
   });
 
   test('score and bar speed are charted by rep', async () => {
-    await openAnalysis();
+    await openSharedAnalysis();
 
     expect(await screen.findByRole('img', { name: 'Score by rep: 92, 92, 76' })).toBeVisible();
     expect(screen.getByRole('img', { name: 'Bar speed, m/s: 0.50, 0.50, 0.40' })).toBeVisible();
@@ -103,13 +104,13 @@ describe('the report', () => {
   });
 
   test('a check says what it cost', async () => {
-    await openAnalysis();
+    await openSharedAnalysis();
 
     expect(await screen.findByLabelText('14 points lost')).toBeVisible();
   });
 
   test("the table gives each rep's time, speeds, distance and slowest point", async () => {
-    await openAnalysis();
+    await openSharedAnalysis();
 
     const row = 'Rep 3: Pull 1.0 s, Mean 0.40 m/s, Peak 0.80 m/s, Rise 0.50 m, Slowest 60 % up';
     expect(await screen.findByLabelText(row)).toBeVisible();
@@ -160,7 +161,7 @@ describe('Score again', () => {
 
 describe('the Verified mark', () => {
   test('it opens an explanation, which says that the load is not proved', async () => {
-    await openAnalysis();
+    await openSharedAnalysis();
     await press(VERIFIED.name);
 
     expect(await screen.findByText(/does not prove the load/)).toBeVisible();
@@ -246,7 +247,7 @@ describe('without a report', () => {
   test('an analysis that did not load can be asked for again', async () => {
     const device = await createTestDevice();
     device.network.answerNext(/analysis$/, 503);
-    await openAnalysis({ device });
+    await openSharedAnalysis({ device });
     await press('Try again');
 
     expect(await screen.findByLabelText(/^Overall score 86/)).toBeVisible();
@@ -254,7 +255,7 @@ describe('without a report', () => {
 });
 
 test('an analysis that has been seen once opens offline, without its video', async () => {
-  const { device, url } = await openAnalysis();
+  const { device, url } = await openSharedAnalysis();
   await waitFor(() => expect(device.cache.contents()).toContain('Drag the bar up your legs.'));
 
   device.network.goOffline();

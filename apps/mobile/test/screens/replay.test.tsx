@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
 import { nowShowing, TestPlayer, VideoView } from '../stand-ins/video-player';
-import { createTestDevice, openAnalysis, press } from '../support';
+import { createTestDevice, openSharedAnalysis, press } from '../support';
 
 // The fixed analysis has reps from 0 to 2, 2 to 4 and 4 to 6 s, and a finding at 4.5 s.
 const REP_2_SET_UP = 1.6;
@@ -15,7 +15,7 @@ const urlRequests = (device) => device.network.calls.filter((call) => call.endsW
 const expectPlayer = (state) => waitFor(() => expect(player()).toMatchObject(state));
 
 async function openReplay(options) {
-  const opened = await openAnalysis(options);
+  const opened = await openSharedAnalysis(options);
   await videoIsShown();
   return opened;
 }
@@ -26,7 +26,7 @@ test('a video that is called ready before its length is known is still shown', a
     this.duration = 0;
     return load.call(this);
   });
-  await openAnalysis();
+  await openSharedAnalysis();
   await expectPlayer({ status: 'readyToPlay' });
   slowToMeasure.mockRestore();
 
@@ -116,7 +116,7 @@ describe('seeking', () => {
   test('a rep that is tapped before the video has loaded plays once it has', async () => {
     const device = await createTestDevice();
     const release = device.network.holdNextReply(/video-url$/);
-    await openAnalysis({ device });
+    await openSharedAnalysis({ device });
     await press(/^Rep 2, score/);
     release();
 
@@ -216,7 +216,7 @@ describe('fetching the video', () => {
     const device = await createTestDevice();
     device.network.answerNext(/video-url$/, 409);
     const finishCopy = device.network.holdNextReply(/video-url$/);
-    await openAnalysis({ device });
+    await openSharedAnalysis({ device });
     expect(await screen.findByText('Preparing your video…')).toBeVisible();
 
     finishCopy();
@@ -263,7 +263,7 @@ describe('fetching the video', () => {
     const device = await createTestDevice();
     const expiresAt = new Date().toISOString();
     device.network.answerNext(/video-url$/, 200, { url: `${device.apiUrl}/gone`, expiresAt });
-    await openAnalysis({ device });
+    await openSharedAnalysis({ device });
     await screen.findByText('The video did not load');
 
     await press(/^Rep 3, score/);
@@ -274,7 +274,7 @@ describe('fetching the video', () => {
   test('a video that did not load can be asked for again', async () => {
     const device = await createTestDevice();
     device.network.answerNext(/video-url$/, 503);
-    await openAnalysis({ device });
+    await openSharedAnalysis({ device });
     await press('Load the video');
 
     expect(await videoIsShown()).toBeVisible();

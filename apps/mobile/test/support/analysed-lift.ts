@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit';
+
 import { openApp } from './app';
 import { analyseNextAs, fixedAnalysis, sampleVideoPath, signUpLifter, type Lifter } from './server';
 
@@ -11,10 +13,24 @@ export async function saveAnalysedLift(lifter: Lifter, fields = {}, result = fix
   return lift;
 }
 
-/** Opens Analysis on a new lifter's only set. */
-export async function openAnalysis({ fields, result, device } = {}) {
+async function aLifterWithSet(fields?, result?) {
   const lifter = await signUpLifter();
-  const lift = await saveAnalysedLift(lifter, fields, result);
+  return { lifter, lift: await saveAnalysedLift(lifter, fields, result) };
+}
+
+const sharedLifterWithSet = once(aLifterWithSet);
+
+async function openAnalysisOf({ lifter, lift }, device) {
   const url = `/lifts/${lift.id}/analysis`;
   return { lifter, lift, url, ...(await openApp({ lifter, device, url })) };
+}
+
+/** Opens Analysis on a new lifter's only set. */
+export async function openAnalysis({ fields, result, device } = {}) {
+  return openAnalysisOf(await aLifterWithSet(fields, result), device);
+}
+
+/** Opens Analysis on a set that is uploaded once for the file. The test must leave it unchanged. */
+export async function openSharedAnalysis({ device } = {}) {
+  return openAnalysisOf(await sharedLifterWithSet(), device);
 }

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { isHiddenFromAccessibility, render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 
 import { KEYCHAIN_KEY } from '@/data/sign-in/sign-in-store';
@@ -39,14 +39,8 @@ export async function openApp({ lifter, url = '/', device }: AppOptions = {}) {
       <ExpoRoot context={routes} location={url} />
     </DeviceContext>,
   );
-  await waitFor(() => expect(showsText()).toBe(true));
+  await waitFor(() => expect(screen.queryAllByText(/./)).not.toHaveLength(0));
   return { device };
-}
-
-/** Stops at the first text that is not hidden, since each takes a walk of the tree to check. */
-function showsText() {
-  const texts = screen.queryAllByText(/./, { includeHiddenElements: true });
-  return texts.some((text) => !isHiddenFromAccessibility(text));
 }
 
 /** Closes the app and launches it again. Only what it has written to the device is left. */
