@@ -27,8 +27,8 @@ const CLEAN_PULL: Record<Stance, Record<Stage, Posture>> = {
 const FAULTS = {
   'rounded-back': { floor: { humpCm: 10 }, shin: { humpCm: 10 }, knee: { humpCm: 10 } },
   'early-hip-rise': {
-    floor: { shin: 18, thigh: 66, trunk: 60 },
-    shin: { shin: -5, thigh: 16, trunk: 84 },
+    floor: { shin: 18, thigh: 70, trunk: 56 },
+    shin: { shin: -5, thigh: 14, trunk: 86 },
     knee: { shin: -4, thigh: 16, trunk: 70 },
   },
   'squatted-start': {
@@ -52,8 +52,8 @@ const FAULTS = {
     top: { elbowBend: 68 },
   },
   'partial-range': {
-    floor: { shin: 5, thigh: 26, trunk: 45, reachCm: 3 },
-    shin: { shin: 5, thigh: 22, trunk: 39, reachCm: 3 },
+    floor: { shin: 5, thigh: 27, trunk: 47, reachCm: 3 },
+    shin: { shin: 5, thigh: 23, trunk: 41, reachCm: 3 },
     knee: { shin: 4, thigh: 16, trunk: 28, reachCm: 3 },
   },
 } satisfies Record<string, Partial<Record<Stage, Partial<Posture>>>>;

@@ -71,7 +71,7 @@ function judgeCheck(check: Check, set: MeasuredSet, limits: CheckLimits): (Judge
       ...evidence,
       check,
       severity,
-      penalty: penaltyOf(check, severity),
+      penalty: Math.round(penaltyOf(check, severity)),
       isFault: severity >= SEVERITY.fault,
       isMarked: severity >= SEVERITY.marked,
       isClearlySound: Math.max(...signs) <= SEVERITY.clearlySound,

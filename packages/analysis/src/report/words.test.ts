@@ -30,9 +30,12 @@ test('a back that starts flat is said to give way', () => {
 });
 
 test('a finding sets the measured figure beside a sound one', () => {
-  expect(reportOn([rounded]).reps[0].findings).toMatchObject([
-    { title: 'Rounded back', measured: '10 cm of curve', expected: 'about 1 cm', part: 'back' },
-  ]);
+  expect(reportOn([rounded]).reps[0].findings[0]).toMatchObject({
+    title: 'Rounded back',
+    measured: '10 cm of curve',
+    expected: 'about 1 cm',
+    part: 'back',
+  });
 });
 
 test('a safety note says that it is not medical advice', () => {

@@ -11,7 +11,7 @@ type Limits = Partial<Record<keyof RiseFeatures, number>>;
 // What a rep keeps to. Each limit lies between real reps and what it rules out, and
 // `npm run eval` prints how near the reps come.
 export const LOWEST = {
-  travel: 0.17,
+  travel: 0.14,
   topConfidence: 0.1,
   handRise: 0.08,
   handDrop: 0.22,
