@@ -1,4 +1,4 @@
-import { meanBy, median } from 'es-toolkit';
+import { meanBy } from 'es-toolkit';
 import { CHECKS } from '../checks';
 import type { Check } from '../checks/check';
 import { costliestFirst, type JudgedRep, type Judgement, type Loss } from './judge';
@@ -9,7 +9,7 @@ export interface RepJudgement extends Judgement {
 
 /** One check over the reps that showed it. */
 export interface SetJudgement extends Loss {
-  /** The first signal's median. */
+  /** The first signal's mean. */
   value: number;
   /** In the order of their reps. */
   judgements: RepJudgement[];
@@ -50,7 +50,7 @@ function judgeSet(check: Check, reps: JudgedRep[]): SetJudgement | null {
   return {
     check,
     penalty: Math.max(leastPenalty, meanPenalty),
-    value: median(judgements.map(({ lead }) => lead.value)),
+    value: meanBy(judgements, ({ lead }) => lead.value),
     judgements,
     faults,
   };
