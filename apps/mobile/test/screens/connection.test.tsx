@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { LOG_POLL_MS } from '@/data/log/logbook-provider';
