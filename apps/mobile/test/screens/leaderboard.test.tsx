@@ -188,6 +188,19 @@ describe('opting out', () => {
 
     await expectOwnRow('140 kg');
   });
+
+  test('joining while the board is first loading does not wait for that answer', async () => {
+    const lifter = await signUpLifter({ leaderboardOptIn: false });
+    await lifter.saveLift({ performedAt: today, weightKg: 140 });
+    const device = await createTestDevice();
+    device.network.hangNext('GET /leaderboard');
+    await openApp({ lifter, url: '/leaderboard', device });
+    await waitFor(() => expect(boardCalls(device)).toHaveLength(1));
+
+    await press('Join the leaderboard');
+
+    await expectOwnRow('140 kg');
+  });
 });
 
 describe('offline', () => {

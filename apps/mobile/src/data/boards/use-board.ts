@@ -4,6 +4,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useApi, type Api } from '@/data/api/client';
+import { refetchAfterChange } from '@/data/api/refetch-after-change';
 import { useLogbook } from '@/data/log/logbook-provider';
 
 export const BOARDS_KEY = ['leaderboard'];
@@ -30,7 +31,7 @@ export function useBoard(choice: BoardChoice): BoardState {
   const api = useApi();
   const queries = useQueryClient();
   const queryKey = [...BOARDS_KEY, choice];
-  const { data, error, isFetching, refetch } = useQuery({
+  const { data, error, isFetching } = useQuery({
     queryKey,
     queryFn: ({ signal }) => fetchBoard(api, choice, signal),
     // Together, these fetch afresh each time the tab is opened, and never while it is hidden.
@@ -40,7 +41,7 @@ export function useBoard(choice: BoardChoice): BoardState {
   });
   useRefreshWhenLogChanges();
 
-  const refresh = (): Promise<unknown> => queries.cancelQueries({ queryKey }).then(() => refetch());
+  const refresh = (): Promise<unknown> => refetchAfterChange(queries, queryKey);
   return { board: data ?? null, error, isFetching, refresh };
 }
 
@@ -52,7 +53,7 @@ function useRefreshWhenLogChanges(): void {
     () =>
       log.subscribe((now, before) => {
         if (!before.isComplete || now.lifts === before.lifts) return;
-        void queries.invalidateQueries({ queryKey: BOARDS_KEY });
+        void refetchAfterChange(queries, BOARDS_KEY);
       }),
     [log, queries],
   );

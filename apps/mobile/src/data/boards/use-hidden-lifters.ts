@@ -2,6 +2,7 @@ import { hiddenLifterSchema, type HiddenLifter } from '@chalkline/shared';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { useApi } from '@/data/api/client';
+import { refetchAfterChange } from '@/data/api/refetch-after-change';
 
 import { BOARDS_KEY, type DatedBoard } from './use-board';
 
@@ -21,8 +22,8 @@ export function useHiding(): Record<'hide' | 'show', (lifterId: string) => Promi
   const queries = useQueryClient();
 
   async function refresh(): Promise<void> {
-    void queries.invalidateQueries({ queryKey: BOARDS_KEY });
-    await queries.invalidateQueries({ queryKey: HIDDEN_KEY });
+    void refetchAfterChange(queries, BOARDS_KEY);
+    await refetchAfterChange(queries, HIDDEN_KEY);
   }
 
   return {

@@ -14,6 +14,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useApi, type Api } from '@/data/api/client';
+import { refetchAfterChange } from '@/data/api/refetch-after-change';
 import { statusOf } from '@/lib/api-errors';
 
 export const PROFILE_KEY = ['profile'];
@@ -58,7 +59,7 @@ export function useSaveProfile(): UseMutationResult<UserProfile, Error, ProfileE
     onSuccess: async (profile) => {
       await storeProfile(queries, profile);
       // A name, and joining or leaving, show on the boards.
-      void queries.invalidateQueries({ queryKey: ['leaderboard'] });
+      void refetchAfterChange(queries, ['leaderboard']);
     },
   });
 }
