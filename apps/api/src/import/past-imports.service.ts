@@ -43,9 +43,10 @@ export class PastImportsService {
   undo(userId: string, importId: string): Promise<void> {
     const isOfImport = and(eq(importedSets.userId, userId), eq(importedSets.importId, importId));
     return this.changes.apply({ userId, kind: 'lift-deleted' }, async (tx) => {
-      const liftIds = tx.select({ id: importedSets.liftId }).from(importedSets).where(isOfImport);
+      // Not a join: PostgreSQL has no statistics on a fresh import, and would compare every pair.
+      const forgotten = await tx.delete(importedSets).where(isOfImport).returning();
+      const liftIds = forgotten.map(({ liftId }) => liftId);
       await deleteUnfilmedLifts(tx, userId, liftIds);
-      await tx.delete(importedSets).where(isOfImport);
     });
   }
 }

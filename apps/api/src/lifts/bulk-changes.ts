@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 
 import type { Transaction } from '../infrastructure/database/database';
@@ -31,15 +31,16 @@ export async function setDetails(
     .where(eq(lifts.id, sql`details.id`));
 }
 
-/** Deletes the lifts that `ids` selects, but for those that have a video. */
+/** Deletes these lifts, but for those that have a video. */
 export async function deleteUnfilmedLifts(
   tx: Transaction,
   userId: string,
-  ids: SQLWrapper,
+  ids: string[],
 ): Promise<void> {
+  const isListed = sql`${lifts.id} = any(${sql.param(ids)})`;
   const deleted = await tx
     .delete(lifts)
-    .where(and(eq(lifts.userId, userId), inArray(lifts.id, ids), isNull(lifts.videoKey)))
+    .where(and(eq(lifts.userId, userId), isListed, isNull(lifts.videoKey)))
     .returning({ id: lifts.id, performedAt: lifts.performedAt });
   const [earliest] = sortBy(deleted, ['performedAt']);
   if (!earliest) return;
