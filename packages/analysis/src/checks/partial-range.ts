@@ -2,14 +2,14 @@ import { minBy } from 'es-toolkit';
 import type { MeasuredPull } from '../body/measure-set';
 import { MIN_FRAMES } from '../body/posture';
 import { OFF_THE_FLOOR, type Check } from './check';
-import { posturesIn, TRUNK_AND_LEGS, type Reading } from './reading';
+import { atLiftOff, posturesIn, TRUNK_AND_LEGS, type Reading } from './reading';
 
 /** How far above the ankles the wrists are, holding a bar whose full-size plates are on the floor. */
 const WRISTS_AT_FLOOR_CM = 22;
 
 function startHeightCm(pull: MeasuredPull): Reading | null {
   const setUp = posturesIn(pull, ['set-up'], TRUNK_AND_LEGS);
-  const liftOff = posturesIn(pull, ['lift-off'], TRUNK_AND_LEGS);
+  const liftOff = atLiftOff(pull);
   const bottom = minBy([...setUp, ...liftOff], ({ wrist }) => wrist.up);
   if (!bottom || liftOff.length < MIN_FRAMES) return null;
   return { value: bottom.wrist.up - WRISTS_AT_FLOOR_CM, seconds: bottom.seconds };

@@ -23,6 +23,10 @@ export function posturesIn({ postures }: MeasuredPull, phases: Phase[], parts: P
   );
 }
 
+export function atLiftOff(pull: MeasuredPull): Posture[] {
+  return posturesIn(pull, ['lift-off'], TRUNK_AND_LEGS);
+}
+
 /** Gives nothing for a frame that does not show it. */
 type Measure<Frame> = (frame: Frame, index: number) => number | undefined;
 

@@ -1,9 +1,5 @@
-import type { MeasuredPull } from '../body/measure-set';
-import type { Posture } from '../body/posture';
 import { GOOD_START, OFF_THE_FLOOR, type Check } from './check';
-import { posturesIn, TRUNK_AND_LEGS, typical } from './reading';
-
-const liftOff = (pull: MeasuredPull): Posture[] => posturesIn(pull, ['lift-off'], TRUNK_AND_LEGS);
+import { atLiftOff, typical } from './reading';
 
 export const squattedStart: Check = {
   id: 'squatted-start',
@@ -13,21 +9,21 @@ export const squattedStart: Check = {
   signals: [
     {
       id: 'kneeBend',
-      read: (pull) => typical(liftOff(pull), ({ kneeBend }) => kneeBend),
+      read: (pull) => typical(atLiftOff(pull), ({ kneeBend }) => kneeBend),
       unit: '°',
       error: 6,
       words: 'of knee bend',
     },
     {
       id: 'shinSlope',
-      read: (pull) => typical(liftOff(pull), ({ shinSlope }) => shinSlope),
+      read: (pull) => typical(atLiftOff(pull), ({ shinSlope }) => shinSlope),
       unit: '°',
       error: 4,
       words: 'of forward lean in the shins',
     },
     {
       id: 'trunkRise',
-      read: (pull) => typical(liftOff(pull), ({ trunkSlope }) => 90 - trunkSlope),
+      read: (pull) => typical(atLiftOff(pull), ({ trunkSlope }) => 90 - trunkSlope),
       unit: '°',
       error: 5,
     },

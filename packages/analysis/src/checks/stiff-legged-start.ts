@@ -1,9 +1,5 @@
-import type { MeasuredPull } from '../body/measure-set';
-import type { Posture } from '../body/posture';
 import { GOOD_START, OFF_THE_FLOOR, type Check } from './check';
-import { posturesIn, TRUNK_AND_LEGS, typical } from './reading';
-
-const liftOff = (pull: MeasuredPull): Posture[] => posturesIn(pull, ['lift-off'], TRUNK_AND_LEGS);
+import { atLiftOff, typical } from './reading';
 
 export const stiffLeggedStart: Check = {
   id: 'stiff-legged-start',
@@ -13,14 +9,14 @@ export const stiffLeggedStart: Check = {
   signals: [
     {
       id: 'trunkSlope',
-      read: (pull) => typical(liftOff(pull), ({ trunkSlope }) => trunkSlope),
+      read: (pull) => typical(atLiftOff(pull), ({ trunkSlope }) => trunkSlope),
       unit: '°',
       error: 5,
       words: 'of forward lean',
     },
     {
       id: 'kneeAngle',
-      read: (pull) => typical(liftOff(pull), ({ kneeBend }) => 180 - kneeBend),
+      read: (pull) => typical(atLiftOff(pull), ({ kneeBend }) => 180 - kneeBend),
       unit: '°',
       error: 6,
       words: 'at the knees',
@@ -28,14 +24,14 @@ export const stiffLeggedStart: Check = {
     // Long thighs also level the trunk, but then the shins still lean forward to the bar.
     {
       id: 'shinsBack',
-      read: (pull) => typical(liftOff(pull), ({ shinSlope }) => -shinSlope),
+      read: (pull) => typical(atLiftOff(pull), ({ shinSlope }) => -shinSlope),
       unit: '°',
       error: 4,
     },
     // The higher the bar starts, the straighter the legs rightly are.
     {
       id: 'handsBelowKnees',
-      read: (pull) => typical(liftOff(pull), ({ knee, wrist }) => knee.up - wrist.up),
+      read: (pull) => typical(atLiftOff(pull), ({ knee, wrist }) => knee.up - wrist.up),
       unit: ' cm',
       error: 4,
     },
