@@ -3,6 +3,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { useApi } from '@/data/api/client';
+import { refetchAfterChange } from '@/data/api/refetch-after-change';
 import { PROFILE_KEY } from '@/data/profile/use-profile';
 
 const SANCTIONS_KEY = ['sanctions'];
@@ -20,7 +21,7 @@ export function useSanctions(): Sanction[] {
   async function fetchSanctions(): Promise<Sanction[]> {
     const sanctions = sanctionSchema.array().parse((await api.get('/leaderboard/sanctions')).data);
     const hasNewName = sanctions.some(({ kind, seen }) => kind === 'name-reset' && !seen);
-    if (hasNewName) await queries.invalidateQueries({ queryKey: PROFILE_KEY });
+    if (hasNewName) await refetchAfterChange(queries, PROFILE_KEY);
     return sanctions;
   }
 
@@ -33,6 +34,6 @@ export function useMarkSanctionSeen(): (id: string) => Promise<void> {
   const queries = useQueryClient();
   return async (id) => {
     await api.post(`/leaderboard/sanctions/${id}/seen`);
-    await queries.invalidateQueries({ queryKey: SANCTIONS_KEY });
+    await refetchAfterChange(queries, SANCTIONS_KEY);
   };
 }
