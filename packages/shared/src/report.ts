@@ -5,6 +5,9 @@ export const ANALYSER_VERSION = 2;
 
 export const MAX_TIPS = 3;
 
+/** Two mean speeds, each good to 0.03 m/s, can differ by this much with no change in the lifter. */
+export const SPEED_ERROR_MPS = 0.04;
+
 export const scoreSchema = z.int().min(0).max(100);
 
 export const scoreNameSchema = z.enum([

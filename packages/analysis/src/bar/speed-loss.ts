@@ -1,5 +1,4 @@
-/** Two mean speeds, each good to 0.03 m/s, can differ by this much with no change in the lifter. */
-const ERROR_MPS = 0.04;
+import { SPEED_ERROR_MPS } from '@chalkline/shared';
 
 /**
  * The fall from the fastest rep to the last. Tiring only slows a lifter, so the largest gain from one
@@ -12,6 +11,6 @@ export function speedLossPercent(speedsMps: readonly (number | null)[]): number 
   const speeds = speedsMps.filter((speed) => speed !== null);
   const fastest = Math.max(...speeds);
   const gains = speeds.map((speed, index) => speed - (speeds[index - 1] ?? speed));
-  const isClear = fastest - last > Math.max(...gains) + ERROR_MPS;
+  const isClear = fastest - last > Math.max(...gains) + SPEED_ERROR_MPS;
   return isClear ? Math.round((100 * (fastest - last)) / fastest) : null;
 }

@@ -1,8 +1,7 @@
-import { faultsOf, type RepFeedback, type ScoredReport } from '@chalkline/shared';
+import { faultsOf, SPEED_ERROR_MPS, type RepFeedback, type ScoredReport } from '@chalkline/shared';
 import { round } from 'es-toolkit';
 
 import { haveSameScale, outcomeOf, valueChange } from '../filmed-set';
-import { SPEED_ERROR_MPS } from '../progress';
 
 export interface ComparedRep {
   report: ScoredReport;

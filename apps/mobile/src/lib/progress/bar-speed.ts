@@ -1,8 +1,5 @@
-import { isSameWeight, type Day, type Lift } from '@chalkline/shared';
+import { isSameWeight, SPEED_ERROR_MPS, type Day, type Lift } from '@chalkline/shared';
 import { round } from 'es-toolkit';
-
-/** How far two readings of one pull's mean speed can differ. */
-export const SPEED_ERROR_MPS = 0.04;
 
 export type TimedLift = Pick<
   Lift,
