@@ -11,53 +11,71 @@ process.env.ORT_DISABLE_TELEMETRY = '1';
 const { InferenceSession, Tensor } = await import('onnxruntime-node');
 await tf.setBackend('wasm');
 
-/** With no one in the picture the mask is all but zero, so what it is made from is compared too. */
-const BLAZEPOSE_BEFORE_SIGMOID = {
-  ...BLAZEPOSE,
-  outputNodes: {
-    ...BLAZEPOSE.outputNodes,
-    logits: 'StatefulPartitionedCall/model/output_segmentation/BiasAdd',
-  },
-};
-
 const channelsFirst = (tensor) => tf.transpose(tensor, [0, 3, 1, 2]);
 
-async function runPublished(model, image) {
+function aBlotchyImage(size) {
+  const blotches = tf.randomUniform([1, 12, 12, 3], 0, 255, 'float32', 1);
+  return tf.round(tf.image.resizeBilinear(blotches, [size, size]));
+}
+
+async function runPublished(model, image, node) {
   const json = JSON.parse(await readFile(publishedPath(`${model.name}.json`), 'utf8'));
   const weights = new Uint8Array(await readFile(publishedPath(`${model.name}.bin`)));
   const graph = loadGraphModelSync([json, weights.buffer]);
-  const outputs = graph.execute({ [model.inputNode]: image }, Object.values(model.outputNodes));
-  return [outputs].flat().flatMap((output) => [...channelsFirst(output).dataSync()]);
+  return graph.execute({ [model.inputNode]: tf.mul(image, model.white / 255) }, node);
 }
 
-async function runConverted(model, image) {
-  const session = await InferenceSession.create(await convertToOnnx(model), {
-    intraOpNumThreads: 1,
-  });
+async function runInFloats(model, image) {
+  const converted = await convertToOnnx({ ...model, isQuantised: false });
+  const session = await InferenceSession.create(converted, { intraOpNumThreads: 1 });
   const planes = channelsFirst(image);
-  const outputs = await session.run({ [INPUT_NAME]: new Tensor(planes.dataSync(), planes.shape) });
-  return Object.keys(model.outputNodes).flatMap((name) => [...outputs[name].data]);
+  return session.run({ [INPUT_NAME]: new Tensor(new Uint8Array(planes.dataSync()), planes.shape) });
 }
 
-const inFloats = (model) => ({ ...model, isQuantised: false });
-
-test.each([
-  { model: inFloats(LIGHTNING), size: 192 },
-  { model: inFloats(THUNDER), size: 256 },
-  { model: BLAZEPOSE_BEFORE_SIGMOID, size: 256 },
-])('$model.name gives the same numbers converted as it does on TF.js', async ({ model, size }) => {
-  const blotches = tf.randomUniform([1, 12, 12, 3], 0, model.white, 'float32', 1);
-  const image = tf.image.resizeBilinear(blotches, [size, size]);
-
-  const published = await runPublished(model, image);
-  const converted = await runConverted(model, image);
-
-  const largest = (values) => tf.max(tf.abs(values)).arraySync();
-  expect(largest(tf.sub(converted, published)) / largest(published)).toBeLessThan(0.001);
+const endingAt = (model, node) => ({
+  ...model,
+  writeOutputs: ({ valueOf }) => ({ last: valueOf(node) }),
 });
 
-test('an operation that the converter does not know is named', async () => {
-  const withStockDecoder = { ...LIGHTNING, outputNodes: { pose: 'Identity' } };
+// With no one in the picture a sigmoid gives all but zero, so what it is made from is compared.
+test.each([
+  { model: LIGHTNING, size: 192, node: 'StatefulPartitionedCall/kpt_heatmap_0/conv2d_5/BiasAdd' },
+  { model: THUNDER, size: 256, node: 'StatefulPartitionedCall/kpt_heatmap_0/conv2d_5/BiasAdd' },
+  {
+    model: BLAZEPOSE,
+    size: 256,
+    node: 'StatefulPartitionedCall/model/output_segmentation/BiasAdd',
+  },
+])('$model.name gives the same numbers converted as on TF.js', async ({ model, size, node }) => {
+  const image = aBlotchyImage(size);
 
-  await expect(convertToOnnx(withStockDecoder)).rejects.toThrow('unknown operation Identity');
+  const published = channelsFirst(await runPublished(model, image, node)).dataSync();
+  const { last } = await runInFloats(endingAt(model, node), image);
+
+  const largest = (values) => tf.max(tf.abs(values)).arraySync();
+  expect(largest(tf.sub(last.data, published)) / largest(published)).toBeLessThan(0.001);
+});
+
+test.each([
+  { model: LIGHTNING, size: 192 },
+  { model: THUNDER, size: 256 },
+])(
+  '$model.name finds the same joints with our decoder as with its own',
+  async ({ model, size }) => {
+    const image = aBlotchyImage(size);
+
+    const [[joints]] = (await runPublished(model, image, 'Identity')).arraySync();
+    const { positions, confidences } = await runInFloats(model, image);
+
+    expect([...positions.data, ...confidences.data]).toEqual([
+      ...joints.flatMap(([y, x]) => [y, x].map((share) => expect.closeTo(share * size, 0))),
+      ...joints.map(([, , confidence]) => expect.closeTo(confidence, 3)),
+    ]);
+  },
+);
+
+test('an operation that the converter does not know is named', async () => {
+  await expect(convertToOnnx(endingAt(LIGHTNING, 'Identity'))).rejects.toThrow(
+    'unknown operation Identity',
+  );
 });

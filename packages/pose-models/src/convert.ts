@@ -9,7 +9,10 @@ export async function convertToOnnx(model: PoseModel): Promise<Uint8Array> {
   const { nodes, weights } = await readTfjsGraph(model.name);
   const onnx = new OnnxWriter();
   const image = onnx.input(INPUT_NAME, [1, 3, 'height', 'width']);
-  const written = new Map([[model.inputNode, image]]);
+  const gain = onnx.scalar(model.white / 255);
+  const written = new Map([
+    [model.inputNode, onnx.node('Mul', [onnx.cast(image, 'float32'), gain])],
+  ]);
 
   function valueOf(name: string): string {
     const value = written.get(name) ?? write(name);
@@ -41,9 +44,12 @@ export async function convertToOnnx(model: PoseModel): Promise<Uint8Array> {
     return required(weights.get(name), `weight ${name}`);
   }
 
-  for (const [output, node] of Object.entries(model.outputNodes)) {
-    onnx.output(output, valueOf(node));
-  }
+  const outputs = model.writeOutputs({
+    onnx,
+    valueOf,
+    replace: (name, value) => written.set(name, value),
+  });
+  for (const [name, value] of Object.entries(outputs)) onnx.output(name, value);
   return onnx.encode(model.name);
 }
 

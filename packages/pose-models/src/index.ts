@@ -1,46 +1,45 @@
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import type { Conversion } from './conversion';
+import { writeMoveNetDecoder } from './movenet-decoder';
 
 /** The part of a published TF.js graph that we keep. */
 export interface PoseModel<Output extends string = string> {
   /** The name of both the published files and the ONNX file. */
   name: string;
-  /** The input's value at full brightness. */
+  /** The published input's value at full brightness. */
   white: number;
   /** Whether its inner blocks are written in 8-bit arithmetic. */
   isQuantised: boolean;
   inputNode: string;
-  /** Our name for each output, and the node that it is taken from. */
-  outputNodes: Record<Output, string>;
+  /** Gives the value of each output, by our name for it. */
+  writeOutputs: (conversion: Conversion) => Record<Output, string>;
 }
 
-/** A red, a green and a blue plane. Any width and height that divide by 32 will do. */
+/** A red, a green and a blue plane of bytes. Any width and height that divide by 32 will do. */
 export const INPUT_NAME = 'image';
 
-/** MoveNet is cut at its four heads, because its own decoder cannot be told whom to follow. */
 const MOVENET = {
   white: 255,
   isQuantised: true,
   inputNode: 'StatefulPartitionedCall/stack',
-  outputNodes: {
-    centres: 'StatefulPartitionedCall/center_0/conv2d_4/BiasAdd',
-    heatmaps: 'StatefulPartitionedCall/kpt_heatmap_0/conv2d_5/BiasAdd',
-    regressions: 'StatefulPartitionedCall/kpt_regress_0/conv2d_6/BiasAdd',
-    offsets: 'StatefulPartitionedCall/kpt_offset_0/conv2d_7/BiasAdd',
-  },
+  writeOutputs: writeMoveNetDecoder,
 };
-export type MoveNetOutput = keyof typeof MOVENET.outputNodes;
+export type MoveNetOutput = keyof ReturnType<typeof writeMoveNetDecoder>;
 
 export const LIGHTNING = { ...MOVENET, name: 'movenet-lightning' };
 export const THUNDER = { ...MOVENET, name: 'movenet-thunder' };
 
-/** Only its body mask is kept: beside a plate, its joints are far worse than MoveNet's. */
-export const BLAZEPOSE = {
+/** Only its body mask is kept, from 0 to 255: beside a plate, its joints are far worse than MoveNet's. */
+export const BLAZEPOSE: PoseModel<'mask'> = {
   name: 'blazepose-full',
   white: 1,
   isQuantised: false,
   inputNode: 'input_1',
-  outputNodes: { mask: 'StatefulPartitionedCall/model/activation_segmentation/Sigmoid' },
+  writeOutputs: ({ onnx, valueOf }) => {
+    const shares = valueOf('StatefulPartitionedCall/model/activation_segmentation/Sigmoid');
+    return { mask: onnx.node('Mul', [shares, onnx.scalar(255)]) };
+  },
 };
 
 export const POSE_MODELS: PoseModel[] = [LIGHTNING, THUNDER, BLAZEPOSE];

@@ -27,12 +27,12 @@ export class OnnxWriter {
   private readonly inputs: Onnx.IValueInfoProto[] = [];
   private readonly outputs: Onnx.IValueInfoProto[] = [];
 
-  /** A size that is given as a name is left open. */
+  /** A tensor of bytes. A size that is given as a name is left open. */
   input(name: string, sizes: (number | string)[]): string {
     const dim = sizes.map((size) =>
       typeof size === 'string' ? { dimParam: size } : { dimValue: size },
     );
-    this.inputs.push({ name, type: { tensorType: { elemType: FLOAT, shape: { dim } } } });
+    this.inputs.push({ name, type: { tensorType: { elemType: UINT8, shape: { dim } } } });
     return name;
   }
 
@@ -61,6 +61,11 @@ export class OnnxWriter {
 
   cast(value: string, type: keyof typeof DATA_TYPES): string {
     return this.node('Cast', [value], { to: DATA_TYPES[type] });
+  }
+
+  /** A size of 0 stays as it is, and one of -1 takes what is left. */
+  reshape(value: string, sizes: number[]): string {
+    return this.node('Reshape', [value, this.integers(sizes)]);
   }
 
   /** Takes the bytes as published, and leaves it to the runtime to widen them. */

@@ -78,8 +78,7 @@ function relu6(onnx: OnnxWriter, value: string): string {
 
 /** Arithmetic with one number for each channel, or one for all. */
 function perChannel(opType: string, { onnx, input }: Step): string {
-  const operand = onnx.node('Reshape', [input(1), onnx.integers([1, -1, 1, 1])]);
-  return onnx.node(opType, [input(0), operand]);
+  return onnx.node(opType, [input(0), onnx.reshape(input(1), [1, -1, 1, 1])]);
 }
 
 function pad({ onnx, input, weight }: Step): string {

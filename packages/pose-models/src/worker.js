@@ -14,15 +14,16 @@ for (const path of Tinypool.workerData.paths) {
 /** Can be called only once the models above have loaded. */
 export const isReady = () => true;
 
+// The runtime cannot read shared memory, so each crop is copied into one of these.
+const spareInputs = [];
+
 /** Gives the numbers of each output by its name. */
 export default async function run({ path, planes, width, height }) {
   const session = sessions.get(path);
-  const image = new Tensor(planes, [1, 3, height, width]);
+  const input = spareInputs.pop() ?? new Uint8Array(planes.buffer.byteLength);
+  input.set(planes);
+  const image = new Tensor(input.subarray(0, planes.length), [1, 3, height, width]);
   const outputs = await session.run({ [session.inputNames[0]]: image });
-  const numbers = Object.entries(outputs).map(([name, { data }]) => [name, data]);
-  // The input is handed back too, so that no garbage piles up in this thread.
-  return Tinypool.move({
-    [Tinypool.valueSymbol]: Object.fromEntries(numbers),
-    [Tinypool.transferableSymbol]: [planes.buffer, ...numbers.map(([, data]) => data.buffer)],
-  });
+  spareInputs.push(input);
+  return Object.fromEntries(Object.entries(outputs).map(([name, { data }]) => [name, data]));
 }

@@ -24,7 +24,7 @@ export function maskCrop(pose: Pose, mirrored: boolean): Crop {
 }
 
 export function decodeMask(values: Float32Array, crop: Crop): BodyMask {
-  const mask = { ...SIZE, pixels: new Uint8Array(values.map((value) => value * 255)) };
+  const mask = { width: crop.width, height: crop.height, pixels: new Uint8Array(values) };
   return (point) => {
     const { x, y } = toCrop(crop, point);
     // A pixel's value belongs to its middle.

@@ -35,7 +35,8 @@ test('a point taken into a crop and out again is where it was', () => {
 test('a dot is painted where the crop says it is', () => {
   fc.assert(
     fc.property(crops, points, (crop, dot) => {
-      const planes = paintCrop(aBlackFrameWithADot(dot), crop, 1);
+      const planes = new Uint8ClampedArray(3 * 64 * 96);
+      paintCrop(aBlackFrameWithADot(dot), crop, planes);
 
       const brightest = planes.indexOf(Math.max(...planes));
       const painted = { x: (brightest % 64) + 0.5, y: Math.floor(brightest / 64) + 0.5 };

@@ -36,40 +36,41 @@ export function toCrop(crop: Crop, point: Point): Point {
   };
 }
 
-/** A red, a green and a blue plane, from 0 to `white`. What lies outside the picture is black. */
-export function paintCrop(frame: Frame, crop: Crop, white: number): Float32Array<ArrayBuffer> {
-  const { width, height, pixels } = frame;
-  const { width: columns, height: rows } = crop;
-  const area = columns * rows;
-  const planes = new Float32Array(3 * area);
-  const first = fromCrop(crop, { x: 0.5, y: 0.5 });
-  const cos = Math.cos(crop.turn) * crop.scale;
-  const sin = Math.sin(crop.turn) * crop.scale;
-  const direction = crop.mirrored ? -1 : 1;
-  const blueStart = width * height;
-  const redStart = blueStart + (blueStart >> 2);
-  const gain = white / 255;
-
-  for (let row = 0, index = 0; row < rows; row++) {
-    for (let column = 0; column < columns; column++, index++) {
-      const x = first.x - 0.5 + direction * column * cos - row * sin;
-      const y = first.y - 0.5 + direction * column * sin + row * cos;
-      if (!isInside(frame, x, y)) continue;
-
-      // BT.709, the colours of HD video.
-      const colour = ((y + 0.5) >> 1) * (width >> 1) + ((x + 0.5) >> 1);
-      const light = 1.164 * (brightnessAt(frame, x, y) - 16);
-      const blue = (pixels[blueStart + colour] ?? 0) - 128;
-      const red = (pixels[redStart + colour] ?? 0) - 128;
-      planes[index] = gain * toByteRange(light + 1.793 * red);
-      planes[index + area] = gain * toByteRange(light - 0.213 * blue - 0.533 * red);
-      planes[index + 2 * area] = gain * toByteRange(light + 2.112 * blue);
-    }
+/** Fills a red, a green and a blue plane. What lies outside the picture is black. */
+export function paintCrop(frame: Frame, crop: Crop, planes: Uint8ClampedArray): void {
+  planes.fill(0);
+  for (let row = 0; row < crop.height; row++) {
+    const first = fromCrop(crop, { x: 0.5, y: row + 0.5 });
+    const second = fromCrop(crop, { x: 1.5, y: row + 0.5 });
+    paintRow(frame, first, second, planes, row * crop.width, crop.width);
   }
-  return planes;
 }
 
-function toByteRange(value: number): number {
-  if (value < 0) return 0;
-  return value > 255 ? 255 : value;
+function paintRow(
+  frame: Frame,
+  first: Point,
+  second: Point,
+  planes: Uint8ClampedArray,
+  start: number,
+  length: number,
+): void {
+  const { width, height, pixels } = frame;
+  const area = planes.length / 3;
+  const blueStart = width * height;
+  const redStart = blueStart + (blueStart >> 2);
+  const [stepX, stepY] = [second.x - first.x, second.y - first.y];
+
+  let x = first.x - 0.5;
+  let y = first.y - 0.5;
+  for (let index = start; index < start + length; index++, x += stepX, y += stepY) {
+    if (!isInside(frame, x, y)) continue;
+    // BT.709, the colours of HD video.
+    const colour = ((y + 0.5) >> 1) * (width >> 1) + ((x + 0.5) >> 1);
+    const light = 1.164 * (brightnessAt(frame, x, y) - 16);
+    const blue = (pixels[blueStart + colour] ?? 0) - 128;
+    const red = (pixels[redStart + colour] ?? 0) - 128;
+    planes[index] = light + 1.793 * red;
+    planes[index + area] = light - 0.213 * blue - 0.533 * red;
+    planes[index + 2 * area] = light + 2.112 * blue;
+  }
 }

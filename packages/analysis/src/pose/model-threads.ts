@@ -14,6 +14,9 @@ export type RunModel = <Output extends string>(
 /** A thread holds its next crop too, so it does not stand idle while this thread is busy. */
 const CROPS_PER_THREAD = 2;
 
+/** No model was trained on a larger input. */
+const MAX_INPUT_BYTES = 3 * 256 * 256;
+
 /**
  * Each thread runs whole crops. For models this small, that is faster than sharing one crop between
  * cores, and it leaves this thread free. Idle threads do not keep the process alive.
@@ -41,12 +44,16 @@ export async function startModelThreads(
   });
   await pool.run(null, { name: 'isReady' });
 
-  return (model, frame, crop) => {
-    const planes = paintCrop(frame, crop, model.white);
+  // Shared and used again, since collecting a fresh buffer for each crop takes a tenth of the time.
+  const spareBuffers: SharedArrayBuffer[] = [];
+  return async (model, frame, crop) => {
     const { width, height } = crop;
+    const buffer = spareBuffers.pop() ?? new SharedArrayBuffer(MAX_INPUT_BYTES);
+    const planes = new Uint8ClampedArray(buffer, 0, 3 * width * height);
+    paintCrop(frame, crop, planes);
     const task = { path: modelPath(model, modelsDir), planes, width, height };
-    return pool.run(task, { transferList: [planes.buffer] }) as Promise<
-      Record<string, Float32Array>
-    >;
+    const outputs = (await pool.run(task)) as Record<string, Float32Array>;
+    spareBuffers.push(buffer);
+    return outputs;
   };
 }

@@ -5,7 +5,7 @@ import type { Frame } from '../video/picture';
 import { decodeMask, maskCrop } from './body-mask';
 import type { Crop } from './crop';
 import { startModelThreads } from './model-threads';
-import { decodePose } from './movenet';
+import { poseOf } from './movenet';
 
 /** Calls that are made together run side by side, so make them through `FrameStore.mapAt`. */
 export interface Models {
@@ -23,8 +23,8 @@ export async function loadModels(modelsDir: string): Promise<Models> {
   const run = await startModelThreads(POSE_MODELS, modelsDir, threads);
 
   return {
-    coarsePose: async (frame, crop) => decodePose(await run(LIGHTNING, frame, crop), crop),
-    finePose: async (frame, crop) => decodePose(await run(THUNDER, frame, crop), crop),
+    coarsePose: async (frame, crop) => poseOf(await run(LIGHTNING, frame, crop), crop),
+    finePose: async (frame, crop) => poseOf(await run(THUNDER, frame, crop), crop),
     async bodyMask(frame, pose, mirrored) {
       const crop = maskCrop(pose, mirrored);
       return decodeMask((await run(BLAZEPOSE, frame, crop)).mask, crop);
