@@ -69,6 +69,7 @@ function withUnseenFalls(heights: Height[], skeletons: Skeleton[], minTravel: nu
   const falls = clear.flatMap((after, index) => {
     const before = clear[index - 1] ?? after;
     const ofBody = Math.min(after.shoulder.y - before.shoulder.y, after.wrist.y - before.wrist.y);
+    if (ofBody <= minTravel) return [];
     const seen = nearest(heights, before.seconds).height - nearest(heights, after.seconds).height;
     const pixels = ofBody - Math.max(0, seen);
     return pixels > minTravel ? [{ fromSeconds: before.seconds, pixels }] : [];

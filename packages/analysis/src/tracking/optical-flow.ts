@@ -14,9 +14,6 @@ export const PATCH_REACH = 3;
 const SIDE = 2 * PATCH_REACH + 1;
 const AREA = SIDE * SIDE;
 
-/** A border of one pixel gives the gradient at the patch's edge. */
-const BORDERED_SIDE = SIDE + 2;
-
 /** A step in brightness of this much can come from noise and compression alone. */
 const NOISE = 1.5;
 
@@ -24,7 +21,7 @@ const NOISE = 1.5;
 const MIN_GRADIENT_RATIO = 0.4;
 
 /** Shares of a patch's contrast that its move leaves unexplained. */
-const MISMATCH = { sure: 0.25, lost: 0.55 };
+const MISMATCH = { sure: 0.4, lost: 0.55 };
 
 /** Draws a move towards zero along any straight edge, where the pictures say nothing of it. */
 const REGULARISATION = 0.005;
@@ -33,7 +30,6 @@ const MAX_STEPS = 5;
 const CONVERGED_PIXELS = 0.3;
 const STILL_PIXELS = 0.1;
 
-const bordered = new Float64Array(BORDERED_SIDE * BORDERED_SIDE);
 const template = new Float64Array(AREA);
 const slopesX = new Float64Array(AREA);
 const slopesY = new Float64Array(AREA);
@@ -87,9 +83,11 @@ function difference(a: Picture, b: Picture, { x, y }: Point, offset: number): nu
   return total / count;
 }
 
-/** Gauss-Newton steps from a guess. */
+/** Gauss-Newton steps from a guess. The patch is taken at whole pixels, which move as it does. */
 function align(before: Picture, after: Picture, at: Point, guess: Point): Match {
-  sample(before, at.x, at.y, PATCH_REACH + 1, bordered);
+  const { width, height, pixels } = before;
+  const left = within(Math.round(at.x) - PATCH_REACH, 1, width - SIDE - 1);
+  const top = within(Math.round(at.y) - PATCH_REACH, 1, height - SIDE - 1);
   // Sums of the products of the changes along x and along y. Starting at 1 keeps a blank patch
   // from dividing by zero.
   let xx = 1;
@@ -97,13 +95,12 @@ function align(before: Picture, after: Picture, at: Point, guess: Point): Match 
   let xy = 0;
   let total = 0;
   let squares = 0;
-  for (let row = 1, index = 0; row <= SIDE; row++) {
-    for (let column = 1; column <= SIDE; column++, index++) {
-      const pixel = row * BORDERED_SIDE + column;
-      const value = bordered[pixel] ?? 0;
-      const dx = ((bordered[pixel + 1] ?? 0) - (bordered[pixel - 1] ?? 0)) / 2;
-      const dy =
-        ((bordered[pixel + BORDERED_SIDE] ?? 0) - (bordered[pixel - BORDERED_SIDE] ?? 0)) / 2;
+  for (let row = 0, index = 0; row < SIDE; row++) {
+    const first = (top + row) * width + left;
+    for (let pixel = first; pixel < first + SIDE; pixel++, index++) {
+      const value = pixels[pixel] ?? 0;
+      const dx = ((pixels[pixel + 1] ?? 0) - (pixels[pixel - 1] ?? 0)) / 2;
+      const dy = ((pixels[pixel + width] ?? 0) - (pixels[pixel - width] ?? 0)) / 2;
       template[index] = value;
       slopesX[index] = dx;
       slopesY[index] = dy;
@@ -122,7 +119,7 @@ function align(before: Picture, after: Picture, at: Point, guess: Point): Match 
   let mismatch = Infinity;
   for (let step = 0; step < MAX_STEPS; step++) {
     // A change of exposure is no mismatch.
-    const exposure = (total - sample(after, at.x + x, at.y + y, PATCH_REACH, moved)) / AREA;
+    const exposure = (total - sample(after, left + x, top + y)) / AREA;
     let xt = 0;
     let yt = 0;
     let tt = 0;
@@ -142,38 +139,29 @@ function align(before: Picture, after: Picture, at: Point, guess: Point): Match 
   return { x, y, mismatch };
 }
 
-/**
- * Fills a buffer with the pixels within reach of a point, and gives their sum. Past the picture's
- * edge, the edge repeats.
- */
-function sample(picture: Picture, x: number, y: number, reach: number, into: Float64Array): number {
-  const { width, height, pixels } = picture;
-  const side = 2 * reach + 1;
-  const left = (Math.floor(x) - reach) | 0;
-  const top = (Math.floor(y) - reach) | 0;
+/** Fills `moved` with the patch that has this corner, and gives its sum. It stops at the picture's edge. */
+function sample({ width, height, pixels }: Picture, x: number, y: number): number {
+  const left = within(Math.floor(x), 0, width - SIDE - 1);
+  const top = within(Math.floor(y), 0, height - SIDE - 1);
   const right = x - Math.floor(x);
   const down = y - Math.floor(y);
   let total = 0;
-  for (let row = 0, index = 0; row < side; row++) {
-    const above = (within(top + row, height) * width) | 0;
-    const below = (within(top + row + 1, height) * width) | 0;
-    let previous = 0;
-    for (let column = 0; column <= side; column++) {
-      const at = within(left + column, width);
-      const next = lerp(pixels[above + at] ?? 0, pixels[below + at] ?? 0, down);
-      if (column > 0) {
-        const value = lerp(previous, next, right);
-        into[index++] = value;
-        total += value;
-      }
+  for (let row = 0, index = 0; row < SIDE; row++) {
+    const first = (top + row) * width + left;
+    let previous = lerp(pixels[first] ?? 0, pixels[first + width] ?? 0, down);
+    for (let pixel = first + 1; pixel <= first + SIDE; pixel++, index++) {
+      const next = lerp(pixels[pixel] ?? 0, pixels[pixel + width] ?? 0, down);
+      const value = lerp(previous, next, right);
+      moved[index] = value;
+      total += value;
       previous = next;
     }
   }
   return total;
 }
 
-function within(index: number, length: number): number {
-  return Math.min(Math.max(index, 0), length - 1) | 0;
+function within(index: number, least: number, most: number): number {
+  return Math.min(Math.max(index, least), most) | 0;
 }
 
 function scaled({ x, y }: Point, by: number): Point {

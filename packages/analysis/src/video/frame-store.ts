@@ -44,7 +44,7 @@ export class FrameStore {
 
   /** The frame nearest to a moment, for the caller to keep. */
   frameAt(seconds: number): Promise<TimedFrame> {
-    return this.withFrameAt(seconds, (frame) => ({ ...frame, pixels: frame.pixels.slice() }));
+    return this.withFrameAt(seconds, (frame) => this.frameOf(frame.pixels.slice(), frame.seconds));
   }
 
   /**
@@ -92,9 +92,14 @@ export class FrameStore {
     const { width, height } = this.size;
     const pixels = this.spareBuffers.pop() ?? new Uint8Array(width * height * 1.5);
     await this.file.read(pixels, 0, pixels.length, index * pixels.length);
-    const result = await work({ width, height, seconds: this.times[index] ?? 0, pixels });
+    const result = await work(this.frameOf(pixels, this.times[index] ?? 0));
     this.spareBuffers.push(pixels);
     return result;
+  }
+
+  /** Made in one place, since a loop over pixels runs at half speed once it has met many shapes of object. */
+  private frameOf(pixels: Uint8Array, seconds: number): TimedFrame {
+    return { width: this.size.width, height: this.size.height, pixels, seconds };
   }
 
   private async decodePast(seconds: number): Promise<void> {

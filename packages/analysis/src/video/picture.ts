@@ -33,8 +33,8 @@ export function shrink(picture: Picture, factor: number): Picture {
   const right = factor >> 1;
   const down = right * sourceWidth;
   for (let row = 0, index = 0; row < height; row++) {
-    for (let column = 0; column < width; column++, index++) {
-      const corner = (factor * (row * sourceWidth + column)) | 0;
+    let corner = (factor * row * sourceWidth) | 0;
+    for (let column = 0; column < width; column++, index++, corner += factor) {
       const above = (source[corner] ?? 0) + (source[corner + right] ?? 0);
       const below = (source[corner + down] ?? 0) + (source[corner + down + right] ?? 0);
       pixels[index] = (above + below) >> 2;

@@ -33,7 +33,11 @@ export function edgeMapOf(frame: Frame, area: Area, cell: number): EdgeMap {
   const width = Math.floor((clamp(area.x + area.reachX, left, frame.width) - left) / cell);
   const height = Math.floor((clamp(area.y + area.reachY, top, frame.height) - top) / cell);
   const map: EdgeMap = {
-    ...{ left, top, width, height, cell },
+    left,
+    top,
+    width,
+    height,
+    cell,
     pixels: new Uint8Array(width * height),
     cosines: new Float32Array(width * height),
     sines: new Float32Array(width * height),

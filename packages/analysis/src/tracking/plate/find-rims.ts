@@ -53,16 +53,17 @@ function likeliestPlace(edges: Edge[], area: Area, shape: Shape): Rim {
   const columns = Math.ceil((2 * area.reachX) / side);
   const rows = Math.ceil((2 * area.reachY) / side);
   const votes = new Uint16Array(columns * rows);
+  const perSide = 1 / side;
 
   for (const { x, y, outX, outY } of edges) {
     const cos = halfWidth * outX + tilt * outY;
     const sin = halfHeight * outY;
-    const length = Math.sqrt(cos * cos + sin * sin);
-    const toRimX = (halfWidth * cos) / length;
-    const toRimY = (halfHeight * sin + tilt * cos) / length;
+    const perLength = 1 / Math.sqrt(cos * cos + sin * sin);
+    const toRimX = halfWidth * cos * perLength;
+    const toRimY = (halfHeight * sin + tilt * cos) * perLength;
     for (let way = -1; way <= 1; way += 2) {
-      const column = (x + way * toRimX - left) / side;
-      const row = (y + way * toRimY - top) / side;
+      const column = (x + way * toRimX - left) * perSide;
+      const row = (y + way * toRimY - top) * perSide;
       if (column < 0 || row < 0 || column >= columns || row >= rows) continue;
       const square = (row | 0) * columns + (column | 0);
       votes[square] = (votes[square] ?? 0) + 1;

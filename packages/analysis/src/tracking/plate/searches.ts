@@ -29,8 +29,10 @@ const SHOULDER_TO_ELBOW = 0.25;
 
 /** Widths and tilts, as shares of the height. */
 const OUTLINES = [
-  { width: 1.03, tilt: 0 },
-  ...[0.9, 0.75, 0.6, 0.45].flatMap((width) => [-0.15, 0, 0.15].map((tilt) => ({ width, tilt }))),
+  { roundness: 1.03, tilt: 0 },
+  ...[0.9, 0.75, 0.6, 0.45].flatMap((roundness) =>
+    [-0.15, 0, 0.15].map((tilt) => ({ roundness, tilt })),
+  ),
 ];
 /** A plate that covers the body is within about 30° of side-on, so it is wider than this. */
 const NARROW = 0.82;
@@ -64,8 +66,8 @@ function isPartOfBody(rim: Rim, { shoulder, bodyLength }: Lifter): boolean {
 }
 
 function shapesOf(halfHeight: number): Shape[] {
-  return OUTLINES.map(({ width, tilt }) => ({
-    halfWidth: width * halfHeight,
+  return OUTLINES.map(({ roundness, tilt }) => ({
+    halfWidth: roundness * halfHeight,
     halfHeight,
     tilt: tilt * halfHeight,
   }));
