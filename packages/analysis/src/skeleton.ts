@@ -48,6 +48,9 @@ export function isPerson({ confidence, length }: Skeleton): boolean {
 /** A body in plain view scores over this, and one behind a plate or out of the picture under it. */
 export const CLEAR_CONFIDENCE = 0.48;
 
+/** Under this, even the shoulders' place is a guess. */
+export const HALF_SEEN_CONFIDENCE = 0.36;
+
 export function isClear(skeletons: Skeleton[]): boolean {
   return medianBy(skeletons, ({ confidence }) => confidence) >= CLEAR_CONFIDENCE;
 }

@@ -1,4 +1,4 @@
-import { CLEAR_CONFIDENCE } from '../skeleton';
+import { CLEAR_CONFIDENCE, HALF_SEEN_CONFIDENCE } from '../skeleton';
 import type { RiseFeatures } from './features';
 
 export interface Decision {
@@ -22,14 +22,18 @@ export const LOWEST = {
 } satisfies Limits;
 
 export const HIGHEST = {
+  travel: 0.9,
   feetRise: 0.25,
   endHeight: 1,
   topHandHeight: 0.6,
   trunkDegrees: 36,
 } satisfies Limits;
 
-/** A plate that is near enough to hide the lifter gives 25 or more, and a squat's seldom 10. */
+/** A plate that is near enough to hide the lifter gives about 20 or more, and a squat's seldom 10. */
 const HIDING_PLATE_PATCHES = 16;
+
+/** Hidden hands are guessed to be level with the shoulders, but not this far above them. */
+const RAISED_HAND_DROP = -0.15;
 
 /** Rows go up to about this far, and a deadlift's plate seems to go further when it is this near. */
 const HIGHEST_ROW = 0.52;
@@ -37,16 +41,15 @@ const HIGHEST_ROW = 0.52;
 /** With less room than this the shoulders may have left the picture, and are then guessed lower. */
 const SURE_HEADROOM = 0.35;
 
-/** Under this, even the shoulders' place is a guess. */
-const HALF_SEEN_CONFIDENCE = 0.36;
-
 /** What one rise is, seen alone. The first rule that applies decides. */
 export function decideRise(rise: RiseFeatures): Decision {
   const isLow = (name: keyof typeof LOWEST): boolean => (rise[name] ?? Infinity) < LOWEST[name];
   const isHigh = (name: keyof typeof HIGHEST): boolean => (rise[name] ?? -Infinity) > HIGHEST[name];
 
   const isBehindPlate =
-    rise.climbConfidence < CLEAR_CONFIDENCE && rise.floorPatchCount >= HIDING_PLATE_PATCHES;
+    rise.climbConfidence < CLEAR_CONFIDENCE &&
+    rise.floorPatchCount >= HIDING_PLATE_PATCHES &&
+    rise.handDrop > RAISED_HAND_DROP;
   const isHalfSeen = rise.topConfidence >= HALF_SEEN_CONFIDENCE;
   const stands = !isHigh('trunkDegrees') && !isLow('topHandHeight');
   const mayStandOutOfPicture = stands && rise.headroom < SURE_HEADROOM;
@@ -54,7 +57,8 @@ export function decideRise(rise: RiseFeatures): Decision {
   const plateReachesHips = isBehindPlate && Math.min(rise.travel, rise.endHeight) > HIGHEST_ROW;
   const handsMayHang = !isLow('handDrop') || (isBehindPlate && stands && !shouldersLag);
   const armsLift = shouldersLag && (!stands || isHalfSeen);
-  const endsHigh = isLow('forearmDrop') || isHigh('topHandHeight') || isHigh('endHeight');
+  const endsHigh =
+    isLow('forearmDrop') || isHigh('topHandHeight') || isHigh('endHeight') || isHigh('travel');
 
   if (isLow('travel')) return noLift('it hardly rose');
   if (isLow('topConfidence')) return noLift('no one is seen');

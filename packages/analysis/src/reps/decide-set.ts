@@ -1,4 +1,4 @@
-import { medianBy } from 'es-toolkit';
+import { maxBy, medianBy } from 'es-toolkit';
 import { noLift, otherLift, type Decision } from './decide-rise';
 import type { RiseFeatures } from './features';
 import type { Movement } from './movement';
@@ -120,8 +120,13 @@ function shortOfTheOthers(own: DecidedRise, all: DecidedRise[]): Decision | null
 
 /** The rises in which the set's load went up. None where no lift shows a load. */
 function withTheBar(all: DecidedRise[]): DecidedRise[] {
-  const lifts = all.filter(({ outcome }) => outcome !== 'no lift');
-  const most = Math.max(...lifts.map(({ features }) => features.loadPatchCount));
-  if (most < PLAIN_LOAD_PATCHES) return [];
-  return all.filter(({ features }) => features.loadPatchCount >= SAME_LOAD_SHARE * most);
+  const lifts = all.filter(({ outcome }) => outcome !== 'no lift').map(({ features }) => features);
+  const plainest = maxBy(lifts, ({ loadPatchCount }) => loadPatchCount);
+  if (!plainest || plainest.loadPatchCount < PLAIN_LOAD_PATCHES) return [];
+  // The plates can leave the picture, but a lifter alone never moves more than they did with the bar.
+  return all.filter(
+    ({ features }) =>
+      features.loadPatchCount >= SAME_LOAD_SHARE * plainest.loadPatchCount ||
+      features.risingPatchCount > plainest.risingPatchCount,
+  );
 }

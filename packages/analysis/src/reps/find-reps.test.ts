@@ -15,6 +15,7 @@ import {
   THIGH,
   tracksThrough,
 } from '../../../../test/support/sparse-tracks';
+import { decideRise } from './decide-rise';
 import { decideRises, facingOf, findPulls } from './find-reps';
 
 const REP = [FLOOR, LOCKOUT, LOCKOUT, FLOOR];
@@ -70,6 +71,18 @@ describe('reps', () => {
     const coarsePoses = tracks.coarsePoses.filter(({ seconds }) => seconds < 2 || seconds > 3);
 
     expect(findPulls({ coarsePoses, motion: { ...tracks.motion, trails } })).toHaveLength(2);
+  });
+
+  test('a rep counts though the camera has come so near that its plates are out of the picture', () => {
+    const tracks = tracksThrough(repeated(2, ...REP));
+    const firstRep = tracksThrough(REP).motion.trails;
+    const bodyInSecond = tracksThrough(REP, { withPlate: false }).motion.trails.map((trail) => ({
+      ...trail,
+      firstFrame: 60,
+    }));
+    const trails = [...firstRep, ...repeated(3, ...bodyInSecond)];
+
+    expect(findPulls({ ...tracks, motion: { ...tracks.motion, trails } })).toHaveLength(2);
   });
 
   test('raising the arms before and after a single is no other exercise', () => {
@@ -175,6 +188,20 @@ describe('other exercises have no pull', () => {
     ['rows', [EMPTY_HANDED, EMPTY_HANDED, FLOOR, ...repeated(2, ROWED, FLOOR)]],
   ])('%s by a lifter who is hidden behind the plate', (_, set) => {
     expect(pullsOf(set, { isHidden: (seconds) => seconds > 1 })).toEqual([]);
+  });
+
+  test('a plate that rises while a hidden lifter has their hands overhead', () => {
+    const [{ features }] = pullsOf([EMPTY_HANDED, EMPTY_HANDED, ...REP], {
+      isHidden: (seconds) => seconds > 1.5,
+    });
+
+    expect(decideRise({ ...features, handDrop: -0.3 }).outcome).toBe('other lift');
+  });
+
+  test('anything that rises by a whole body length', () => {
+    const [{ features }] = pullsOf(REP);
+
+    expect(decideRise({ ...features, travel: 1 }).outcome).toBe('other lift');
   });
 });
 

@@ -2,7 +2,8 @@ import { limitAsync } from 'es-toolkit';
 import { timePull } from '../bar/time-pull';
 import type { PlateFrame } from '../observation';
 import type { Models } from '../pose/models';
-import { facingOf, findPulls } from '../reps/find-reps';
+import type { DecidedRise } from '../reps/decide-set';
+import { facingOf } from '../reps/find-reps';
 import { driftAt } from '../reps/motion';
 import type { PullTracks, SparseTracks } from '../tracks';
 import type { FrameStore } from '../video/frame-store';
@@ -14,20 +15,24 @@ import { trackPlate } from './plate/track-plate';
 /** The second keeps the models busy as the first ends. More would only hold more frames in memory. */
 const PULLS_AT_ONCE = 2;
 
+/** A plate that this many pulls have not shown is edge-on or not there, and each search is costly. */
+const PULLS_TO_FIND_A_PLATE = 3;
+
 /** The close pass: the plate and the fine poses of each rep and missed attempt. */
 export async function trackPulls(
   frames: FrameStore,
   models: Models,
   tracks: SparseTracks,
+  found: DecidedRise[],
   onProgress: (share: number) => void,
 ): Promise<PullTracks[]> {
   const footage = { frames, drift: (seconds: number) => driftAt(tracks.motion, seconds) };
-  const found = findPulls(tracks);
   const set = { facing: facingOf(found), pullCount: found.length };
 
   // Plates are followed one pull at a time, since the first one found guides the search for the rest.
   let knownPlate: PlateFrame[] | undefined;
-  const plateOf = limitAsync(async (candidate: Candidate) => {
+  const plateOf = limitAsync(async (candidate: Candidate, index: number) => {
+    if (!knownPlate && index >= PULLS_TO_FIND_A_PLATE) return [];
     const plate = await trackPlate(footage, candidate, knownPlate);
     if (plate.length > 0) knownPlate ??= plate;
     return plate;
@@ -40,9 +45,9 @@ export async function trackPulls(
   // This thread follows the next pull's plate while the models look at this pull.
   let tracked = 0;
   return Promise.all(
-    found.map(async (pull) => {
+    found.map(async (pull, index) => {
       const candidate = candidateOf(pull, tracks);
-      const plate = await plateOf(candidate);
+      const plate = await plateOf(candidate, index);
       const plateCover = plate.length > 0 ? 1 : await measurePlateCover(footage, candidate);
       const rise = timePull(pull.rise, plate);
       const fine = await fineFramesOf({ ...candidate, rise });

@@ -3,7 +3,9 @@ import { medianBy } from 'es-toolkit';
 import { takeFingerprint } from '../fingerprint/fingerprint';
 import { lerp } from '../geometry';
 import type { Models } from '../pose/models';
-import type { Tracks } from '../tracks';
+import { findPulls } from '../reps/find-reps';
+import { HALF_SEEN_CONFIDENCE, skeletonOf } from '../skeleton';
+import type { PullTracks, Tracks } from '../tracks';
 import { probeVideo, UnreadableVideoError } from '../video';
 import { FrameStore } from '../video/frame-store';
 import { turned } from '../video/orientation';
@@ -48,8 +50,8 @@ export async function trackVideo(
     if (uprightTurnDegrees) {
       await decodeAgain(uprightTurnDegrees);
       const upright = await trackFrames(frames, models, showProgress);
-      // The guesses at a hidden lifter can look sideways, so a turn is kept only if it shows a pull.
-      if (upright.pulls.length > 0) return { ...upright, uprightTurnDegrees };
+      // The guesses at a hidden lifter can look sideways, and upside down a falling plate seems to rise.
+      if (upright.pulls.some(showsLifter)) return { ...upright, uprightTurnDegrees };
       await decodeAgain(0);
     }
     const asFilmed = await trackFrames(frames, models, showProgress);
@@ -60,6 +62,10 @@ export async function trackVideo(
   }
 }
 
+function showsLifter({ frames }: PullTracks): boolean {
+  return medianBy(frames, (frame) => skeletonOf(frame).confidence) >= HALF_SEEN_CONFIDENCE;
+}
+
 async function trackFrames(
   frames: FrameStore,
   models: Models,
@@ -67,14 +73,17 @@ async function trackFrames(
 ): Promise<Tracks> {
   frames.onAdvance = (share) => onProgress(SPARSE_SHARE * share);
   const { samples, tracks } = await findLifter(frames, models);
-  const pulls = await trackPulls(frames, models, tracks, (share) =>
-    onProgress(lerp(SPARSE_SHARE, 1, share)),
-  );
+  const found = findPulls(tracks);
+  const rises = found.map(({ rise }) => rise);
+  const [pulls, fingerprint] = await Promise.all([
+    trackPulls(frames, models, tracks, found, (share) => onProgress(lerp(SPARSE_SHARE, 1, share))),
+    takeFingerprint(frames, rises),
+  ]);
   return {
     ...tracks,
     highlights: medianBy(samples, (sample) => sample.highlights),
     isAnyoneThere: pulls.length > 0 || (await isAnyoneThere(frames, models, samples)),
     pulls,
-    fingerprint: await takeFingerprint(frames, pulls),
+    fingerprint,
   };
 }
