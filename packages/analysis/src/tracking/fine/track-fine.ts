@@ -21,8 +21,7 @@ export async function trackFine(
   const moments = momentsOf(rise, pullCount).map(({ phase, seconds }, index) => ({
     phase,
     ...nearest(kept, seconds),
-    // The models err differently on a mirror image, so they see the lifter face each way in turn.
-    mirrored: facing === (index % 2 === 0 ? -1 : 1),
+    crop: fineCrop(platform, facing, phase, index),
   }));
 
   return frames.mapAt(
@@ -30,10 +29,10 @@ export async function trackFine(
     async (frame) => {
       const { seconds } = frame;
       // A frame that two moments share goes to the later, so a clip may open on its lift-off.
-      const { phase, mirrored } = nearest(moments.toReversed(), seconds);
-      const pose = await models.finePose(frame, { ...fineCrop(platform, phase), mirrored });
+      const { phase, crop } = nearest(moments.toReversed(), seconds);
+      const pose = await models.finePose(frame, crop);
       const back = TRACED_PHASES.includes(phase)
-        ? traceBack(await models.bodyMask(frame, pose, mirrored), pose, facing)
+        ? traceBack(await models.bodyMask(frame, pose, crop.mirrored), pose, facing)
         : null;
       return { seconds, phase, pose, back, cameraDrift: drift(seconds) };
     },
