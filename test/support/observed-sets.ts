@@ -81,7 +81,7 @@ const CLEAR_BULGE_CM = 10;
 /** Reps whose backs have these severities, by a limit of 4 cm that no new fit moves. */
 export function reportOnBacks(...severities) {
   const signals = { bulge: { typical: 0, severityPerUnit: 1 / 4 } };
-  const back = { signals, soundSideOn: 0, soundPerFrontness: 0 };
+  const back = { signals, soundSideOn: 0, soundAtAngle: 0 };
   const reps = severities.map((severity) => ({
     faults: { 'rounded-back': (4 * severity) / CLEAR_BULGE_CM },
   }));

@@ -8,8 +8,8 @@ export interface CheckLimits {
   signals: Record<string, { typical: number; severityPerUnit: number }>;
   /** What the sum comes to for a sound lift seen side-on. */
   soundSideOn: number;
-  /** From some angles sound lifts look worse, and that is allowed for. */
-  soundPerFrontness: number;
+  /** What a camera ahead of the lifter adds to that sum, and one behind takes off. */
+  soundAtAngle: number;
 }
 
 export type Limits = Record<CheckId, CheckLimits>;
@@ -37,6 +37,14 @@ export function surenessOf(
   return 1 - doubtFromFront * frontness ** 2;
 }
 
+/** The sine of 30°. On real lifts, an angle shifts the readings no further beyond this. */
+const FULL_SHIFT_FRONTNESS = 0.5;
+
+/** How much of an angle's shift applies: next to none near side-on, 1 ahead and -1 behind. */
+export function angleShareOf(frontness: number): number {
+  return Math.sign(frontness) * Math.min(1, (frontness / FULL_SHIFT_FRONTNESS) ** 2);
+}
+
 export function severityOf(
   check: Check,
   values: SignalValues,
@@ -44,6 +52,6 @@ export function severityOf(
   limits: CheckLimits,
 ): number {
   const total = sum(termsOf(values, limits.signals));
-  const sound = limits.soundSideOn + Math.max(0, limits.soundPerFrontness * frontness);
+  const sound = limits.soundSideOn + Math.max(0, limits.soundAtAngle * angleShareOf(frontness));
   return (total - sound) * surenessOf(check, frontness);
 }
