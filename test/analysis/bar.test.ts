@@ -24,6 +24,12 @@ test('a stick is clearly no loaded bar', () => {
   expect(stickReport.loadedBar).toBe('absent');
 });
 
+test('a stick is clearly no loaded bar though the feet are out of the picture', async () => {
+  const cropped = await ffmpeg(`-i ${stick.path} -vf crop=iw:ih*0.8:0:0 -preset ultrafast`);
+
+  expect((await reportOf(cropped)).loadedBar).toBe('absent');
+});
+
 test('a pull with no plate is timed to within a fifth of a second', () => {
   const [{ startSeconds, lockoutSeconds }] = stick.reps;
 

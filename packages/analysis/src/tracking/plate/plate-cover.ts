@@ -42,7 +42,9 @@ export async function measurePlateCover(
 ): Promise<number> {
   const top = await frames.frameAt(rise.topSeconds);
   const covers = nearestTo(skeletons, secondsAt(rise, LOW_SHARE), LOOKS).map(async (skeleton) => {
-    if (skeleton.ankle.confidence < FEET_IN_VIEW) return 1;
+    const { ankle } = skeleton;
+    const areFeetInPicture = ankle.y + FLESH * platform.bodyLength < top.height;
+    if (areFeetInPicture && ankle.confidence < FEET_IN_VIEW) return 1;
     const low = await frames.frameAt(skeleton.seconds);
     const [from, to] = [drift(low.seconds), drift(top.seconds)];
     const slide = { x: to.x - from.x, y: to.y - from.y };
