@@ -9,26 +9,41 @@ export type Trial = { look: Look; rim: Rim; fit: number }[];
 const LIP = 1.08;
 const SIZES = range(1, 14).map((size) => LIP * 1.06 ** size);
 
+/** In radii: how much taller an outline gets where only its top or its bottom moves out to the rim. */
+const STRETCHES = [0.05, 0.09];
+const LEAST_STRETCH = 0.04;
+
 /** In radii. A small plate in front is off the large one's centre, as seen from an angle. */
 const NUDGES = [0.06, 0.03, 0.015];
 
-/** The rim meets the room, so it is allowed to be fainter than the ring. */
-const MIN_FIT_SHARE = 0.65;
+/**
+ * The rim meets the room, so it is allowed to be fainter than the ring. A stretched outline shares
+ * half of the ring's edges, so it must fit nearly as well.
+ */
+const MIN_FIT_SHARE = { around: 0.65, stretched: 0.95 };
 
-/** A painted ring or a small plate can be plainer than the full-size plate around it. */
+/** A painted ring, a small plate or the plate's own lip can be plainer than the rim around it. */
 export function outerRim(ring: Rim, trial: Trial): Rim {
   const fitOf: Merit = (outer) =>
     meanBy(trial, ({ look, rim }) =>
       rimFit(look.map, moved(outer, rim.x - ring.x, rim.y - ring.y)),
     );
-  const meritOf: Merit = (outer) => (surrounds(outer, ring) ? fitOf(outer) : 0);
 
-  const tried = SIZES.map((size) => {
-    const steps = NUDGES.map((share) => share * size * ring.halfHeight);
-    return nudged(enlarged(ring, size), steps, meritOf);
-  });
-  const plainest = maxBy(tried, fitOf) ?? ring;
-  return fitOf(plainest) >= MIN_FIT_SHARE * meanBy(trial, ({ fit }) => fit) ? plainest : ring;
+  function plainestOf(starts: Rim[], isAllowed: (outer: Rim, ring: Rim) => boolean): Rim {
+    const tried = starts.map((start) => {
+      const steps = NUDGES.map((share) => share * start.halfHeight);
+      return nudged(start, steps, (outer) => (isAllowed(outer, ring) ? fitOf(outer) : 0));
+    });
+    return maxBy(tried, fitOf) ?? ring;
+  }
+
+  const enlargements = SIZES.map((size) => enlarged(ring, size));
+  const around = plainestOf(enlargements, surrounds);
+  if (fitOf(around) >= MIN_FIT_SHARE.around * meanBy(trial, ({ fit }) => fit)) return around;
+
+  const stretched = plainestOf(stretchesOf(ring), isTaller);
+  const ringAtItsBest = plainestOf([ring], (rim) => !isTaller(rim, ring));
+  return fitOf(stretched) >= MIN_FIT_SHARE.stretched * fitOf(ringAtItsBest) ? stretched : ring;
 }
 
 function surrounds(outer: Rim, ring: Rim): boolean {
@@ -36,4 +51,14 @@ function surrounds(outer: Rim, ring: Rim): boolean {
     outer.halfWidth - Math.abs(outer.x - ring.x) >= LIP * ring.halfWidth &&
     outer.halfHeight - Math.abs(outer.y - ring.y) >= LIP * ring.halfHeight
   );
+}
+
+function stretchesOf({ x, y, halfWidth, halfHeight, tilt }: Rim): Rim[] {
+  return STRETCHES.map((share) => share * halfHeight).flatMap((by) =>
+    [-by, by].map((down) => ({ x, y: y + down, halfWidth, halfHeight: halfHeight + by, tilt })),
+  );
+}
+
+function isTaller(outer: Rim, ring: Rim): boolean {
+  return outer.halfHeight > (1 + LEAST_STRETCH) * ring.halfHeight;
 }

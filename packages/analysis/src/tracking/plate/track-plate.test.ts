@@ -1,6 +1,8 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { during, nearest } from '../../series';
+import { edgeMapOf } from './edge-map';
+import { outerRim } from './outer-rim';
 import { trackPlate } from './track-plate';
 
 const SIZE = { width: 320, height: 300 };
@@ -75,6 +77,16 @@ test('a faint plate is not taken for the plain ring on it', async () => {
   const ring = { halfWidth: 26, halfHeight: 26, brightness: 230 };
 
   expect(await plateAmong({ brightness: 118 }, ring)).toMatchObject({ halfHeight: near(32) });
+});
+
+test('an outline that runs along the rim below and the lip above is moved out to the rim', () => {
+  const ring = { ...PLATE, y: 243, halfHeight: 29, tilt: 0, brightness: 0 };
+  const frame = frameOf([PLATE, ring], climb[0]);
+  const map = edgeMapOf(frame, { ...PLATE, reachX: 50, reachY: 50 }, 1);
+
+  const rim = outerRim(ring, [{ look: { map }, rim: ring, fit: 1 }]);
+
+  expect(rim.halfHeight).toEqual(near(32));
 });
 
 test('a larger plate on a rack is passed over', async () => {
