@@ -1,4 +1,4 @@
-import { maxBy, median, sum } from 'es-toolkit';
+import { maxBy, median, medianBy, sum } from 'es-toolkit';
 import { distance, type Point } from '../geometry';
 import { quantile } from '../series';
 import { isPerson, isUpright, reachesDown, type Skeleton } from '../skeleton';
@@ -37,11 +37,14 @@ function weightOf(skeleton: Skeleton): number {
 const HIGH_END = 0.85;
 
 export function platformUnder(skeletons: Skeleton[]): Platform {
-  // A lifter who resets between reps may stand for only a small part of the clip.
+  // A lifter who resets between reps may stand for only a small part of the clip. Of those poses the
+  // middle one is right, since the largest are of the walk to the phone.
   const standing = skeletons.filter(isUpright);
-  const groups = standing.length > 0 ? [skeletons, standing] : [skeletons];
   const highEnd = (measure: (skeleton: Skeleton) => number): number =>
-    Math.max(...groups.map((group) => quantile(group.map(measure), HIGH_END)));
+    Math.max(
+      quantile(skeletons.map(measure), HIGH_END),
+      standing.length > 0 ? medianBy(standing, measure) : -Infinity,
+    );
   return {
     feet: { x: median(skeletons.map(({ ankle }) => ankle.x)), y: highEnd(({ ankle }) => ankle.y) },
     bodyLength: highEnd(({ length }) => length),
