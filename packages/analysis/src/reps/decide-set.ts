@@ -1,4 +1,5 @@
 import { maxBy, medianBy } from 'es-toolkit';
+import { HALF_SEEN_CONFIDENCE } from '../skeleton';
 import { noLift, otherLift, type Decision } from './decide-rise';
 import type { RiseFeatures } from './features';
 import type { Movement } from './movement';
@@ -106,16 +107,18 @@ function shortOfTheOthers(own: DecidedRise, all: DecidedRise[]): Decision | null
   if (own.outcome !== 'rep' || !own.rise.comesDown) return null;
   const reps = all.filter((other) => other !== own && other.outcome === 'rep');
   // All are in body lengths at the time, or a camera that comes nearer would fail the first rep.
-  const heights = [
-    ({ features }: DecidedRise) => features.travel,
-    ({ features }: DecidedRise) => features.endHeight,
-    ({ top, platform }: DecidedRise) =>
-      medianBy(top, ({ wrist }) => platform.feet.y - wrist.y) / platform.bodyLength,
-  ];
-  const isShort = heights.every(
-    (heightOf) => heightOf(own) < medianBy(reps, heightOf) - SAME_HEIGHT,
-  );
+  const isShortIn = (heightOf: (rise: DecidedRise) => number): boolean =>
+    heightOf(own) < medianBy(reps, heightOf) - SAME_HEIGHT;
+  const areHandsGuessed = own.features.topConfidence < HALF_SEEN_CONFIDENCE;
+  const isShort =
+    isShortIn(({ features }) => features.travel) &&
+    isShortIn(({ features }) => features.endHeight) &&
+    (areHandsGuessed || isShortIn(handHeightOf));
   return isShort ? { outcome: 'missed', reason: 'it ended lower than the other reps' } : null;
+}
+
+function handHeightOf({ top, platform }: DecidedRise): number {
+  return medianBy(top, ({ wrist }) => platform.feet.y - wrist.y) / platform.bodyLength;
 }
 
 /** The rises in which the set's load went up. None where no lift shows a load. */

@@ -161,6 +161,17 @@ describe('what is no rep', () => {
     expect(outcomesOf([...REP, THIGH, THIGH, FLOOR])).toEqual(['rep', 'missed']);
   });
 
+  test('a stall on the thighs is missed by the bar alone, where the hands are only guessed at', () => {
+    const tracks = tracksThrough([...REP, THIGH, THIGH, FLOOR]);
+    const guesses = tracksThrough([...REP, LOCKOUT, LOCKOUT, FLOOR]).coarsePoses;
+    const coarsePoses = guesses.map(({ seconds, pose }) => ({
+      seconds,
+      pose: seconds < 3 ? pose : mapValues(pose, (joint) => ({ ...joint, confidence: 0.25 })),
+    }));
+
+    expect(findPulls({ ...tracks, coarsePoses })[1].outcome).toBe('missed');
+  });
+
   test('the last of a pull that was under way as the clip began', () => {
     const nearlyUp = { ...THIGH, wrist: [10, 54], bar: [10, 45] };
 
