@@ -19,11 +19,8 @@ const KEPT_PIXELS = 768 * 432;
 /** From this size up, shrinking a frame smooths its blocks' edges, so the decoder need not. */
 const PIXELS_TO_SPARE = 2 * KEPT_PIXELS;
 
-/** A camera writes a keyframe about this often, or more. Each ends the errors of the frames before it. */
-const FREQUENT_KEYFRAME_SECONDS = 2.1;
-
-/** Four keep two cores busy, and each further one holds more 4K frames in memory. On one core they only cost. */
-const DECODING_THREADS = availableParallelism() > 1 ? '4' : '1';
+/** Six keep two cores busy, and each further one holds more 4K frames in memory. On one core they only cost. */
+const DECODING_THREADS = availableParallelism() > 1 ? '6' : '1';
 
 export interface Decoder {
   /** The time of the next frame, once it is in the file. Null after the last. */
@@ -86,7 +83,8 @@ function decodingArguments(path: string, video: VideoInfo): string[] {
   const milliseconds = '[f=mkvtimestamp_v2:flush_packets=1:onfail=abort]pipe:1';
   return [
     ...['-v', 'error', '-threads', DECODING_THREADS, '-filter_threads', '1'],
-    ...['-skip_frame', framesToSkip(video), '-skip_loop_filter', framesLeftBlocky(video)],
+    ...['-skip_frame', framesToSkip(video)],
+    ...['-skip_loop_filter', video.width * video.height >= PIXELS_TO_SPARE ? 'all' : 'default'],
     ...probedInputArguments(path, video),
     ...['-map', '0:V:0', '-vf', filtersFor(video).join(',')],
     ...[
@@ -103,24 +101,13 @@ function decodingArguments(path: string, video: VideoInfo): string[] {
   ];
 }
 
-function isLarge({ width, height }: Size): boolean {
-  return width * height >= PIXELS_TO_SPARE;
-}
-
 /** `noref` is the frames that no other is built from. */
-function framesToSkip(video: VideoInfo): 'noref' | 'default' {
-  const { framesPerSecond, encoding } = video;
+function framesToSkip({ framesPerSecond, encoding }: VideoInfo): 'noref' | 'default' {
   const keepsEverySecond =
     encoding.codec === 'h264' &&
     encoding.longestUnreferencedRun === 1 &&
     Math.ceil(framesPerSecond) >= 2 * KEPT_FRAMES_PER_SECOND;
-  const hasSome = framesPerSecond >= FRAMES_TO_SPARE || (isLarge(video) && keepsEverySecond);
-  return hasSome ? 'noref' : 'default';
-}
-
-function framesLeftBlocky(video: VideoInfo): 'all' | 'noref' | 'default' {
-  if (!isLarge(video)) return 'default';
-  return video.encoding.longestKeyframeGapSeconds <= FREQUENT_KEYFRAME_SECONDS ? 'all' : 'noref';
+  return framesPerSecond >= FRAMES_TO_SPARE || keepsEverySecond ? 'noref' : 'default';
 }
 
 function filtersFor(video: VideoInfo): string[] {

@@ -27,7 +27,7 @@ export function uprightFrameFilters(video: VideoInfo, size: Size, select: string
   return [
     ...video.colourRepair.filters,
     `select='isnan(prev_selected_t)+${select}'`,
-    `scale=${storedSize}:flags=bilinear:out_range=tv`,
+    `scale=${storedSize}:flags=area:out_range=tv`,
     // Turning a frame costs far less once it has been chosen and made small.
     ...uprightFilters(video.orientation),
   ];
