@@ -28,6 +28,9 @@ const MAX_STEPS = 30;
 const CONVERGED = 0.03;
 const DERIVATIVE_STEP = 1e-5;
 
+/** Far from the answer a robust loss makes each step overshoot, so a step after a large gain is cut short. */
+const FAR_OFF = { gain: 0.3, stride: 0.65 };
+
 export function deviation(value: number, { mean, spread }: Prior): number {
   return (value - mean) / spread;
 }
@@ -46,7 +49,7 @@ export function leastSquares<Shared extends string, Own extends string, Frame>(
   let best = { estimate: guess, cost: costOf(guess), gain: 1 };
   let damping = 0.01;
   for (let steps = 0; steps < MAX_STEPS; steps++) {
-    const estimate = step(best.estimate, damping);
+    const estimate = step(best.estimate, damping, best.gain > FAR_OFF.gain ? FAR_OFF.stride : 1);
     const cost = costOf(estimate);
     const gain = 1 - cost / best.cost;
     if (gain >= 0 && gain + best.gain < CONVERGED) return estimate;
@@ -72,6 +75,7 @@ function costOf<Shared extends string, Own extends string>({
 function step<Shared extends string, Own extends string, Frame>(
   { priors, shared, frames }: Estimate<Shared, Own, Frame>,
   damping: number,
+  stride: number,
 ): Estimate<Shared, Own, Frame> {
   const sharedNudges = nudgesOf(shared);
   const sharedEquations = Matrix.zeros(sharedNudges.length + 1, sharedNudges.length + 1);
@@ -91,10 +95,10 @@ function step<Shared extends string, Own extends string, Frame>(
   const given = Matrix.columnVector([...sharedStep.getColumn(0).map((change) => -change), 1]);
   return {
     priors,
-    shared: minus(shared, sharedStep),
+    shared: minus(shared, sharedStep.mul(stride)),
     frames: eliminated.map(({ frame, solution }) => ({
       ...frame,
-      own: minus(frame.own, solution.mmul(given)),
+      own: minus(frame.own, solution.mmul(given).mul(stride)),
     })),
   };
 }
