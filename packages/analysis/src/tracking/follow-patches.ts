@@ -3,11 +3,11 @@ import type { Point, Size } from '../geometry';
 import type { Platform } from '../reps/platform';
 import { stepsBetween } from '../series';
 import type { Motion, Trail } from '../tracks';
-import type { FrameStore } from '../video/frame-store';
+import type { FrameStore, TimedFrame } from '../video/frame-store';
 import { shrink, type Picture } from '../video/picture';
 import { roomMoveOf } from './camera';
 import { flowAt, hasTexture, PATCH_REACH, pyramidOf, STILL, type Pyramid } from './optical-flow';
-import { patchGridOf, type PatchGrid } from './patch-grid';
+import { cellAt, patchGridOf, type PatchGrid } from './patch-grid';
 
 /** In body lengths. The trail of a patch that never moves up or down by this much is not kept. */
 const MIN_RANGE = 0.08;
@@ -18,39 +18,63 @@ interface Patch extends Point {
   trail: Trail;
 }
 
+/** What has been followed so far. */
+interface Progress {
+  motion: Motion;
+  patches: Patch[];
+  lastPyramid: Pyramid | null;
+}
+
 /** Follows a grid of patches around the lifter through every frame, by optical flow. */
 export async function followPatches(frames: FrameStore, platform: Platform): Promise<Motion> {
   const grid = patchGridOf(frames.size, platform);
-  const factor = grid.shrinkFactor;
-  const hasMoved = ({ ys }: Trail): boolean =>
-    Math.max(...ys) - Math.min(...ys) >= MIN_RANGE * platform.bodyLength;
-
   const motion: Motion = { times: [], cameraDrift: [], trails: [] };
-  let patches: Patch[] = [];
-  let before: Pyramid | undefined;
-  let drift = STILL;
+  const progress: Progress = { motion, patches: [], lastPyramid: null };
   for await (const seconds of eachFrameTime(frames)) {
-    const after = pyramidOf(await frames.withFrameAt(seconds, (frame) => shrink(frame, factor)));
-    const { followed, lost } = follow(grid, patches, before ?? after, after);
-    const onRoom = followed.filter((patch) => grid.roomCells.has(grid.cellAt(patch)));
-    const slide = roomMoveOf(
-      onRoom.map(({ lastMove }) => lastMove),
-      grid.roomCells.size,
-    );
-    drift = { x: drift.x + factor * slide.x, y: drift.y + factor * slide.y };
-    patches = [...followed, ...freshPatches(grid, followed, after[0], motion.times.length)];
-    before = after;
-
-    for (const { x, y, trail } of patches) {
-      trail.xs.push(Math.round(factor * x - drift.x));
-      trail.ys.push(round(factor * y - drift.y, 1));
-    }
-    motion.times.push(seconds);
-    motion.cameraDrift.push(drift);
-    motion.trails.push(...lost.map(({ trail }) => trail).filter(hasMoved));
+    const lost = await frames.withFrameAt(seconds, (frame) => advance(progress, grid, frame));
+    motion.trails.push(...movedTrails(lost, platform));
   }
-  motion.trails.push(...patches.map(({ trail }) => trail).filter(hasMoved));
+  motion.trails.push(...movedTrails(progress.patches, platform));
   return motion;
+}
+
+/** Takes in one more frame, and gives the patches that it lost. */
+function advance(progress: Progress, grid: PatchGrid, frame: TimedFrame): Patch[] {
+  const { motion } = progress;
+  const factor = grid.shrinkFactor;
+  const pyramid = pyramidOf(shrink(frame, factor));
+  const { followed, lost } = follow(
+    grid,
+    progress.patches,
+    progress.lastPyramid ?? pyramid,
+    pyramid,
+  );
+  const slide = roomMoveOf(roomMovesAmong(grid, followed), grid.roomCells.size);
+  const { x, y } = motion.cameraDrift.at(-1) ?? STILL;
+  const drift = { x: x + factor * slide.x, y: y + factor * slide.y };
+
+  progress.patches = [
+    ...followed,
+    ...freshPatches(grid, followed, pyramid[0], motion.times.length),
+  ];
+  progress.lastPyramid = pyramid;
+  for (const patch of progress.patches) {
+    patch.trail.xs.push(Math.round(factor * patch.x - drift.x));
+    patch.trail.ys.push(round(factor * patch.y - drift.y, 1));
+  }
+  motion.times.push(frame.seconds);
+  motion.cameraDrift.push(drift);
+  return lost;
+}
+
+function roomMovesAmong({ roomCells, cellsInRow }: PatchGrid, patches: Patch[]): Point[] {
+  const onRoom = patches.filter((patch) => roomCells.has(cellAt(cellsInRow, patch)));
+  return onRoom.map(({ lastMove }) => lastMove);
+}
+
+function movedTrails(patches: Patch[], { bodyLength }: Platform): Trail[] {
+  const trails = patches.map(({ trail }) => trail);
+  return trails.filter(({ ys }) => Math.max(...ys) - Math.min(...ys) >= MIN_RANGE * bodyLength);
 }
 
 /** A second at a time, so that the work keeps pace with the decoder instead of waiting for its end. */
@@ -82,7 +106,7 @@ function follow(
     patch.x += patch.lastMove.x;
     patch.y += patch.lastMove.y;
 
-    const cell = grid.cellAt(patch);
+    const cell = cellAt(grid.cellsInRow, patch);
     const count = counts[cell] ?? 0;
     if (move && fits(picture, patch) && count < MAX_IN_CELL) {
       counts[cell] = count + 1;
@@ -102,9 +126,9 @@ function freshPatches(
   firstFrame: number,
 ): Patch[] {
   const taken = new Uint8Array(grid.cellCount);
-  for (const patch of live) taken[grid.cellAt(patch)] = 1;
+  for (const patch of live) taken[cellAt(grid.cellsInRow, patch)] = 1;
   return grid.seeds
-    .filter((point) => !taken[grid.cellAt(point)] && hasTexture(picture, point))
+    .filter((point) => !taken[cellAt(grid.cellsInRow, point)] && hasTexture(picture, point))
     .map(({ x, y }) => ({ x, y, lastMove: STILL, trail: { firstFrame, xs: [], ys: [] } }));
 }
 

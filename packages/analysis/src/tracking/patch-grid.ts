@@ -18,7 +18,7 @@ const ROOM_CELLS = 100;
 export interface PatchGrid {
   shrinkFactor: number;
   cellCount: number;
-  cellAt: (point: Point) => number;
+  cellsInRow: number;
   /** The middle of each cell that should hold a patch. */
   seeds: Point[];
   /** The cells whose patches tell how the camera moves: all over the picture, but off the lifter. */
@@ -29,8 +29,7 @@ export function patchGridOf(picture: Size, { feet, bodyLength }: Platform): Patc
   const shrinkFactor = Math.max(1, Math.round(bodyLength / BODY_PIXELS));
   const cellsAlong = (side: number): number => Math.floor(side / shrinkFactor / CELL_PIXELS);
   const [columns, rows] = [cellsAlong(picture.width), cellsAlong(picture.height)];
-  const cellAt = ({ x, y }: Point): number =>
-    Math.floor(y / CELL_PIXELS) * (columns + 1) + Math.floor(x / CELL_PIXELS);
+  const cellsInRow = columns + 1;
 
   function isIn(area: typeof LIFTER, { x, y }: Point): boolean {
     const sideways = Math.abs(shrinkFactor * x - feet.x) / bodyLength;
@@ -40,11 +39,15 @@ export function patchGridOf(picture: Size, { feet, bodyLength }: Platform): Patc
 
   const spacing = Math.ceil(Math.sqrt((columns * rows + 1) / ROOM_CELLS));
   const room = middlesOf(columns, rows, spacing).filter((point) => !isIn(LIFTER, point));
-  const roomCells = new Set(room.map(cellAt));
+  const roomCells = new Set(room.map((point) => cellAt(cellsInRow, point)));
   const seeds = middlesOf(columns, rows, 1).filter(
-    (point) => isIn(LIFTER_AND_BARBELL, point) || roomCells.has(cellAt(point)),
+    (point) => isIn(LIFTER_AND_BARBELL, point) || roomCells.has(cellAt(cellsInRow, point)),
   );
-  return { shrinkFactor, cellCount: (columns + 1) * (rows + 1), cellAt, seeds, roomCells };
+  return { shrinkFactor, cellCount: cellsInRow * (rows + 1), cellsInRow, seeds, roomCells };
+}
+
+export function cellAt(cellsInRow: number, { x, y }: Point): number {
+  return Math.floor(y / CELL_PIXELS) * cellsInRow + Math.floor(x / CELL_PIXELS);
 }
 
 function middlesOf(columns: number, rows: number, spacing: number): Point[] {

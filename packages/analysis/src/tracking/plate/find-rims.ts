@@ -23,13 +23,18 @@ const MIN_STRENGTH = 0.5;
 export function movingEdges({ map, drift }: Look, others: Look[]): Edge[] {
   const edges: Edge[] = [];
   for (let cell = 0; cell < map.cosines.length; cell++) {
+    const column = cell % map.width;
+    const row = Math.floor(cell / map.width);
+    // Half of the cells vote as well as all, taken as the squares of one colour on a chessboard.
+    if ((column + row) % 2 === 1) continue;
+
     const cos = map.cosines[cell] ?? 0;
     const sin = map.sines[cell] ?? 0;
     const strength = Math.sqrt(cos * cos + sin * sin);
     if (strength < MIN_STRENGTH) continue;
 
-    const x = map.left + ((cell % map.width) + 0.5) * map.cell;
-    const y = map.top + (Math.floor(cell / map.width) + 0.5) * map.cell;
+    const x = map.left + (column + 0.5) * map.cell;
+    const y = map.top + (row + 0.5) * map.cell;
     const staysPut = others.some(({ map: other, drift: then }) => {
       const there = Math.max(0, cellAt(other, x + then.x - drift.x, y + then.y - drift.y));
       const agreement = cos * (other.cosines[there] ?? 0) + sin * (other.sines[there] ?? 0);
