@@ -48,7 +48,7 @@ export function anObservedSet(
       .map((seconds) => ({ seconds, height: -drawn.at(seconds).joints.rightWrist.y }));
     const leaveSeconds = lockoutSeconds + HOLD_SECONDS;
     const rise = { startSeconds, topSeconds: lockoutSeconds, leaveSeconds, climb };
-    const frames = momentsOf(rise, LONG_SET).map(fineFrameAt);
+    const frames = momentsOf(rise, Array(LONG_SET).fill(rise)).map(fineFrameAt);
     return { completed, startSeconds, lockoutSeconds, endSeconds, climb, frames, plate: [] };
   });
   const facing = drawing.facing === 'left' ? -1 : 1;

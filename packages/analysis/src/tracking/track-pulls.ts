@@ -27,7 +27,7 @@ export async function trackPulls(
   onProgress: (share: number) => void,
 ): Promise<PullTracks[]> {
   const footage = { frames, drift: (seconds: number) => driftAt(tracks.motion, seconds) };
-  const set = { facing: facingOf(found), pullCount: found.length };
+  const set = { facing: facingOf(found), rises: found.map(({ rise }) => rise) };
 
   // Plates are followed one pull at a time, since the first one found guides the search for the rest.
   let knownPlate: PlateFrame[] | undefined;

@@ -11,7 +11,9 @@ function aRise({ pullSeconds = 1, holdSeconds = 0.5 }) {
 }
 
 const timesIn = (phase, rise, pullCount = 5) =>
-  momentsOf(rise, pullCount).flatMap((moment) => (moment.phase === phase ? moment.seconds : []));
+  momentsOf(rise, Array(pullCount).fill(rise)).flatMap((moment) =>
+    moment.phase === phase ? moment.seconds : [],
+  );
 
 test('a slow finish gets more frames than a quick one', () => {
   const [quick, slow] = [1, 8].map((pullSeconds) => timesIn('finish', aRise({ pullSeconds })));
@@ -29,4 +31,10 @@ test('only the beginning of a long hold is looked at', () => {
   const rise = aRise({ holdSeconds: 10 });
 
   expect(Math.max(...timesIn('top', rise))).toBeLessThan(rise.topSeconds + 2);
+});
+
+test('a touch-and-go rep has no set-up to look at', () => {
+  const [before, rise] = [{ topSeconds: 1, endSeconds: 1.9 }, aRise({})];
+
+  expect(momentsOf(rise, [before, rise])[0].phase).toBe('lift-off');
 });

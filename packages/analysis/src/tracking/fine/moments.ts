@@ -28,12 +28,15 @@ const SHORT_SET = { maxPulls: 2, framesAPhase: 4 };
 const FRAMES_A_PHASE = 2;
 
 /** The moments of one pull that the checks need. */
-export function momentsOf(rise: Rise, pullsInSet: number): Moment[] {
+export function momentsOf(rise: Rise, set: Rise[]): Moment[] {
   const { startSeconds, topSeconds, leaveSeconds } = rise;
-  const count = pullsInSet <= SHORT_SET.maxPulls ? SHORT_SET.framesAPhase : FRAMES_A_PHASE;
+  const count = set.length <= SHORT_SET.maxPulls ? SHORT_SET.framesAPhase : FRAMES_A_PHASE;
   const atShare = (share: number): number => secondsAt(rise, share);
 
-  const setUp = BEFORE_LIFT_OFF_SECONDS.map((seconds) => startSeconds - seconds);
+  // In a touch-and-go set the rep before is still on its way down.
+  const setUp = BEFORE_LIFT_OFF_SECONDS.map((seconds) => startSeconds - seconds).filter(
+    (seconds) => !set.some((other) => seconds > other.topSeconds && seconds < other.endSeconds),
+  );
   const holdEnd = Math.min(leaveSeconds, topSeconds + HOLD_SECONDS.most);
   const holdStart = Math.min(topSeconds, holdEnd - HOLD_SECONDS.least);
   const finishStart = atShare(FINISH_FROM);

@@ -1,5 +1,6 @@
 import type { Facing, FineFrame, Phase } from '../../observation';
 import type { Models } from '../../pose/models';
+import type { Rise } from '../../reps/rises';
 import { nearest } from '../../series';
 import type { Candidate } from '../candidate';
 import type { Footage } from '../footage';
@@ -15,10 +16,10 @@ export async function trackFine(
   { frames, drift }: Footage,
   models: Models,
   { rise, platform }: Candidate,
-  { facing, pullCount }: { facing: Facing; pullCount: number },
+  { facing, rises }: { facing: Facing; rises: Rise[] },
 ): Promise<FineFrame[]> {
   const kept = (await frames.timesBetween(0, rise.endSeconds)).map((seconds) => ({ seconds }));
-  const moments = momentsOf(rise, pullCount).map(({ phase, seconds }, index) => ({
+  const moments = momentsOf(rise, rises).map(({ phase, seconds }, index) => ({
     phase,
     ...nearest(kept, seconds),
     crop: fineCrop(platform, facing, phase, index),
