@@ -1,4 +1,4 @@
-import { capitalize, clamp, median, medianBy } from 'es-toolkit';
+import { capitalize, clamp, median, medianBy, partition } from 'es-toolkit';
 import { distance, toDegrees } from '../geometry';
 import { isNearlyStanding, type FineFrame, type JointName, type Phase } from '../observation';
 import { USUAL_CAMERA, type Camera } from './camera';
@@ -43,6 +43,7 @@ const MAX_MISFIT_CM = 10;
 
 /** Of 14. A lifter who shows from the hips up gives 8 or more. */
 const MIN_SEEN_JOINTS = 7;
+const PLAIN_VIEW_JOINTS = 10;
 
 /**
  * Finds the one camera and body, and the bend in each frame, that best explain a set's poses.
@@ -50,10 +51,11 @@ const MIN_SEEN_JOINTS = 7;
  */
 export function fitBody(sighted: SightedFrame[]): FittedSet {
   const fit = fitToAll(sighted);
-  const bent = fit.frames.filter(({ frame }) => !isNearlyStanding(frame));
-  const usuallySeen = medianBy(bent, ({ seenJoints }) => seenJoints.length);
+  const [standing, bent] = partition(fit.frames, ({ frame }) => isNearlyStanding(frame));
+  const usuallySeen = usualJointCount(bent);
+  const standsInView = usualJointCount(standing) >= PLAIN_VIEW_JOINTS;
   // Where the plate hides most of the lifter, the few joints that seem to show are not believed.
-  if (usuallySeen < MIN_SEEN_JOINTS) return { ...fit, frames: [] };
+  if (usuallySeen < MIN_SEEN_JOINTS && !standsInView) return { ...fit, frames: [] };
 
   // A frame in which a passer-by took the lifter's place bends the whole fit.
   const spoiled = bent
@@ -61,6 +63,10 @@ export function fitBody(sighted: SightedFrame[]): FittedSet {
     .map(({ frame }) => frame);
   const clear = sighted.filter(({ frame }) => !spoiled.includes(frame));
   return spoiled.length > 0 ? fitToAll(clear) : fit;
+}
+
+function usualJointCount(frames: FittedFrame[]): number {
+  return medianBy(frames, ({ seenJoints }) => seenJoints.length);
 }
 
 function fitToAll(sightedFrames: SightedFrame[]): FittedSet {

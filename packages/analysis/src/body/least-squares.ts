@@ -95,10 +95,10 @@ function step<Shared extends string, Own extends string, Frame>(
   const given = Matrix.columnVector([...sharedStep.getColumn(0).map((change) => -change), 1]);
   return {
     priors,
-    shared: minus(shared, sharedStep.mul(stride)),
+    shared: minus(shared, Matrix.mul(sharedStep, stride)),
     frames: eliminated.map(({ frame, solution }) => ({
       ...frame,
-      own: minus(frame.own, solution.mmul(given).mul(stride)),
+      own: minus(frame.own, Matrix.mul(solution.mmul(given), stride)),
     })),
   };
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { BUILD_NAMES } from '../../../../dev/drawn-lifter';
 import { anObservedSet } from '../../../../test/support/observed-sets';
+import { isNearlyStanding } from '../observation';
 import { measureSet } from './measure-set';
 
 const RUNS = { seed: 1, numRuns: 12 };
@@ -65,6 +66,26 @@ test('left and right, mistaken in one frame, change nothing', () => {
   [pose.leftKnee, pose.rightKnee] = [pose.rightKnee, pose.leftKnee];
 
   expect(setUpOf(measureSet(set)).kneeBend).toBeCloseTo(before.kneeBend);
+});
+
+test('a lone far wrist is not taken for the near one', () => {
+  const set = anObservedSet([{}], { yawDegrees: 15 });
+  const inView = setUpOf(measureSet(set));
+
+  for (const { pose } of set.pulls[0].frames) pose.rightWrist.confidence = 0;
+
+  expect(setUpOf(measureSet(set)).wrist.forward).toBeCloseTo(inView.wrist.forward, -0.5);
+});
+
+test('a lifter who is hard to see while bent is still measured, if they stand in plain view', () => {
+  const set = anObservedSet([{}], { hidden: ['ear', 'elbow', 'wrist', 'knee'] });
+  const [inView] = anObservedSet().pulls;
+
+  set.pulls[0].frames = set.pulls[0].frames.map((frame, index) =>
+    isNearlyStanding(frame) ? inView.frames[index] : frame,
+  );
+
+  expect(measureSet(set).pulls[0].postures).toHaveLength(inView.frames.length);
 });
 
 test('a joint that no body could reach is not seen, however sure the model is', () => {

@@ -1,12 +1,29 @@
+import { sumBy } from 'es-toolkit';
 import type { Point } from '../geometry';
 import { projectionOf, type Camera, type Projection } from './camera';
-import { bodyPointsOf, PARTS, type Bend, type BodyPoints, type Build } from './jointed-body';
+import { bodyPointsOf, type Bend, type BodyPoints, type Build, type Part } from './jointed-body';
 import { deviation, type Values } from './least-squares';
 import type { SightedFrame, Sighting } from './sightings';
 
 /** What is left of a hand-held camera's drift, in units of the frame's `shakeCm`. */
 export const USUAL_SHAKE = { shakeX: { mean: 0, spread: 1 }, shakeY: { mean: 0, spread: 1 } };
 export type Shake = Values<keyof typeof USUAL_SHAKE>;
+
+/** The model often mistakes left for right. An arm swaps as a whole, or a lone wrist could join either one. */
+const SWAPPED_TOGETHER: Part[][] = [
+  ['ankle'],
+  ['knee'],
+  ['hip'],
+  ['shoulder', 'elbow', 'wrist'],
+  ['ear'],
+];
+
+/** Where the fitted body has a left and a right joint, and where the model saw them. */
+interface FittedPair {
+  seen: SightedFrame['pairs'][Part];
+  left: Point;
+  right: Point;
+}
 
 /** How far the model misplaces a joint in plain view. */
 const JOINT_NOISE_CM = 2;
@@ -45,16 +62,17 @@ export function residualsOf(
     residuals.push(across * softened, up * softened);
   }
 
-  for (const part of PARTS) {
-    const { left, right } = sighted.pairs[part];
-    const fittedLeft = project(points[part], -1);
-    const fittedRight = project(points[part], 1);
-    // The model often mistakes left for right.
-    const isSwapped =
-      gap(fittedLeft, right) + gap(fittedRight, left) <
-      gap(fittedLeft, left) + gap(fittedRight, right);
-    compare(isSwapped ? fittedRight : fittedLeft, left);
-    compare(isSwapped ? fittedLeft : fittedRight, right);
+  for (const parts of SWAPPED_TOGETHER) {
+    const pairs = parts.map((part) => ({
+      seen: sighted.pairs[part],
+      left: project(points[part], -1),
+      right: project(points[part], 1),
+    }));
+    const isSwapped = sumBy(pairs, gainFromSwapping) > 0;
+    for (const { seen, left, right } of pairs) {
+      compare(isSwapped ? right : left, seen.left);
+      compare(isSwapped ? left : right, seen.right);
+    }
   }
   compare(project(points.nose, 1), sighted.nose);
   return residuals;
@@ -66,6 +84,12 @@ export function shakenProjection(
   own: Shake,
 ): Projection {
   return projectionOf(camera, { x: own.shakeX * shakeCm, y: own.shakeY * shakeCm });
+}
+
+function gainFromSwapping({ seen, left, right }: FittedPair): number {
+  return (
+    gap(left, seen.left) + gap(right, seen.right) - gap(left, seen.right) - gap(right, seen.left)
+  );
 }
 
 function gap(fitted: Point, { x, y, weight }: Sighting): number {

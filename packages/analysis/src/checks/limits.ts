@@ -8,7 +8,7 @@ export interface CheckLimits {
   signals: Record<string, { typical: number; severityPerUnit: number }>;
   /** What the sum comes to for a sound lift seen side-on. */
   soundSideOn: number;
-  /** What a camera ahead of the lifter adds to that sum, and one behind takes off. */
+  /** How much higher that sum is from ahead of the lifter, and lower from behind. */
   soundAtAngle: number;
 }
 
@@ -52,6 +52,7 @@ export function severityOf(
   limits: CheckLimits,
 ): number {
   const total = sum(termsOf(values, limits.signals));
+  // An angle that flatters sound lifts is not held against them.
   const sound = limits.soundSideOn + Math.max(0, limits.soundAtAngle * angleShareOf(frontness));
   return (total - sound) * surenessOf(check, frontness);
 }
