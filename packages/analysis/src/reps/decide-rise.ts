@@ -57,8 +57,10 @@ export function decideRise(rise: RiseFeatures): Decision {
   const plateReachesHips = isBehindPlate && Math.min(rise.travel, rise.endHeight) > HIGHEST_ROW;
   const handsMayHang = !isLow('handDrop') || (isBehindPlate && stands && !shouldersLag);
   const armsLift = shouldersLag && (!stands || isHalfSeen);
+  // A plate that is near enough to hide the lifter can seem to go any distance.
+  const goesTooFar = isHigh('travel') && isHalfSeen;
   const endsHigh =
-    isLow('forearmDrop') || isHigh('topHandHeight') || isHigh('endHeight') || isHigh('travel');
+    isLow('forearmDrop') || isHigh('topHandHeight') || isHigh('endHeight') || goesTooFar;
 
   if (isLow('travel')) return noLift('it hardly rose');
   if (isLow('topConfidence')) return noLift('no one is seen');

@@ -1,5 +1,4 @@
 import { maxBy, medianBy } from 'es-toolkit';
-import { HALF_SEEN_CONFIDENCE } from '../skeleton';
 import { noLift, otherLift, type Decision } from './decide-rise';
 import type { RiseFeatures } from './features';
 import type { Movement } from './movement';
@@ -23,14 +22,20 @@ const SET_RULES: SetRule[] = [
 /** A loaded barbell gives 10 to 90 patches. Shadows and clothes give up to about 5. */
 const PLAIN_LOAD_PATCHES = 7;
 
-/** Reps of one set carry the same bar. A rise with under this share of the most was made without. */
+/** Reps of one set carry the same bar, so each shows at least this share of the plainest one's load. */
 const SAME_LOAD_SHARE = 0.3;
+
+/** A lifter alone moves fewer patches than with the bar. This many times more is a camera come nearer. */
+const CLOSE_UP_BULK = 1.25;
 
 /** A squat or a row moves about as many patches as a deadlift. A cheer moves under this share. */
 const SAME_BULK_SHARE = 0.5;
 
 /** In body lengths: about 7 cm. Reps of one set seldom differ by as much. */
 const SAME_HEIGHT = 0.05;
+
+/** In body lengths: the three shortfalls of a stall, added up. A real rep's seldom pass 0.15. */
+const STALL_SHORTFALL = 0.17;
 
 export function isPull({ outcome }: Decision): boolean {
   return outcome === 'rep' || outcome === 'missed';
@@ -45,13 +50,17 @@ export function decideSet(alone: DecidedRise[]): DecidedRise[] {
   return rises;
 }
 
-/** A clean starts as a pull, but at once comes a squat in which the bar and the whole body rise. */
+/** A clean starts as a pull, but at once comes a squat in which the whole body takes the bar higher. */
 function caught(own: DecidedRise, all: DecidedRise[]): Decision | null {
   const next = all[all.indexOf(own) + 1];
   if (!isPull(own) || next?.outcome !== 'other lift') return null;
   const { startSeconds, topSeconds } = own.rise;
   const isAtOnce = next.rise.startSeconds - topSeconds < 2 * (topSeconds - startSeconds);
-  const isCaught = isAtOnce && next.features.risingPatchCount >= own.features.risingPatchCount;
+  const { risingPatchCount, endHeight } = next.features;
+  const isCaught =
+    isAtOnce &&
+    risingPatchCount >= own.features.risingPatchCount &&
+    endHeight > own.features.endHeight;
   return isCaught ? otherLift('it was caught on the shoulders') : null;
 }
 
@@ -107,13 +116,13 @@ function shortOfTheOthers(own: DecidedRise, all: DecidedRise[]): Decision | null
   if (own.outcome !== 'rep' || !own.rise.comesDown) return null;
   const reps = all.filter((other) => other !== own && other.outcome === 'rep');
   // All are in body lengths at the time, or a camera that comes nearer would fail the first rep.
-  const isShortIn = (heightOf: (rise: DecidedRise) => number): boolean =>
-    heightOf(own) < medianBy(reps, heightOf) - SAME_HEIGHT;
-  const areHandsGuessed = own.features.topConfidence < HALF_SEEN_CONFIDENCE;
+  const shortfallIn = (heightOf: (rise: DecidedRise) => number): number =>
+    medianBy(reps, heightOf) - heightOf(own);
+  // A pull that only began higher is short in travel too. Where it ended is noisy, so two measures tell.
+  const endsLower = shortfallIn(({ features }) => features.endHeight) + shortfallIn(handHeightOf);
+  const travelsLess = shortfallIn(({ features }) => features.travel);
   const isShort =
-    isShortIn(({ features }) => features.travel) &&
-    isShortIn(({ features }) => features.endHeight) &&
-    (areHandsGuessed || isShortIn(handHeightOf));
+    Math.min(travelsLess, endsLower) > SAME_HEIGHT && travelsLess + endsLower > STALL_SHORTFALL;
   return isShort ? { outcome: 'missed', reason: 'it ended lower than the other reps' } : null;
 }
 
@@ -126,10 +135,10 @@ function withTheBar(all: DecidedRise[]): DecidedRise[] {
   const lifts = all.filter(({ outcome }) => outcome !== 'no lift').map(({ features }) => features);
   const plainest = maxBy(lifts, ({ loadPatchCount }) => loadPatchCount);
   if (!plainest || plainest.loadPatchCount < PLAIN_LOAD_PATCHES) return [];
-  // The plates can leave the picture, but a lifter alone never moves more than they did with the bar.
+  // In a close-up the plates are out of the picture.
   return all.filter(
     ({ features }) =>
       features.loadPatchCount >= SAME_LOAD_SHARE * plainest.loadPatchCount ||
-      features.risingPatchCount > plainest.risingPatchCount,
+      features.risingPatchCount >= CLOSE_UP_BULK * plainest.risingPatchCount,
   );
 }

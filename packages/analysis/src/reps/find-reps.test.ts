@@ -80,7 +80,7 @@ describe('reps', () => {
       ...trail,
       firstFrame: 60,
     }));
-    const trails = [...firstRep, ...repeated(3, ...bodyInSecond)];
+    const trails = [...firstRep, ...repeated(4, ...bodyInSecond)];
 
     expect(findPulls({ ...tracks, motion: { ...tracks.motion, trails } })).toHaveLength(2);
   });
@@ -209,7 +209,7 @@ describe('other exercises have no pull', () => {
     expect(decideRise({ ...features, handDrop: -0.3 }).outcome).toBe('other lift');
   });
 
-  test('anything that rises by a whole body length', () => {
+  test('a rise of a whole body length by someone in view', () => {
     const [{ features }] = pullsOf(REP);
 
     expect(decideRise({ ...features, travel: 1 }).outcome).toBe('other lift');
