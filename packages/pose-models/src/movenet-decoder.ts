@@ -69,6 +69,7 @@ export function writeMoveNetDecoder({
   const centre = bestCells(rowsOf(NODES.centres), middle);
   const heatmaps = rowsOf(NODES.heatmaps);
   const cells = bestCells(heatmaps, stepFrom(centre, CENTRE_TO_JOINT));
+  // Every cell answers for every joint, and each joint takes the answer of its own cell.
   const ownRows = onnx.integers(
     Array.from({ length: JOINTS }, (_, joint) => joint * JOINTS + joint),
   );

@@ -139,7 +139,7 @@ function align(before: Picture, after: Picture, at: Point, guess: Point): Match 
   return { x, y, mismatch };
 }
 
-/** Fills `moved` with the patch that has this corner, and gives its sum. It stops at the picture's edge. */
+/** Fills `moved` with the patch that has this corner, kept inside the picture, and gives its sum. */
 function sample({ width, height, pixels }: Picture, x: number, y: number): number {
   const left = within(Math.floor(x), 0, width - SIDE - 1);
   const top = within(Math.floor(y), 0, height - SIDE - 1);

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type { Size } from '../geometry';
 import type { Crop } from '../pose/crop';
 import type { Models } from '../pose/models';
@@ -19,6 +20,9 @@ const MIN_SAMPLES = 8;
 const INPUT_PIXELS = 200 * 200;
 const STRIDE = 32;
 
+/** Only a sliver of a picture is longer. */
+const MAX_STRIDES = 16;
+
 export function surveyMoments(durationSeconds: number): number[] {
   const count = Math.max(MIN_SAMPLES, Math.round(durationSeconds / SECONDS_APART));
   return evenlySpaced(0, durationSeconds, count);
@@ -35,7 +39,7 @@ export function survey(frames: FrameStore, models: Models, moments: number[]): P
 export function wholePicture(picture: Size): Crop {
   const zoom = Math.sqrt(INPUT_PIXELS / (picture.width * picture.height));
   const toInput = (side: number): number =>
-    STRIDE * Math.max(1, Math.round((side * zoom) / STRIDE));
+    STRIDE * clamp(Math.round((side * zoom) / STRIDE), 1, MAX_STRIDES);
   const [width, height] = [toInput(picture.width), toInput(picture.height)];
   const centre = { x: picture.width / 2, y: picture.height / 2 };
   const scale = Math.max(picture.width / width, picture.height / height);

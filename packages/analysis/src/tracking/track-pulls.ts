@@ -32,10 +32,11 @@ export async function trackPulls(
   // Plates are followed one pull at a time, since the first one found guides the search for the rest.
   let knownPlate: PlateFrame[] | undefined;
   const plateOf = limitAsync(async (candidate: Candidate, index: number) => {
-    if (!knownPlate && index >= PULLS_TO_FIND_A_PLATE) return [];
-    const plate = await trackPlate(footage, candidate, knownPlate);
+    const isWorthSearching = knownPlate !== undefined || index < PULLS_TO_FIND_A_PLATE;
+    const plate = isWorthSearching ? await trackPlate(footage, candidate, knownPlate) : [];
     if (plate.length > 0) knownPlate ??= plate;
-    return plate;
+    const plateCover = plate.length > 0 ? 1 : await measurePlateCover(footage, candidate);
+    return { plate, plateCover };
   }, 1);
   const fineFramesOf = limitAsync(
     (candidate: Candidate) => trackFine(footage, models, candidate, set),
@@ -47,8 +48,7 @@ export async function trackPulls(
   return Promise.all(
     found.map(async (pull, index) => {
       const candidate = candidateOf(pull, tracks);
-      const plate = await plateOf(candidate, index);
-      const plateCover = plate.length > 0 ? 1 : await measurePlateCover(footage, candidate);
+      const { plate, plateCover } = await plateOf(candidate, index);
       const rise = timePull(pull.rise, plate);
       const fine = await fineFramesOf({ ...candidate, rise });
       onProgress(++tracked / found.length);

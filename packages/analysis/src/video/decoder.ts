@@ -19,7 +19,7 @@ const KEPT_PIXELS = 768 * 432;
 /** From this size up, shrinking a frame smooths its blocks' edges, so the decoder need not. */
 const PIXELS_TO_SPARE = 2 * KEPT_PIXELS;
 
-/** Six keep two cores busy, and each further one holds more 4K frames in memory. On one core they only cost. */
+/** Six keep two cores busy. Each further one holds more 4K frames in memory. */
 const DECODING_THREADS = availableParallelism() > 1 ? '6' : '1';
 
 export interface Decoder {

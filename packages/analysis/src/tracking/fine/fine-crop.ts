@@ -6,7 +6,7 @@ import type { Platform } from '../../reps/platform';
 const BENT = { width: 160, height: 192, ahead: 0.06, above: 0.47 };
 const STANDING = { width: 128, height: 256, ahead: 0.04, above: 0.6 };
 
-/** The larger the lifter is in the input, the surer the model is. This leaves a hand's margin. */
+/** The larger the lifter is in the input, the surer the model is. At this size a lifter just fits. */
 const PIXELS_A_BODY_LENGTH = 158;
 
 /** The most that a crop is moved, in body lengths, and the most that it is resized, as a share. */

@@ -9,7 +9,7 @@ export type Trial = { look: Look; rim: Rim; fit: number }[];
 const LIP = 1.08;
 const SIZES = range(1, 14).map((size) => LIP * 1.06 ** size);
 
-/** In radii: how much taller an outline gets where only its top or its bottom moves out to the rim. */
+/** In radii: how much an outline's half-height grows where only its top or its bottom moves out to the rim. */
 const STRETCHES = [0.05, 0.09];
 const LEAST_STRETCH = 0.04;
 

@@ -41,10 +41,9 @@ export async function measurePlateCover(
   { rise, skeletons, platform }: Candidate,
 ): Promise<number> {
   const top = await frames.frameAt(rise.topSeconds);
+  const areFeetInPicture = platform.feet.y + FLESH * platform.bodyLength < top.height;
   const covers = nearestTo(skeletons, secondsAt(rise, LOW_SHARE), LOOKS).map(async (skeleton) => {
-    const { ankle } = skeleton;
-    const areFeetInPicture = ankle.y + FLESH * platform.bodyLength < top.height;
-    if (areFeetInPicture && ankle.confidence < FEET_IN_VIEW) return 1;
+    if (areFeetInPicture && skeleton.ankle.confidence < FEET_IN_VIEW) return 1;
     const low = await frames.frameAt(skeleton.seconds);
     const [from, to] = [drift(low.seconds), drift(top.seconds)];
     const slide = { x: to.x - from.x, y: to.y - from.y };
