@@ -34,8 +34,8 @@ const SAME_BULK_SHARE = 0.5;
 /** In body lengths: about 7 cm. Reps of one set seldom differ by as much. */
 const SAME_HEIGHT = 0.05;
 
-/** In body lengths: the three shortfalls of a stall, added up. A real rep's seldom pass 0.15. */
-const STALL_SHORTFALL = 0.17;
+/** In body lengths: how much less far a stall's bar goes than the set's, and how much lower its shoulders end. */
+const STALL = { travel: 0.085, shoulders: 0.03 };
 
 export function isPull({ outcome }: Decision): boolean {
   return outcome === 'rep' || outcome === 'missed';
@@ -111,23 +111,20 @@ function partOfAPull(own: DecidedRise, all: DecidedRise[]): Decision | null {
   return own.outcome === 'rep' && isShort ? noLift('it was under half a rep') : null;
 }
 
-/** A stall high on the thighs looks upright, but the bar and the hands end lower. */
+/** A stall high on the thighs looks upright, but the bar and the shoulders end lower. */
 function shortOfTheOthers(own: DecidedRise, all: DecidedRise[]): Decision | null {
   if (own.outcome !== 'rep' || !own.rise.comesDown) return null;
   const reps = all.filter((other) => other !== own && other.outcome === 'rep');
-  // All are in body lengths at the time, or a camera that comes nearer would fail the first rep.
-  const shortfallIn = (heightOf: (rise: DecidedRise) => number): number =>
-    medianBy(reps, heightOf) - heightOf(own);
-  // A pull that only began higher is short in travel too. Where it ended is noisy, so two measures tell.
-  const endsLower = shortfallIn(({ features }) => features.endHeight) + shortfallIn(handHeightOf);
-  const travelsLess = shortfallIn(({ features }) => features.travel);
-  const isShort =
-    Math.min(travelsLess, endsLower) > SAME_HEIGHT && travelsLess + endsLower > STALL_SHORTFALL;
+  const travelsLess = medianBy(reps, ({ features }) => features.travel) - own.features.travel;
+  // A pull that only began higher is short in travel too, but ends as tall as the others.
+  const endsLower =
+    (shoulderLevelOf(own) - medianBy(reps, shoulderLevelOf)) / own.platform.bodyLength;
+  const isShort = travelsLess > STALL.travel && endsLower > STALL.shoulders;
   return isShort ? { outcome: 'missed', reason: 'it ended lower than the other reps' } : null;
 }
 
-function handHeightOf({ top, platform }: DecidedRise): number {
-  return medianBy(top, ({ wrist }) => platform.feet.y - wrist.y) / platform.bodyLength;
+function shoulderLevelOf({ top }: DecidedRise): number {
+  return medianBy(top, ({ shoulder }) => shoulder.y);
 }
 
 /** The rises in which the set's load went up. None where no lift shows a load. */

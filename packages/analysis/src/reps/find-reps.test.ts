@@ -161,15 +161,10 @@ describe('what is no rep', () => {
     expect(outcomesOf([...REP, THIGH, THIGH, FLOOR])).toEqual(['rep', 'missed']);
   });
 
-  test('a stall on the thighs is missed by the bar alone, where the hands are only guessed at', () => {
-    const tracks = tracksThrough([...REP, THIGH, THIGH, FLOOR]);
-    const guesses = tracksThrough([...REP, LOCKOUT, LOCKOUT, FLOOR]).coarsePoses;
-    const coarsePoses = guesses.map(({ seconds, pose }) => ({
-      seconds,
-      pose: seconds < 3 ? pose : mapValues(pose, (joint) => ({ ...joint, confidence: 0.25 })),
-    }));
+  test('a stall on the thighs is missed, though its hidden hands are guessed too high', () => {
+    const stalled = { ...THIGH, wrist: LOCKOUT.wrist };
 
-    expect(findPulls({ ...tracks, coarsePoses })[1].outcome).toBe('missed');
+    expect(outcomesOf([...REP, stalled, stalled, FLOOR])).toEqual(['rep', 'missed']);
   });
 
   test('the last of a pull that was under way as the clip began', () => {
