@@ -1,6 +1,6 @@
 import type { Models } from '../pose/models';
 import { findPlatform, isSamePlatform, type Platform } from '../reps/platform';
-import { skeletonOf, type Skeleton } from '../skeleton';
+import { HALF_SEEN_CONFIDENCE, isUpright, skeletonOf, type Skeleton } from '../skeleton';
 import type { SparseTracks } from '../tracks';
 import type { FrameStore } from '../video/frame-store';
 import { followPlatform } from './follow';
@@ -32,7 +32,7 @@ export async function findLifter(
   const moments = surveyMoments(frames.durationSeconds);
   const openingMoments = moments.filter((seconds) => seconds <= OPENING_SECONDS);
   const samples = await survey(frames, models, openingMoments);
-  await followFrom(samples);
+  if (samples.some(isAtTheBar)) await followFrom(samples);
 
   samples.push(...(await survey(frames, models, moments.slice(openingMoments.length))));
   await followFrom(samples);
@@ -40,4 +40,9 @@ export async function findLifter(
   // A distant lifter is only a few pixels tall in the survey, and is measured better in the crop.
   await followFrom(tracks.coarsePoses.map(skeletonOf));
   return { samples, tracks };
+}
+
+/** Someone who is still walking up does not show where the platform is. */
+function isAtTheBar(sighting: Skeleton): boolean {
+  return sighting.confidence >= HALF_SEEN_CONFIDENCE && !isUpright(sighting);
 }
