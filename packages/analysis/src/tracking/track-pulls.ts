@@ -18,6 +18,9 @@ const PULLS_AT_ONCE = 2;
 /** A plate that this many pulls have not shown is edge-on or not there, and each search is costly. */
 const PULLS_TO_FIND_A_PLATE = 3;
 
+/** The lifter stands this soon after the rise arrives. A plate can creep on through most of a brief hold. */
+const STRAIGHTENING_SECONDS = 0.2;
+
 /** The close pass: the plate and the fine poses of each rep and missed attempt. */
 export async function trackPulls(
   frames: FrameStore,
@@ -50,7 +53,14 @@ export async function trackPulls(
       const candidate = candidateOf(pull, tracks);
       const { plate, plateCover } = await plateOf(candidate, index);
       const rise = timePull(pull.rise, plate);
-      const fine = await fineFramesOf({ ...candidate, rise });
+      const standingSeconds = Math.min(
+        rise.topSeconds,
+        pull.rise.topSeconds + STRAIGHTENING_SECONDS,
+      );
+      const fine = await fineFramesOf({
+        ...candidate,
+        rise: { ...rise, topSeconds: standingSeconds },
+      });
       onProgress(++tracked / found.length);
       const { startSeconds, topSeconds } = rise;
       return { startSeconds, topSeconds, plate, plateCover, frames: fine };
