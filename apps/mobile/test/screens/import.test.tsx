@@ -36,6 +36,12 @@ async function preview(file = HISTORY) {
   return { lifter, device };
 }
 
+/** Waits for the Log too. The router would carry a move that is still queued into the next test's app. */
+async function confirm(button: string) {
+  await press(button);
+  await screen.findByRole('button', { name: 'New set' });
+}
+
 describe('the preview', () => {
   test('sums up the sets', async () => {
     await preview();
@@ -66,7 +72,7 @@ describe('the preview', () => {
     await press(/Pick another exercise/);
     await press(/Big pulls/);
     await press('Deficit', 'radio');
-    await press('Import 2 sets');
+    await confirm('Import 2 sets');
 
     await expectOnServer(lifter, [{ variant: 'deficit' }, { variant: 'conventional' }]);
   });
@@ -98,7 +104,7 @@ describe('a file with no unit', () => {
     const { lifter } = await preview(file);
 
     await press('Pounds');
-    await press('Import 1 set');
+    await confirm('Import 1 set');
 
     await expectOnServer(lifter, [{ weightKg: toKg(315, 'lb') }]);
   });
@@ -125,7 +131,7 @@ describe('import', () => {
   test('no imported record is celebrated', async () => {
     const { device } = await preview();
 
-    await press('Import 4 sets');
+    await confirm('Import 4 sets');
 
     await screen.findByText('4 sets imported');
     expect(device.celebrate).not.toHaveBeenCalled();
@@ -219,7 +225,7 @@ describe('import', () => {
     await screen.findByText(/Trying again adds no set twice/);
 
     device.network.goOnline();
-    await press('Import 4 sets');
+    await confirm('Import 4 sets');
 
     await screen.findByText('4 sets imported');
     expect(await lifter.readLog()).toHaveLength(4);
