@@ -9,7 +9,7 @@ import { expectedMoveOf, type ExpectedMove } from './expected-move';
 import { findAgain, sightingOf } from './find-again';
 import { findRims, movingEdges, plateMerit, type Look } from './find-rims';
 import { outerRim, type Trial } from './outer-rim';
-import type { Rim } from './rim';
+import { MIN_FIT, type Rim } from './rim';
 import { searchesFor, type Search } from './searches';
 
 /** Shares of the rise. A rim is looked for halfway up, then followed each way as a test. */
@@ -28,8 +28,6 @@ const MAX_TRAVEL = 0.6;
 /** In body lengths. The hips are round and rise too, but a plate in front of them is larger. */
 const HIPS_RADIUS = 0.16;
 
-/** Clutter that happens to look round in one frame averages under this. */
-export const MIN_FIT = 0.36;
 /** Of the rise's own pace. The far plate moves less than the near one. */
 const MIN_PACE = 0.4;
 

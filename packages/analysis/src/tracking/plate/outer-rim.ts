@@ -1,6 +1,6 @@
 import { maxBy, meanBy, range } from 'es-toolkit';
 import type { Look } from './find-rims';
-import { enlarged, moved, nudged, rimFit, type Merit, type Rim } from './rim';
+import { enlarged, MIN_FIT, moved, nudged, rimFit, type Merit, type Rim } from './rim';
 
 /** A rim, followed through several frames. */
 export type Trial = { look: Look; rim: Rim; fit: number }[];
@@ -39,7 +39,8 @@ export function outerRim(ring: Rim, trial: Trial): Rim {
 
   const enlargements = SIZES.map((size) => enlarged(ring, size));
   const around = plainestOf(enlargements, surrounds);
-  if (fitOf(around) >= MIN_FIT_SHARE.around * meanBy(trial, ({ fit }) => fit)) return around;
+  const ringFit = meanBy(trial, ({ fit }) => fit);
+  if (fitOf(around) >= Math.max(MIN_FIT, MIN_FIT_SHARE.around * ringFit)) return around;
 
   const stretched = plainestOf(stretchesOf(ring), isTaller);
   const ringAtItsBest = plainestOf([ring], (rim) => !isTaller(rim, ring));

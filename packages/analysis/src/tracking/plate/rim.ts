@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 import type { Point } from '../../geometry';
 import { cellAt, type EdgeMap } from './edge-map';
 
@@ -18,17 +18,23 @@ const ANGLES = range(SAMPLES).map((sample) => (2 * Math.PI * sample) / SAMPLES);
 const COSINES = Float64Array.from(ANGLES, Math.cos);
 const SINES = Float64Array.from(ANGLES, Math.sin);
 
+/** A plate narrower than this share of its height shows its thickness, as a flat top and bottom. */
+const EDGE_ON = 0.55;
+
 /** How well edges run along a rim: near 1 where they do all the way round, and 0 on clutter. */
 export function rimFit(map: EdgeMap, { x, y, halfWidth, halfHeight, tilt }: Rim): number {
+  const flat = clamp(EDGE_ON * halfHeight - halfWidth, 0, halfWidth / 2);
+  const curved = halfWidth - flat;
   let total = 0;
   for (let sample = 0; sample < SAMPLES; sample++) {
     const cos = COSINES[sample] ?? 0;
     const sin = SINES[sample] ?? 0;
-    const cell = cellAt(map, x + halfWidth * cos, y + halfHeight * sin + tilt * cos);
+    const right = curved * cos + (cos < 0 ? -flat : flat);
+    const cell = cellAt(map, x + right, y + halfHeight * sin + tilt * cos);
     if (cell < 0) continue;
 
     const outX = halfHeight * cos - tilt * sin;
-    const outY = halfWidth * sin;
+    const outY = curved * sin;
     const agreement =
       (map.cosines[cell] ?? 0) * (outX * outX - outY * outY) +
       (map.sines[cell] ?? 0) * 2 * outX * outY;
@@ -36,6 +42,9 @@ export function rimFit(map: EdgeMap, { x, y, halfWidth, halfHeight, tilt }: Rim)
   }
   return total / SAMPLES;
 }
+
+/** Clutter that happens to look round in one frame averages under this. */
+export const MIN_FIT = 0.36;
 
 export type Merit = (rim: Rim) => number;
 

@@ -33,6 +33,7 @@ const OUTLINES = [
   ...[0.9, 0.75, 0.6, 0.45].flatMap((roundness) =>
     [-0.15, 0, 0.15].map((tilt) => ({ roundness, tilt })),
   ),
+  { roundness: 0.35, tilt: 0 },
 ];
 /** A plate that covers the body is within about 30° of side-on, so it is wider than this. */
 const NARROW = 0.82;

@@ -89,6 +89,26 @@ test('an outline that runs along the rim below and the lip above is moved out to
   expect(rim.halfHeight).toEqual(near(32));
 });
 
+test('an edge-on plate is as tall as its flat top and bottom are apart', async () => {
+  const slices = range(55, 66).map((x) => ({ x, halfWidth: 7 }));
+
+  const { halfHeight } = await plateAmong(...slices);
+
+  expect(halfHeight).toBeCloseTo(32, -0.3);
+});
+
+test('an arc of clutter around a faint plate is not taken for its rim', () => {
+  const ring = { ...PLATE, y: 150, tilt: 0 };
+  const clutter = { ...ring, halfWidth: 48, halfHeight: 48, brightness: 200 };
+  const wall = { ...ring, y: 172, halfWidth: 120, halfHeight: 50, brightness: 128 };
+  const frame = frameOf([clutter, wall, ring], climb[0]);
+  const map = edgeMapOf(frame, { ...ring, reachX: 80, reachY: 80 }, 1);
+
+  const rim = outerRim(ring, [{ look: { map }, rim: ring, fit: 0.37 }]);
+
+  expect(rim.halfHeight).toEqual(near(32));
+});
+
 test('a larger plate on a rack is passed over', async () => {
   const racked = { x: 250, y: 200, halfWidth: 45, halfHeight: 45, rises: false };
 

@@ -6,7 +6,8 @@ import type { Footage } from '../footage';
 import { edgeMapOf, widened } from './edge-map';
 import { expectedMoveOf } from './expected-move';
 import { areaAhead, findAgain, sightingOf, type Sighting } from './find-again';
-import { findPlate, MIN_FIT, type FoundPlate } from './find-plate';
+import { findPlate, type FoundPlate } from './find-plate';
+import { MIN_FIT } from './rim';
 
 /** Enough to take in the bar at rest before the pull. */
 const RUN_UP_SECONDS = 0.6;
