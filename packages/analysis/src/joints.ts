@@ -5,10 +5,10 @@ import type { Joint, Pose } from './observation';
 export type PairedJoint = 'Ear' | 'Shoulder' | 'Elbow' | 'Wrist' | 'Hip' | 'Knee' | 'Ankle';
 
 /** MoveNet's usual cut-off: below it, a position is more guess than sighting. */
-const MIN_CONFIDENCE = 0.3;
+export const SEEN_CONFIDENCE = 0.3;
 
 export function isSeen(joint: Joint): boolean {
-  return joint.confidence >= MIN_CONFIDENCE;
+  return joint.confidence >= SEEN_CONFIDENCE;
 }
 
 /** The left and right joint as one, nearer to whichever is seen better. */

@@ -1,3 +1,4 @@
+import { SEEN_CONFIDENCE } from '../joints';
 import { CLEAR_CONFIDENCE, HALF_SEEN_CONFIDENCE } from '../skeleton';
 import type { RiseFeatures } from './features';
 
@@ -32,6 +33,12 @@ export const HIGHEST = {
 /** A plate that is near enough to hide the lifter gives about 20 or more, and a squat's seldom 10. */
 const HIDING_PLATE_PATCHES = 16;
 
+/** A barbell gives this many patches from below the knee, and a squatter's own hips give fewer. */
+const BARBELL_PATCHES = 20;
+
+/** What rises lowest in a squat ends at 0.7 or more. */
+const HIP_HEIGHT = 0.6;
+
 /** Hidden hands are guessed to be level with the shoulders, but not this far above them. */
 const RAISED_HAND_DROP = -0.15;
 
@@ -61,18 +68,29 @@ export function decideRise(rise: RiseFeatures): Decision {
   const goesTooFar = isHigh('travel') && isHalfSeen;
   const endsHigh =
     isLow('forearmDrop') || isHigh('topHandHeight') || isHigh('endHeight') || goesTooFar;
+  const pullsWithBodyHidden = plateReachesHips && !endsHigh && !isHalfSeen;
+  const pullsWithHandsHidden = barShowsHands(rise) && stands && !shouldersLag;
 
   if (isLow('travel')) return noLift('it hardly rose');
   if (isLow('topConfidence')) return noLift('no one is seen');
   if (isHigh('feetRise')) return noLift('the feet left their place');
   if (isLow('handRise')) return noLift('the hands did not go with it');
-  if (plateReachesHips && !endsHigh && !isHalfSeen)
+  if (pullsWithBodyHidden || pullsWithHandsHidden)
     return { outcome: 'rep', reason: 'a plate rose to the hips' };
   if (!handsMayHang) return otherLift('the hands did not hang');
   if (endsHigh) return otherLift('it ended at the shoulders');
   if (armsLift) return otherLift('the arms did the lifting');
   if (!stands) return { outcome: 'missed', reason: 'the lifter never stood' };
   return { outcome: 'rep', reason: 'pulled to standing' };
+}
+
+/** From behind, the body hides the hands, which are then guessed to be at the chest. */
+function barShowsHands(rise: RiseFeatures): boolean {
+  const areOnlyHandsHidden =
+    rise.climbConfidence >= CLEAR_CONFIDENCE && rise.handConfidence < SEEN_CONFIDENCE;
+  return (
+    areOnlyHandsHidden && rise.loadPatchCount >= BARBELL_PATCHES && rise.endHeight < HIP_HEIGHT
+  );
 }
 
 export function noLift(reason: string): Decision {

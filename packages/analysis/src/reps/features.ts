@@ -26,6 +26,8 @@ interface BodyFeatures {
   /** How well the body is seen on the way up and at the top, from 0 to 1. */
   climbConfidence: number;
   topConfidence: number;
+  /** The same for the hands alone, on the way up. */
+  handConfidence: number;
   /** Shoulders below the picture's upper edge, at the top. */
   headroom: number;
   /** Hands below the shoulders on the way up. */
@@ -97,6 +99,7 @@ function bodyFeatures({ rise, platform, bottom, climb, top, pictureTop }: Moveme
   return {
     climbConfidence: medianBy(climb, ({ confidence }) => confidence),
     topConfidence: medianBy(top, ({ confidence }) => confidence),
+    handConfidence: medianBy(climb, ({ wrist }) => wrist.confidence),
     headroom: typical(top, ({ shoulder }) => shoulder.y - pictureTop),
     handDrop: typical(climb, ({ shoulder, wrist }) => wrist.y - shoulder.y),
     trunkDegrees: Math.min(...top.map(({ shoulder, hip }) => tilt(shoulder, hip))),

@@ -19,6 +19,7 @@ import { decideRise } from './decide-rise';
 import { decideRises, facingOf, findPulls } from './find-reps';
 
 const REP = [FLOOR, LOCKOUT, LOCKOUT, FLOOR];
+const FROM_BEHIND = { handConfidence: 0.2, handDrop: 0.13, forearmDrop: 0.1, loadPatchCount: 30 };
 
 const pullsOf = (positions, options) => findPulls(tracksThrough(positions, options));
 const outcomesOf = (positions, options) => pullsOf(positions, options).map((pull) => pull.outcome);
@@ -47,6 +48,12 @@ describe('reps', () => {
     const set = [EMPTY_HANDED, EMPTY_HANDED, ...repeated(2, ...REP)];
 
     expect(outcomesOf(set, { isHidden: (seconds) => seconds > 1.5 })).toEqual(['rep', 'rep']);
+  });
+
+  test('a rep counts from behind, where the hidden hands are guessed to be at the chest', () => {
+    const [{ features }] = pullsOf(REP);
+
+    expect(decideRise({ ...features, ...FROM_BEHIND }).outcome).toBe('rep');
   });
 
   test("a rep whose poses are a passer-by's counts, since the bar moved as in the others", () => {
@@ -202,6 +209,12 @@ describe('other exercises have no pull', () => {
     });
 
     expect(decideRise({ ...features, handDrop: -0.3 }).outcome).toBe('other lift');
+  });
+
+  test('a squat from behind, though its hips move as many low patches as a barbell', () => {
+    const [{ features }] = decideRises(tracksThrough([RACKED, SQUATTING, RACKED, RACKED]));
+
+    expect(decideRise({ ...features, ...FROM_BEHIND }).outcome).toBe('other lift');
   });
 
   test('a rise of a whole body length by someone in view', () => {
