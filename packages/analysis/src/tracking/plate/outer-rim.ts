@@ -1,5 +1,5 @@
 import { maxBy, meanBy, range } from 'es-toolkit';
-import type { Look } from './find-rims';
+import { plateMerit, type Look } from './find-rims';
 import { enlarged, MIN_FIT, moved, nudged, rimFit, type Merit, type Rim } from './rim';
 
 /** A rim, followed through several frames. */
@@ -16,11 +16,11 @@ const LEAST_STRETCH = 0.04;
 /** In radii. A small plate in front is off the large one's centre, as seen from an angle. */
 const NUDGES = [0.06, 0.03, 0.015];
 
-/**
- * The rim meets the room, so it is allowed to be fainter than the ring. A stretched outline shares
- * half of the ring's edges, so it must fit nearly as well.
- */
-const MIN_FIT_SHARE = { around: 0.65, stretched: 0.95 };
+/** Of the ring's merit. The rim meets the room, so it is allowed to be fainter than the ring. */
+const AROUND_SHARE = 0.55;
+
+/** Of the ring's fit. A stretched outline shares half of its edges, so it must fit nearly as well. */
+const STRETCHED_SHARE = 0.95;
 
 /** A painted ring, a small plate or the plate's own lip can be plainer than the rim around it. */
 export function outerRim(ring: Rim, trial: Trial): Rim {
@@ -40,11 +40,12 @@ export function outerRim(ring: Rim, trial: Trial): Rim {
   const enlargements = SIZES.map((size) => enlarged(ring, size));
   const around = plainestOf(enlargements, surrounds);
   const ringFit = meanBy(trial, ({ fit }) => fit);
-  if (fitOf(around) >= Math.max(MIN_FIT, MIN_FIT_SHARE.around * ringFit)) return around;
+  const leastMerit = Math.max(plateMerit(MIN_FIT, ring), AROUND_SHARE * plateMerit(ringFit, ring));
+  if (plateMerit(fitOf(around), around) >= leastMerit) return around;
 
   const stretched = plainestOf(stretchesOf(ring), isTaller);
   const ringAtItsBest = plainestOf([ring], (rim) => !isTaller(rim, ring));
-  return fitOf(stretched) >= MIN_FIT_SHARE.stretched * fitOf(ringAtItsBest) ? stretched : ring;
+  return fitOf(stretched) >= STRETCHED_SHARE * fitOf(ringAtItsBest) ? stretched : ring;
 }
 
 function surrounds(outer: Rim, ring: Rim): boolean {

@@ -97,16 +97,28 @@ test('an edge-on plate is as tall as its flat top and bottom are apart', async (
   expect(halfHeight).toBeCloseTo(32, -0.3);
 });
 
-test('an arc of clutter around a faint plate is not taken for its rim', () => {
+/** The rim that is chosen around a ring of radius 32, where only the top of a larger circle shows. */
+function rimUnderArc(radius, ringFit) {
   const ring = { ...PLATE, y: 150, tilt: 0 };
-  const clutter = { ...ring, halfWidth: 48, halfHeight: 48, brightness: 200 };
-  const wall = { ...ring, y: 172, halfWidth: 120, halfHeight: 50, brightness: 128 };
-  const frame = frameOf([clutter, wall, ring], climb[0]);
-  const map = edgeMapOf(frame, { ...ring, reachX: 80, reachY: 80 }, 1);
+  const circle = { ...ring, halfWidth: radius, halfHeight: radius, brightness: 200 };
+  const wall = {
+    ...ring,
+    y: 150 + radius / 2,
+    halfWidth: 150,
+    halfHeight: radius,
+    brightness: 128,
+  };
+  const frame = frameOf([circle, wall, ring], climb[0]);
+  const map = edgeMapOf(frame, { ...ring, reachX: 100, reachY: 100 }, 1);
+  return outerRim(ring, [{ look: { map }, rim: ring, fit: ringFit }]);
+}
 
-  const rim = outerRim(ring, [{ look: { map }, rim: ring, fit: 0.37 }]);
+test('an arc of clutter just around a faint plate is not taken for its rim', () => {
+  expect(rimUnderArc(40, 0.37).halfHeight).toEqual(near(32));
+});
 
-  expect(rim.halfHeight).toEqual(near(32));
+test('a long arc far around a small plate is the rim of the large one behind it', () => {
+  expect(rimUnderArc(66, 0.6).halfHeight).toEqual(near(66));
 });
 
 test('a larger plate on a rack is passed over', async () => {
