@@ -33,11 +33,11 @@ export const HIGHEST = {
 /** A plate that is near enough to hide the lifter gives about 20 or more, and a squat's seldom 10. */
 const HIDING_PLATE_PATCHES = 16;
 
-/** A barbell gives this many patches from below the knee, and a squatter's own hips give fewer. */
+/** A barbell gives this many patches from below the knee, and a squatter's own hips usually fewer. */
 const BARBELL_PATCHES = 20;
 
-/** What rises lowest in a squat ends at 0.7 or more. */
-const HIP_HEIGHT = 0.6;
+/** A stall at the knee travels about 0.2, and what rises lowest in a squat ends at 0.7 or more. */
+const TO_THE_HIPS = { leastTravel: 0.26, highestEnd: 0.6 };
 
 /** Hidden hands are guessed to be level with the shoulders, but not this far above them. */
 const RAISED_HAND_DROP = -0.15;
@@ -69,7 +69,8 @@ export function decideRise(rise: RiseFeatures): Decision {
   const endsHigh =
     isLow('forearmDrop') || isHigh('topHandHeight') || isHigh('endHeight') || goesTooFar;
   const pullsWithBodyHidden = plateReachesHips && !endsHigh && !isHalfSeen;
-  const pullsWithHandsHidden = barShowsHands(rise) && stands && !shouldersLag;
+  const pullsWithHandsHidden =
+    barbellRisesWithHandsHidden(rise) && stands && !isLow('shoulderShare');
 
   if (isLow('travel')) return noLift('it hardly rose');
   if (isLow('topConfidence')) return noLift('no one is seen');
@@ -85,12 +86,12 @@ export function decideRise(rise: RiseFeatures): Decision {
 }
 
 /** From behind, the body hides the hands, which are then guessed to be at the chest. */
-function barShowsHands(rise: RiseFeatures): boolean {
+function barbellRisesWithHandsHidden(rise: RiseFeatures): boolean {
   const areOnlyHandsHidden =
     rise.climbConfidence >= CLEAR_CONFIDENCE && rise.handConfidence < SEEN_CONFIDENCE;
-  return (
-    areOnlyHandsHidden && rise.loadPatchCount >= BARBELL_PATCHES && rise.endHeight < HIP_HEIGHT
-  );
+  const endsAtHips =
+    rise.travel >= TO_THE_HIPS.leastTravel && rise.endHeight < TO_THE_HIPS.highestEnd;
+  return areOnlyHandsHidden && endsAtHips && rise.loadPatchCount >= BARBELL_PATCHES;
 }
 
 export function noLift(reason: string): Decision {
