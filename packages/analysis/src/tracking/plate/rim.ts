@@ -2,7 +2,7 @@ import { clamp, range } from 'es-toolkit';
 import type { Point } from '../../geometry';
 import { cellAt, type EdgeMap } from './edge-map';
 
-/** A plate's outline: a circle from the side, and an ellipse from anywhere else. */
+/** A plate's outline: a circle from the side, an ellipse at an angle, and blunter edge-on. */
 export interface Shape {
   halfWidth: number;
   /** Along the upright line through its centre, which a camera shortens as it does the bar's rise. */
